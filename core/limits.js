@@ -1,0 +1,21 @@
+// Sizes of what people type. Forms and the server's schemas both read them here.
+export const limits = {
+  contact: 254,
+  name: 80,
+  addressLabel: 40,
+  addressLine: 200,
+  accessNote: 120,
+  addressesPerUser: 20,
+  note: 500,
+  reason: 500,
+  description: 2000,
+  review: 1000,
+  post: 500,
+  payoutHolder: 80,
+  payoutAccount: 64,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 64_000_000,
+  photosPerRequest: 5,
+  radiusKm: 100,
+  amountMinor: 100_000_000_000,
+};
