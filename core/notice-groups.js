@@ -1,0 +1,17 @@
+// A notice's type starts with its subject, which decides the switch in Settings that silences it.
+const GROUP_BY_SUBJECT = {
+  pickup: 'pickups',
+  quote: 'services',
+  request: 'services',
+  booking: 'services',
+  payment: 'money',
+  payout: 'money',
+  refund: 'money',
+  challenge: 'community',
+  post: 'community',
+};
+
+export const NOTICE_GROUPS = [...new Set(Object.values(GROUP_BY_SUBJECT))];
+
+// Undefined for notices about the account itself, which cannot be silenced.
+export const noticeGroup = (type) => GROUP_BY_SUBJECT[type.split('_')[0]];

@@ -1,0 +1,49 @@
+import { limits } from '#core/limits.js';
+import { newId } from '../db/ids.js';
+import { defineRefusals, orNotFound } from '../refusals.js';
+import { lockUser } from './users.js';
+
+const refuse = defineRefusals({
+  too_many_addresses: [
+    422,
+    `You can save ${limits.addressesPerUser} addresses. Remove one first.`,
+    `يمكنك حفظ ${limits.addressesPerUser} عنوانًا. احذف أحدها أولًا.`,
+  ],
+});
+
+const FIELDS = ['id', 'userId', 'label', 'line', 'floor', 'gate', 'landmark', 'lat', 'lng'];
+const NO_NOTES = { floor: null, gate: null, landmark: null };
+
+const addressesOf = ({ db }, user) => db.selectFrom('addresses').select(FIELDS).where('userId', '=', user.id);
+
+export const listAddresses = (ctx, user) =>
+  addressesOf(ctx, user).orderBy('createdAt').orderBy('id').execute();
+
+// A job keeps its own copy of the address, so editing or removing one never moves a job.
+export const findAddress = async (ctx, user, id) =>
+  orNotFound(await addressesOf(ctx, user).where('id', '=', id).executeTakeFirst());
+
+export async function addAddress(ctx, user, address) {
+  await lockUser(ctx, user.id);
+  if ((await listAddresses(ctx, user)).length >= limits.addressesPerUser) throw refuse.too_many_addresses();
+  return ctx.db
+    .insertInto('addresses')
+    .values({ ...address, id: newId(), userId: user.id, createdAt: ctx.clock.now() })
+    .returning(FIELDS)
+    .executeTakeFirst();
+}
+
+export async function replaceAddress(ctx, user, id, address) {
+  await findAddress(ctx, user, id);
+  await ctx.db
+    .updateTable('addresses')
+    .set({ ...NO_NOTES, ...address })
+    .where('id', '=', id)
+    .execute();
+  return findAddress(ctx, user, id);
+}
+
+export async function removeAddress(ctx, user, id) {
+  await findAddress(ctx, user, id);
+  await ctx.db.deleteFrom('addresses').where('id', '=', id).execute();
+}

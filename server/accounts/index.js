@@ -1,0 +1,12 @@
+import { expiry } from '../deadlines/deadlines.js';
+import { addressRoutes } from './address-routes.js';
+import { accountAdminRoutes } from './admin-routes.js';
+import { deletionCases, erasures } from './deletion.js';
+import { accountRoutes } from './routes.js';
+
+export default {
+  routes: [...accountRoutes, ...addressRoutes, ...accountAdminRoutes],
+  deadlines: [erasures, expiry('sessions')],
+  caseKinds: deletionCases,
+  photoPurposes: { avatar: () => true, identity: () => false },
+};

@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { instant } from '../http/answers.js';
+import { offeredCodes, presentMaterial, readCategories, readMaterials } from './catalog.js';
+import { readSettings, settingsSchema } from './settings.js';
+
+export const materialAnswer = z.object({
+  code: z.string(),
+  pointsPerKg: z.int(),
+  minKg: z.number(),
+  co2KgPerKg: z.number(),
+});
+
+// The thresholds that open a case stay with the operator.
+const publicSettings = settingsSchema.omit({
+  heavyResidentKg: true,
+  heavyCollectorKg: true,
+  lowRatingStars: true,
+});
+
+const routes = [
+  {
+    method: 'GET',
+    url: '/health',
+    summary: 'Answers when the database does',
+    access: 'anyone',
+    answer: z.object({ ok: z.boolean() }),
+    async handle({ db }) {
+      await sql`select 1`.execute(db);
+      return { ok: true };
+    },
+  },
+  {
+    method: 'GET',
+    url: '/config',
+    summary: "The city's time, currency, rates and categories",
+    access: 'anyone',
+    answer: z.object({
+      now: instant,
+      currency: z.string(),
+      minorDigits: z.int(),
+      timeZone: z.string(),
+      demo: z.boolean(),
+      centre: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+      acceptsPayments: z.boolean(),
+      categories: z.array(z.string()),
+      categoryNames: z.record(z.string(), z.object({ en: z.string(), ar: z.string() })),
+      materials: z.array(materialAnswer),
+      settings: publicSettings,
+    }),
+    async handle(ctx) {
+      const { currency, minorDigits, timeZone, isDemo } = ctx.city;
+      const [categories, materials, settings] = await Promise.all([
+        readCategories(ctx),
+        readMaterials(ctx),
+        readSettings(ctx),
+      ]);
+      return {
+        now: ctx.iso(ctx.clock.now()),
+        currency,
+        minorDigits,
+        timeZone,
+        demo: isDemo,
+        centre: ctx.centre ?? null,
+        acceptsPayments: Boolean(ctx.gateway),
+        categories: offeredCodes(categories),
+        categoryNames: Object.fromEntries(
+          categories.map((row) => [row.code, { en: row.nameEn, ar: row.nameAr }]),
+        ),
+        materials: materials.map(presentMaterial),
+        settings: publicSettings.parse(settings),
+      };
+    },
+  },
+];
+
+export default { routes };

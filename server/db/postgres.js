@@ -1,0 +1,32 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const DEADLOCK = '40P01';
+const CONNECT_TIMEOUT_MS = 10_000;
+
+// pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function postgres(connectionString, log) {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // An unheard error event would end the process when the database restarts.
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+  pool.on('error', () => {});
+
+  return {
+    name: 'postgres',
+    kysely: new PostgresDialect({ pool }),
+    columnTypes: { id: 'text collate "C"', bytes: 'bytea' },
+    // NO KEY lets other transactions keep inserting rows that refer to the locked one.
+    lock: (query) => query.forNoKeyUpdate(),
+    lockOrSkip: (query) => query.forNoKeyUpdate().skipLocked(),
+    isLostRace: (error) => error.code === DEADLOCK,
+    appendOnly: (table) => [
+      `create function "${table}_refuse_change"() returns trigger language plpgsql
+        as $$ begin raise exception '${table} is append-only'; end $$`,
+      `create trigger "${table}_append_only" before update or delete on "${table}"
+        for each row execute function "${table}_refuse_change"()`,
+    ],
+  };
+}

@@ -1,0 +1,45 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+const BUSY_TIMEOUT_MS = 10_000;
+
+class ImmediateDriver extends SqliteDriver {
+  // A deferred transaction fails at its first write if another process wrote since its first read.
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqlite(file) {
+  const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
+  database.pragma('journal_mode = WAL');
+  // better-sqlite3 falls back to NORMAL whenever it reopens a WAL file.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // Erased people must not linger in free pages.
+  database.pragma('secure_delete = ON');
+
+  return {
+    name: 'sqlite',
+    kysely: Object.assign(new SqliteDialect({ database }), {
+      createDriver: () => new ImmediateDriver({ database }),
+      createAdapter: () => new AtomicMigrationAdapter(),
+    }),
+    columnTypes: { id: 'text', bytes: 'blob' },
+    // One writer at a time: a transaction already holds every row.
+    lock: (query) => query,
+    lockOrSkip: (query) => query,
+    isLostRace: () => false,
+    appendOnly: (table) =>
+      ['update', 'delete'].map(
+        (change) => `create trigger "${table}_no_${change}" before ${change} on "${table}"
+          begin select raise(abort, '${table} is append-only'); end`,
+      ),
+  };
+}

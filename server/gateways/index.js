@@ -1,0 +1,16 @@
+import {
+  eraseTransferDetails,
+  hasUnsettledTransfers,
+  hurryTransfers,
+  unsettledTransfers,
+} from './transfers.js';
+
+export default {
+  deadlines: [unsettledTransfers],
+  hooks: {
+    freezeLifted: hurryTransfers,
+    erasureBlockers: async (ctx, user) =>
+      (await hasUnsettledTransfers(ctx, user.id)) ? ['A payment, refund or payout has not settled'] : [],
+    eraseAccount: eraseTransferDetails,
+  },
+};

@@ -1,0 +1,31 @@
+// A route's access is 'anyone', 'account' (any sign-in, whatever its role and status) or a list of roles.
+// A list also needs an active account, or a pending one where the route has allowsPending.
+import { findSessionUser } from '../accounts/sessions.js';
+import { defineRefusals } from '../refusals.js';
+
+export const MEMBERS = ['resident', 'collector', 'provider'];
+
+const refuse = defineRefusals({
+  signed_out: [401, 'Please sign in again.', 'يرجى تسجيل الدخول مجددًا.'],
+  wrong_role: [403, 'Your kind of account cannot do this.', 'هذا الإجراء غير متاح لنوع حسابك.'],
+  account_pending: [403, 'Your application has not been approved yet.', 'لم تتم الموافقة على طلبك بعد.'],
+  account_suspended: [403, 'Your account is suspended.', 'حسابك موقوف.'],
+  account_deletion_requested: [
+    403,
+    'You asked us to delete this account. Choose to keep it before you go on.',
+    'طلبت حذف هذا الحساب. اختر الاحتفاظ به أولًا للمتابعة.',
+  ],
+});
+
+export async function admit(ctx, { access, allowsPending }, authorization = '') {
+  if (access === 'anyone') return null;
+
+  const token = authorization.match(/^Bearer +(\S+)$/i)?.[1];
+  const user = token && (await findSessionUser(ctx, token));
+  if (!user) throw refuse.signed_out();
+  if (access === 'account') return user;
+
+  if (!access.includes(user.role)) throw refuse.wrong_role();
+  if (user.status === 'active' || (user.status === 'pending' && allowsPending)) return user;
+  throw refuse[`account_${user.status}`]();
+}

@@ -1,0 +1,72 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { commonRefusals } from '../refusals.js';
+import { answerError } from './errors.js';
+import { mountRoute, validatorCompiler } from './mount.js';
+import { uploadLimits } from './upload.js';
+import { isScreenRequest, serveWebApp } from './web-app.js';
+
+const MAX_JSON_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+const contentSecurityPolicy = {
+  directives: {
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    fontSrc: ["'self'", 'data:'],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    connectSrc: ["'self'", 'data:', 'blob:'],
+    // TLS ends at the operator's proxy, and the demo has none.
+    upgradeInsecureRequests: null,
+  },
+};
+
+const openapi = {
+  info: { title: 'Greenstoop API', version: '1' },
+  servers: [{ url: '/api' }],
+  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+};
+
+// Many clients send a JSON content type with no body on DELETE.
+function acceptEmptyJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parse(request, body || '{}', done),
+  );
+}
+
+export function buildApp(ctx, { servesWebApp = false } = {}) {
+  const app = Fastify({
+    loggerInstance: ctx.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError,
+  });
+  app.decorateRequest('user', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) =>
+    servesWebApp && isScreenRequest(request)
+      ? reply.sendFile('index.html')
+      : answerError(commonRefusals.not_found(), request, reply),
+  );
+  acceptEmptyJson(app);
+
+  app.register(helmet, { contentSecurityPolicy });
+  app.register(multipart, { limits: uploadLimits });
+  app.register(swagger, { openapi, transform: jsonSchemaTransform });
+  app.register(
+    async (api) => {
+      for (const route of ctx.features.routes) mountRoute(api, ctx, route);
+      api.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+    },
+    { prefix: '/api' },
+  );
+  if (servesWebApp) serveWebApp(app);
+  return app;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { parseInput } from '../input.js';
+import { admit } from './access.js';
+import { refusalAnswer } from './answers.js';
+import { languageOf } from './errors.js';
+import { id } from './fields.js';
+import { readUpload } from './upload.js';
+import { performWrite } from './write.js';
+
+const EMPTY = z.object({});
+
+export function validatorCompiler({ schema }) {
+  return (given) => {
+    try {
+      return { value: parseInput(schema, given ?? {}) };
+    } catch (error) {
+      return { error };
+    }
+  };
+}
+
+function schemaOf(route) {
+  const names = [...route.url.matchAll(/:(\w+)/g)].map((match) => match[1]);
+  const takesJson = ['POST', 'PUT', 'PATCH'].includes(route.method) && !route.takesFile;
+  const who = Array.isArray(route.access) ? route.access.join(', ') : route.access;
+  return {
+    summary: route.summary,
+    description: `Access: ${who}.`,
+    tags: [route.url.split('/')[1]],
+    security: route.access === 'anyone' ? [] : [{ bearer: [] }],
+    ...(names.length && { params: z.object(Object.fromEntries(names.map((name) => [name, id]))) }),
+    ...(route.query && { querystring: route.query }),
+    ...(takesJson && { body: route.body ?? EMPTY }),
+    ...(route.takesFile && { consumes: ['multipart/form-data'] }),
+    response: { ...(!route.sendsFile && { 200: route.answer ?? EMPTY }), '4xx': refusalAnswer },
+  };
+}
+
+export function mountRoute(api, ctx, route) {
+  const isSignedInWrite = route.method !== 'GET' && route.access !== 'anyone';
+
+  api.route({
+    method: route.method,
+    url: route.url,
+    schema: schemaOf(route),
+    config: { route },
+    // Before the body is read, so that a stranger learns nothing and costs little.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      request.user = await admit(ctx, route, request.headers.authorization);
+    },
+    async handler(request, reply) {
+      const { user, params, query, body, ip } = request;
+      const file = route.takesFile ? await readUpload(request) : undefined;
+      const call = { user, params, query, body, file, ip, language: languageOf(request) };
+      if (isSignedInWrite) return performWrite(ctx, route, call, request.headers['idempotency-key']);
+
+      const answer = await route.handle(ctx, call);
+      return route.sendsFile ? reply.headers(answer.headers).send(answer.content) : (answer ?? {});
+    },
+  });
+}

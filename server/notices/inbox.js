@@ -1,0 +1,48 @@
+import { presentPage, readPage } from '../db/page.js';
+
+const MAX_COUNTED = 100;
+
+export async function countUnread({ db }, user) {
+  const unread = db
+    .selectFrom('notices')
+    .select('userId')
+    .where('userId', '=', user.id)
+    .where('readAt', 'is', null);
+  const { count } = await db
+    .selectFrom(unread.limit(MAX_COUNTED).as('unread'))
+    .select(db.fn.countAll().as('count'))
+    .executeTakeFirst();
+  return count;
+}
+
+export async function listNotices(ctx, user, paging) {
+  const page = await readPage(ctx.db.selectFrom('notices').selectAll().where('userId', '=', user.id), paging);
+  return {
+    ...presentPage(page, ({ id, type, payload, createdAt, readAt }) => ({
+      id,
+      type,
+      payload: JSON.parse(payload),
+      createdAt: ctx.iso(createdAt),
+      readAt: ctx.iso(readAt),
+    })),
+    unread: await countUnread(ctx, user),
+  };
+}
+
+export async function markAllRead(ctx, user) {
+  await ctx.db
+    .updateTable('notices')
+    .set({ readAt: ctx.clock.now() })
+    .where('userId', '=', user.id)
+    .where('readAt', 'is', null)
+    .execute();
+}
+
+// Kept with the sign-in, so that it goes when the user signs out.
+export async function registerDevice({ db }, user, deviceToken) {
+  await db.updateTable('sessions').set({ deviceToken }).where('id', '=', user.sessionId).execute();
+}
+
+export async function eraseNotices({ db }, user) {
+  await db.deleteFrom('notices').where('userId', '=', user.id).execute();
+}

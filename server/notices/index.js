@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { instant, pageOf } from '../http/answers.js';
+import { paging, text } from '../http/fields.js';
+import { eraseNotices, listNotices, markAllRead, registerDevice } from './inbox.js';
+
+const MAX_DEVICE_TOKEN = 512;
+
+const notice = z.object({
+  id: z.string(),
+  type: z.string(),
+  payload: z.record(z.string(), z.unknown()),
+  createdAt: instant,
+  readAt: instant.nullable(),
+});
+
+const routes = [
+  {
+    method: 'GET',
+    url: '/notices',
+    summary: 'Your notices, newest first, and how many are unread (up to 100)',
+    access: 'account',
+    query: paging,
+    answer: pageOf(notice).extend({ unread: z.int() }),
+    handle: (ctx, { user, query }) => listNotices(ctx, user, query),
+  },
+  {
+    method: 'POST',
+    url: '/notices/read',
+    summary: 'Mark all your notices read',
+    access: 'account',
+    handle: (ctx, { user }) => markAllRead(ctx, user),
+  },
+  {
+    method: 'PUT',
+    url: '/notices/device',
+    summary: "Register this sign-in's device token",
+    access: 'account',
+    body: z.object({ token: text(MAX_DEVICE_TOKEN) }),
+    handle: (ctx, { user, body }) => registerDevice(ctx, user, body.token),
+  },
+];
+
+export default { routes, hooks: { eraseAccount: eraseNotices } };
