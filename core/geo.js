@@ -45,7 +45,7 @@ export const pinOffset = (from, to) => ({
   eastKm: wrapLng(to.lng - from.lng) * KM_PER_DEGREE * lngShrink(from.lat),
 });
 
-const WITH_POINTS = /^(-?\d+(?:\.\d+)?)\s*[,;\s]\s*(-?\d+(?:\.\d+)?)$/;
+const WITH_POINTS = /^(?!-?\d+,\d+$)(-?\d+(?:\.\d+)?)\s*[,;\s]\s*(-?\d+(?:\.\d+)?)$/;
 const WITH_COMMAS = /^(-?\d+,\d+)\s*[,;\s]\s*(-?\d+,\d+)$/;
 const IN_MAPS_LINK = /[@=:](-?\d+\.\d+),(-?\d+\.\d+)/;
 

@@ -13,13 +13,22 @@ export function plainDigits(text) {
     .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
+// Drops marks between thousands where they can mean nothing else: "1 250", "1,250.50", "1.250.000".
+function withoutGrouping(typed) {
+  const [, whole, mark, rest] = typed.match(/^([1-9]\d{0,2}([ .,'\u066c])\d{3}(?:\2\d{3})*)(\D\d*)?$/) ?? [];
+  if (!whole) return typed;
+  const groups = whole.split(mark);
+  const isGrouping = rest ? rest[0] !== mark : groups.length > 2 || !'.,'.includes(mark);
+  return isGrouping ? groups.join('') + (rest ?? '') : typed;
+}
+
 // The value is a whole number of 10^-places, so that no float ever carries it.
 export function parseDecimal(text, places) {
   const typed = plainDigits(text).trim();
   if (typed === '') return { error: 'empty' };
   if (/^[-\u2212]/.test(typed)) return { error: 'negative' };
 
-  const parts = typed.replace(/(\d) (?=\d{3}(\D|$))/g, '$1').match(/^(\d*)(?:([.,\u060c\u066b])(\d*))?$/);
+  const parts = withoutGrouping(typed).match(/^(\d*)(?:([.,\u060c\u066b])(\d*))?$/);
   if (!parts) return { error: /^[\d.,\u066b\u066c]+$/.test(typed) ? 'unclear_separator' : 'not_a_number' };
   const [, whole, separator, fraction = ''] = parts;
   if (whole === '' && fraction === '') return { error: 'not_a_number' };
