@@ -1,14 +1,17 @@
 import { z } from 'zod';
+import { toCentiKg } from '#core/weights.js';
+import { defineRefusals } from '../refusals.js';
 import { readStored, store } from './stored-values.js';
 
 const whole = (min, max, preset, description) =>
   z.int().min(min).max(max).default(preset).describe(description);
 
+// 1,000 basis points are 10%. A Milli amount is in thousandths of a major unit.
 export const settingsSchema = z.object({
-  platformFeeBasisPoints: whole(0, 10_000, 1000, 'Platform fee on a quote; 1000 is 10%'),
-  taxBasisPoints: whole(0, 10_000, 0, 'Tax on quote plus fee; 800 is 8%'),
-  collectorBaseFeeMilli: whole(0, 1e9, 1000, 'Collector fee per pickup, in thousandths of a major unit'),
-  collectorFeePerKgMilli: whole(0, 1e8, 50, 'Collector fee per kg, in thousandths of a major unit'),
+  platformFeeBasisPoints: whole(0, 10_000, 1000, 'Platform fee on a quote'),
+  taxBasisPoints: whole(0, 10_000, 0, 'Tax on quote plus fee'),
+  collectorBaseFeeMilli: whole(0, 1e9, 1000, 'Collector fee per pickup'),
+  collectorFeePerKgMilli: whole(0, 1e8, 50, 'Collector fee per kg'),
   maxKgPerMaterial: whole(1, 10_000, 200, 'Most kg of one material in a pickup'),
   firstSlotHour: whole(0, 22, 8, 'Hour at which the first slot of a day starts'),
   lastSlotHour: whole(0, 22, 18, 'Hour at which the last slot of a day starts'),
@@ -26,4 +29,33 @@ export async function changeSettings(ctx, changes) {
   const settings = { ...(await readSettings(ctx)), ...changes };
   await store(ctx, 'settings', settings);
   return settings;
+}
+
+const SLOT_HOURS = 2;
+
+const refuse = defineRefusals({
+  slots_do_not_fit: [
+    422,
+    `Slots last ${SLOT_HOURS} hours, so the last must start with the first or an even number of hours after it.`,
+    'مدة الفترة ساعتان، فيجب أن تبدأ الأخيرة مع الأولى أو بعدها بعدد زوجي من الساعات.',
+  ],
+  collector_limit_too_low: [
+    422,
+    "A collector's daily kg limit cannot be below a resident's.",
+    'لا يمكن أن يقل الحد اليومي للجامع عن حد الساكن.',
+  ],
+  minimum_above_maximum: [
+    422,
+    ({ materialCode }) => `The minimum weight of ${materialCode} cannot exceed the most kg of one material.`,
+    ({ materialCode }) => `لا يمكن أن يزيد الحد الأدنى لوزن ${materialCode} على الحد الأقصى للمادة.`,
+  ],
+});
+
+// What no single field's range can say.
+export function requireConsistent(settings, materials) {
+  const span = settings.lastSlotHour - settings.firstSlotHour;
+  if (span < 0 || span % SLOT_HOURS) throw refuse.slots_do_not_fit();
+  if (settings.heavyCollectorKg < settings.heavyResidentKg) throw refuse.collector_limit_too_low();
+  const unreachable = materials.find(({ minCentiKg }) => minCentiKg > toCentiKg(settings.maxKgPerMaterial));
+  if (unreachable) throw refuse.minimum_above_maximum({ materialCode: unreachable.code });
 }

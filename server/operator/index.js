@@ -1,15 +1,6 @@
-import { z } from 'zod';
-import { auditLedger } from '../ledger/audit.js';
+import { catalogRoutes } from './catalog-routes.js';
+import { deskRoutes } from './desk-routes.js';
 
-const routes = [
-  {
-    method: 'GET',
-    url: '/admin/audit',
-    summary: 'Recompute every balance from the ledger',
-    access: ['admin'],
-    answer: z.object({ ok: z.boolean(), problems: z.array(z.string()) }),
-    handle: (ctx) => auditLedger(ctx),
-  },
-];
+const forOperators = (route) => ({ ...route, access: ['admin'] });
 
-export default { routes };
+export default { routes: [...deskRoutes, ...catalogRoutes].map(forOperators) };

@@ -1,5 +1,7 @@
 import { parseContact } from '../accounts/contacts.js';
-import { findOrCreateUser, showUser, updateUser } from '../accounts/users.js';
+import { findOrCreateUser, lockUser, showUser, updateUser } from '../accounts/users.js';
+import { logAction } from '../cases/action-log.js';
+import { transact } from '../db/transact.js';
 import { defineRefusals } from '../refusals.js';
 
 const refuse = defineRefusals({
@@ -10,9 +12,13 @@ const refuse = defineRefusals({
   ],
 });
 
-export async function createOperator(ctx, { contact, name }) {
-  const user = await findOrCreateUser(ctx, parseContact(contact, ctx.config.phoneCountry));
-  if (user.role !== null) throw refuse.contact_in_use();
-  await updateUser(ctx, user.id, { role: 'admin', name });
-  return showUser(ctx, user.id);
-}
+// No route leads here: only someone who holds the database can make an operator.
+export const createOperator = (ctx, { contact, name }) =>
+  transact(ctx, async (ctx) => {
+    const { id } = await findOrCreateUser(ctx, parseContact(contact, ctx.config.phoneCountry));
+    const { role, status } = await lockUser(ctx, id);
+    if (role !== null || status !== 'active') throw refuse.contact_in_use();
+    await updateUser(ctx, id, { role: 'admin', name });
+    await logAction(ctx, { id }, { action: 'operator.added', refId: id });
+    return showUser(ctx, id);
+  });

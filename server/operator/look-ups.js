@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { parseContact } from '../accounts/contacts.js';
+import { outstandingFor } from '../accounts/deletion.js';
+import { showUser } from '../accounts/users.js';
+import { isFrozen } from '../cases/cases.js';
+import { presentPage, readPage } from '../db/page.js';
+
+// What has an @, or no letter at all, is meant as a contact.
+const isContact = (search) => search.includes('@') || !/\p{L}/u.test(search);
+
+function matching(ctx, query, search) {
+  if (isContact(search)) {
+    const { kind, value } = parseContact(search, ctx.config.phoneCountry);
+    return query.where(kind, '=', value);
+  }
+  const pattern = `%${search.replace(/[!%_]/g, '!$&')}%`;
+  return query.where(sql`lower(name) like lower(${pattern}) escape '!'`);
+}
+
+export async function listUsers(ctx, { search, role, ...paging }) {
+  const users = ctx.db
+    .selectFrom('users')
+    .select(['id', 'role', 'status', 'name', 'phone', 'email', 'createdAt'])
+    .$if(Boolean(role), (query) => query.where('role', '=', sql.lit(role)))
+    .$if(Boolean(search), (query) => matching(ctx, query, search));
+  return presentPage(await readPage(users, paging), (user) => ({
+    ...user,
+    createdAt: ctx.iso(user.createdAt),
+  }));
+}
+
+export async function showAccount(ctx, id) {
+  const user = await showUser(ctx, id);
+  return { ...user, isFrozen: await isFrozen(ctx, id), outstanding: await outstandingFor(ctx, user) };
+}
+
+export async function listActions(ctx, { refId, ...paging }) {
+  const actions = ctx.db
+    .selectFrom('operatorActions as actions')
+    .innerJoin('users', 'users.id', 'operatorId')
+    .selectAll('actions')
+    .select('users.name as operatorName')
+    .$if(Boolean(refId), (query) => query.where('refId', '=', refId));
+  const page = await readPage(actions, paging, { by: 'actions.createdAt', id: 'actions.id' });
+  return presentPage(page, (action) => ({
+    ...action,
+    details: JSON.parse(action.details),
+    createdAt: ctx.iso(action.createdAt),
+  }));
+}
