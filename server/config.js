@@ -2,41 +2,72 @@ import { resolve } from 'node:path';
 import currencies from 'currency-codes';
 import { getCountries } from 'libphonenumber-js';
 import { z } from 'zod';
+import { parseDecimal } from '#core/typed-numbers.js';
 
-// Stops the start with a message for the operator and no stack trace.
+// Stops the start, or a command, with a message for the operator and no stack trace.
 export class StartupError extends Error {}
 
-const upperCase = (error) => z.string({ error }).toUpperCase();
+// A setting that `read` turns into its value. If it throws or gives undefined, `advice` is the error.
+export const setting = (advice, read) =>
+  z.string().transform((typed, check) => {
+    try {
+      const value = read(typed);
+      if (value !== undefined) return value;
+    } catch {
+      // A library's own message could repeat a password.
+    }
+    check.addIssue(advice);
+  });
 
-const zoneName = (name, check) => {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-  } catch {
-    check.addIssue('must be an IANA zone such as Europe/London');
-  }
-};
+export const wholeSetting = (min, max) =>
+  setting(`must be a whole number from ${min} to ${max}`, (typed) => {
+    const { value } = parseDecimal(typed, 0);
+    return value >= min && value <= max ? value : undefined;
+  });
 
-const environment = z.object({
-  PORT: z.coerce.number({ error: 'must be a port from 0 to 65535' }).int().min(0).max(65535).default(4000),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().optional(),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
-  CURRENCY: upperCase('must be an ISO 4217 code such as USD')
-    .refine((code) => currencies.code(code), 'must be an ISO 4217 code such as USD')
-    .optional(),
-  TIME_ZONE: z.string().transform(zoneName).optional(),
-  PHONE_COUNTRY: upperCase()
-    .refine((code) => getCountries().includes(code), 'must be a two-letter country code such as GB')
-    .default('US'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
-});
+export const urlSetting = (protocol, example) =>
+  setting(`must be an address such as ${example}`, (typed) =>
+    protocol.test(new URL(typed).protocol) ? typed : undefined,
+  );
 
-export function readConfig(env, { isDemo }) {
+export const postgresUrl = urlSetting(/^postgres(ql)?:$/, 'postgres://user:password@host/database');
+
+export const countryCode = (typed) => getCountries().find((code) => code === typed.trim().toUpperCase());
+
+// Blank counts as not set. Every wrong setting is reported at once.
+export function readEnvironment(schema, env) {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
-  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (error) {
     throw new StartupError(error.issues.map(({ path, message }) => `${path[0]} ${message}.`).join('\n'));
   }
+  return data;
+}
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
+
+const environment = z.object({
+  PORT: wholeSetting(0, 65535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: postgresUrl.optional(),
+  CURRENCY: setting(
+    'must be an ISO 4217 code such as USD',
+    (typed) => currencies.code(typed)?.code,
+  ).optional(),
+  TIME_ZONE: setting(
+    'must be an IANA zone such as Europe/London',
+    (timeZone) => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone,
+  ).optional(),
+  PHONE_COUNTRY: setting('must be a two-letter country code such as GB', countryCode).default('US'),
+  LOG_LEVEL: setting(`must be one of ${LOG_LEVELS.join(', ')}`, (typed) =>
+    LOG_LEVELS.find((level) => level === typed.toLowerCase()),
+  ).default('warn'),
+});
+
+// What both modes need. The rest of live mode's settings are in live/config.js.
+export function readConfig(env, { isDemo }) {
+  const data = readEnvironment(environment, env);
   return {
     isDemo,
     port: data.PORT,

@@ -7,6 +7,7 @@ import gateways from './gateways/index.js';
 import home from './home/index.js';
 import { expiredKeys } from './http/idempotency.js';
 import impact from './impact/index.js';
+import live from './live/index.js';
 import notices from './notices/index.js';
 import operator from './operator/index.js';
 import photos from './photos/index.js';
@@ -35,7 +36,7 @@ const everywhere = [
 ];
 
 export function assembleFeatures({ isDemo }) {
-  const features = isDemo ? [demo, ...everywhere] : everywhere;
+  const features = [isDemo ? demo : live, ...everywhere];
   const listed = (part) => features.flatMap((feature) => feature[part] ?? []);
   const merged = (part) => Object.assign({}, ...listed(part));
 

@@ -1,6 +1,10 @@
+import { SECOND } from '#core/durations.js';
 import { StartupError } from './config.js';
 import { startSweeping } from './deadlines/deadlines.js';
 import { buildApp } from './http/app.js';
+
+// Inside the 30 s that most process managers allow. Whatever is cut off then is as safe as after a crash.
+const LONGEST_STOP = 25 * SECOND;
 
 // Listens and sweeps until SIGINT or SIGTERM, then finishes the requests in flight. Gives the address.
 export async function serve(ctx, { servesWebApp }) {
@@ -12,11 +16,22 @@ export async function serve(ctx, { servesWebApp }) {
   });
   const stopSweeping = startSweeping(ctx);
 
+  let isStopping = false;
   async function stop() {
+    // Ctrl+C under npm arrives twice: from the terminal, and passed on by npm.
+    if (isStopping) return;
+    isStopping = true;
+    setTimeout(() => process.exit(1), LONGEST_STOP);
     await Promise.all([app.close(), stopSweeping()]);
     await ctx.db.destroy();
     process.exit(0);
   }
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
+
+  // Node would print the error whole, with any row or request that it holds.
+  process.on('uncaughtException', (err) => {
+    ctx.log.fatal({ err }, 'the server crashed');
+    process.exit(1);
+  });
   return app.listeningOrigin;
 }

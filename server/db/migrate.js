@@ -1,4 +1,5 @@
-import { Migrator, sql } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
+import { StartupError } from '../config.js';
 import { migrations } from './migrations/index.js';
 
 // Column definitions are SQL, except that the types "id" and "bytes" differ by database.
@@ -29,11 +30,28 @@ function schemaBuilder(db, dialect) {
   };
 }
 
-export async function migrate({ db, dialect }) {
-  const steps = Object.entries(migrations).map(([name, up]) => [
-    name,
-    { up: (transaction) => up(schemaBuilder(transaction, dialect)) },
-  ]);
+export const LATEST_VERSION = Object.keys(migrations).length;
+
+// How many migrations a database has had. One that we do not know came from a newer release.
+export async function readVersion({ db }) {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return 0;
+  const applied = await db.selectFrom(DEFAULT_MIGRATION_TABLE).select('name').execute();
+  const unknown = applied.find(({ name }) => !Object.hasOwn(migrations, name));
+  if (unknown) {
+    throw new StartupError(
+      `This database belongs to a newer release of Greenstoop (it has the migration ${unknown.name}). ` +
+        'Install that release, or restore a backup from before the upgrade.',
+    );
+  }
+  return applied.length;
+}
+
+// One transaction under a lock, so processes that start together take turns.
+export async function migrate({ db, dialect }, version = LATEST_VERSION) {
+  const steps = Object.entries(migrations)
+    .slice(0, version)
+    .map(([name, up]) => [name, { up: (transaction) => up(schemaBuilder(transaction, dialect)) }]);
   const migrator = new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;

@@ -1,8 +1,10 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { limitByAddress } from '../live/address-limit.js';
 import { commonRefusals } from '../refusals.js';
 import { answerError } from './errors.js';
 import { mountRoute, validatorCompiler } from './mount.js';
@@ -10,6 +12,8 @@ import { uploadLimits } from './upload.js';
 import { isScreenRequest, serveWebApp } from './web-app.js';
 
 const MAX_JSON_BYTES = 64 * 1024;
+// A smaller answer fits one packet anyway.
+const GZIP_FROM_BYTES = 1400;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 const contentSecurityPolicy = {
@@ -38,6 +42,18 @@ function acceptEmptyJson(app) {
   );
 }
 
+// Closing waits for every connection, and a kept-alive one would idle on after its last answer.
+function hangUpWhenClosing(app) {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export function buildApp(ctx, { servesWebApp = false } = {}) {
   const app = Fastify({
     loggerInstance: ctx.log,
@@ -45,6 +61,8 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
+    trustProxy: ctx.config.trustedProxies,
+    return503OnClosing: false,
   });
   app.decorateRequest('user', null);
   app.setValidatorCompiler(validatorCompiler);
@@ -56,12 +74,19 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
       : answerError(commonRefusals.not_found(), request, reply),
   );
   acceptEmptyJson(app);
+  hangUpWhenClosing(app);
 
   app.register(helmet, { contentSecurityPolicy });
   app.register(multipart, { limits: uploadLimits });
   app.register(swagger, { openapi, transform: jsonSchemaTransform });
   app.register(
     async (api) => {
+      if (!ctx.city.isDemo) await limitByAddress(api, ctx.config);
+      await api.register(compress, {
+        encodings: ['gzip'],
+        threshold: GZIP_FROM_BYTES,
+        globalDecompression: false,
+      });
       for (const route of ctx.features.routes) mountRoute(api, ctx, route);
       api.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
     },

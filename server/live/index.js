@@ -1,0 +1,3 @@
+import { expiry } from '../deadlines/deadlines.js';
+
+export default { deadlines: [expiry('signInCodes'), expiry('signInSends')] };
