@@ -2,6 +2,7 @@
 export const limits = {
   contact: 254,
   name: 80,
+  title: 120,
   addressLabel: 40,
   addressLine: 200,
   accessNote: 120,

@@ -2,7 +2,7 @@ import { newId } from '../db/ids.js';
 import { defineRefusals } from '../refusals.js';
 import { ownerOf } from './accounts.js';
 
-const refuse = defineRefusals({
+export const balanceRefusals = defineRefusals({
   insufficient_points: [422, 'You do not have enough points.', 'ليس لديك نقاط كافية.'],
   insufficient_funds: [422, 'That is more than your balance.', 'المبلغ أكبر من رصيدك.'],
 });
@@ -26,7 +26,8 @@ async function changeBalance({ db }, { userId, unit, change }) {
     .where('userId', '=', userId)
     .where(column, '>=', -change)
     .executeTakeFirst();
-  if (!numUpdatedRows) throw unit === 'points' ? refuse.insufficient_points() : refuse.insufficient_funds();
+  if (!numUpdatedRows)
+    throw unit === 'points' ? balanceRefusals.insufficient_points() : balanceRefusals.insufficient_funds();
 }
 
 // Must run in a transaction. Refuses a move that would take a user below zero.

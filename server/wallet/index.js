@@ -1,35 +1,22 @@
 import { z } from 'zod';
 import { MEMBERS } from '../http/access.js';
-import { instant, pageOf } from '../http/answers.js';
-import { paging } from '../http/fields.js';
+import { pageOf } from '../http/answers.js';
+import { amountMinor, paging } from '../http/fields.js';
 import { TXN_TYPES } from '../ledger/wallet-txns.js';
+import { txnAnswer, walletAnswer } from './answers.js';
+import { leavingHooks } from './leaving.js';
+import { payoutAccountInput, setPayoutAccount } from './payout-account.js';
+import { auditPayouts, finishPayout, payoutPurposes, withdraw } from './payouts.js';
 import { listTxns, showWallet } from './statement.js';
-
-const txnAnswer = z.object({
-  id: z.string(),
-  userId: z.string(),
-  type: z.enum(TXN_TYPES),
-  points: z.int(),
-  amountMinor: z.int(),
-  refId: z.string(),
-  status: z.enum(['pending', 'done', 'failed']),
-  isCorrection: z.boolean(),
-  createdAt: instant,
-});
 
 const routes = [
   {
     method: 'GET',
     url: '/wallet',
-    summary: 'Your balances',
+    summary: 'Your balances and your masked payout account',
     access: MEMBERS,
     allowsPending: true,
-    answer: z.object({
-      userId: z.string(),
-      pointsBalance: z.int(),
-      cashBalanceMinor: z.int(),
-      currency: z.string(),
-    }),
+    answer: walletAnswer,
     handle: (ctx, { user }) => showWallet(ctx, user),
   },
   {
@@ -42,6 +29,29 @@ const routes = [
     answer: pageOf(txnAnswer),
     handle: (ctx, { user, query }) => listTxns(ctx, user, query),
   },
+  {
+    method: 'PUT',
+    url: '/wallet/payout-account',
+    summary: 'Set where your payouts go: an IBAN, an account number or a mobile-money number',
+    access: MEMBERS,
+    allowsPending: true,
+    body: payoutAccountInput,
+    answer: walletAnswer,
+    async handle(ctx, { user, body }) {
+      await setPayoutAccount(ctx, user, body);
+      return showWallet(ctx, user);
+    },
+  },
+  {
+    method: 'POST',
+    url: '/wallet/withdraw',
+    summary: 'Pay out cash from your wallet; a failed payout returns it',
+    access: ['collector', 'provider'],
+    body: z.object({ amountMinor }),
+    answer: txnAnswer,
+    handle: (ctx, { user, body }) => withdraw(ctx, user, body),
+    finish: finishPayout,
+  },
 ];
 
-export default { routes };
+export default { routes, transferPurposes: payoutPurposes, hooks: { ...leavingHooks, audit: auditPayouts } };

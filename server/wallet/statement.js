@@ -1,11 +1,23 @@
+import { maskAccount } from '#core/payout-accounts.js';
+import { isFrozen } from '../cases/cases.js';
 import { presentPage, readPage } from '../db/page.js';
 
 export const findWallet = ({ db }, userId) =>
   db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirst();
 
 export async function showWallet(ctx, user) {
-  const { userId, pointsBalance, cashBalanceMinor } = await findWallet(ctx, user.id);
-  return { userId, pointsBalance, cashBalanceMinor, currency: ctx.city.currency };
+  const wallet = await findWallet(ctx, user.id);
+  return {
+    userId: user.id,
+    pointsBalance: wallet.pointsBalance,
+    cashBalanceMinor: wallet.cashBalanceMinor,
+    currency: ctx.city.currency,
+    payoutAccount: wallet.payoutAccount && {
+      holder: wallet.payoutHolder,
+      account: maskAccount(wallet.payoutAccount),
+    },
+    isUnderReview: await isFrozen(ctx, user.id),
+  };
 }
 
 export const presentTxn = (ctx, txn) => ({

@@ -1,0 +1,92 @@
+import { HUNDREDTHS, challengeGain } from '#core/challenges.js';
+import { presentPage, readPage } from '../db/page.js';
+import { lockRow } from '../db/rows.js';
+import { notify } from '../notices/notify.js';
+import { defineRefusals } from '../refusals.js';
+
+const refuse = defineRefusals({
+  challenge_not_running: [409, 'This challenge is not running now.', 'هذا التحدي غير جارٍ الآن.'],
+});
+
+export const presentTerms = (ctx, { id, title, metric, materialCode, goal, startsAt, endsAt }) => ({
+  id,
+  title,
+  metric,
+  materialCode,
+  goal: goal / HUNDREDTHS,
+  startsAt: ctx.iso(startsAt),
+  endsAt: ctx.iso(endsAt),
+});
+
+const presentChallenge = (ctx, row) => ({
+  ...presentTerms(ctx, row),
+  joined: row.joinedAt !== null,
+  progress: (row.progress ?? 0) / HUNDREDTHS,
+  completedAt: ctx.iso(row.completedAt),
+});
+
+const withEntries = ({ db }, userId) =>
+  db
+    .selectFrom('challenges')
+    .leftJoin('challengeEntries', (join) => join.onRef('challengeId', '=', 'id').on('userId', '=', userId))
+    .selectAll('challenges')
+    .select(['progress', 'joinedAt', 'completedAt']);
+
+const runningAt = (ctx, userId, time) =>
+  withEntries(ctx, userId).where('endsAt', '>', time).where('startsAt', '<=', time);
+
+// Running challenges with the user's progress, soonest to end first. `paging` is { limit, cursor? }.
+export async function listActiveChallenges(ctx, user, paging) {
+  const running = runningAt(ctx, user.id, ctx.clock.now());
+  const page = await readPage(running, paging, { by: 'endsAt', direction: 'asc' });
+  return presentPage(page, (row) => presentChallenge(ctx, row));
+}
+
+export async function listBadges(ctx, user, paging) {
+  const won = withEntries(ctx, user.id).where('completedAt', 'is not', null);
+  return presentPage(await readPage(won, paging, { by: 'completedAt' }), (row) => presentChallenge(ctx, row));
+}
+
+export async function joinChallenge(ctx, user, id) {
+  const { startsAt, endsAt } = await lockRow(ctx, 'challenges', id);
+  const now = ctx.clock.now();
+  if (now < startsAt || now >= endsAt) throw refuse.challenge_not_running();
+  await ctx.db
+    .insertInto('challengeEntries')
+    .values({ challengeId: id, userId: user.id, joinedAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return presentChallenge(ctx, await withEntries(ctx, user.id).where('id', '=', id).executeTakeFirst());
+}
+
+// Only collectedAt decides what a pickup counts for, so a late sync and a later correction both find the
+// same challenges. A correction that drops below the goal takes the badge back.
+export async function advanceChallenges(ctx, collection) {
+  const { userId, collectedAt } = collection;
+  const entered = await runningAt(ctx, userId, collectedAt)
+    .where('joinedAt', '<=', collectedAt)
+    .orderBy('id')
+    .execute();
+
+  for (const challenge of entered) {
+    const gain = challengeGain(challenge, collection);
+    if (!gain) continue;
+    const entry = ctx.db
+      .updateTable('challengeEntries')
+      .where('challengeId', '=', challenge.id)
+      .where('userId', '=', userId);
+    const { progress, completedAt } = await entry
+      .set((eb) => ({ progress: eb('progress', '+', gain) }))
+      .returning(['progress', 'completedAt'])
+      .executeTakeFirst();
+
+    const isReached = progress >= challenge.goal;
+    if (isReached === (completedAt !== null)) continue;
+    await entry.set({ completedAt: isReached ? collectedAt : null }).execute();
+    if (isReached) await notify(ctx, userId, 'challenge_completed', { challengeId: challenge.id });
+  }
+}
+
+export async function eraseEntries({ db }, user) {
+  await db.deleteFrom('challengeEntries').where('userId', '=', user.id).execute();
+}
