@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { maskAccount, parsePayoutAccount } from './payout-accounts.js';
+import { cashProblem, mostCashPoints } from './rewards.js';
+
+test('the most that the app offers to redeem is allowed, and 100 more is not', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 5000 }), (balance) => {
+      const most = mostCashPoints(balance);
+      expect(cashProblem(most, balance)).toBe(balance < 1000 ? 'below_cash_minimum' : undefined);
+      expect(cashProblem(most + 100, balance)).toBeDefined();
+    }),
+  );
+});
+
+test.each([
+  [' gb82 west 1234 5698 7654 32 ', 'GB82WEST12345698765432'],
+  ['IBAN: DE89-3704-0044-0532-0130-00', 'DE89370400440532013000'],
+  ['SA٠٣ ٨٠٠٠ ٠٠٠٠ ٦٠٨٠ ١٠١٦ ٧٥١٩', 'SA0380000000608010167519'],
+  ['+254 (712) 345-678', '+254712345678'],
+  ['021000021 / 000123456', '021000021/000123456'],
+])('the payout account %j is read as %s', (typed, value) => {
+  expect(parsePayoutAccount(typed)).toEqual({ value });
+});
+
+test.each([
+  [' ', 'empty'],
+  ['GB82WEST12345698765433', 'wrong_iban'],
+  ['GB82WEST12345698765423', 'wrong_iban'],
+  ['GB82WEST', 'wrong_iban'],
+  ['12345', 'not_an_account'],
+  ['my account', 'not_an_account'],
+  ['=1+1234567', 'not_an_account'],
+])('the payout account %j is refused as %s', (typed, error) => {
+  expect(parsePayoutAccount(typed)).toEqual({ error });
+});
+
+test('a mask shows four characters, and never more than half', () => {
+  expect(['GB82WEST12345698765432', '123456'].map(maskAccount)).toEqual(['•••• 5432', '•••• 456']);
+});

@@ -1,0 +1,28 @@
+import { newId } from '../db/ids.js';
+import { account } from '../ledger/accounts.js';
+import { moveCash, movePoints, postToLedger } from '../ledger/ledger.js';
+import { recordTxns } from '../ledger/wallet-txns.js';
+
+export const PAYOUT_ACCOUNT = { holder: 'Sample Holder', account: 'GB82WEST12345698765432' };
+
+// Fills a wallet without the pickups that would have earned it, and gives it a payout account.
+export async function funded(city, person, { points = 0, amountMinor = 0, hasAccount = true }) {
+  const refId = newId();
+  const accounts = [account.rewardsFunding, account.user(person.id)];
+  await city.inTransaction(async (ctx) => {
+    await postToLedger(ctx, refId, [movePoints(points, ...accounts), moveCash(amountMinor, ...accounts)]);
+    const type = points ? 'points_earned' : 'collector_fee';
+    await recordTxns(ctx, [{ type, userId: person.id, points, amountMinor, refId }]);
+  });
+  if (hasAccount) await person.put('/wallet/payout-account', PAYOUT_ACCOUNT);
+  return person;
+}
+
+export const residentWith = async (city, points, options) =>
+  funded(city, await city.resident(), { points, ...options });
+
+export const collectorWith = async (city, amountMinor, options) =>
+  funded(city, await city.collector(), { amountMinor, ...options });
+
+// "200", or "422 out_of_stock".
+export const verdict = ({ status, body }) => (status < 300 ? `${status}` : `${status} ${body.code}`);
