@@ -1,0 +1,85 @@
+// Requests and quotes as the resident who asked sees them.
+import { compareQuotes, sortQuotes } from '#core/quote-comparison.js';
+import { ratingOf } from '../accounts/worker-profiles.js';
+import { presentPage, readPage, wholeList } from '../db/page.js';
+import { photoUrl } from '../photos/photos.js';
+import { orNotFound } from '../refusals.js';
+import { presentQuote, presentRequest } from './present.js';
+import { audienceOf, isOpen } from './reach.js';
+
+function ownRequests({ db, clock }, user) {
+  const onOffer = (eb, figure) =>
+    eb
+      .selectFrom('quotes')
+      .select(figure.as('figure'))
+      .whereRef('quotes.requestId', '=', 'serviceRequests.id')
+      .where('quotes.status', '=', 'sent')
+      .where('quotes.windowEnd', '>', clock.now());
+  return db
+    .selectFrom('serviceRequests')
+    .selectAll()
+    .select((eb) => [
+      onOffer(eb, eb.fn.countAll()).as('quoteCount'),
+      onOffer(eb, eb.fn.min('totalMinor')).as('lowestTotalMinor'),
+    ])
+    .where('residentId', '=', user.id);
+}
+
+const presentOwnRequest = (ctx, row) => ({
+  ...presentRequest(ctx, row),
+  residentId: row.residentId,
+  addressId: row.addressId,
+  address: JSON.parse(row.address),
+  providerCount: row.providerCount,
+  quoteCount: row.quoteCount,
+  lowestTotalMinor: row.lowestTotalMinor,
+  bookingId: row.bookingId,
+  repostId: row.repostId,
+});
+
+export async function listOwnRequests(ctx, user, { scope, ...paging }) {
+  const query = ownRequests(ctx, user)
+    .$if(scope === 'active', (all) => all.where(isOpen))
+    .$if(scope === 'past', (all) => all.where('status', '<>', 'open'));
+  return presentPage(await readPage(query, paging), (row) => presentOwnRequest(ctx, row));
+}
+
+export async function showOwnRequest(ctx, user, id) {
+  const row = orNotFound(await ownRequests(ctx, user).where('id', '=', id).executeTakeFirst());
+  // The count matters while the resident waits, and providers may have joined or left since the posting.
+  if (row.status === 'open' && row.quoteCount === 0) row.providerCount = (await audienceOf(ctx, row)).length;
+  return presentOwnRequest(ctx, row);
+}
+
+const quotesWithProviders = ({ db }) =>
+  db
+    .selectFrom('quotes')
+    .innerJoin('users', 'users.id', 'quotes.providerId')
+    .innerJoin('workerProfiles', 'workerProfiles.userId', 'quotes.providerId')
+    .leftJoin('providerRecords', 'providerRecords.userId', 'quotes.providerId')
+    .selectAll('quotes')
+    .select(['name', 'avatarPhotoId', 'starsSum', 'reviewCount', 'backgroundCheckedAt', 'jobsDone']);
+
+const presentOffer = (ctx, row) =>
+  Object.assign(presentQuote(ctx, row), ratingOf(row), {
+    providerName: row.name,
+    providerAvatarUrl: photoUrl(row.avatarPhotoId),
+    backgroundCheckedAt: row.backgroundCheckedAt,
+    jobsDone: row.jobsDone ?? 0,
+  });
+
+// All of a request's quotes in one list, since a ranking cannot be read in pages.
+export async function listQuotes(ctx, user, requestId, { sort }) {
+  const request = await showOwnRequest(ctx, user, requestId);
+  const rows = await quotesWithProviders(ctx)
+    .where('requestId', '=', requestId)
+    .where('quotes.status', '<>', 'withdrawn')
+    .execute();
+  const offers = rows.map((row) => presentOffer(ctx, row));
+  return { ...wholeList(sortQuotes(compareQuotes(offers, request), sort)), request };
+}
+
+export async function showQuote(ctx, user, id) {
+  const row = orNotFound(await quotesWithProviders(ctx).where('quotes.id', '=', id).executeTakeFirst());
+  return { ...presentOffer(ctx, row), request: await showOwnRequest(ctx, user, row.requestId) };
+}
