@@ -1,0 +1,81 @@
+import { button, expect, expectAccessible, field, sheet, test, text } from './support/fixtures.js';
+
+const saved = async (resident) => (await resident.get('/addresses')).items;
+
+test('an address is added with location denied, moved on the map and removed', async ({ open, people }) => {
+  const resident = await people.resident();
+  const page = await open(resident, '/addresses');
+  await button(page, 'Add address').click();
+  await field(page, 'Street and number').fill('4 Sample Lane');
+  await button(page, 'Use my location').click();
+  await expect(text(page, 'Location is off for Greenstoop.')).toBeVisible();
+  await button(page, 'Save address').click();
+  await expect(text(page, 'Place the pin')).toBeVisible();
+  await field(page, 'Coordinates').fill('40,68; -73,94');
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await field(page, 'Floor').fill('2');
+  await expectAccessible(page);
+  await button(page, 'Save address').click();
+
+  await button(page, /4 Sample Lane/).click();
+  expect((await saved(resident))[1]).toMatchObject({ label: 'Work', floor: '2', lat: 40.68, lng: -73.94 });
+  await button(page, 'Map').click({ position: { x: 250, y: 40 } });
+  await button(page, 'Save address').click();
+  await button(page, /4 Sample Lane/).click();
+  const [, moved] = await saved(resident);
+  expect(moved.lat).toBeGreaterThan(40.68);
+  expect(moved.lng).toBeGreaterThan(-73.94);
+
+  await button(page, 'Remove address').click();
+  await button(sheet(page), 'Remove').click();
+  await expect(button(page, /1 Test Street/)).toBeVisible();
+  await expect(button(page, /4 Sample Lane/)).toBeHidden();
+});
+
+test('without the server, lists come from the cache and a half-filled form survives a restart', async ({
+  open,
+  people,
+}) => {
+  const page = await open(await people.resident(), '/addresses');
+  await expect(text(page, '1 Test Street')).toBeVisible();
+  await button(page, 'Add address').click();
+  await field(page, 'Street and number').fill('9 Draft Road');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('1 Test Street');
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/addresses');
+  await expect(text(page, '1 Test Street')).toBeVisible();
+  await expect(text(page, 'You are offline')).toBeVisible();
+  await button(page, 'Add address').click();
+  await expect(field(page, 'Street and number')).toHaveValue('9 Draft Road');
+  await expect(button(page, 'Save address')).toBeDisabled();
+
+  await page.unrouteAll();
+  await expect(button(page, 'Save address')).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(button(page, 'Save address')).toBeDisabled();
+  await page.context().setOffline(false);
+  await expect(button(page, 'Save address')).toBeEnabled();
+});
+
+test('a save whose answer was lost is sent again under the same key, and counts once', async ({
+  open,
+  people,
+}) => {
+  const resident = await people.resident();
+  const page = await open(resident, '/addresses/new');
+  await field(page, 'Street and number').fill('7 Echo Street');
+  await field(page, 'Coordinates').fill('40.7, -73.9');
+
+  let isLost = true;
+  await page.route('**/api/addresses', async (route) => {
+    if (route.request().method() !== 'POST' || !isLost) return route.continue();
+    isLost = false;
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Save address').click();
+  await button(page.getByRole('alert'), 'Try again').click();
+  await expect(text(page, 'Address saved')).toBeVisible();
+  expect((await saved(resident)).map(({ line }) => line)).toEqual(['1 Test Street', '7 Echo Street']);
+});

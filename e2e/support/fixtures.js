@@ -1,0 +1,105 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { sendOverHttp } from '#server/testing/client.js';
+import { peopleOf, samplePhoto } from '#server/testing/people.js';
+import { startServer } from '#server/testing/process.js';
+import { presetDevice } from './browser.js';
+
+export { TEST_PIN } from '#server/testing/people.js';
+export { expect };
+
+export const test = base.extend({
+  // Settings for the server, as in `test.use({ serverEnv: { CURRENCY: 'JPY' } })`.
+  serverEnv: [{}, { option: true }],
+
+  async server({ serverEnv }, use) {
+    const dataDir = await mkdtemp(path.join(tmpdir(), 'greenstoop-e2e-'));
+    const server = await startServer({ DATA_DIR: dataDir, ...serverEnv });
+    await use(server);
+    await server.stop('SIGKILL');
+    await rm(dataDir, { recursive: true });
+  },
+
+  people: ({ server }, use) => use(peopleOf(sendOverHttp(server.origin))),
+
+  // Opens one person's phone: `open(person, '/path', options)`, or `open()` for a stranger's.
+  // Without `at` the browser refuses its location. Other options go to the browser context.
+  async open({ browser, server }, use) {
+    const contexts = [];
+    const faults = [];
+    const isOurs = (url) => url.startsWith(`${server.origin}/`) || /^(data|blob):/.test(url);
+
+    await use(async (person, startAt = '/', { at, language, theme = 'system', ...options } = {}) => {
+      const located = at && {
+        geolocation: { latitude: at.lat, longitude: at.lng },
+        permissions: ['geolocation'],
+      };
+      const context = await browser.newContext({
+        baseURL: server.origin,
+        permissions: [],
+        ...located,
+        ...options,
+      });
+      contexts.push(context);
+      context.on('request', (request) => isOurs(request.url()) || faults.push(`Request to ${request.url()}`));
+      context.on('weberror', (failure) => faults.push(failure.error().stack));
+      context.on(
+        'console',
+        (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()),
+      );
+
+      const page = await context.newPage();
+      const session = person && { token: person.token, userId: person.id };
+      await page.addInitScript(presetDevice, { session, preferences: { language, theme } });
+      await page.goto(startAt);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults, 'page errors and requests beyond our server').toEqual([]);
+  },
+});
+
+export const button = (within, name) => within.getByRole('button', { name, exact: typeof name === 'string' });
+export const heading = (within, name) =>
+  within.getByRole('heading', { name, exact: typeof name === 'string' });
+export const field = (within, name) => within.getByRole('textbox', { name, exact: typeof name === 'string' });
+export const tab = (page, name) => page.getByRole('navigation').getByRole('link', { name });
+export const sheet = (page) => page.getByRole('dialog');
+// Screens that were left stay in the page, hidden.
+export const text = (within, words) => within.getByText(words).filter({ visible: true });
+
+export async function signIn(page, contact) {
+  await field(page, 'Phone or e-mail').fill(contact);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill('123456');
+  await expect(field(page, 'Code')).toBeHidden();
+}
+
+export async function signOut(page) {
+  await tab(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await button(sheet(page), 'Sign out').click();
+  await expect(field(page, 'Phone or e-mail')).toBeVisible();
+}
+
+export async function addPhoto(page, trigger = button(page, 'Add photo')) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), trigger.click()]);
+  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
+}
+
+// Tries again for a moment, because a colour caught in a fade fails the contrast rule.
+export async function expectAccessible(page) {
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+      );
+    expect(serious).toEqual([]);
+  }).toPass({ timeout: 10_000 });
+}

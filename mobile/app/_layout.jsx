@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import { Try } from 'expo-router/build/views/Try';
+import { AppRoot } from '../components/shell/AppRoot';
+import { Crashed } from '../components/shell/Failures';
+import { Guard } from '../components/shell/Guard';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useTheme } from '../styles/theme';
+
+export { Crashed as ErrorBoundary };
+
+const guarded = ({ route, children }) => (
+  <Try catch={Crashed}>
+    <Guard routeName={route.name}>{children}</Guard>
+  </Try>
+);
+
+export default function RootLayout() {
+  const { colors } = useTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <AppRoot>
+      <Stack
+        screenLayout={guarded}
+        screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.page } }}
+      />
+    </AppRoot>
+  );
+}

@@ -1,0 +1,57 @@
+import { limits } from '@greenstoop/core/limits.js';
+import { useTranslation } from 'react-i18next';
+import { PinField } from '../map/PinField';
+import { Chips, Column, Row, Section, TextField } from '../ui';
+import { NAMED_PLACES } from './addressText';
+
+// `form` comes from useAddressForm. `renderPinNote(pin)` draws a line beneath the map.
+export function AddressFields({ form: { draft, update, errors, isReady }, renderPinNote }) {
+  const { t } = useTranslation();
+  if (!isReady) return null;
+
+  const bound = (name, maxLength = limits.accessNote) => ({
+    label: t(`addresses.${name}`),
+    value: draft[name],
+    error: errors[name],
+    maxLength,
+    onChangeText: (text) => update({ [name]: text }),
+  });
+  const names = Object.entries(NAMED_PLACES).map(([name, icon]) => {
+    const label = t(`addresses.labels.${name}`);
+    return { value: label, label, icon };
+  });
+
+  return (
+    <>
+      <TextField
+        {...bound('line', limits.addressLine)}
+        autoComplete="street-address"
+        autoCapitalize="words"
+      />
+      <PinField
+        label={t('addresses.pin')}
+        error={errors.pin}
+        value={draft.pin}
+        onChange={(pin) => update({ pin })}
+      >
+        {draft.pin && renderPinNote?.(draft.pin)}
+      </PinField>
+      <Column gap="sm">
+        <TextField {...bound('label', limits.addressLabel)} />
+        <Chips
+          label={t('addresses.suggested')}
+          options={names}
+          value={draft.label}
+          onChange={(label) => update({ label })}
+        />
+      </Column>
+      <Section title={t('addresses.finding')} hint={t('addresses.privacy')}>
+        <Row align="flex-start">
+          <TextField {...bound('floor')} grow />
+          <TextField {...bound('gate')} grow />
+        </Row>
+        <TextField {...bound('landmark')} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useAddressForm } from '../../hooks/useAddressForm';
+import { useRecord } from '../../hooks/useData';
+import { addressList, removeAddress } from '../../services/api/addresses';
+import { goBack } from '../../utils/navigation';
+import { NotFound } from '../shell/Failures';
+import { Button, ConfirmSheet, Header, RecordScreen, Screen } from '../ui';
+import { AddressFields } from './AddressFields';
+
+function Removal({ address }) {
+  const { t } = useTranslation();
+  const [step, setStep] = useState('closed');
+  // The list reloads when it is next shown; reloading it here would take this screen's address away.
+  const remove = useAction(() => removeAddress(address.id), {
+    success: t('addresses.removed'),
+    refresh: false,
+    onSuccess: () => setStep('removed'),
+  });
+
+  return (
+    <>
+      <Button
+        title={t('addresses.remove')}
+        icon="trash-can-outline"
+        variant="dangerPlain"
+        onPress={() => setStep('asking')}
+      />
+      <ConfirmSheet
+        visible={step === 'asking'}
+        title={t('addresses.removeQuestion', { label: address.label })}
+        text={t('addresses.removeText')}
+        confirmTitle={t('common.remove')}
+        danger
+        busy={remove.isBusy}
+        onConfirm={remove.run}
+        onClose={() => setStep('closed')}
+        onHidden={() => step === 'removed' && goBack()}
+      />
+    </>
+  );
+}
+
+function Editor({ address }) {
+  const { t } = useTranslation();
+  const form = useAddressForm(address, goBack);
+  return (
+    <Screen
+      header={<Header title={t(address ? 'addresses.edit' : 'addresses.new')} />}
+      footer={<Button title={t('addresses.save')} busy={form.isSaving} needsNetwork onPress={form.submit} />}
+    >
+      <AddressFields form={form} />
+      {address && <Removal address={address} />}
+    </Screen>
+  );
+}
+
+export default function AddressScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const addresses = useRecord(addressList);
+  if (id === 'new') return <Editor />;
+  if (!addresses.data)
+    return <RecordScreen query={addresses} header={<Header title={t('addresses.edit')} />} />;
+  const address = addresses.data.items.find((saved) => saved.id === id);
+  return address ? <Editor address={address} /> : <NotFound />;
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { inkOf, radius, themedStyles, useTheme } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+
+export const PIN_SIZE = { width: 38, height: 48 };
+
+// The point of its stem is the place.
+export function Pin({ icon = 'home', color = 'primary', style }) {
+  const styles = useStyles();
+  const fill = { backgroundColor: inkOf(useTheme(), color) };
+  return (
+    <View style={[styles.pin, style]}>
+      <View style={[styles.head, fill]}>
+        <Icon name={icon} size={18} color="card" />
+      </View>
+      <View style={[styles.stem, fill]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  pin: { ...PIN_SIZE, alignItems: 'center', pointerEvents: 'none' },
+  head: {
+    width: PIN_SIZE.width,
+    height: PIN_SIZE.width,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 3,
+    borderColor: colors.card,
+    boxShadow: shadows.float,
+  },
+  stem: { flex: 1, width: 3, marginTop: -3, borderRadius: 2 },
+}));

@@ -1,0 +1,1 @@
+export { PinPad as PinMap } from './PinPad';

@@ -1,0 +1,68 @@
+import { boxAround } from '@greenstoop/core/geo.js';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Circle, Marker } from 'react-native-maps';
+import { radius, useTheme } from '../../styles/theme';
+import { Pin } from './Pin';
+import { useFrame } from './useFrame';
+
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+function toRegion(lat, lng, reachKm) {
+  const { north, south } = boxAround({ lat, lng }, reachKm);
+  return { latitude: lat, longitude: lng, latitudeDelta: north - south, longitudeDelta: north - south };
+}
+
+export function StreetMap({ markers, radiusKm, centre, onPick, label, height = 220 }) {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const map = useRef(null);
+  const { frame, pick } = useFrame({ markers, radiusKm, centre, onPick });
+  const { lat, lng } = frame.centre;
+
+  useEffect(() => {
+    map.current?.animateToRegion(toRegion(lat, lng, frame.reachKm));
+  }, [lat, lng, frame.reachKm]);
+
+  return (
+    <View style={[styles.frame, { height }]}>
+      <MapView
+        ref={map}
+        accessibilityLabel={label ?? t('common.map.name')}
+        style={styles.map}
+        initialRegion={toRegion(lat, lng, frame.reachKm)}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        toolbarEnabled={false}
+        onPress={
+          onPick &&
+          (({ nativeEvent: { coordinate } }) => pick({ lat: coordinate.latitude, lng: coordinate.longitude }))
+        }
+      >
+        {radiusKm > 0 && markers[0] && (
+          <Circle
+            center={toCoordinate(markers[0])}
+            radius={radiusKm * 1000}
+            strokeColor={colors.primary}
+            fillColor={`${colors.primary}1A`}
+          />
+        )}
+        {markers.map((marker, index) => (
+          <Marker
+            key={index}
+            coordinate={toCoordinate(marker)}
+            title={marker.label}
+            centerOffset={{ x: 0, y: -24 }}
+          >
+            <Pin icon={marker.icon} color={marker.color} />
+          </Marker>
+        ))}
+      </MapView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radius.lg, overflow: 'hidden' },
+  map: { flex: 1 },
+});

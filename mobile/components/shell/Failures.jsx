@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { goToStart } from '../../utils/navigation';
+import { Button, EmptyState, Header, Screen } from '../ui';
+
+export function NotFound() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('common.appName')} />}>
+      <EmptyState
+        icon="map-marker-question-outline"
+        title={t('common.notFound.title')}
+        hint={t('common.notFound.hint')}
+        action={{ title: t('common.notFound.action'), onPress: goToStart }}
+      />
+    </Screen>
+  );
+}
+
+export function Crashed({ retry }) {
+  const { t } = useTranslation();
+  function startOver() {
+    goToStart();
+    retry();
+  }
+  return (
+    <Screen header={<Header title={t('common.appName')} back={false} />}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="warning"
+        title={t('common.crash.title')}
+        hint={t('common.crash.hint')}
+        action={{ title: t('common.retry'), icon: 'refresh', onPress: retry }}
+      >
+        <Button title={t('common.notFound.action')} variant="plain" onPress={startOver} />
+      </EmptyState>
+    </Screen>
+  );
+}

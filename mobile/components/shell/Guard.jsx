@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Redirect } from 'expo-router';
+import { Fragment, lazy, Suspense, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppContext } from '../../context/AppContext';
+import { TABS_BY_ROLE } from '../../utils/navigation';
+import { Header, Loaded, Screen } from '../ui';
+
+const SignIn = lazy(() => import('../account/SignInScreen'));
+const Onboarding = lazy(() => import('../account/OnboardingScreen'));
+const AccountOnHold = lazy(() => import('../account/AccountOnHoldScreen'));
+const Operator = lazy(() => import('../account/OperatorScreen'));
+
+const ROLE_FOLDER = /^\((resident|collector|provider)\)\//;
+
+function Starting() {
+  const { t } = useTranslation();
+  const { awaited } = use(AppContext);
+  return (
+    <Screen header={<Header title={t('common.appName')} back={false} />}>
+      <Loaded query={awaited} />
+    </Screen>
+  );
+}
+
+function gateFor({ awaited, user }) {
+  if (awaited) return <Starting />;
+  if (!user) return <SignIn />;
+  if (['suspended', 'deletion_requested'].includes(user.status)) return <AccountOnHold />;
+  if (user.role === 'admin') return <Operator />;
+  return user.role === 'resident' || user.profile ? null : <Onboarding />;
+}
+
+function Turnaway() {
+  return useIsFocused() ? <Redirect href="/" /> : null;
+}
+
+function OnTop({ children }) {
+  return useIsFocused() ? <Suspense>{children}</Suspense> : null;
+}
+
+// Stands in for a route until its user may see it. The address stays, so a link survives signing in.
+export function Guard({ routeName, children }) {
+  const app = use(AppContext);
+  const gate = gateFor(app);
+  if (gate) return <OnTop>{gate}</OnTop>;
+
+  const role = routeName.match(ROLE_FOLDER)?.[1] ?? app.user.role;
+  return role === app.user.role ? <Fragment key={app.user.id}>{children}</Fragment> : <Turnaway />;
+}
+
+export function TabGuard({ routeName, children }) {
+  return TABS_BY_ROLE[use(AppContext).user.role].includes(routeName) ? children : <Turnaway />;
+}

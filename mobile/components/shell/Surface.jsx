@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as Surface } from 'react-native-gesture-handler';

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { photoSource } from '../../services/api/photos';
+import { fonts, radius, useTheme } from '../../styles/theme';
+import { Text } from './Text';
+
+const AVATAR_TONES = ['brand', 'info', 'lime', 'warning'];
+
+// `url` is a photo's URL or id from our server. Without a `label` it is decorative. `style` gives its size.
+export function Photo({ url, label = '', thumb, fit = 'cover', style }) {
+  const backgroundColor = useTheme().colors.sunken;
+  const source = useMemo(() => photoSource(url, thumb), [url, thumb]);
+  return (
+    <Image
+      source={source}
+      alt={label}
+      accessibilityLabel={label}
+      contentFit={fit}
+      recyclingKey={url}
+      style={[{ borderRadius: radius.md, backgroundColor }, style]}
+    />
+  );
+}
+
+const initialsOf = (name) =>
+  name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(([first]) => first)
+    // Keeps two Arabic initials from joining into a word.
+    .join('\u200c')
+    .toUpperCase();
+
+export function Avatar({ name, url, size = 44 }) {
+  const { tones } = useTheme();
+  const shape = { width: size, height: size, borderRadius: size / 2 };
+  if (url) return <Photo url={url} thumb style={shape} />;
+
+  const shown = name ?? '';
+  const tone =
+    AVATAR_TONES[[...shown].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % AVATAR_TONES.length];
+  return (
+    <View
+      aria-hidden
+      style={[shape, { alignItems: 'center', justifyContent: 'center', backgroundColor: tones[tone].tint }]}
+    >
+      <Text
+        color={tone}
+        allowFontScaling={false}
+        style={{ fontFamily: fonts.bold, fontSize: size * 0.36, lineHeight: size * 0.56 }}
+      >
+        {initialsOf(shown)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,146 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Platform, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useOnline } from '../../hooks/useOnline';
+import { uploadPhoto } from '../../services/api/photos';
+import { pickPhoto } from '../../services/photoPicking';
+import { toast } from '../../services/toast';
+import { radius, space, themedStyles, useTheme } from '../../styles/theme';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Photo } from './Photo';
+import { ListRow } from './Rows';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+// Picks, shrinks and uploads one photo, then calls `onPhoto({ id, url })`. Draw `sheet` anywhere.
+export function usePhotoUpload(onPhoto) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const chosen = useRef(null);
+  const upload = useAction(uploadPhoto, { onSuccess: (photo) => onPhoto(photo), refresh: false });
+
+  async function pick(from) {
+    chosen.current = null;
+    const { file, problem } = await pickPhoto(from);
+    if (problem) toast.error(t(`common.photo.${problem}`));
+    if (file) await upload.run(file);
+  }
+
+  const choose = (from) => () => {
+    chosen.current = from;
+    setAsking(false);
+  };
+
+  const sheet = (
+    <Sheet
+      visible={isAsking}
+      title={t('common.photo.add')}
+      onClose={choose(null)}
+      onHidden={() => chosen.current && pick(chosen.current)}
+    >
+      <Column gap="none">
+        <ListRow icon="camera-outline" title={t('common.photo.take')} onPress={choose('camera')} />
+        <ListRow
+          icon="image-outline"
+          tone="info"
+          title={t('common.photo.choose')}
+          onPress={choose('library')}
+        />
+      </Column>
+    </Sheet>
+  );
+
+  // A browser's own file dialog already offers the camera.
+  const start = () => (Platform.OS === 'web' ? pick('library') : setAsking(true));
+  return { start, isBusy: upload.isBusy, sheet };
+}
+
+// `photos` is a list of `{ id, url }`.
+export function PhotoPicker({ photos, onChange, max = 1, ...field }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isOnline = useOnline();
+  const { start, isBusy, sheet } = usePhotoUpload((photo) => onChange([...photos, photo]));
+
+  return (
+    <Field {...field}>
+      <Row wrap>
+        {photos.map((photo, index) => (
+          <View key={photo.id}>
+            <Photo
+              url={photo.url}
+              thumb
+              label={t('common.photo.numbered', { number: index + 1 })}
+              style={styles.tile}
+            />
+            <Touchable
+              label={t('common.photo.remove', { number: index + 1 })}
+              onPress={() => onChange(photos.filter(({ id }) => id !== photo.id))}
+              style={styles.removeTarget}
+            >
+              <View style={styles.remove}>
+                <Icon name="close" size={16} color="onInverse" />
+              </View>
+            </Touchable>
+          </View>
+        ))}
+        {photos.length < max && (
+          <Touchable
+            label={t('common.photo.add')}
+            aria-busy={isBusy}
+            disabled={isBusy || !isOnline}
+            onPress={start}
+            style={[styles.add, photos.length === 0 && styles.wide]}
+          >
+            {isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.primary} />
+            ) : (
+              <Icon
+                name={isOnline ? 'camera-plus-outline' : 'cloud-off-outline'}
+                size={24}
+                color={isOnline ? 'primary' : 'muted'}
+              />
+            )}
+            <Text variant="caption" color={isOnline ? 'primary' : 'muted'} align="center">
+              {t(isOnline ? 'common.photo.add' : 'common.offline.needed')}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+      {sheet}
+    </Field>
+  );
+}
+
+const TILE = 92;
+
+const useStyles = themedStyles(({ colors }) => ({
+  tile: { width: TILE, height: TILE },
+  add: {
+    width: TILE,
+    minHeight: TILE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  wide: { width: '100%' },
+  removeTarget: { position: 'absolute', top: -6, end: -6, padding: 10 },
+  remove: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.inverse,
+  },
+}));

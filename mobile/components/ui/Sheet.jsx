@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, useWindowDimensions } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { MAX_WIDTH, radius, space, themedStyles, useTheme } from '../../styles/theme';
+import { IconButton } from './Button';
+import { Directed } from './Directed';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+// iOS presents one thing at a time: open a picker or another sheet from `onHidden`.
+export function Sheet({ visible, onClose, onHidden, title, text, footer, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const timing = useReducedMotion() ? 1 : 220;
+
+  // A list can hold many sheets; one that was never opened costs nothing.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (visible && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
+
+  return (
+    <Modal
+      isVisible={Boolean(visible)}
+      role="group"
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      avoidKeyboard
+      deviceWidth={width}
+      deviceHeight={height}
+      useNativeDriver={Platform.OS !== 'web'}
+      animationInTiming={timing}
+      animationOutTiming={timing}
+      backdropTransitionInTiming={timing}
+      backdropTransitionOutTiming={timing}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.55}
+      style={styles.modal}
+    >
+      <Directed
+        style={[styles.sheet, { marginTop: top + space.xxl, paddingBottom: Math.max(bottom, space.lg) }]}
+      >
+        <Row style={styles.head}>
+          <Text variant="title" role="heading" aria-level={2} grow>
+            {title}
+          </Text>
+          <IconButton icon="close" variant="outline" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
+          {text ? <Text color="muted">{text}</Text> : null}
+          {children}
+        </ScrollView>
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </Directed>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    flexShrink: 1,
+    alignSelf: 'center',
+    borderTopStartRadius: radius.xl,
+    borderTopEndRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  head: { padding: space.lg, paddingBottom: space.xs },
+  scroll: { flexGrow: 0 },
+  body: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
+}));

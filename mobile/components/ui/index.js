@@ -1,0 +1,24 @@
+// DateField, PhotoPicker and PinMap bring libraries with them: import those by their own paths.
+export { Button, IconButton } from './Button';
+export { Callout } from './Callout';
+export { Card, RowGroup, Section } from './Card';
+export { Checkbox, Chip, Chips, RadioRow, Segmented, SwitchRow } from './Choices';
+export { ConfirmSheet, ReasonSheet } from './ConfirmSheet';
+export { Directed } from './Directed';
+export { Field, TextField } from './Field';
+export { Gradient, Header, HeaderPanel } from './Header';
+export { Icon, IconDisc } from './Icon';
+export { Column, Divider, Row } from './Layout';
+export { PagedList } from './PagedList';
+export { Avatar, Photo } from './Photo';
+export { Pill } from './Pill';
+export { ProgressBar } from './ProgressBar';
+export { Fact, ListRow, Stat, ValueRow } from './Rows';
+export { RecordScreen, Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { Skeleton, SkeletonCards } from './Skeleton';
+export { StarPicker, Stars } from './Stars';
+export { EmptyState, ErrorState, Loaded } from './States';
+export { Text } from './Text';
+export { Timeline } from './Timeline';
+export { Touchable } from './Touchable';

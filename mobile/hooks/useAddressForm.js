@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addressList, saveAddress } from '../services/api/addresses';
+import { refreshData } from '../services/cache';
+import { toast } from '../services/toast';
+import { useAction } from './useAction';
+import { useDraft } from './useDraft';
+
+// Edits `address`, or a new one without it. What is typed survives leaving the form.
+export function useAddressForm(address, onSaved) {
+  const { t } = useTranslation();
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const { draft, update, discard, isReady } = useDraft(`address:${address?.id ?? 'new'}`, {
+    label: address?.label ?? t('addresses.labels.home'),
+    line: address?.line ?? '',
+    floor: address?.floor ?? '',
+    gate: address?.gate ?? '',
+    landmark: address?.landmark ?? '',
+    pin: address ? { lat: address.lat, lng: address.lng } : null,
+  });
+
+  const save = useAction(({ pin, ...fields }) => saveAddress(address?.id, { ...fields, ...pin }), {
+    success: t('addresses.saved'),
+    async onSuccess(saved) {
+      await Promise.all([discard(), refreshData([addressList.path])]);
+      onSaved(saved);
+    },
+  });
+
+  const problems = {
+    label: !draft.label.trim() && t('addresses.labelMissing'),
+    line: !draft.line.trim() && t('addresses.lineMissing'),
+    pin: !draft.pin && t('addresses.pinMissing'),
+  };
+  const isComplete = !Object.values(problems).some(Boolean);
+
+  function submit() {
+    setSubmitted(true);
+    if (isComplete) save.run(draft);
+    else toast.error(t('common.checkFields'));
+  }
+
+  return { draft, update, isReady, errors: wasSubmitted ? problems : {}, submit, isSaving: save.isBusy };
+}

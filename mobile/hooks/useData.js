@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { listQuery, recordQuery } from '../services/api/queries';
+
+// A hidden screen neither polls nor refetches; it catches up when it is shown again.
+function useWhileShown({ pollMs, ...options } = {}) {
+  const refetchInterval = typeof pollMs === 'function' ? ({ state }) => pollMs(state.data) : pollMs;
+  return { subscribed: useIsFocused(), refetchInterval, ...options };
+}
+
+// Options are TanStack's, plus `pollMs`: a number, or a function of the data.
+export const useRecord = (source, options) => useQuery({ ...recordQuery(source), ...useWhileShown(options) });
+
+// For `{ items, nextCursor }`. Adds `items`, the rows of all pages so far.
+export function usePagedList(source, options) {
+  const query = useInfiniteQuery({ ...listQuery(source), ...useWhileShown(options) });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { ...query, items };
+}

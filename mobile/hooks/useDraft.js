@@ -1,0 +1,36 @@
+import { useEffect, useRef, useState } from 'react';
+import { useUser } from '../context/AppContext';
+import { readStored, removeStored, userKey, writeStored } from '../services/storage';
+
+// Form state that is saved on the device as it is typed, per user. Draw the form once `isReady`.
+export function useDraft(name, initial) {
+  const key = userKey(useUser().id, `draft:${name}`);
+  const [loaded, setLoaded] = useState(null);
+  const latest = useRef({});
+
+  useEffect(() => {
+    let isCurrent = true;
+    readStored(key).then((changes) => {
+      if (!isCurrent) return;
+      latest.current = changes ?? {};
+      setLoaded({ key, changes: latest.current });
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [key]);
+
+  // Takes the fields that changed, or a function from the draft to them.
+  function update(change) {
+    const fields = typeof change === 'function' ? change({ ...initial, ...latest.current }) : change;
+    latest.current = { ...latest.current, ...fields };
+    setLoaded({ key, changes: latest.current });
+    return writeStored(key, latest.current);
+  }
+
+  // Forgets the saved copy. What is on screen stays, so that a form does not flash empty as it closes.
+  const discard = () => removeStored(key);
+
+  const isReady = loaded?.key === key;
+  return { draft: { ...initial, ...(isReady && loaded.changes) }, update, discard, isReady };
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { isRightToLeft } from '../localization';
+
+export function useIsRtl() {
+  useTranslation();
+  return isRightToLeft();
+}

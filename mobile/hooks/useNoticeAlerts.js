@@ -1,0 +1,30 @@
+import { SECOND } from '@greenstoop/core/durations.js';
+import { useEffect, useRef } from 'react';
+import { useUser } from '../context/AppContext';
+import { noticeList } from '../services/api/notices';
+import { refreshData } from '../services/cache';
+import { listen } from '../services/deviceNotices';
+import { useRecord } from './useData';
+import { useNotifier } from './useNotifier';
+
+const MAX_AT_ONCE = 3;
+
+// Announces the notices that arrive while the app is open. Older ones wait behind the bell.
+export function useNoticeAlerts() {
+  const { id: userId } = useUser();
+  const { notify } = useNotifier();
+  const { data, isFetchedAfterMount } = useRecord(noticeList, { pollMs: 10 * SECOND });
+  const known = useRef(null);
+
+  useEffect(() => listen(), []);
+
+  useEffect(() => {
+    if (!data || !isFetchedAfterMount) return;
+    const fresh = known.current ? data.items.filter(({ id }) => !known.current.has(id)) : [];
+    known.current = new Set(data.items.map(({ id }) => id));
+    // A notice means that something changed, perhaps on the screen that is open.
+    if (fresh.length > 0) refreshData();
+    const unread = fresh.filter(({ readAt }) => !readAt);
+    for (const { type, payload } of unread.slice(0, MAX_AT_ONCE).reverse()) notify(userId, type, payload);
+  }, [data, isFetchedAfterMount, notify, userId]);
+}

@@ -1,0 +1,9 @@
+export default {
+  title: 'Notifications',
+  bell: 'Notifications, {{unread}} unread',
+  new: 'New',
+  open: 'Open',
+  update: 'You have an update.',
+  empty: 'Nothing yet',
+  emptyHint: 'News of your pickups, quotes and payments arrives here.',
+};

@@ -1,0 +1,44 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import english from './en';
+
+export const languages = {
+  en: { name: 'English', load: async () => english },
+  ar: { name: 'العربية', load: async () => (await import('./arabic')).default },
+};
+
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const ISOLATE_START = '\u2068';
+const ISOLATE_END = '\u2069';
+
+// Each feature words its own notices; they are gathered under `notices.<type>`.
+const withNotices = (features) => ({
+  ...features,
+  notices: Object.assign({}, ...Object.values(features).map((feature) => feature.notices)),
+});
+
+export const i18n = createInstance();
+export const isRightToLeft = () => i18n.language === 'ar';
+
+i18n
+  .use(initReactI18next)
+  .use({
+    type: 'postProcessor',
+    name: 'direction',
+    // A sentence that opens with a Latin name still runs right to left.
+    process: (text) => (text.startsWith(ISOLATE_START) ? RIGHT_TO_LEFT_MARK + text : text),
+  })
+  .init({
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    resources: { en: { translation: withNotices(english) } },
+    postProcess: 'direction',
+    // React escapes text itself. This keeps a value's own direction from reordering an Arabic sentence.
+    interpolation: { escape: (value) => (isRightToLeft() ? ISOLATE_START + value + ISOLATE_END : value) },
+  });
+
+export async function switchLanguage(language) {
+  i18n.addResourceBundle(language, 'translation', withNotices(await languages[language].load()));
+  await i18n.changeLanguage(language);
+}

@@ -1,0 +1,90 @@
+import { DAY, SECOND } from '@greenstoop/core/durations.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { version } from '../package.json';
+import { userKey } from './storage';
+
+export const CONFIG_PATH = '/config';
+
+const KEPT_FOR = 14 * DAY;
+// Android cannot read back a value over 2 MB, and a character can take three bytes.
+const MAX_STORED_CHARACTERS = 600_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: KEPT_FOR,
+      retry: (failures, error) => failures < 1 && ['unreachable', 'server'].includes(error.kind),
+    },
+    // A write fails at once when offline: it must not wait in memory and surprise its user later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+const isPersonal = ({ queryKey }) => queryKey[0] !== CONFIG_PATH;
+
+// Marks answers as old: those on screen load again now, the others when next shown.
+export function refreshData(pathPrefixes) {
+  const isListed = ({ queryKey }) => pathPrefixes.some((prefix) => queryKey[0].startsWith(prefix));
+  return queryClient.invalidateQueries({ predicate: pathPrefixes ? isListed : isPersonal });
+}
+
+function storedForm(query) {
+  const { data } = query.state;
+  const firstPage = data.pages && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  const state = {
+    ...query.state,
+    data: firstPage ?? data,
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+  };
+  return { ...query, state };
+}
+
+// Keeps the newest answers that fit.
+export function serializeBounded({ clientState, ...stamp }) {
+  let room = MAX_STORED_CHARACTERS;
+  const queries = clientState.queries
+    .map(storedForm)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
+}
+
+// Restores one user's answers and keeps them stored. Resolves to the function that forgets them.
+export async function openCache(userId) {
+  let isOpen = true;
+  const persister = createAsyncStoragePersister({
+    key: userKey(userId, 'cache'),
+    // A throttled write can fall due after sign-out.
+    storage: { ...AsyncStorage, setItem: (key, text) => isOpen && AsyncStorage.setItem(key, text) },
+    serialize: serializeBounded,
+    throttleTime: SECOND / 4,
+  });
+  const [stop, restored] = persistQueryClient({
+    queryClient,
+    persister,
+    maxAge: KEPT_FOR,
+    buster: version,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persist) && state.data !== undefined,
+    },
+  });
+  // The library discards a cache that it cannot read; the app then starts from the server.
+  await Promise.allSettled([restored]);
+
+  return function closeCache() {
+    isOpen = false;
+    stop();
+    queryClient.removeQueries({ predicate: isPersonal });
+    return persister.removeClient();
+  };
+}

@@ -1,0 +1,5 @@
+export {
+  deleteItemAsync as removeSecret,
+  getItemAsync as readSecret,
+  setItemAsync as writeSecret,
+} from 'expo-secure-store';
