@@ -1,0 +1,73 @@
+import { logAction } from '../cases/action-log.js';
+import { closeCases } from '../cases/cases.js';
+import { lockWallet } from '../ledger/ledger.js';
+import { announceCollected, payParties } from './credit.js';
+import { lockPickup } from './deadlines.js';
+import { showPickup } from './reading.js';
+import { refuseStatus } from './refusals.js';
+import { tellCollector, tellResident } from './release.js';
+import { savePickup } from './store.js';
+import { checkLines, worthOf } from './weights.js';
+
+export const CONTEST_CASE = 'pickup_contested';
+
+// What a wallet gains or loses. It never goes below zero, and what it could not bear is not asked for later.
+function adjustment({ before, after, paid, balance }) {
+  if (after >= before) return Math.max(0, after - paid);
+  return 0 - Math.min(before - after, balance);
+}
+
+const differences = (before, after) =>
+  after.lines.map(({ materialCode, centiKg, co2Centigrams }) => {
+    const earlier = before.lines.find((line) => line.materialCode === materialCode);
+    return {
+      materialCode,
+      centiKg: centiKg - (earlier?.centiKg ?? 0),
+      co2Centigrams: co2Centigrams - (earlier?.co2Centigrams ?? 0),
+    };
+  });
+
+// The materials named get their new weight, at the pickup's own rates. The others keep theirs.
+export async function correctWeights(ctx, id, items) {
+  const pickup = await lockPickup(ctx, id);
+  if (pickup.status !== 'completed') throw refuseStatus(pickup);
+  const { residentId, collectorId, terms, pointsPaid, feePaidMinor } = pickup;
+  const lines = [...pickup.verified, ...checkLines(items, terms)];
+  const verified = [...new Map(lines.map((line) => [line.materialCode, line])).values()];
+  const [before, after] = [worthOf(ctx, pickup.verified, terms), worthOf(ctx, verified, terms)];
+
+  const wallets = {};
+  for (const userId of [residentId, collectorId].sort()) wallets[userId] = await lockWallet(ctx, userId);
+  const points = adjustment({
+    before: before.points,
+    after: after.points,
+    paid: pointsPaid,
+    balance: wallets[residentId].pointsBalance,
+  });
+  const feeMinor = adjustment({
+    before: before.feeMinor,
+    after: after.feeMinor,
+    paid: feePaidMinor,
+    balance: wallets[collectorId].cashBalanceMinor,
+  });
+
+  await savePickup(ctx, pickup, {
+    verified,
+    centiKg: after.centiKg,
+    pointsPaid: pointsPaid + points,
+    feePaidMinor: feePaidMinor + feeMinor,
+    correctedAt: ctx.clock.now(),
+    contestStatus: pickup.contestStatus && 'corrected',
+  });
+  await payParties(ctx, pickup, { points, feeMinor, isCorrection: true });
+  await announceCollected(ctx, pickup, 0, differences(before, after));
+  await closeCases(ctx, { refId: id, kinds: [CONTEST_CASE], resolution: 'correct' });
+  await tellResident(ctx, pickup, 'corrected', { points });
+  await tellCollector(ctx, pickup, 'corrected', { feeMinor });
+}
+
+export async function correctPickup(ctx, operator, id, { items, note }) {
+  await correctWeights(ctx, id, items);
+  await logAction(ctx, operator, { action: 'pickup.correct', refId: id, note, details: { items } });
+  return showPickup(ctx, operator, id);
+}
