@@ -6,8 +6,12 @@ import { sqlite } from './sqlite.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'greenstoop.sqlite');
 
+const speaking = (dialect) => ({ db: new Kysely({ dialect: dialect.kysely }), dialect });
+
+export const openFile = (file, options) => speaking(sqlite(file, options));
+
 export function openDatabase({ databaseUrl, dataDir }, log) {
-  if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const dialect = databaseUrl ? postgres(databaseUrl, log) : sqlite(sqliteFile(dataDir));
-  return { db: new Kysely({ dialect: dialect.kysely }), dialect };
+  if (databaseUrl) return speaking(postgres(databaseUrl, log));
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return openFile(sqliteFile(dataDir));
 }

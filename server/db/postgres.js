@@ -1,4 +1,4 @@
-import { PostgresDialect } from 'kysely';
+import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 const DEADLOCK = '40P01';
@@ -7,6 +7,17 @@ const CONNECT_TIMEOUT_MS = 10_000;
 // pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// A cursor, so it must run in a transaction.
+async function* streamRows(db, table, batchSize) {
+  await sql`declare streamed cursor for select * from ${sql.table(table)} order by 1`.execute(db);
+  for (;;) {
+    const { rows } = await sql`fetch ${sql.lit(batchSize)} from streamed`.execute(db);
+    if (!rows.length) break;
+    yield* rows;
+  }
+  await sql`close streamed`.execute(db);
+}
 
 export function postgres(connectionString, log) {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
@@ -22,6 +33,8 @@ export function postgres(connectionString, log) {
     lock: (query) => query.forNoKeyUpdate(),
     lockOrSkip: (query) => query.forNoKeyUpdate().skipLocked(),
     isLostRace: (error) => error.code === DEADLOCK,
+    beginSnapshot: 'begin isolation level repeatable read read only',
+    streamRows,
     appendOnly: (table) => [
       `create function "${table}_refuse_change"() returns trigger language plpgsql
         as $$ begin raise exception '${table} is append-only'; end $$`,

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from 'kysely';
 
 const BUSY_TIMEOUT_MS = 10_000;
 
@@ -16,9 +16,9 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-export function sqlite(file) {
-  const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
-  database.pragma('journal_mode = WAL');
+export function sqlite(file, { readonly = false } = {}) {
+  const database = new Database(file, { readonly, timeout: BUSY_TIMEOUT_MS });
+  if (!readonly) database.pragma('journal_mode = WAL');
   // better-sqlite3 falls back to NORMAL whenever it reopens a WAL file.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -36,6 +36,8 @@ export function sqlite(file) {
     lock: (query) => query,
     lockOrSkip: (query) => query,
     isLostRace: () => false,
+    beginSnapshot: 'begin deferred',
+    streamRows: (db, table) => db.selectFrom(table).selectAll().orderBy(sql`1`).stream(),
     appendOnly: (table) =>
       ['update', 'delete'].map(
         (change) => `create trigger "${table}_no_${change}" before ${change} on "${table}"

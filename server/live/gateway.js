@@ -5,8 +5,10 @@ import { StartupError } from '../config.js';
 const CALLS = ['charge', 'refund', 'payout'];
 
 // Gives { gateway, sandbox }: the module's default export, and what its contract tests need.
-export async function loadGatewayModule(path) {
-  const { default: gateway, sandbox } = await import(pathToFileURL(path)).catch((error) => {
+// Another `instance` runs the module afresh, as another process would.
+export async function loadGatewayModule(path, instance = '') {
+  const url = Object.assign(pathToFileURL(path), { search: instance });
+  const { default: gateway, sandbox } = await import(url).catch((error) => {
     throw new StartupError(
       `GATEWAY_MODULE cannot be loaded from ${path}: ${error.message}. Set it to the path of a working ES module.`,
     );

@@ -90,7 +90,7 @@ export const deskRoutes = [
   {
     method: 'POST',
     url: '/admin/payouts/:id/failed',
-    summary: 'Record that the money could not be sent, which returns it to the balance',
+    summary: 'Record that the money could not be sent: a payout returns to the wallet, a refund opens a case',
     body: z.object({ reason: text(limits.reason) }),
     answer: payoutAnswer,
     handle: (ctx, { user, params, body }) => markFailed(ctx, user, params.id, body),

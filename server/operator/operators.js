@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { parseContact } from '../accounts/contacts.js';
 import { findOrCreateUser, lockUser, showUser, updateUser } from '../accounts/users.js';
 import { logAction } from '../cases/action-log.js';
@@ -22,3 +23,6 @@ export const createOperator = (ctx, { contact, name }) =>
     await logAction(ctx, { id }, { action: 'operator.added', refId: id });
     return showUser(ctx, id);
   });
+
+export const activeOperators = ({ db }) =>
+  db.selectFrom('users').selectAll().where('role', '=', sql.lit('admin')).where('status', '=', 'active').execute();

@@ -15,11 +15,6 @@ const refuse = defineRefusals({
     "This payout is on hold. Settle the user's open case first.",
     'هذه الدفعة معلّقة. سوِّ حالة المستخدم المفتوحة أولًا.',
   ],
-  refund_still_owed: [
-    422,
-    'A refund stays owed until it is paid. Pay it another way, then mark it paid.',
-    'يبقى المبلغ المسترد مستحقًا حتى يُدفع. ادفعه بطريقة أخرى ثم سجّله مدفوعًا.',
-  ],
 });
 
 const STATUS_NAMES = { manual: 'waiting', succeeded: 'paid', failed: 'failed' };
@@ -90,6 +85,5 @@ export async function markPaid(ctx, operator, id, { reference, note }) {
 
 export async function markFailed(ctx, operator, id, { reason }) {
   const payout = await findWaiting(ctx, id);
-  if (payout.kind === 'refund') throw refuse.refund_still_owed();
   return settle(ctx, operator, payout, { answer: { status: 'failed', reason }, note: reason });
 }

@@ -1,0 +1,18 @@
+import { StartupError } from '../config.js';
+import { Refusal } from '../refusals.js';
+import { flagOf } from './names.js';
+import { harmless } from './terminal.js';
+
+// The API names a wrong field, which the operator knows as an option.
+function refusalText({ code, message, details }) {
+  const field = code === 'invalid_input' && details.field.split('.')[0];
+  return field ? message.replace(field, `--${flagOf(field)}`) : message;
+}
+
+// What an operator can put right gets a sentence. Anything else is our fault, and keeps its stack.
+export function reportFailure(error) {
+  const isExpected = error instanceof StartupError || error instanceof Refusal || error.syscall;
+  const text = error instanceof Refusal ? refusalText(error) : isExpected ? error.message : error.stack;
+  console.error(text.split('\n').map(harmless).join('\n'));
+  process.exit(1);
+}

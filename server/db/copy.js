@@ -1,0 +1,66 @@
+// Copies a whole city between two databases, of which at least one is SQLite. That end describes the tables.
+import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
+import { migrate } from './migrate.js';
+
+// Both databases limit the values in one statement.
+const MAX_VALUES = 10_000;
+const ROWS_WITH_PHOTOS = 20;
+
+// In the order of their creation, in which a table comes after those that it refers to.
+async function describeTables(db) {
+  const { rows } = await sql`
+    select tables.name, count(*) as width, max(lower(columns.type) = 'blob') as "hasBytes"
+    from sqlite_schema as tables, pragma_table_info(tables.name) as columns
+    where tables.type = 'table' and tables.name not like 'sqlite%'
+      and tables.name not in (${DEFAULT_MIGRATION_TABLE}, ${DEFAULT_MIGRATION_LOCK_TABLE})
+    group by tables.name order by tables.rowid`.execute(db);
+  return rows.map(({ name, width, hasBytes }) => ({
+    name,
+    batchSize: hasBytes ? ROWS_WITH_PHOTOS : Math.floor(MAX_VALUES / width),
+  }));
+}
+
+// Sees one moment, and holds up no writer.
+const inSnapshot = ({ db, dialect }, work) =>
+  db.connection().execute(async (connection) => {
+    await sql.raw(dialect.beginSnapshot).execute(connection);
+    try {
+      return await work(connection);
+    } finally {
+      await sql`rollback`.execute(connection);
+    }
+  });
+
+async function* inBatches(rows, size) {
+  let batch = [];
+  for await (const row of rows) {
+    if (batch.push(row) < size) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length) yield batch;
+}
+
+// The target gets the source's version of the schema, then every row in one transaction, which
+// beforeCommit(db) can still undo by throwing. Gives the number of rows.
+export async function copyDatabase(source, target, beforeCommit) {
+  await migrate(target, source.version);
+  const tables = await describeTables((source.dialect.name === 'sqlite' ? source : target).db);
+
+  return inSnapshot(source, (from) =>
+    target.db.transaction().execute(async (to) => {
+      // Migrations have put default materials and categories there.
+      for (const { name } of tables.toReversed()) await to.deleteFrom(name).execute();
+
+      let rowCount = 0;
+      for (const { name, batchSize } of tables) {
+        for await (const batch of inBatches(source.dialect.streamRows(from, name, batchSize), batchSize)) {
+          await to.insertInto(name).values(batch).execute();
+          rowCount += batch.length;
+        }
+      }
+      await beforeCommit?.(to);
+      return rowCount;
+    }),
+  );
+}

@@ -1,0 +1,110 @@
+// A backup is one SQLite file, whichever database the city runs on, and restores into either.
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { rename, rm, writeFile } from 'node:fs/promises';
+import { sql } from 'kysely';
+import { store } from '../city/stored-values.js';
+import { StartupError } from '../config.js';
+import { connect, placeOf, withIdentity } from '../db/connect.js';
+import { copyDatabase } from '../db/copy.js';
+import { migrate } from '../db/migrate.js';
+import { openFile } from '../db/open.js';
+import { auditLedger } from '../ledger/audit.js';
+import { contextOf } from '../open-city.js';
+
+async function using(database, work) {
+  try {
+    return await work(database);
+  } finally {
+    await database.db.destroy();
+  }
+}
+
+const auditCopy = (ctx, { db, dialect }) => auditLedger({ ...ctx, db, dialect });
+
+const connectToEmpty = (config, log) =>
+  connect(config, log, (database) => {
+    if (!database.city) return database;
+    throw new StartupError(
+      `${placeOf(config)} already holds a city, which is never overwritten. Use a new folder or an empty database.`,
+    );
+  });
+
+// The file gets its name only once it is whole.
+export async function backUp(ctx, file) {
+  if (existsSync(file)) throw new StartupError(`${file} exists already. Choose another name.`);
+  const partial = `${file}.${randomUUID()}.partial`;
+  await writeFile(partial, '', { mode: 0o600 });
+  try {
+    const result = await using(openFile(partial), async (copy) => {
+      // Without a write-ahead log, the file can be read from a disk that cannot be written.
+      await sql`pragma journal_mode = delete`.execute(copy.db);
+      const rows = await copyDatabase(await withIdentity(ctx), copy);
+      return { file, rows, ...(await auditCopy(ctx, copy)) };
+    });
+    await rename(partial, file);
+    return result;
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+async function openBackup(file) {
+  let backup;
+  try {
+    backup = await withIdentity(openFile(file, { readonly: true }));
+    const { rows } = await sql`pragma quick_check(1)`.execute(backup.db);
+    if (rows[0].quick_check !== 'ok') throw new Error('it is damaged');
+    if (!backup.city) throw new Error('it holds no city');
+    return backup;
+  } catch (error) {
+    await backup?.db.destroy();
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(`${file} is not a readable backup: ${error.message}.`);
+  }
+}
+
+export const restore = async (config, file, log) =>
+  using(await openBackup(file), async (backup) =>
+    using(await connectToEmpty(config, log), async (target) => {
+      // The file that a move left behind is a backup too.
+      const forgetMove = (db) => db.deleteFrom('settings').where('name', '=', 'movedTo').execute();
+      const rows = await copyDatabase(backup, target, forgetMove);
+      await migrate(target);
+      const ctx = contextOf({ ...target, city: backup.city }, { config, log });
+      return { restoredTo: placeOf(config), rows, ...(await auditLedger(ctx)) };
+    }),
+  );
+
+// SQLite grants this only while no other process has the file open, and keeps others out from then on.
+async function takeSoleUse({ db }) {
+  try {
+    for (const statement of ['pragma busy_timeout = 500', 'pragma locking_mode = exclusive']) {
+      await sql.raw(statement).execute(db);
+    }
+    await sql`update settings set name = name where name = 'city'`.execute(db);
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new StartupError('The database is in use. Stop the server first, so that no write is left behind.');
+  }
+}
+
+function requireClean({ ok, problems }, end) {
+  if (!ok) throw new StartupError([`Nothing was moved. The audit of ${end} found:`, ...problems].join('\n'));
+}
+
+export async function moveToPostgres(ctx, databaseUrl) {
+  if (ctx.dialect.name !== 'sqlite') {
+    throw new StartupError('DATABASE_URL is set already. Unset it, so that the city in DATA_DIR is the one moved.');
+  }
+  await takeSoleUse(ctx);
+  requireClean(await auditLedger(ctx), 'SQLite');
+
+  return using(await connectToEmpty({ databaseUrl }, ctx.log), async (target) => {
+    const auditTarget = async (db) => requireClean(await auditCopy(ctx, { ...target, db }), 'PostgreSQL');
+    const rows = await copyDatabase(await withIdentity(ctx), target, auditTarget);
+    const movedTo = placeOf({ databaseUrl });
+    await store(ctx, 'movedTo', movedTo);
+    return { movedTo, rows, sqliteAudit: 'clean', postgresAudit: 'clean' };
+  });
+}
