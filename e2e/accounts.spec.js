@@ -121,8 +121,8 @@ test('a revoked token signs out, and signing in again offers to keep the account
   await expect(text(page, 'This account is being deleted')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Keep my account').click();
-  await expect(heading(page, 'Profile')).toBeVisible();
-  await expect(page).toHaveURL('/profile');
+  await expect(tab(page, 'Profile')).toBeVisible();
+  expect((await (await people.signIn(resident.contact)).get('/me')).status).toBe('active');
 });
 
 test('a suspended account sees only that', async ({ open, people }) => {

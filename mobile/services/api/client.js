@@ -8,7 +8,6 @@ import { API_URL } from './baseUrl';
 import { ApiError, toApiError } from './errors';
 
 const http = create({
-  baseURL: API_URL,
   timeout: 15 * SECOND,
   responseType: 'json',
   // A page of HTML from a Wi-Fi sign-in must not pass for our server's yes.
@@ -25,6 +24,7 @@ async function send({ asUser, headers, ...request }) {
   try {
     response = await http.request({
       ...request,
+      baseURL: API_URL,
       headers: { ...headers, ...authorization(signIn), 'Accept-Language': i18n.language },
     });
   } catch (failure) {
