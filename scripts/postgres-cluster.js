@@ -17,8 +17,11 @@ function findPrograms() {
     ...process.env.PATH.split(delimiter),
     ...versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
   ];
-  const found = folders.find((folder) => ['initdb', 'pg_ctl'].every((name) => existsSync(join(folder, name))));
-  if (!found) throw new Error('initdb and pg_ctl were not found. Install PostgreSQL, or put them on the PATH.');
+  const found = folders.find((folder) =>
+    ['initdb', 'pg_ctl'].every((name) => existsSync(join(folder, name))),
+  );
+  if (!found)
+    throw new Error('initdb and pg_ctl were not found. Install PostgreSQL, or put them on the PATH.');
   return found;
 }
 
@@ -47,7 +50,12 @@ export async function startCluster(settings = {}) {
   const run = (program, ...args) =>
     promisify(execFile)(join(programs, program), ['-D', 'data', ...args], { cwd: folder, ...user });
   const port = await freePort();
-  const options = Object.entries({ port, listen_addresses: '127.0.0.1', unix_socket_directories: "''", ...settings })
+  const options = Object.entries({
+    port,
+    listen_addresses: '127.0.0.1',
+    unix_socket_directories: "''",
+    ...settings,
+  })
     .map(([name, value]) => `-c ${name}=${value}`)
     .join(' ');
 
@@ -61,7 +69,14 @@ export async function startCluster(settings = {}) {
     },
   };
   try {
-    await run('initdb', '--username=greenstoop', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
+    await run(
+      'initdb',
+      '--username=greenstoop',
+      '--auth=trust',
+      '--encoding=UTF8',
+      '--no-locale',
+      '--no-sync',
+    );
     await cluster.start();
   } catch (error) {
     await cluster.remove();

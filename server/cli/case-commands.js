@@ -8,7 +8,8 @@ const optionsOfAction = ({ input }) => optionsOf({ properties: input });
 
 function caseText({ actions, ...facts }, city) {
   if (facts.status === 'closed') return recordText(facts, city);
-  const usage = (action) => [action.action, ...optionsOfAction(action).map(({ option }) => option.flags)].join(' ');
+  const usage = (action) =>
+    [action.action, ...optionsOfAction(action).map(({ option }) => option.flags)].join(' ');
   return [
     recordText(facts, city),
     `\nSettle it with "greenstoop cases settle ${facts.id} ACTION --note WHY":`,
@@ -40,4 +41,8 @@ export function addCaseCommands(program) {
     .allowUnknownOption()
     .allowExcessArguments()
     .action(atDesk(settle));
+
+  const pickups = program.command('pickups').description('Read a pickup and correct its weights');
+  routeCommand(pickups, 'show', 'GET /pickups/:id', { summary: 'A pickup with its receipt' });
+  routeCommand(pickups, 'correct', 'POST /admin/pickups/:id/correct');
 }

@@ -12,9 +12,15 @@ export function addCatalogCommands(program) {
   routeCommand(settings, 'show', 'GET /admin/settings', { isDefault: true });
   routeCommand(settings, 'set', 'PATCH /admin/settings');
 
-  commandGroup(program, 'materials', 'Points, minimum weight and CO₂ of each material', ['GET /admin/materials'], {
-    set: 'PATCH /admin/materials/:code',
-  });
+  commandGroup(
+    program,
+    'materials',
+    'Points, minimum weight and CO₂ of each material',
+    ['GET /admin/materials'],
+    {
+      set: 'PATCH /admin/materials/:code',
+    },
+  );
   listAddSet(program, 'categories', 'Kinds of home service');
   listAddSet(program, 'offers', "Partners' offers and their vouchers", {
     vouchers: 'GET /admin/offers/:id/vouchers',

@@ -21,14 +21,16 @@ const { routes } = assembleFeatures({ isDemo: false });
 
 export const routeNamed = (name) => routes.find(({ method, url }) => `${method} ${url}` === name);
 
-export const configFor = (command) => readConfig(process.env, { isDemo: Boolean(command.optsWithGlobals().demo) });
+export const configFor = (command) =>
+  readConfig(process.env, { isDemo: Boolean(command.optsWithGlobals().demo) });
 
 async function actingOperator(ctx, typed) {
   const operators = await activeOperators(ctx);
   if (typed) {
     const { kind, value } = parseContact(typed, ctx.config.phoneCountry);
     const named = operators.find((operator) => operator[kind] === value);
-    if (!named) throw new StartupError(`${value} is not an active operator. "greenstoop operators" lists them.`);
+    if (!named)
+      throw new StartupError(`${value} is not an active operator. "greenstoop operators" lists them.`);
     return named;
   }
   if (operators.length === 1) return operators[0];
@@ -50,7 +52,12 @@ function deskOf(ctx, { as }) {
     const parse = (schema) => schema && parseInput(schema, input);
     if (route.method === 'GET') return route.handle(ctx, { user: READER, params, query: parse(route.query) });
 
-    const request = { user: await actingOperator(ctx, as ?? process.env.OPERATOR), params, body: parse(route.body), file };
+    const request = {
+      user: await actingOperator(ctx, as ?? process.env.OPERATOR),
+      params,
+      body: parse(route.body),
+      file,
+    };
     return performWrite({ ...ctx, gateway: await gatewayOf(ctx) }, route, request);
   }
 

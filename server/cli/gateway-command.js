@@ -10,7 +10,8 @@ const SANDBOX_CALLS = ['arrange', 'settle', 'movedMinor'];
 
 async function operatorsSubject(currency) {
   const path = readEnvironment(gatewayEnvironment, process.env).GATEWAY_MODULE;
-  if (!path) throw new StartupError('Set GATEWAY_MODULE to the module to test, or add --demo for the stand-in.');
+  if (!path)
+    throw new StartupError('Set GATEWAY_MODULE to the module to test, or add --demo for the stand-in.');
   const { gateway, sandbox } = await loadGatewayModule(path);
   if (!SANDBOX_CALLS.every((call) => typeof sandbox?.[call] === 'function')) {
     throw new StartupError(

@@ -3,7 +3,16 @@ import { formatDecimal } from '#core/typed-numbers.js';
 import { flagOf } from './names.js';
 import { harmless } from './terminal.js';
 
-const EDGES = ['top', 'top-mid', 'top-left', 'top-right', 'bottom', 'bottom-mid', 'bottom-left', 'bottom-right'];
+const EDGES = [
+  'top',
+  'top-mid',
+  'top-left',
+  'top-right',
+  'bottom',
+  'bottom-mid',
+  'bottom-left',
+  'bottom-right',
+];
 const RULES = ['left', 'left-mid', 'mid', 'mid-mid', 'right', 'right-mid'];
 const PLAIN = {
   chars: { ...Object.fromEntries([...EDGES, ...RULES].map((part) => [part, ''])), middle: '  ' },

@@ -18,7 +18,9 @@ async function savePhoto(desk, urlOrId, file) {
 }
 
 async function saveIdPhoto(desk, user, file) {
-  const { profile } = await desk.call('GET /admin/users/:userId', { params: { userId: await userIdOf(desk, user) } });
+  const { profile } = await desk.call('GET /admin/users/:userId', {
+    params: { userId: await userIdOf(desk, user) },
+  });
   if (!profile) throw new StartupError('This user has not applied.');
   return savePhoto(desk, profile.idPhotoUrl, file);
 }
@@ -30,7 +32,10 @@ export function addPeopleCommands(program) {
     'applications',
     'Vet collectors and providers',
     ['GET /admin/applications', { hidden: [...notYetKnown, 'idPhotoUrl', 'lat', 'lng'] }],
-    { approve: 'POST /admin/applications/:userId/approve', reject: 'POST /admin/applications/:userId/reject' },
+    {
+      approve: 'POST /admin/applications/:userId/approve',
+      reject: 'POST /admin/applications/:userId/reject',
+    },
   )
     .command('photo <user> <file>')
     .description("Save an applicant's ID photo as a JPEG")
@@ -47,7 +52,9 @@ export function addPeopleCommands(program) {
     .command('add <contact>')
     .description('Make an operator of a contact that has no role yet')
     .requiredOption('--name <text>', 'Shown in the action log (required)')
-    .action(atDesk(({ ctx }, contact, { name }) => createOperator(ctx, parseInput(newOperator, { contact, name }))));
+    .action(
+      atDesk(({ ctx }, contact, { name }) => createOperator(ctx, parseInput(newOperator, { contact, name }))),
+    );
 
   program
     .command('photo <url> <file>')

@@ -21,12 +21,15 @@ function loadSettingsFile(program, command) {
 
 export function buildProgram() {
   const program = new Command('greenstoop')
-    .description(`Run and operate a Greenstoop city. Settings come from the environment and ${SETTINGS_FILE}.`)
+    .description(
+      `Run and operate a Greenstoop city. Settings come from the environment and ${SETTINGS_FILE}.`,
+    )
     .version(version)
     .option('--json', "Print the API's own answer")
     .option('--as <contact>', 'The operator who acts; by default OPERATOR, or the only one')
     .option('--demo', "Work on the demo's database")
     .configureHelp({ showGlobalOptions: true })
+    .helpCommand(false)
     .hook('preAction', loadSettingsFile);
 
   program.commandsGroup('Servers:');
@@ -34,7 +37,11 @@ export function buildProgram() {
     ['serve', 'Run the live city, creating its database on the first start', startLive],
     ['demo', 'Run a sample neighbourhood with stand-in money', startDemo],
   ]) {
-    program.command(name).description(description).option('--api-only', 'Leave out the web app').action(start);
+    program
+      .command(name)
+      .description(description)
+      .option('--api-only', 'Leave out the web app')
+      .action(start);
   }
 
   program.commandsGroup('Day to day:');

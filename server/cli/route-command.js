@@ -20,7 +20,9 @@ export async function userIdOf(desk, typed) {
   const id = typed.trim().toLowerCase();
   if (UUID.test(id)) return id;
   if (!typed.includes('@') && /\p{L}/u.test(typed)) {
-    throw new StartupError('Give the user\'s id, e-mail address or phone number. "greenstoop users --search" finds them.');
+    throw new StartupError(
+      'Give the user\'s id, e-mail address or phone number. "greenstoop users --search" finds them.',
+    );
   }
   const [user] = (await desk.call('GET /admin/users', { input: { search: typed } })).items;
   if (!user) throw new StartupError(`Nobody has the contact ${typed}.`);
@@ -44,7 +46,8 @@ export function routeCommand(parent, name, routeName, { hidden, fixed, summary, 
   for (const { option } of options) command.addOption(option);
 
   const isList = Boolean(route.answer?.shape?.nextCursor);
-  if (isList && route.query) command.option('--limit <number|all>', 'Most rows to show', readLimit, DEFAULT_LIMIT);
+  if (isList && route.query)
+    command.option('--limit <number|all>', 'Most rows to show', readLimit, DEFAULT_LIMIT);
 
   async function work(desk, ...args) {
     const params = {};

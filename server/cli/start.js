@@ -23,7 +23,8 @@ export async function startLive(options) {
   const hints = [
     `Database: ${placeOf(config)} (${ctx.city.currency}, ${ctx.city.timeZone})`,
     !ctx.gateway && 'No GATEWAY_MODULE: checkout is off, and payouts wait for you in "greenstoop payouts".',
-    !(await activeOperators(ctx)).length && 'No operator yet: run "greenstoop operators add CONTACT --name NAME".',
+    !(await activeOperators(ctx)).length &&
+      'No operator yet: run "greenstoop operators add CONTACT --name NAME".',
   ];
   await announce('Greenstoop', ctx, options);
   console.log(hints.filter(Boolean).join('\n'));

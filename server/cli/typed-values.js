@@ -19,7 +19,9 @@ const CAUSES = {
   not_pairs: 'must be pairs such as plastic_pet=2.5',
 };
 
-const YES_OR_NO = new Map(Object.entries({ yes: true, y: true, true: true, no: false, n: false, false: false }));
+const YES_OR_NO = new Map(
+  Object.entries({ yes: true, y: true, true: true, no: false, n: false, false: false }),
+);
 const WALL_CLOCK = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[ T](\d\d?):([0-5]\d))?$/;
 
 const mapped = ({ value, error }, convert) => (error ? { error } : { value: convert(value) });
@@ -42,7 +44,8 @@ function readDay(typed, { ctx }) {
   return value ? { value: value.slice(0, 10) } : { error: 'not_a_day' };
 }
 
-const readMoney = (typed, places, { currency }) => parseMoney(typed.toUpperCase().replace(currency, ''), places);
+const readMoney = (typed, places, { currency }) =>
+  parseMoney(typed.toUpperCase().replace(currency, ''), places);
 
 // The first kind that fits a field's name and JSON Schema reads it. `places` is its scale in the API.
 const KINDS = [
@@ -78,7 +81,10 @@ const KINDS = [
   {
     placeholder: 'yes|no',
     fits: ({ type }) => type === 'boolean',
-    read: (typed) => (YES_OR_NO.has(typed.toLowerCase()) ? { value: YES_OR_NO.get(typed.toLowerCase()) } : { error: 'not_yes_or_no' }),
+    read: (typed) =>
+      YES_OR_NO.has(typed.toLowerCase())
+        ? { value: YES_OR_NO.get(typed.toLowerCase()) }
+        : { error: 'not_yes_or_no' },
   },
   { placeholder: 'day', fits: ({ format }) => format === 'date', read: readDay },
   { placeholder: 'time', fits: ({ format }) => format === 'date-time', read: readTime },
@@ -100,7 +106,10 @@ function readOne(typed, field, ctx, refuse) {
     if (parts.length < 2) refuse(typed, CAUSES.not_pairs);
     const fields = Object.entries(field.properties).slice(0, parts.length);
     return Object.fromEntries(
-      fields.map(([name, schema], index) => [name, readOne(parts[index], fieldOf(name, schema), ctx, refuse)]),
+      fields.map(([name, schema], index) => [
+        name,
+        readOne(parts[index], fieldOf(name, schema), ctx, refuse),
+      ]),
     );
   }
 

@@ -37,7 +37,12 @@ export function sqlite(file, { readonly = false } = {}) {
     lockOrSkip: (query) => query,
     isLostRace: () => false,
     beginSnapshot: 'begin deferred',
-    streamRows: (db, table) => db.selectFrom(table).selectAll().orderBy(sql`1`).stream(),
+    streamRows: (db, table) =>
+      db
+        .selectFrom(table)
+        .selectAll()
+        .orderBy(sql`1`)
+        .stream(),
     appendOnly: (table) =>
       ['update', 'delete'].map(
         (change) => `create trigger "${table}_no_${change}" before ${change} on "${table}"

@@ -59,9 +59,13 @@ async function expectEnd({ gateway, restarted, sandbox }, kind, request, status)
   assert.equal(answer.status, status, `it ended as ${answer.status}, not ${status}`);
   const later = await ask(restarted, kind, request);
   assert.equal(later.status, status, `after a restart the same key gave ${later.status}`);
-  if (status === 'succeeded') assert.equal(later.ref, answer.ref, 'after a restart the same key gave another ref');
+  if (status === 'succeeded')
+    assert.equal(later.ref, answer.ref, 'after a restart the same key gave another ref');
 
-  const [moved, owed] = [await sandbox.movedMinor(kind, request), status === 'succeeded' ? request.amountMinor : 0];
+  const [moved, owed] = [
+    await sandbox.movedMinor(kind, request),
+    status === 'succeeded' ? request.amountMinor : 0,
+  ];
   assert.equal(moved, owed, `${moved} minor units moved, not ${owed}`);
 }
 

@@ -95,7 +95,9 @@ function requireClean({ ok, problems }, end) {
 
 export async function moveToPostgres(ctx, databaseUrl) {
   if (ctx.dialect.name !== 'sqlite') {
-    throw new StartupError('DATABASE_URL is set already. Unset it, so that the city in DATA_DIR is the one moved.');
+    throw new StartupError(
+      'DATABASE_URL is set already. Unset it, so that the city in DATA_DIR is the one moved.',
+    );
   }
   await takeSoleUse(ctx);
   requireClean(await auditLedger(ctx), 'SQLite');

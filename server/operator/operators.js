@@ -25,4 +25,9 @@ export const createOperator = (ctx, { contact, name }) =>
   });
 
 export const activeOperators = ({ db }) =>
-  db.selectFrom('users').selectAll().where('role', '=', sql.lit('admin')).where('status', '=', 'active').execute();
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('role', '=', sql.lit('admin'))
+    .where('status', '=', 'active')
+    .execute();
