@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { printDocument, shareDocument } from '../../services/documents';
+import { materialLook } from '../../utils/catalogue';
+import { Button, Card, Column, Divider, Fact, IconDisc, Row, Text, ValueRow } from '../ui';
+import { receiptDocument } from './receiptDocument';
+import { receiptWords } from './receiptWords';
+
+function Line({ materialCode, name, points, figures, zeroReason }) {
+  return (
+    <Column gap="sm">
+      <Row>
+        <IconDisc {...materialLook(materialCode)} size={36} />
+        <Text variant="strong" grow>
+          {name}
+        </Text>
+        <Text variant="strong" color={zeroReason ? 'muted' : 'brand'} align="end">
+          {points}
+        </Text>
+      </Row>
+      <Row gap="sm" align="flex-start">
+        {figures.map(({ label, value }) => (
+          <Column key={label} gap="none" grow accessible>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+            <Text>{value}</Text>
+          </Column>
+        ))}
+      </Row>
+      {zeroReason && <Fact icon="information-outline" color="warning" text={zeroReason} />}
+      <Divider />
+    </Column>
+  );
+}
+
+const Rows = ({ rows }) => (
+  <Column gap="xs">
+    {rows.map((row) => (
+      <ValueRow key={row.label} {...row} />
+    ))}
+  </Column>
+);
+
+// The same for both sides. Only the collector's answer carries the fee.
+export function PickupReceipt({ pickup }) {
+  const { t } = useTranslation();
+  const words = receiptWords(pickup, { t, format: useFormat() });
+  const print = useAction(() => printDocument(receiptDocument(words)), { refresh: false });
+  const share = useAction(() => shareDocument(receiptDocument(words)), { refresh: false });
+
+  return (
+    <Card>
+      <Row justify="space-between" align="baseline">
+        <Text variant="heading" role="heading" aria-level={2}>
+          {words.title}
+        </Text>
+        <Text variant="small" color="muted">
+          {words.reference}
+        </Text>
+      </Row>
+      {words.lines.map((line) => (
+        <Line key={line.materialCode} {...line} />
+      ))}
+      <Rows rows={words.totals} />
+      <Divider />
+      <Rows rows={words.facts} />
+      <Row gap="sm">
+        <Button
+          variant="tinted"
+          small
+          grow
+          icon="printer-outline"
+          title={t('pickup.receipt.print')}
+          busy={print.isBusy}
+          onPress={() => print.run()}
+        />
+        <Button
+          variant="tinted"
+          small
+          grow
+          icon="share-variant-outline"
+          title={t('pickup.receipt.share')}
+          busy={share.isBusy}
+          onPress={() => share.run()}
+        />
+      </Row>
+    </Card>
+  );
+}
