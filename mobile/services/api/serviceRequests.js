@@ -1,0 +1,9 @@
+import { api } from './client';
+
+// `scope` is active or past.
+export const requestList = (scope) => ({ path: '/service-requests', params: { scope }, persist: true });
+export const requestRecord = (id) => ({ path: `/service-requests/${id}`, persist: true });
+
+export const postRequest = (request) => api.post('/service-requests', request);
+export const cancelRequest = (id) => api.post(`/service-requests/${id}/cancel`);
+export const repostRequest = (id) => api.post(`/service-requests/${id}/repost`);
