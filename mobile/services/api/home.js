@@ -1,0 +1,1 @@
+export const homeRecord = { path: '/home', persist: true };

@@ -1,0 +1,24 @@
+import { api } from './client';
+import { storeRecord } from './queries';
+
+export const pickupRecord = (id) => ({ path: `/pickups/${id}`, persist: true });
+export const activePickups = { path: '/pickups', params: { scope: 'active' }, persist: true };
+export const pastPickups = { path: '/pickups', params: { scope: 'past' }, persist: true };
+export const slotList = { path: '/pickups/slots', persist: true };
+export const coverageAt = ({ lat, lng }) => ({ path: '/pickups/coverage', params: { lat, lng } });
+export const collectorPosition = (id) => ({ path: `/pickups/${id}/position` });
+
+// Once stored, a pickup and its handover code open without a connection.
+export function storePickup(pickup) {
+  storeRecord(pickupRecord(pickup.id), pickup);
+  return pickup;
+}
+
+const step = (name) => (id, body) => api.post(`/pickups/${id}/${name}`, body).then(storePickup);
+
+export const bookPickup = (booking) => api.post('/pickups', booking).then(storePickup);
+export const cancelPickup = step('cancel');
+export const reschedulePickup = step('reschedule');
+export const issueNewCode = step('new-code');
+export const rateCollector = step('rate');
+export const contestWeights = step('contest');
