@@ -53,6 +53,11 @@ export function openExistingCity(config) {
   if (isMissingFile(config)) throw noCity;
   return connect(config, log, async (database) => {
     if (!database.city) throw noCity;
+    if (config.isDemo && !database.city.isDemo) {
+      throw new StartupError(
+        `${placeOf(config)} is a live city. Unset DATA_DIR and DATABASE_URL for --demo.`,
+      );
+    }
     if (database.version < LATEST_VERSION) {
       throw new StartupError('This database is from an older release. Start the server once to upgrade it.');
     }

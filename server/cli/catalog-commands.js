@@ -1,4 +1,4 @@
-import { commandGroup, routeCommand } from './route-command.js';
+import { commandGroup, refuseUnknownVerb, routeCommand } from './route-command.js';
 
 const listAddSet = (program, name, description, others) =>
   commandGroup(program, name, description, [`GET /admin/${name}`], {
@@ -9,6 +9,7 @@ const listAddSet = (program, name, description, others) =>
 
 export function addCatalogCommands(program) {
   const settings = program.command('settings').description('Fees, tax, slot hours and limits');
+  settings.hook('preSubcommand', refuseUnknownVerb);
   routeCommand(settings, 'show', 'GET /admin/settings', { isDefault: true });
   routeCommand(settings, 'set', 'PATCH /admin/settings');
 

@@ -63,9 +63,18 @@ export function routeCommand(parent, name, routeName, { hidden, fixed, summary, 
   return command.action(atDesk(work, asText ?? (isList ? listWithHint : recordText)));
 }
 
+// Without this, a misspelt command would be taken as an argument of the default one.
+export function refuseUnknownVerb(group, chosen) {
+  const [verb] = group.args;
+  if (verb && !verb.startsWith('-') && verb !== chosen.name()) {
+    const verbs = group.commands.map((command) => command.name()).join(', ');
+    group.error(`error: unknown command '${verb}'. "${group.name()}" has: ${verbs}.`);
+  }
+}
+
 // A command that only holds others. Alone, it lists.
 export function commandGroup(program, name, description, [listRoute, listSettings], others) {
-  const group = program.command(name).description(description);
+  const group = program.command(name).description(description).hook('preSubcommand', refuseUnknownVerb);
   routeCommand(group, 'list', listRoute, { ...listSettings, isDefault: true });
   for (const [verb, routeName] of Object.entries(others)) routeCommand(group, verb, routeName);
   return group;
