@@ -1,7 +1,9 @@
 import { DAY } from '#core/durations.js';
+import { eraseActionNotes } from '../cases/action-log.js';
 import { closeCases, openCase, openCases } from '../cases/cases.js';
 import { lockCurrent } from '../deadlines/deadlines.js';
 import { runHooks } from '../hooks.js';
+import { eraseStoredAnswers } from '../http/idempotency.js';
 import { defineRefusals } from '../refusals.js';
 import { endAllSessions } from './sessions.js';
 import { lockUser, selectUser, showUser, updateUser } from './users.js';
@@ -56,11 +58,12 @@ export async function requestDeletion(ctx, { id }) {
 
 async function erase(ctx, user) {
   const { db } = ctx;
+  await eraseActionNotes(ctx, user);
+  await eraseStoredAnswers(ctx, user);
   await runHooks(ctx, 'eraseAccount', user);
-  for (const table of ['sessions', 'addresses', 'workerProfiles', 'idempotencyKeys']) {
+  for (const table of ['sessions', 'addresses', 'workerProfiles']) {
     await db.deleteFrom(table).where('userId', '=', user.id).execute();
   }
-  await db.updateTable('operatorActions').set({ note: null }).where('refId', '=', user.id).execute();
   await closeDeletionCase(ctx, user, 'erased');
   const nobody = { name: null, phone: null, email: null, avatarPhotoId: null, statusBeforeDeletion: null };
   await updateUser(ctx, user.id, { ...nobody, erasedAt: ctx.clock.now() });

@@ -60,3 +60,11 @@ export function outcomeRecord(key, route, { user, params, body, file }) {
     },
   };
 }
+
+// Answers that were given to other people can name this user too.
+export async function eraseStoredAnswers({ db }, user) {
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where((eb) => eb('userId', '=', user.id).or('outcome', 'like', `%${user.id}%`))
+    .execute();
+}
