@@ -1,8 +1,18 @@
 // What points can be spent on. Each check gives the code of the first rule that says no, or undefined.
 import { POINTS_PER_MAJOR_UNIT } from './money.js';
+import { parseDecimal, plainDigits } from './typed-numbers.js';
 
 export const MIN_CASH_POINTS = 1000;
 export const MIN_DONATION_POINTS = 100;
+
+// Points are whole, so a mark before three digits can only group thousands.
+export function parsePoints(text) {
+  const { value, error } = parseDecimal(
+    plainDigits(text).replace(/(\d)[.,](?=\d{3}\s*$|\d{3}[.,])/g, '$1'),
+    0,
+  );
+  return error ? { error: error === 'empty' ? error : 'not_points' } : { value };
+}
 
 export function cashProblem(points, balance) {
   if (points < MIN_CASH_POINTS) return 'below_cash_minimum';

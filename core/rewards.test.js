@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { maskAccount, parsePayoutAccount } from './payout-accounts.js';
-import { cashProblem, mostCashPoints } from './rewards.js';
+import { cashProblem, mostCashPoints, parsePoints } from './rewards.js';
 
 test('the most that the app offers to redeem is allowed, and 100 more is not', () => {
   fc.assert(
@@ -33,6 +33,12 @@ test.each([
   ['=1+1234567', 'not_an_account'],
 ])('the payout account %j is refused as %s', (typed, error) => {
   expect(parsePayoutAccount(typed)).toEqual({ error });
+});
+
+test('points are read however their thousands are marked, and must be whole', () => {
+  for (const typed of ['1200', '1,200', '1.200', ' 1 200 ', '١٬٢٠٠'])
+    expect(parsePoints(typed)).toEqual({ value: 1200 });
+  for (const typed of ['12.5', '-100', '1e3']) expect(parsePoints(typed)).toEqual({ error: 'not_points' });
 });
 
 test('a mask shows four characters, and never more than half', () => {

@@ -6,5 +6,5 @@ export const impactSummaryAnswer = weightsAnswer.extend({ pickups: z.int() });
 
 export const impactAnswer = impactSummaryAnswer.extend({
   materials: z.array(weightsAnswer.extend({ materialCode: z.string() })).describe('Heaviest first'),
-  months: z.array(weightsAnswer.extend({ month: z.string() })).describe('The last twelve, oldest first'),
+  months: z.array(weightsAnswer.extend({ month: z.string() })).describe('The last six, oldest first'),
 });

@@ -1,4 +1,5 @@
 import { impactAnswer } from './answers.js';
+import { auditImpact } from './audit.js';
 import { addToImpact, eraseImpact, showImpact } from './totals.js';
 
 const routes = [
@@ -12,4 +13,4 @@ const routes = [
   },
 ];
 
-export default { routes, hooks: { collected: addToImpact, eraseAccount: eraseImpact } };
+export default { routes, hooks: { collected: addToImpact, eraseAccount: eraseImpact, audit: auditImpact } };

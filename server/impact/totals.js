@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { toCo2Kg, toKg } from '#core/weights.js';
 import { cityDate } from '../city/time.js';
 
-const MONTHS_SHOWN = 12;
+const MONTHS_SHOWN = 6;
 const NOTHING = { centiKg: 0, co2Centigrams: 0, pickups: 0 };
 const COLUMNS = Object.keys(NOTHING);
 

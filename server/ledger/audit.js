@@ -5,7 +5,7 @@ import { account } from './accounts.js';
 import { BALANCE_COLUMNS } from './ledger.js';
 import { CASH_BALANCE_TYPES } from './wallet-txns.js';
 
-const MAX_PROBLEMS_PER_CHECK = 100;
+export const MAX_PROBLEMS_PER_CHECK = 100;
 
 // Describes each account starting with `prefix` whose ledger balance differs from what `expected` says.
 // `expected` is SQL that selects (account, amount) rows, any number per account.
