@@ -1,1 +1,24 @@
-export default {};
+export default {
+  title: 'التحديات',
+  active: { title: 'الجارية', empty: 'لا تحديات الآن', emptyHint: 'تظهر التحديات الجديدة هنا وفي الرئيسية.' },
+  badges: { title: 'الأوسمة', empty: 'لا أوسمة بعد', emptyHint: 'انضم إلى تحدٍّ وابلغ هدفه لتنال وسامًا.' },
+  goals: {
+    kg_total: 'أعد تدوير {{goal}} من أي مادة',
+    pickups: 'أتمم {{goal}}',
+    material_kg: '{{material}}: أعد تدوير {{goal}}',
+  },
+  pickups_zero: '{{count}} عملية جمع',
+  pickups_one: 'عملية جمع واحدة',
+  pickups_two: 'عمليتي جمع',
+  pickups_few: '{{count}} عمليات جمع',
+  pickups_many: '{{count}} عملية جمع',
+  pickups_other: '{{count}} عملية جمع',
+  progress: '{{progress}} من {{goal}}',
+  ends: 'ينتهي {{when}}',
+  join: 'انضم',
+  joinNamed: 'انضم إلى {{title}}',
+  joined: 'انضممت. ستُحسب عملية الجمع القادمة.',
+  earned: 'نلت الوسام في {{date}}',
+  rule: 'تُحسب عمليات الجمع منذ لحظة انضمامك، بالأوزان الموثّقة عند بابك.',
+  notices: { challenge_completed: 'بلغت هدف أحد التحديات ونلت وسامه.' },
+};

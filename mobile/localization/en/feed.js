@@ -1,1 +1,34 @@
-export default {};
+export default {
+  title: 'Community',
+  subtitle: 'Wins and tips from your city',
+  empty: 'No posts yet',
+  emptyHint: 'Be the first to share a win.',
+  photoBy: 'Photo by {{name}}',
+  like: 'Like. Likes: {{likes}}',
+  unlike: 'Unlike. Likes: {{likes}}',
+  new: {
+    title: 'New post',
+    audience: 'Everyone in the community sees it',
+    text: 'Your post',
+    placeholder: 'Share a win or a tip',
+    length: '{{length}} of {{max}}',
+    impact: 'Add my impact card',
+    publish: 'Post',
+    done: 'Posted',
+  },
+  delete: {
+    action: 'Delete',
+    question: 'Delete this post?',
+    text: 'It disappears for everyone, and cannot be brought back.',
+    confirm: 'Delete post',
+    done: 'Post deleted',
+  },
+  report: {
+    action: 'Report',
+    question: 'Report this post?',
+    text: 'The operator will look at it, and you will not see it again. Its author is not told who reported it.',
+    confirm: 'Send report',
+    done: 'Thank you. The post was reported.',
+  },
+  notices: { post_removed: 'The operator removed one of your posts after it was reported.' },
+};

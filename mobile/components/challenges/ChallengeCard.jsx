@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { joinChallenge } from '../../services/api/challenges';
+import { materialLook } from '../../utils/catalogue';
+import { Button, Card, Column, Fact, IconDisc, Pill, ProgressBar, Row, Text } from '../ui';
+
+const LOOKS = {
+  kg_total: { icon: 'scale', tone: 'brand' },
+  pickups: { icon: 'truck-outline', tone: 'lime' },
+};
+const BADGE = { icon: 'medal', tone: 'warning' };
+
+function Standing({ challenge: { id, title, joined, endsAt, completedAt }, progressText }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const join = useAction(joinChallenge, { success: t('challenges.joined') });
+
+  if (completedAt) {
+    return (
+      <Row>
+        <Pill tone="warning" icon="check" text={t('challenges.earned', { date: format.date(completedAt) })} />
+      </Row>
+    );
+  }
+  return (
+    <Row justify="space-between">
+      <Fact icon="clock-outline" text={t('challenges.ends', { when: format.relative(endsAt) })} />
+      {joined ? (
+        <Text variant="label">{progressText}</Text>
+      ) : (
+        <Button
+          small
+          variant="tinted"
+          icon="plus"
+          title={t('challenges.join')}
+          label={t('challenges.joinNamed', { title })}
+          busy={join.isBusy}
+          needsNetwork
+          onPress={() => join.run(id)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function ChallengeCard({ challenge }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { title, metric, materialCode, goal, progress, joined, completedAt } = challenge;
+  const goalText = metric === 'pickups' ? t('challenges.pickups', { count: goal }) : format.kg(goal);
+  const progressText = t('challenges.progress', { progress: format.number(progress), goal: goalText });
+
+  return (
+    <Card>
+      <Row>
+        <IconDisc {...(completedAt ? BADGE : (LOOKS[metric] ?? materialLook(materialCode)))} />
+        <Column gap="none" grow>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" color="muted">
+            {t(`challenges.goals.${metric}`, {
+              goal: goalText,
+              material: materialCode && format.material(materialCode),
+            })}
+          </Text>
+        </Column>
+      </Row>
+      {joined && <ProgressBar value={progress / goal} label={`${title}: ${progressText}`} />}
+      <Standing challenge={challenge} progressText={progressText} />
+    </Card>
+  );
+}

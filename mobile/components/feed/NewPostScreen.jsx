@@ -1,0 +1,84 @@
+import { limits } from '@greenstoop/core/limits.js';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useRecord } from '../../hooks/useData';
+import { useDraft } from '../../hooks/useDraft';
+import { impactRecord } from '../../services/api/impact';
+import { createPost } from '../../services/api/posts';
+import { Button, Card, Header, Screen, SwitchRow, TextField } from '../ui';
+import { PhotoPicker } from '../ui/PhotoPicker';
+import { ImpactCard } from './ImpactCard';
+
+export default function NewPostScreen() {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const params = useLocalSearchParams();
+  const impact = useRecord(impactRecord, { enabled: role === 'resident' }).data;
+  const { draft, update, discard, isReady } = useDraft('post', {
+    text: '',
+    photos: [],
+    includeImpact: Boolean(params.impact),
+  });
+  const publish = useAction(createPost, {
+    success: t('feed.new.done'),
+    async onSuccess() {
+      await discard();
+      router.dismissTo('/feed');
+    },
+  });
+
+  const hasImpact = impact?.kg > 0;
+  const post = {
+    text: draft.text.trim(),
+    photoId: draft.photos[0]?.id,
+    includeImpact: hasImpact && draft.includeImpact,
+  };
+
+  return (
+    <Screen
+      header={<Header title={t('feed.new.title')} subtitle={t('feed.new.audience')} />}
+      footer={
+        <Button
+          title={t('feed.new.publish')}
+          disabled={!Object.values(post).some(Boolean)}
+          busy={publish.isBusy}
+          needsNetwork
+          onPress={() => publish.run(post)}
+        />
+      }
+    >
+      {isReady && (
+        <>
+          <TextField
+            multiline
+            label={t('feed.new.text')}
+            placeholder={t('feed.new.placeholder')}
+            hint={t('feed.new.length', { length: draft.text.length, max: limits.post })}
+            maxLength={limits.post}
+            value={draft.text}
+            onChangeText={(text) => update({ text })}
+          />
+          <PhotoPicker
+            optional
+            label={t('common.photo.name')}
+            photos={draft.photos}
+            onChange={(photos) => update({ photos })}
+          />
+          {hasImpact && (
+            <Card gap="sm">
+              <SwitchRow
+                icon="leaf"
+                title={t('feed.new.impact')}
+                value={draft.includeImpact}
+                onChange={(includeImpact) => update({ includeImpact })}
+              />
+              {draft.includeImpact && <ImpactCard impact={impact} />}
+            </Card>
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

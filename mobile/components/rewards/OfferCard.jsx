@@ -1,0 +1,66 @@
+import { offerProblem } from '@greenstoop/core/rewards.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { Button, Card, Column, IconDisc, Pill, Row, Text } from '../ui';
+
+const LOW_STOCK = 10;
+
+export function OfferTitle({ offer, tone = 'lime' }) {
+  return (
+    <Row align="flex-start">
+      <IconDisc icon="ticket-percent-outline" tone={tone} />
+      <Column gap="none" grow>
+        <Text variant="small" color="muted">
+          {offer.partnerName}
+        </Text>
+        <Text variant="strong">{offer.title}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function OfferCard({ offer, wallet, onRedeem }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const problem = offerProblem(offer, wallet.pointsBalance, format.today());
+  const isGone = problem && problem !== 'insufficient_points';
+
+  return (
+    <Card>
+      <OfferTitle offer={offer} tone={isGone ? 'neutral' : 'lime'} />
+      <Row gap="sm" wrap>
+        {isGone ? (
+          <Pill tone="danger" text={t(`rewards.offers.${problem}`)} />
+        ) : (
+          <Pill
+            icon="calendar-outline"
+            text={t('rewards.offers.until', { date: format.date(offer.expiresAt) })}
+          />
+        )}
+        {!isGone && offer.stock <= LOW_STOCK && (
+          <Pill tone="warning" text={t('rewards.offers.left', { stock: offer.stock })} />
+        )}
+      </Row>
+      <Row>
+        <Column gap="none" grow>
+          <Text variant="heading" color={problem ? 'muted' : 'primary'}>
+            {format.points(offer.pointsCost)}
+          </Text>
+          {problem && !isGone && (
+            <Text variant="small" color="muted">
+              {t('rewards.toGo', { points: format.points(offer.pointsCost - wallet.pointsBalance) })}
+            </Text>
+          )}
+        </Column>
+        <Button
+          small
+          title={t('rewards.offers.redeem')}
+          label={t('rewards.offers.redeemNamed', { title: offer.title })}
+          disabled={Boolean(problem) || wallet.isUnderReview}
+          needsNetwork
+          onPress={() => onRedeem(offer)}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../context/AppContext';
+import { space } from '../../styles/theme';
+import { Card, Column, ListRow, Pill, Text } from '../ui';
+
+const ICONS = {
+  points_earned: 'recycle',
+  points_redeemed_cash: 'bank-transfer-out',
+  points_offer: 'ticket-percent-outline',
+  points_donated: 'hand-heart-outline',
+  collector_fee: 'truck-outline',
+  service_payment: 'toolbox-outline',
+  service_earning: 'toolbox-outline',
+  withdrawal: 'bank-transfer-out',
+  refund: 'cash-refund',
+};
+const STATUS_TONES = { pending: 'warning', failed: 'danger' };
+
+export function TxnRow({ txn: { type, points, amountMinor, status, isCorrection, createdAt } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isIncoming = (points || amountMinor) > 0;
+  const hasFailed = status === 'failed';
+
+  const figures = (
+    <Column gap="xxs" align="flex-end">
+      <Text
+        variant="strong"
+        color={hasFailed ? 'muted' : isIncoming ? 'brand' : 'text'}
+        style={hasFailed && styles.struck}
+      >
+        {points ? format.points(points, { signed: true }) : format.money(amountMinor, { signed: true })}
+      </Text>
+      {status !== 'done' && <Pill tone={STATUS_TONES[status]} text={t(`wallet.statuses.${status}`)} />}
+    </Column>
+  );
+
+  return (
+    <Card accessible style={styles.card}>
+      <ListRow
+        icon={ICONS[type]}
+        tone={isIncoming ? 'brand' : 'neutral'}
+        title={t(`wallet.types.${isCorrection ? 'correction' : type}`, { amount: format.money(amountMinor) })}
+        subtitle={format.dateTime(createdAt)}
+        end={figures}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xxs },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,1 @@
+export const impactRecord = { path: '/impact', persist: true };
