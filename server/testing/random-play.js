@@ -149,7 +149,8 @@ export async function startPlay(city) {
       const booking = pick((await resident.get('/bookings?limit=3')).items, which);
       if (!booking) return;
       const step =
-        (oddity % 3 > 0 && USUAL_BOOKING_STEP[booking.status]) || pick(['dispute', 'dispute', ...Object.keys(BOOKING_STEPS)], which);
+        (oddity % 3 > 0 && USUAL_BOOKING_STEP[booking.status]) ||
+        pick(['dispute', 'dispute', ...Object.keys(BOOKING_STEPS)], which);
       const isProviders = ['start', 'complete'].includes(step) || (step === 'cancel' && oddity % 2);
       const person = isProviders ? providers.find(({ id }) => id === booking.provider.id) : resident;
       if (await send(person, `/bookings/${booking.id}/${step}`, { reason: 'Not as agreed' })) {
