@@ -1,7 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../components/ui';
+import CollectorJobs from '../../components/collector/CollectorJobs';
+import { useUser } from '../../context/AppContext';
+
+const JOBS_BY_ROLE = { collector: CollectorJobs };
 
 export default function Jobs() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.tabs.jobs')} />}></Screen>;
+  const RoleJobs = JOBS_BY_ROLE[useUser().role];
+  return RoleJobs ? <RoleJobs /> : null;
 }

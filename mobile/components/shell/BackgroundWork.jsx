@@ -1,7 +1,11 @@
+import { lazy, Suspense } from 'react';
+import { useUser } from '../../context/AppContext';
 import { useNoticeAlerts } from '../../hooks/useNoticeAlerts';
+
+const CollectorWork = lazy(() => import('../collector/CollectorWork'));
 
 // What runs for a signed-in user whichever screen is open. Remounted for each user.
 export function BackgroundWork() {
   useNoticeAlerts();
-  return null;
+  return <Suspense>{useUser().role === 'collector' && <CollectorWork />}</Suspense>;
 }

@@ -1,0 +1,167 @@
+import { toKg } from '@greenstoop/core/weights.js';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig, useFormat } from '../../context/AppContext';
+import { serverNow } from '../../services/api/config';
+import { changeDoor } from '../../services/outbox';
+import { space } from '../../styles/theme';
+import { afterKey, itemsOf, readWeights } from '../../utils/weighing';
+import { Button, Header, Row, Screen, Stat } from '../ui';
+import { SyncNote } from './JobParts';
+import { Keypad } from './Keypad';
+import { AddMaterialSheet, DoubtSheet, LeaveOutSheet } from './WeighSheets';
+import { WeightRow } from './WeightRow';
+
+// `change` gets the material's typed state; giving nothing removes the material.
+const changeWeight = (job, materialCode, change) =>
+  changeDoor(job, ({ weights }) => {
+    const changed = { ...weights, [materialCode]: change(weights?.[materialCode] ?? { text: '' }) };
+    return { weights: Object.fromEntries(Object.entries(changed).filter(([, typed]) => typed)) };
+  });
+
+export function Totals({ kg, points, feeMinor }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Row align="flex-start" gap="xs">
+      <Stat value={format.kg(kg)} label={t('collector.weigh.total')} />
+      <Stat value={format.number(points)} label={t('collector.weigh.points')} />
+      <Stat value={format.money(feeMinor)} label={t('collector.weigh.fee')} />
+    </Row>
+  );
+}
+
+export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { door } = entry;
+  const { lines, ...totals } = readWeights(job, door.weights, useConfig().minorDigits);
+  const [selectedCode, setSelectedCode] = useState(
+    (lines.find((line) => !line.isDone) ?? lines[0]).materialCode,
+  );
+  // A sheet keeps its line while it slides away.
+  const [sheet, setSheet] = useState({ line: lines[0] });
+  const scroller = useRef(null);
+  const offsets = useRef({});
+
+  const selected = lines.find(({ materialCode }) => materialCode === selectedCode) ?? lines[0];
+  const next = lines.find((line) => !line.isDone && line !== selected);
+  const addable = job.rates.filter(({ code }) => !lines.some(({ materialCode }) => materialCode === code));
+  const sheetProps = (name) => ({
+    visible: sheet.name === name,
+    line: sheet.line,
+    onClose: () => setSheet({ line: sheet.line }),
+  });
+
+  const scrollTo = (code) => scroller.current?.scrollTo({ y: (offsets.current[code] ?? 0) - space.md });
+  function select(code) {
+    setSelectedCode(code);
+    scrollTo(code);
+  }
+
+  function answerSheet(materialCode, typed, thenSelect) {
+    changeWeight(job, materialCode, () => typed);
+    setSheet({ line: sheet.line });
+    select(
+      thenSelect ??
+        (lines.find((line) => !line.isDone && line.materialCode !== materialCode) ?? sheet.line).materialCode,
+    );
+  }
+
+  function proceed() {
+    const doubtful = lines.find((line) => line.isDoubtful);
+    if (doubtful) return setSheet({ name: 'doubt', line: doubtful });
+    if (next) return select(next.materialCode);
+    // A completion that is sent again with a corrected code keeps its first time.
+    const collectedAt = door.collectedAt ?? new Date(serverNow()).toISOString();
+    changeDoor(job, () => ({ collectedAt }));
+    onComplete({ pickupId: job.id, code: door.code, items: itemsOf(lines), collectedAt });
+  }
+
+  const footer = (
+    <>
+      <Totals {...totals} />
+      <Keypad
+        onKey={(key) =>
+          isFinishing ||
+          changeWeight(job, selected.materialCode, ({ text = '' }) => ({ text: afterKey(text, key) }))
+        }
+      />
+      <Button
+        title={
+          next
+            ? t('collector.weigh.next', { material: format.material(next.materialCode) })
+            : t('collector.weigh.complete')
+        }
+        variant={next ? 'tinted' : 'primary'}
+        icon={next ? 'arrow-down' : 'check'}
+        busy={isFinishing}
+        disabled={!selected.isDone || (!next && totals.kg === 0)}
+        onPress={proceed}
+      />
+    </>
+  );
+  const subtitle = t(door.isCodeChecked ? 'collector.weigh.codeChecked' : 'collector.weigh.codeSaved');
+
+  return (
+    <Screen
+      header={<Header title={t('collector.weigh.title')} subtitle={subtitle} />}
+      footer={footer}
+      scrollRef={scroller}
+    >
+      {entry.problem && <SyncNote job={job} entry={entry} />}
+      {lines.map((line) => (
+        <WeightRow
+          key={line.materialCode}
+          line={line}
+          maxKg={job.maxKg}
+          isSelected={line === selected}
+          onSelect={() => setSelectedCode(line.materialCode)}
+          onType={(text) => changeWeight(job, line.materialCode, () => ({ text }))}
+          onLeaveOut={() =>
+            line.estimate
+              ? setSheet({ name: 'leaveOut', line })
+              : changeWeight(job, line.materialCode, () => null)
+          }
+          onLayout={({ nativeEvent }) => {
+            const isNew = !(line.materialCode in offsets.current);
+            offsets.current[line.materialCode] = nativeEvent.layout.y;
+            if (isNew && line === selected) scrollTo(line.materialCode);
+          }}
+        />
+      ))}
+      {addable.length > 0 && (
+        <Button
+          title={t('collector.weigh.add')}
+          icon="plus"
+          variant="outline"
+          onPress={() => setSheet({ ...sheet, name: 'add' })}
+        />
+      )}
+      {!door.isCodeChecked && !loss && (
+        <Button
+          title={t('collector.weigh.changeCode')}
+          variant="plain"
+          onPress={() => changeDoor(job, () => ({ code: null }))}
+        />
+      )}
+      {!loss && <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />}
+
+      <AddMaterialSheet
+        {...sheetProps('add')}
+        materials={addable}
+        onAdd={(code) => answerSheet(code, { text: '' }, code)}
+      />
+      <LeaveOutSheet
+        {...sheetProps('leaveOut')}
+        onReason={(leftOutReason) => answerSheet(sheet.line.materialCode, { leftOutReason })}
+      />
+      <DoubtSheet
+        {...sheetProps('doubt')}
+        onAnswer={(centiKg) =>
+          answerSheet(sheet.line.materialCode, { text: String(toKg(centiKg)), confirmed: centiKg })
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { toKg } from '@greenstoop/core/weights.js';
+import { useTranslation } from 'react-i18next';
+import { Platform, Pressable, TextInput } from 'react-native';
+import { useFormat } from '../../context/AppContext';
+import { fonts, radius, space, themedStyles, useTheme } from '../../styles/theme';
+import { materialLook } from '../../utils/catalogue';
+import { Button, Card, Column, IconDisc, Row, Text } from '../ui';
+
+// What the line is worth, or why not: { text, color }.
+function remarkOn(line, maxKg, { t, format }) {
+  const { error, leftOutReason, zeroReason, material, centiKg, points } = line;
+  if (error === 'too_heavy')
+    return { color: 'danger', text: t('collector.weigh.tooHeavy', { kg: format.kg(maxKg) }) };
+  if (error) return { color: 'danger', text: t(`common.invalid.${error}`) };
+  if (leftOutReason) {
+    return {
+      color: 'warning',
+      text: t('collector.weigh.leftOut', { reason: t(`collector.reasons.${leftOutReason}`) }),
+    };
+  }
+  if (zeroReason === 'below_minimum') {
+    return { color: 'warning', text: t('collector.weigh.belowMinimum', { kg: format.kg(material.minKg) }) };
+  }
+  if (centiKg) return { color: 'brand', text: format.points(points, { signed: true }) };
+  return { color: 'muted', text: t('collector.weigh.rate', { points: format.points(material.pointsPerKg) }) };
+}
+
+// The field takes a real keyboard and pasting too, but leaves the phone's keyboard closed.
+export function WeightRow({ line, maxKg, isSelected, onSelect, onType, onLeaveOut, onLayout }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const styles = useStyles();
+  const name = format.material(line.materialCode);
+  const remark = remarkOn(line, maxKg, { t, format });
+  const removal = line.estimate ? t('collector.weigh.leaveOut') : t('common.remove');
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={onSelect} onLayout={onLayout}>
+      <Card selected={isSelected} gap="none" style={styles.card}>
+        <Row>
+          <IconDisc {...materialLook(line.materialCode)} size={40} />
+          <Column gap="none" grow>
+            <Text variant="strong">{name}</Text>
+            <Text variant="small" color="muted">
+              {line.estimate
+                ? t('collector.weigh.estimate', { kg: format.kg(toKg(line.estimate)) })
+                : t('collector.weigh.added')}
+            </Text>
+          </Column>
+          <Row gap="xs" style={[styles.box, isSelected && styles.selectedBox]}>
+            <TextInput
+              aria-label={t('collector.weigh.field', { material: name })}
+              aria-invalid={Boolean(line.error)}
+              value={line.text}
+              placeholder={line.leftOutReason ? '–' : '0'}
+              placeholderTextColor={colors.muted}
+              inputMode="none"
+              showSoftInputOnFocus={false}
+              caretHidden={Platform.OS !== 'web'}
+              maxLength={12}
+              maxFontSizeMultiplier={1.2}
+              onFocus={onSelect}
+              onChangeText={onType}
+              style={styles.input}
+            />
+            <Text variant="label" color="muted" maxFontSizeMultiplier={1.2} style={styles.unit}>
+              {t('collector.weigh.kg')}
+            </Text>
+          </Row>
+        </Row>
+        <Row justify="space-between" style={styles.foot}>
+          <Text variant="label" color={remark.color} role={line.error ? 'alert' : undefined}>
+            {remark.text}
+          </Text>
+          {!line.leftOutReason && (
+            <Button
+              small
+              variant="plain"
+              title={removal}
+              label={`${removal}: ${name}`}
+              style={styles.removal}
+              onPress={onLeaveOut}
+            />
+          )}
+        </Row>
+      </Card>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  card: { padding: space.md, paddingBottom: 0 },
+  box: { width: 122, paddingHorizontal: space.sm, borderRadius: radius.sm, backgroundColor: colors.sunken },
+  selectedBox: { backgroundColor: tones.brand.tint },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: 50,
+    padding: 0,
+    fontFamily: fonts.bold,
+    fontSize: 24,
+    color: colors.text,
+    textAlign: 'center',
+    // The card shows the focus.
+    ...Platform.select({ web: { outlineStyle: 'none' } }),
+  },
+  unit: { flexShrink: 0 },
+  foot: { minHeight: 44, paddingStart: space.xs },
+  removal: { marginEnd: -space.sm },
+}));

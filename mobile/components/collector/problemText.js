@@ -1,0 +1,1 @@
+export const problemTitle = ({ code }, t) => t([`collector.problems.${code}`, 'collector.problems.other']);
