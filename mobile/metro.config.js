@@ -4,6 +4,8 @@ const { writeIconSubset } = require('./bundling/iconSubset');
 
 async function describeBundling() {
   const config = getDefaultConfig(__dirname);
+  // The address is compiled into the code, and Metro's cache would keep an old one.
+  config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL}`;
   // Development keeps every icon, so that a new one shows without a restart.
   const iconFiles = process.env.NODE_ENV === 'production' ? await writeIconSubset() : new Map();
 

@@ -3,6 +3,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import process from 'node:process';
 import { apiClient, sendOverHttp } from '../../../server/testing/client.js';
 import { peopleOf } from '../../../server/testing/people.js';
 import { startServer } from '../../../server/testing/process.js';
