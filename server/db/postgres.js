@@ -2,11 +2,23 @@ import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 const DEADLOCK = '40P01';
+// The classes of error after which PostgreSQL hangs up.
+const CONNECTION_ENDED = /^(57P|08)/;
 const CONNECT_TIMEOUT_MS = 10_000;
 
 // pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// The error arrives before the socket closes, and in between the pool would lend the connection again.
+class Client extends pg.Client {
+  query(text, values) {
+    return super.query(text, values).catch((error) => {
+      if (CONNECTION_ENDED.test(error.code)) this.end();
+      throw error;
+    });
+  }
+}
 
 // A cursor, so it must run in a transaction.
 async function* streamRows(db, table, batchSize) {
@@ -20,7 +32,7 @@ async function* streamRows(db, table, batchSize) {
 }
 
 export function postgres(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({ Client, connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   // An unheard error event would end the process when the database restarts.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => {});
