@@ -5,8 +5,6 @@ import { HOUR } from '#core/durations.js';
 const POLL_MS = 20;
 const PATIENCE_MS = 60_000;
 
-export const PAYOUT_ACCOUNT = { holder: 'Sample Holder', account: 'GB82WEST12345698765432' };
-
 // Gives the first truthy result of look().
 export async function waitFor(what, look) {
   for (const started = Date.now(); Date.now() - started < PATIENCE_MS; await sleep(POLL_MS)) {

@@ -5,8 +5,9 @@ import { apiClient, sendOverHttp } from '../server/testing/client.js';
 import { GREENSTOOP, commandWith } from '../server/testing/command.js';
 import { startMailServer } from '../server/testing/mail-server.js';
 import { TEST_PIN, uploadPhoto } from '../server/testing/people.js';
+import { PAYOUT_ACCOUNT } from '../server/testing/wallets.js';
 import { requireCleanAudit } from './books.js';
-import { PAYOUT_ACCOUNT, collectAluminium } from './journeys.js';
+import { collectAluminium } from './journeys.js';
 
 export async function liveCity(stage) {
   const mail = await startMailServer();

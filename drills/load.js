@@ -2,7 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { sendOverHttp } from '../server/testing/client.js';
 import { TEST_PIN, peopleOf } from '../server/testing/people.js';
-import { PAYOUT_ACCOUNT, bookCleaning, collectAluminium, waitFor } from './journeys.js';
+import { PAYOUT_ACCOUNT } from '../server/testing/wallets.js';
+import { bookCleaning, collectAluminium, waitFor } from './journeys.js';
 
 const HOUSEHOLDS = 6;
 const MAX_POSTS = 50;

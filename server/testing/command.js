@@ -25,3 +25,7 @@ export function commandWith(env, cwd = tmpdir()) {
   }
   return { attempt, text, json: async (...args) => JSON.parse(await text(...args, '--json')) };
 }
+
+// The command, on the database of a test's city.
+export const commandFor = ({ ctx: { config } }) =>
+  commandWith({ DATA_DIR: config.dataDir, DATABASE_URL: config.databaseUrl });

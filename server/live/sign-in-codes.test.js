@@ -1,0 +1,155 @@
+import { expect, test } from 'vitest';
+import { DAY, MINUTE } from '#core/durations.js';
+import { runAllDue } from '../deadlines/deadlines.js';
+import { liveCity, liveSettings, smsGateway } from '../testing/live-city.js';
+
+const ADA = 'ada@example.org';
+const ARABIC = { 'accept-language': 'ar' };
+
+const ask = (city, contact = ADA, headers) =>
+  city.stranger.attempt.post('/auth/request-code', { contact }, headers);
+const verify = async (city, code, contact = ADA) =>
+  (await city.stranger.attempt.post('/auth/verify', { contact, code })).status;
+const another = (code) => (code === '000000' ? '000001' : '000000');
+
+async function mailedCode(city) {
+  await ask(city);
+  return city.mail.codeFor(ADA);
+}
+
+const signInRows = async ({ ctx }) => [
+  ...(await ctx.db.selectFrom('signInCodes').selectAll().execute()),
+  ...(await ctx.db.selectFrom('signInSends').selectAll().execute()),
+];
+
+test('a mailed code signs its own contact in, once, even when sent twice at a time', async () => {
+  const city = await liveCity();
+  const code = await mailedCode(city);
+  await ask(city, 'eve@example.org');
+  expect(await verify(city, code, 'eve@example.org')).toBe(401);
+  const statuses = await Promise.all([verify(city, code, ' Ada@Example.org'), verify(city, code)]);
+  expect(statuses.sort()).toEqual([200, 401]);
+});
+
+test('a code lasts ten minutes, and a new one replaces it', async () => {
+  const city = await liveCity();
+  const late = await mailedCode(city);
+  city.pass(10 * MINUTE);
+  expect(await verify(city, late)).toBe(401);
+
+  const [first, second] = [await mailedCode(city), await mailedCode(city)];
+  city.pass(10 * MINUTE - 1);
+  expect([await verify(city, first), await verify(city, second)]).toEqual([401, 200]);
+});
+
+test.each([
+  [4, 200],
+  [5, 401],
+])('after %i wrong tries at two processes, the right code gives %i', async (tries, status) => {
+  const settings = await liveSettings();
+  const processes = [await liveCity({ settings }), await liveCity({ settings })];
+  const code = await mailedCode(processes[0]);
+  await Promise.all(Array.from({ length: tries }, (_, index) => verify(processes[index % 2], another(code))));
+  expect(await verify(processes[1], code)).toBe(status);
+});
+
+test('a contact gets five codes in ten minutes across processes, and twenty a day', async () => {
+  const settings = await liveSettings();
+  const [city, twin] = [await liveCity({ settings }), await liveCity({ settings })];
+  for (let sent = 0; sent < 5; sent++) await ask(sent % 2 ? twin : city);
+  expect(await ask(twin)).toMatchObject({
+    status: 429,
+    body: { code: 'too_many_codes', retryInMinutes: 10 },
+  });
+
+  for (let window = 0; window < 4; window++) {
+    city.pass(11 * MINUTE);
+    await Promise.all(Array.from({ length: 7 }, () => ask(city)));
+  }
+  expect(city.mail.messages).toHaveLength(20);
+  city.pass(DAY);
+  expect((await ask(city)).status).toBe(200);
+});
+
+test.each([
+  ['loopback', ['203.0.113.1', '203.0.113.2'], 200],
+  ['loopback', ['203.0.113.1', '198.51.100.9, 203.0.113.1'], 429],
+  ['loopback', ['2001:db8::1', '2001:db8::2'], 429],
+  ['', ['203.0.113.1', '203.0.113.2'], 429],
+])('with TRUSTED_PROXIES=%j and one code an address, %j ends in %i', async (proxies, addresses, status) => {
+  const city = await liveCity({ env: { TRUSTED_PROXIES: proxies, CODES_PER_ADDRESS: '1' } });
+  await ask(city, ADA, { 'x-forwarded-for': addresses[0] });
+  expect((await ask(city, 'eve@example.org', { 'x-forwarded-for': addresses[1] })).status).toBe(status);
+});
+
+test('neither code nor contact is stored, and the rows expire', async () => {
+  const city = await liveCity();
+  const code = await mailedCode(city);
+  const values = (await signInRows(city)).flatMap(Object.values).filter((value) => typeof value === 'string');
+  expect(values.join()).not.toMatch(new RegExp(`${code}|example|127\\.0`));
+  city.pass(DAY);
+  await runAllDue(city.ctx);
+  expect(await signInRows(city)).toEqual([]);
+});
+
+test("the mail is in the caller's language", async () => {
+  const city = await liveCity();
+  await ask(city);
+  await ask(city, ADA, ARABIC);
+  const [english, arabic] = city.mail.messages;
+  expect(english.raw).toContain('From: Greenstoop <codes@example.org>');
+  expect([english.text, arabic.text]).toEqual([
+    expect.stringContaining('10 minutes'),
+    expect.stringContaining('دقائق'),
+  ]);
+});
+
+test('a text goes out as JSON, in one Arabic SMS, and its code signs in', async () => {
+  const sms = await smsGateway();
+  const city = await liveCity({ env: { ...sms.env, SMS_AUTHORIZATION: 'Bearer key' } });
+  await ask(city, '07400 123456', ARABIC);
+  const [{ headers, body }] = sms.requests;
+  const { to, text } = JSON.parse(body);
+  expect([to, headers.authorization, headers['content-type']]).toEqual([
+    '+447400123456',
+    'Bearer key',
+    'application/json',
+  ]);
+  expect(text).toMatch(/^رمز.{1,67}$/);
+  expect(await verify(city, text.match(/\d{6}/)[0], '+447400123456')).toBe(200);
+});
+
+test('a text goes out as a form, to the countries that are served', async () => {
+  const sms = await smsGateway();
+  const env = { ...sms.env, SMS_BODY: 'To={to}&From=City&Body={text}', SMS_COUNTRIES: 'gb, ie' };
+  const city = await liveCity({ env });
+  expect((await ask(city, '+1 212 555 0123')).body.code).toBe('country_not_served');
+  await ask(city, '+353 85 012 3456');
+  expect(sms.requests.map(({ body }) => Object.fromEntries(new URLSearchParams(body)))).toEqual([
+    { To: '+353850123456', From: 'City', Body: expect.stringMatching(/^\d{6} is your/) },
+  ]);
+});
+
+test('a kind of contact that cannot be reached is told to use the other', async () => {
+  const byMail = await liveCity();
+  const byText = await liveCity({ env: { ...(await smsGateway()).env, SMTP_URL: '' } });
+  expect(await ask(byMail, '+447400123456')).toMatchObject({
+    status: 422,
+    body: { code: 'phone_not_served' },
+  });
+  expect(await ask(byText)).toMatchObject({ status: 422, body: { code: 'email_not_served' } });
+});
+
+test('a failed delivery is refused, and logged without the contact', async () => {
+  const sms = Object.assign(await smsGateway(), { status: 401 });
+  const city = await liveCity({ env: sms.env });
+  for (const contact of ['unknown@example.org', '+447400123456']) {
+    expect(await ask(city, contact)).toMatchObject({ status: 503, body: { code: 'code_not_sent' } });
+  }
+  const [mailLine, smsLine] = city.logged;
+  expect([mailLine, smsLine]).toEqual([
+    expect.stringContaining('no such user'),
+    expect.stringContaining('answered 401'),
+  ]);
+  expect(city.logged.join()).not.toMatch(/example\.org|7400123456/);
+});

@@ -1,0 +1,101 @@
+import { expect, test } from 'vitest';
+import { MINUTE } from '#core/durations.js';
+import { openCase } from '../cases/cases.js';
+import { testCity } from '../testing/city.js';
+import { liveCity } from '../testing/live-city.js';
+import { PAYOUT_ACCOUNT, residentWith, verdict } from '../testing/wallets.js';
+
+async function cityWithPayout() {
+  const city = await liveCity();
+  await city.addOperator();
+  const [operator, resident] = [await city.operator(), await residentWith(city, 3000)];
+  const redeem = () => resident.post('/rewards/cash', { points: 1000 });
+  const { id } = await redeem();
+  const mark = (outcome, body) => operator.attempt.post(`/admin/payouts/${id}/${outcome}`, body);
+  const freeze = () =>
+    openCase(city.ctx, {
+      kind: 'heavy_resident',
+      refId: resident.id,
+      userId: resident.id,
+      freezesUser: true,
+    });
+  return { city, operator, resident, id, redeem, mark, freeze };
+}
+
+test('a payout marked paid is done, once, and logged', async () => {
+  const { operator, resident, id, mark } = await cityWithPayout();
+  expect((await operator.get('/admin/payouts')).items).toMatchObject([
+    { id, status: 'waiting', amountMinor: 1000, currency: 'GBP', ...PAYOUT_ACCOUNT },
+  ]);
+  const twice = await Promise.all([1, 2].map(() => mark('paid', { reference: 'BANK-1' })));
+  expect(twice.map(verdict).sort()).toEqual(['200', '409 payout_not_waiting']);
+  expect(verdict(await mark('failed', { reason: 'Too late' }))).toBe('409 payout_not_waiting');
+
+  expect((await resident.get('/wallet/transactions')).items[0]).toMatchObject({ id, status: 'done' });
+  expect((await operator.get('/admin/payouts')).items).toEqual([]);
+  expect((await operator.get(`/admin/actions?refId=${id}`)).items).toMatchObject([
+    { action: 'payout.paid', operatorName: 'Sample Operator', details: { reference: 'BANK-1' } },
+  ]);
+  expect((await operator.get('/admin/audit')).ok).toBe(true);
+});
+
+test('a payout marked failed returns the points', async () => {
+  const { operator, resident, mark } = await cityWithPayout();
+  expect((await mark('failed', { reason: 'Account closed' })).body.status).toBe('failed');
+  expect((await resident.get('/wallet')).pointsBalance).toBe(3000);
+  expect((await operator.get('/admin/audit')).ok).toBe(true);
+});
+
+test("a frozen user's payout is on hold until the case is settled", async () => {
+  const { operator, mark, freeze } = await cityWithPayout();
+  const caseId = await freeze();
+  expect((await operator.get('/admin/payouts')).items).toMatchObject([{ status: 'on_hold' }]);
+  expect(verdict(await mark('paid'))).toBe('422 payout_on_hold');
+  await operator.post(`/admin/cases/${caseId}/settle`, { action: 'clear', note: 'A house clearance' });
+  expect(verdict(await mark('paid'))).toBe('200');
+});
+
+test('a payout that is with the gateway cannot be marked by hand', async () => {
+  const city = await testCity();
+  await city.setGateway({ payouts: 'pending' });
+  const { id } = await (await residentWith(city, 1000)).post('/rewards/cash', { points: 1000 });
+  const operator = await city.operator();
+  expect((await operator.get('/admin/payouts')).items).toEqual([]);
+  expect(verdict(await operator.attempt.post(`/admin/payouts/${id}/paid`))).toBe('409 payout_not_waiting');
+});
+
+test.each([1, 2, 20])('everything that waits comes oldest first, in pages of %i', async (limit) => {
+  const { city, operator, id, redeem, freeze } = await cityWithPayout();
+  const apply = async () => (await city.collector({ isApproved: false })).id;
+  const ids = [id];
+  for (const add of [apply, async () => (await redeem()).id, freeze, apply]) {
+    city.pass(MINUTE);
+    ids.push(await add());
+  }
+
+  const seen = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await operator.get(`/admin/waiting?limit=${limit}${cursor && `&cursor=${cursor}`}`);
+    seen.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  expect(seen.map((item) => item.id)).toEqual(ids);
+  expect(seen[0]).toMatchObject({ kind: 'payout', summary: 'On hold: 10.00 GBP to Sample resident' });
+});
+
+test('users are found by a contact as typed, or by part of a name taken literally', async () => {
+  const city = await testCity();
+  const operator = await city.operator();
+  const ada = await city.resident({ contact: '+12125550123', name: 'Sample Ada' });
+  await city.resident({ name: 'Sample 100% green' });
+  const found = async (search) =>
+    (await operator.get(`/admin/users?${new URLSearchParams({ search })}`)).items.map(({ name }) => name);
+
+  for (const search of ['(212) 555-0123', 'ADA']) expect(await found(search)).toEqual(['Sample Ada']);
+  expect(await found('% g')).toEqual(['Sample 100% green']);
+  expect(await found('S_mple')).toEqual([]);
+  expect(await operator.get(`/admin/users/${ada.id}`)).toMatchObject({
+    isFrozen: false,
+    outstanding: { pointsBalance: 0 },
+  });
+});
