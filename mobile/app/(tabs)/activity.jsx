@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../components/ui';
-
-export default function Activity() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.tabs.activity')} />}></Screen>;
-}
+export { default } from '../../components/home/ActivityScreen';

@@ -1,0 +1,69 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingForm } from '../../hooks/useBookingForm';
+import { useRecord } from '../../hooks/useData';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { pickupRecord } from '../../services/api/pickups';
+import { toast } from '../../services/toast';
+import { Header, RecordScreen, Screen, SkeletonCards } from '../ui';
+import { AddressStep } from './AddressStep';
+import { BookingFooter } from './BookingFooter';
+import { MaterialsStep } from './MaterialsStep';
+import { TimeStep } from './TimeStep';
+
+const STEPS = { materials: MaterialsStep, address: AddressStep, time: TimeStep };
+const ORDER = Object.keys(STEPS);
+
+function Booking({ earlier }) {
+  const { t } = useTranslation();
+  const form = useBookingForm(earlier);
+  const { draft, update, step, isReady } = form;
+  const [refusedStep, setRefusedStep] = useState(null);
+  const scroller = useRef(null);
+  const Step = STEPS[step];
+
+  // A repeat opens on its last step, so Back leaves from there.
+  const isFirstStep = step === (earlier ? 'time' : 'materials') || !form.hasMaterials;
+  const previous = earlier && form.address ? 'time' : 'materials';
+  const stepBack = isFirstStep || previous === step ? undefined : () => update({ step: previous });
+  useHardwareBack(stepBack);
+
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
+
+  function next() {
+    const lacksSlot = step === 'time' && draft.mode === 'scheduled' && !form.slots.slot;
+    if (!form.hasMaterials || lacksSlot) {
+      setRefusedStep(step);
+      return toast.error(t(lacksSlot ? 'booking.slotMissing' : 'booking.checkWeights'));
+    }
+    setRefusedStep(null);
+    return step === 'time' ? form.book.run() : update({ step: 'time' });
+  }
+
+  const steps = { names: ORDER.map((name) => t(`booking.steps.${name}`)), current: ORDER.indexOf(step) };
+  return (
+    <Screen
+      scrollRef={scroller}
+      header={<Header title={t('booking.title')} steps={steps} back={stepBack} />}
+      footer={isReady && <BookingFooter form={form} onNext={next} />}
+    >
+      {isReady ? <Step form={form} showsProblems={refusedStep === step} /> : <SkeletonCards />}
+    </Screen>
+  );
+}
+
+function Repeat({ id }) {
+  const { t } = useTranslation();
+  const query = useRecord(pickupRecord(id));
+  if (query.data) return <Booking earlier={query.data} />;
+  return <RecordScreen query={query} header={<Header title={t('booking.title')} />} />;
+}
+
+// `?repeat=ID` starts from an earlier pickup.
+export default function BookPickupScreen() {
+  const { repeat } = useLocalSearchParams();
+  return repeat ? <Repeat id={repeat} /> : <Booking />;
+}

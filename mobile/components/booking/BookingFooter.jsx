@@ -1,0 +1,59 @@
+import { pointsToMinor } from '@greenstoop/core/money.js';
+import { toKg } from '@greenstoop/core/weights.js';
+import { useTranslation } from 'react-i18next';
+import { useConfig, useFormat } from '../../context/AppContext';
+import { useOnline } from '../../hooks/useOnline';
+import { Button, Callout, Column, Fact, Pill, Row, Text } from '../ui';
+
+function Totals({ totals: { points, centiKg } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cash = format.money(pointsToMinor(points, useConfig().minorDigits));
+  return (
+    <Row role="status" justify="space-between">
+      <Column gap="none" grow>
+        <Text variant="heading">{t('booking.about', { points: format.points(points) })}</Text>
+        <Text variant="small" color="muted">
+          {t('booking.worth', { cash })}
+        </Text>
+      </Column>
+      <Pill icon="scale" tone="brand" text={format.kg(toKg(centiKg))} />
+    </Row>
+  );
+}
+
+function BookButton({ form: { draft, slots, book, isCheckingCoverage }, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isOnline = useOnline();
+  const scheduled = slots.slot
+    ? t('booking.bookFor', { time: format.window(slots.slot.start, slots.slot.end) })
+    : t('booking.bookScheduled');
+  return (
+    <>
+      {isOnline && book.error && <Callout tone="danger" text={book.errorText} />}
+      {!isOnline && <Fact icon="content-save-outline" text={t('booking.offline')} />}
+      <Button
+        title={draft.mode === 'now' ? t('booking.bookNow') : scheduled}
+        busy={book.isBusy || isCheckingCoverage}
+        needsNetwork
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+export function BookingFooter({ form, onNext }) {
+  const { t } = useTranslation();
+  const isUnanswered = form.step === 'address' ? !form.address : form.lines.length === 0;
+  return (
+    <>
+      {form.lines.length > 0 && <Totals totals={form.totals} />}
+      {form.step === 'time' ? (
+        <BookButton form={form} onPress={onNext} />
+      ) : (
+        <Button title={t('common.continue')} disabled={isUnanswered} onPress={onNext} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { limits } from '@greenstoop/core/limits.js';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { addressIcon } from '../addresses/addressText';
+import { mixText } from '../pickup/pickupWords';
+import { Card, Fact, ListRow, RowGroup, Section, Segmented, Text, TextField } from '../ui';
+import { PhotoPicker } from '../ui/PhotoPicker';
+import { CoverageNote } from './CoverageNote';
+import { SlotPicker } from './SlotPicker';
+
+export function TimeStep({ form: { draft, update, address, estItems, slots }, showsProblems }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const modes = [
+    { value: 'now', label: t('booking.now'), icon: 'lightning-bolt-outline' },
+    { value: 'scheduled', label: t('booking.scheduled'), icon: 'calendar-blank-outline' },
+  ];
+  const change = (
+    <Text variant="label" color="primary">
+      {t('booking.change')}
+    </Text>
+  );
+
+  return (
+    <>
+      <CoverageNote pin={address} />
+      <Card>
+        <Segmented
+          label={t('booking.when')}
+          options={modes}
+          value={draft.mode}
+          onChange={(mode) => update({ mode })}
+        />
+        {draft.mode === 'now' ? (
+          <Fact icon="truck-fast-outline" text={t('booking.nowHint')} />
+        ) : (
+          <SlotPicker
+            slots={slots}
+            onChange={update}
+            error={showsProblems && !slots.slot && t('booking.slotMissing')}
+          />
+        )}
+      </Card>
+      <RowGroup>
+        <ListRow
+          icon="recycle"
+          title={t('booking.steps.materials')}
+          subtitle={mixText(estItems, { t, format })}
+          end={change}
+          onPress={() => update({ step: 'materials' })}
+        />
+        <ListRow
+          icon={addressIcon(address, t)}
+          tone="info"
+          title={address.label}
+          subtitle={address.line}
+          end={change}
+          onPress={() => update({ step: 'address' })}
+        />
+      </RowGroup>
+      <Section title={t('booking.forCollector')}>
+        <TextField
+          label={t('booking.note')}
+          optional
+          multiline
+          maxLength={limits.note}
+          placeholder={t('booking.notePlaceholder')}
+          value={draft.note}
+          onChangeText={(note) => update({ note })}
+        />
+        <PhotoPicker
+          label={t('common.photo.name')}
+          optional
+          photos={draft.photos}
+          onChange={(photos) => update({ photos })}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { SECOND } from '@greenstoop/core/durations.js';
+import { router } from 'expo-router';
+import { lazy, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePagedList } from '../../hooks/useData';
+import { activePickups, pastPickups } from '../../services/api/pickups';
+import { PickupCard } from '../pickup/PickupCard';
+import { SectionedList } from '../services/SectionedList';
+import { Header, Screen, Segmented } from '../ui';
+
+const ServiceActivity = lazy(async () => ({
+  default: (await import('../services/ServiceActivity')).ServiceActivity,
+}));
+
+const renderItem = (pickup) => <PickupCard pickup={pickup} />;
+
+function PickupActivity() {
+  const { t } = useTranslation();
+  const upcoming = usePagedList(activePickups, { pollMs: 15 * SECOND });
+  const past = usePagedList(pastPickups);
+  return (
+    <SectionedList
+      sections={[
+        { title: t('home.activity.upcoming'), query: upcoming, renderItem },
+        { title: t('home.activity.past'), query: past, renderItem },
+      ]}
+      empty={{
+        icon: 'recycle',
+        title: t('home.activity.empty'),
+        hint: t('home.activity.emptyHint'),
+        action: { title: t('home.book'), icon: 'plus', onPress: () => router.push('/book-pickup') },
+      }}
+    />
+  );
+}
+
+export default function ActivityScreen() {
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState('pickups');
+  const options = [
+    { value: 'pickups', label: t('home.activity.pickups'), icon: 'recycle' },
+    { value: 'services', label: t('home.activity.services'), icon: 'toolbox-outline' },
+  ];
+  const title = t('common.tabs.activity');
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <Header title={title}>
+          <Segmented onHeader label={title} options={options} value={segment} onChange={setSegment} />
+        </Header>
+      }
+    >
+      <Suspense>{segment === 'pickups' ? <PickupActivity /> : <ServiceActivity />}</Suspense>
+    </Screen>
+  );
+}

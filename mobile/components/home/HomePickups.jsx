@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { PickupCard } from '../pickup/PickupCard';
+import { repeatPickup } from '../pickup/pickupLinks';
+import { mixText, situationWords } from '../pickup/pickupWords';
+import { Button, Card, Column, Divider, Fact, Icon, IconDisc, ListRow, Row, RowGroup, Text } from '../ui';
+
+const book = () => router.push('/book-pickup');
+
+function NextPickup({ pickup }) {
+  const { t } = useTranslation();
+  const { title } = situationWords(pickup, { t, format: useFormat() });
+  const isLocked = pickup.codeTriesLeft === 0;
+  const needsResident = pickup.slotOffer || isLocked;
+  return (
+    <PickupCard pickup={pickup} caption={t('home.nextPickup')}>
+      <Divider />
+      <Row justify="space-between">
+        <Text variant="small" color={needsResident ? 'warning' : 'muted'} grow>
+          {isLocked ? t('pickup.code.locked') : title}
+        </Text>
+        {needsResident ? (
+          <Icon name="chevron-right" color="warning" />
+        ) : (
+          <Fact icon="qrcode" color="primary" variant="label" text={t('home.showCode')} />
+        )}
+      </Row>
+    </PickupCard>
+  );
+}
+
+function Invitation({ isFirst }) {
+  const { t } = useTranslation();
+  return (
+    <Card gap="lg">
+      <Row>
+        <IconDisc icon="recycle" size={52} />
+        <Column gap="xxs" grow>
+          <Text variant="heading">{t(isFirst ? 'home.activity.empty' : 'home.nothingBooked')}</Text>
+          <Text variant="small" color="muted">
+            {t('home.activity.emptyHint')}
+          </Text>
+        </Column>
+      </Row>
+      <Button title={t('home.book')} icon="plus" onPress={book} />
+    </Card>
+  );
+}
+
+export function HomePickups({ next, last }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Column>
+      {next ? <NextPickup pickup={next} /> : <Invitation isFirst={!last} />}
+      {last && (
+        <RowGroup>
+          {next && (
+            <ListRow icon="plus" title={t('home.book')} subtitle={t('home.bookHint')} onPress={book} />
+          )}
+          <ListRow
+            icon="repeat"
+            tone="info"
+            title={t('home.repeat')}
+            subtitle={mixText(last.estItems, { t, format })}
+            onPress={() => repeatPickup(last)}
+          />
+        </RowGroup>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useConfig, useFormat } from '../../context/AppContext';
+import { space } from '../../styles/theme';
+import { categoryLook } from '../../utils/catalogue';
+import { Card, IconDisc, ListRow, Pill, Row, RowGroup, Section, Text, Touchable } from '../ui';
+
+// The width that a category's name needs at the usual text size.
+const TILE_WIDTH = 68;
+
+function RequestRow({ request: { id, category, quoteCount, lowestTotalMinor } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <ListRow
+      {...categoryLook(category)}
+      title={format.category(category)}
+      subtitle={
+        quoteCount
+          ? t('services.from', { amount: format.money(lowestTotalMinor) })
+          : t('services.requestStatus.open')
+      }
+      end={
+        quoteCount ? (
+          <Pill tone="lime" text={t('services.quotesToCompare', { count: quoteCount })} />
+        ) : undefined
+      }
+      onPress={() => router.push(`/requests/${id}`)}
+    />
+  );
+}
+
+function BookingRow({ booking: { id, category, status, windowStart, windowEnd, releaseAt } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const detail = releaseAt
+    ? t('services.releases', { when: format.relative(releaseAt) })
+    : format.window(windowStart, windowEnd);
+  return (
+    <ListRow
+      {...categoryLook(category)}
+      title={`${format.category(category)} · ${t(`services.bookingStatus.${status}`)}`}
+      subtitle={detail}
+      onPress={() => router.push(`/bookings/${id}`)}
+    />
+  );
+}
+
+export function OpenServices({ requests, bookings }) {
+  const { t } = useTranslation();
+  if (requests.length + bookings.length === 0) return null;
+  return (
+    <Section title={t('home.yourServices')}>
+      <RowGroup>
+        {requests.map((request) => (
+          <RequestRow key={request.id} request={request} />
+        ))}
+        {bookings.map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ServiceCategories() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { categories } = useConfig();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.max(2, Math.min(4, Math.floor((width - 3 * space.lg) / (TILE_WIDTH * fontScale))));
+  return (
+    <Section
+      title={t('home.services')}
+      action={{ title: t('home.bookService'), onPress: () => router.push('/book-service') }}
+    >
+      <Card style={styles.grid}>
+        <Row gap="none" wrap align="flex-start">
+          {categories.map((code) => (
+            <Touchable
+              key={code}
+              style={[styles.tile, { width: `${100 / columns}%` }]}
+              onPress={() => router.push({ pathname: '/book-service', params: { category: code } })}
+            >
+              <IconDisc {...categoryLook(code)} size={48} />
+              <Text variant="caption" align="center">
+                {format.category(code)}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { padding: space.sm },
+  tile: { alignItems: 'center', gap: space.xs + 2, paddingVertical: space.sm },
+});

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { rateCollector } from '../../services/api/pickups';
+import { Avatar, Button, Card, Column, Divider, Icon, Row, StarPicker, Stars, Text } from '../ui';
+
+// A rating cannot be changed, so a tap on a star only chooses it.
+function Rating({ pickup }) {
+  const { t } = useTranslation();
+  const [stars, setStars] = useState(0);
+  const rate = useAction(() => rateCollector(pickup.id, { stars }), { success: t('pickup.rating.thanks') });
+
+  if (pickup.stars) {
+    return (
+      <Row justify="space-between">
+        <Text color="muted">{t('pickup.rating.yours')}</Text>
+        <Stars value={pickup.stars} size={20} />
+      </Row>
+    );
+  }
+  return (
+    <Column gap="xs">
+      <Text variant="strong" align="center">
+        {t('pickup.rating.question')}
+      </Text>
+      <StarPicker label={t('pickup.rating.question')} value={stars} onChange={setStars} />
+      {stars > 0 && (
+        <Button title={t('pickup.rating.send')} small busy={rate.isBusy} needsNetwork onPress={rate.run} />
+      )}
+    </Column>
+  );
+}
+
+export function CollectorCard({ pickup }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, avatarUrl, ratingAvg, reviewCount } = pickup.collector;
+
+  return (
+    <Card>
+      <Row>
+        <Avatar name={name} url={avatarUrl} size={52} />
+        <Column gap="none" grow>
+          <Text variant="small" color="muted">
+            {t('pickup.yourCollector')}
+          </Text>
+          <Text variant="strong">{name}</Text>
+        </Column>
+        <Column gap="none" align="flex-end" accessible>
+          {reviewCount > 0 && (
+            <Row gap="xxs">
+              <Icon name="star" color="star" size={18} />
+              <Text variant="strong">{format.number(ratingAvg, 1)}</Text>
+            </Row>
+          )}
+          <Text variant="small" color="muted">
+            {reviewCount > 0 ? t('pickup.rating.count', { count: reviewCount }) : t('pickup.rating.none')}
+          </Text>
+        </Column>
+      </Row>
+      {pickup.status === 'completed' && (
+        <>
+          <Divider />
+          <Rating pickup={pickup} />
+        </>
+      )}
+    </Card>
+  );
+}

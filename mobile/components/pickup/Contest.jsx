@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+import { contestWeights } from '../../services/api/pickups';
+import { Button, Callout, Column, ReasonSheet, Text } from '../ui';
+
+const TONES = { open: 'warning', corrected: 'brand', upheld: 'neutral' };
+
+export function Contest({ pickup: { id, contestStatus, contestUntil } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isAsking, setAsking] = useState(false);
+  const isOpen = useNow() < Date.parse(contestUntil);
+  const contest = useAction(({ note }) => contestWeights(id, { reason: note }), {
+    inlineError: true,
+    onSuccess: () => setAsking(false),
+  });
+
+  return (
+    <>
+      {contestStatus && (
+        <Callout
+          tone={TONES[contestStatus]}
+          icon="scale-balance"
+          text={t(`pickup.contest.${contestStatus}`)}
+        />
+      )}
+      {isOpen && (
+        <Column gap="xs">
+          <Button
+            title={t('pickup.contest.title')}
+            icon="scale-balance"
+            variant="outline"
+            needsNetwork
+            onPress={() => setAsking(true)}
+          />
+          <Text variant="small" color="muted" align="center">
+            {t('pickup.contest.until', { time: format.dateTime(contestUntil) })}
+          </Text>
+        </Column>
+      )}
+      <ReasonSheet
+        visible={isAsking}
+        title={t('pickup.contest.title')}
+        text={t('pickup.contest.text')}
+        placeholder={t('pickup.contest.placeholder')}
+        confirmTitle={t('pickup.contest.send')}
+        busy={contest.isBusy}
+        error={contest.errorText}
+        onConfirm={contest.run}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { SECOND } from '@greenstoop/core/durations.js';
+import { isActive } from '@greenstoop/core/pickup-states.js';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { useRecord } from '../../hooks/useData';
+import { pickupRecord } from '../../services/api/pickups';
+import { NotFound } from '../shell/Failures';
+import { Button, Header, RecordScreen } from '../ui';
+import { CollectorCard } from './CollectorCard';
+import { Contest } from './Contest';
+import { HandoverCode } from './HandoverCode';
+import { LivePosition } from './LivePosition';
+import { PickupChanges } from './PickupChanges';
+import { PickupFacts, PickupProgress } from './PickupFacts';
+import { repeatPickup } from './pickupLinks';
+import { PickupReceipt } from './PickupReceipt';
+import { whenText } from './pickupWords';
+import { SituationCard } from './SituationCard';
+
+const whileActive = (pickup) => Boolean(pickup) && isActive(pickup.status) && 5 * SECOND;
+
+function Pickup({ pickup }) {
+  const { status, collector, receipt } = pickup;
+  const code = isActive(status) && <HandoverCode pickup={pickup} />;
+  return (
+    <>
+      <SituationCard pickup={pickup}>
+        {status === 'en_route' && <LivePosition pickup={pickup} />}
+      </SituationCard>
+      {status === 'arrived' && code}
+      {collector && <CollectorCard pickup={pickup} />}
+      {status !== 'arrived' && code}
+      {receipt && <PickupReceipt pickup={pickup} />}
+      {receipt && <Contest pickup={pickup} />}
+      <PickupChanges pickup={pickup} />
+      <PickupProgress pickup={pickup} />
+      <PickupFacts pickup={pickup} />
+    </>
+  );
+}
+
+export default function PickupScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id } = useLocalSearchParams();
+  const query = useRecord(pickupRecord(id), { pollMs: whileActive });
+  const { data: shown } = query;
+  const scroller = useRef(null);
+
+  // The news, and the code once it is needed, are at the top.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [shown?.status]);
+
+  if (query.error?.status === 404) return <NotFound />;
+  const subtitle = shown && `${t(`pickup.status.${shown.status}`)} · ${whenText(shown, format)}`;
+  return (
+    <RecordScreen
+      query={query}
+      scrollRef={scroller}
+      header={<Header title={t('pickup.title')} subtitle={subtitle} />}
+      footer={(pickup) =>
+        !isActive(pickup.status) && (
+          <Button title={t('pickup.bookAgain')} icon="repeat" onPress={() => repeatPickup(pickup)} />
+        )
+      }
+    >
+      {(pickup) => <Pickup pickup={pickup} />}
+    </RecordScreen>
+  );
+}

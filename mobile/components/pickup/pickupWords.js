@@ -1,0 +1,27 @@
+export const mixText = (items, { t, format }) =>
+  items
+    .map(({ materialCode, kg }) => `${format.material(materialCode)} ${format.kg(kg)}`)
+    .join(t('pickup.comma'));
+
+export const whenText = ({ slotStart, slotEnd, createdAt, receipt }, format) =>
+  slotStart ? format.window(slotStart, slotEnd) : format.dateTime(receipt?.collectedAt ?? createdAt);
+
+// The key of a pickup's words under `pickup.situation`: its status, told apart wherever what follows differs.
+export function situationOf({ status, mode, isOverdue, cancelReason }) {
+  if (status === 'requested') return `${isOverdue ? 'unclaimed' : 'requested'}_${mode}`;
+  if (status === 'accepted') return `accepted_${mode}`;
+  return isOverdue ? 'stuck' : (cancelReason ?? status);
+}
+
+// `title` says where the pickup stands and `text` what happens next.
+export function situationWords(pickup, { t, format }) {
+  const key = `pickup.situation.${situationOf(pickup)}`;
+  const due = pickup.deadline?.at;
+  const values = {
+    name: pickup.collector?.name ?? t('pickup.yourCollector'),
+    points: pickup.receipt && format.points(pickup.receipt.points),
+    time:
+      due && (due.startsWith(format.today()) ? format.time(due) : `${format.time(due)} (${format.day(due)})`),
+  };
+  return { title: t(`${key}.title`, values), text: t(`${key}.text`, values) };
+}
