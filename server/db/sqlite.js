@@ -16,9 +16,21 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+// When two processes switch a new file together, SQLite refuses one at once instead of making it wait.
+function useWriteAheadLog(database) {
+  const giveUpAt = Date.now() + BUSY_TIMEOUT_MS;
+  for (;;) {
+    try {
+      return database.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (error.code !== 'SQLITE_BUSY' || Date.now() > giveUpAt) throw error;
+    }
+  }
+}
+
 export function sqlite(file, { readonly = false } = {}) {
   const database = new Database(file, { readonly, timeout: BUSY_TIMEOUT_MS });
-  if (!readonly) database.pragma('journal_mode = WAL');
+  if (!readonly) useWriteAheadLog(database);
   // better-sqlite3 falls back to NORMAL whenever it reopens a WAL file.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
