@@ -6,7 +6,7 @@ import { materialLook } from '../../utils/catalogue';
 import { Button, Card, Column, Fact, IconDisc, Pill, ProgressBar, Row, Text } from '../ui';
 
 const LOOKS = {
-  kg_total: { icon: 'scale', tone: 'brand' },
+  kg_total: { icon: 'weight-kilogram', tone: 'brand' },
   pickups: { icon: 'truck-outline', tone: 'lime' },
 };
 const BADGE = { icon: 'medal', tone: 'warning' };

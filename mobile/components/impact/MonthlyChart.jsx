@@ -6,7 +6,8 @@ import { Directed } from '../ui';
 
 // The library's bars are this wide at a barPercentage of 1, and start half a bar into their column.
 const BAR_WIDTH = 32;
-const PADDING = { paddingTop: 20, paddingRight: 0 };
+// It pads both its drawing and the view around it, so the margin takes one of the two back.
+const PADDING = { paddingTop: 20, marginTop: -20, paddingRight: 0 };
 
 export default function MonthlyChart({ months, height }) {
   const format = useFormat();

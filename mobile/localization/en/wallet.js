@@ -1,7 +1,7 @@
 export default {
   pointsBalance: 'Points balance',
   cashBalance: 'Cash balance',
-  worth: 'Points are worth',
+  worth: 'Value of points',
   transactions: 'Transactions',
   filter: 'Type of transaction',
   filters: {
