@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, field, sheet, test, text } from './support/fixtures.js';
+import { button, expect, expectAccessible, field, heading, sheet, test, text } from './support/fixtures.js';
 
 const saved = async (resident) => (await resident.get('/addresses')).items;
 
@@ -56,6 +56,17 @@ test('without the server, lists come from the cache and a half-filled form survi
   await expect(button(page, 'Save address')).toBeDisabled();
   await page.context().setOffline(false);
   await expect(button(page, 'Save address')).toBeEnabled();
+});
+
+test('a screen not yet visited opens after the network is cut', async ({ open, people }) => {
+  const page = await open(await people.resident(), '/profile');
+  await page.waitForRequest(/\/notices-\w+\.js$/);
+  await page.waitForFunction(() => !document.querySelector('head > script[src]'));
+  await page.context().setOffline(true);
+  await button(page, 'Addresses').click();
+  await expect(heading(page, 'Addresses')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(text(page, '1 Test Street')).toBeVisible();
 });
 
 test('a save whose answer was lost is sent again under the same key, and counts once', async ({

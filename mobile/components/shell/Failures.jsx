@@ -16,8 +16,12 @@ export function NotFound() {
   );
 }
 
-export function Crashed({ retry }) {
+export function Crashed({ error, retry }) {
   const { t } = useTranslation();
+  // React never asks twice for a screen's code that failed to download; only a reload does.
+  const isCodeMissing = error.name === 'AsyncRequireError';
+  const tryAgain = isCodeMissing ? () => globalThis.location.reload() : retry;
+
   function startOver() {
     goToStart();
     retry();
@@ -28,8 +32,8 @@ export function Crashed({ retry }) {
         icon="alert-circle-outline"
         tone="warning"
         title={t('common.crash.title')}
-        hint={t('common.crash.hint')}
-        action={{ title: t('common.retry'), icon: 'refresh', onPress: retry }}
+        hint={t(isCodeMissing ? 'common.errors.unreachable' : 'common.crash.hint')}
+        action={{ title: t('common.retry'), icon: 'refresh', needsNetwork: isCodeMissing, onPress: tryAgain }}
       >
         <Button title={t('common.notFound.action')} variant="plain" onPress={startOver} />
       </EmptyState>

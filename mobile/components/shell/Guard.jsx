@@ -3,15 +3,13 @@ import { Redirect } from 'expo-router';
 import { Fragment, lazy, Suspense, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppContext } from '../../context/AppContext';
-import { TABS_BY_ROLE } from '../../utils/navigation';
+import { isRouteFor, TABS_BY_ROLE } from '../../utils/navigation';
 import { Header, Loaded, Screen } from '../ui';
 
 const SignIn = lazy(() => import('../account/SignInScreen'));
 const Onboarding = lazy(() => import('../account/OnboardingScreen'));
 const AccountOnHold = lazy(() => import('../account/AccountOnHoldScreen'));
 const Operator = lazy(() => import('../account/OperatorScreen'));
-
-const ROLE_FOLDER = /^\((resident|collector|provider)\)\//;
 
 function Starting() {
   const { t } = useTranslation();
@@ -45,8 +43,11 @@ export function Guard({ routeName, children }) {
   const gate = gateFor(app);
   if (gate) return <OnTop>{gate}</OnTop>;
 
-  const role = routeName.match(ROLE_FOLDER)?.[1] ?? app.user.role;
-  return role === app.user.role ? <Fragment key={app.user.id}>{children}</Fragment> : <Turnaway />;
+  return isRouteFor(app.user.role, routeName) ? (
+    <Fragment key={app.user.id}>{children}</Fragment>
+  ) : (
+    <Turnaway />
+  );
 }
 
 export function TabGuard({ routeName, children }) {
