@@ -15,6 +15,8 @@ const { resolve } = createRequire(path.join(mobile, 'package.json'));
 const COMPRESSIBLE = /\.(js|css|html|svg|ttf|wasm)$/;
 // The top level takes twenty times as long for a few per cent.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 8 } };
+// Tree shaking takes 25 KB off the first load, and a minute that Metro's cache does not save.
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
 function exportApp(folder) {
   execFileSync(process.execPath, [resolve('expo/bin/cli'), 'export', '-p', 'web', '--output-dir', folder], {
@@ -22,6 +24,7 @@ function exportApp(folder) {
     stdio: 'inherit',
     env: {
       ...process.env,
+      ...(process.argv.includes('--release') && TREE_SHAKING),
       NODE_ENV: 'production',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
