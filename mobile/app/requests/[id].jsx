@@ -1,0 +1,10 @@
+import { Redirect } from 'expo-router';
+import QuotesScreen from '../../components/quotes/QuotesScreen';
+import { useUser } from '../../context/AppContext';
+
+const SCREENS = { resident: QuotesScreen };
+
+export default function RequestRoute() {
+  const RequestScreen = SCREENS[useUser().role];
+  return RequestScreen ? <RequestScreen /> : <Redirect href="/" />;
+}

@@ -1,0 +1,124 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
+import { Button, Card, Column, Fact, Icon, Pill, Row, Text, Touchable } from '../ui';
+import { Materials, ProviderLine, Verified } from './ProviderLine';
+import { fitText, fitTone, TAG_LOOKS, tradeOffText } from './wording';
+
+const OUTCOME_LOOKS = { accepted: { tone: 'brand', icon: 'check-circle' } };
+
+function Labels({ quote, outcome }) {
+  const { t } = useTranslation();
+  const labels = outcome
+    ? [{ text: t(`quotes.outcome.${outcome}`), ...OUTCOME_LOOKS[outcome] }]
+    : quote.tags.map((tag) => ({ text: t(`quotes.sorts.${tag}`), ...TAG_LOOKS[tag] }));
+  if (quote.isPriceLow && !outcome) {
+    labels.push({ text: t('quotes.lowPrice'), tone: 'danger', icon: 'alert-outline' });
+  }
+  if (labels.length === 0) return null;
+  return (
+    <Row gap="xs" wrap>
+      {labels.map((label) => (
+        <Pill key={label.text} {...label} />
+      ))}
+    </Row>
+  );
+}
+
+function CompareBox({ name, isPicked, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isPicked}
+      label={t('quotes.compare.pickNamed', { name })}
+      style={styles.pick}
+      onPress={onPress}
+    >
+      <Icon
+        name={isPicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={isPicked ? 'primary' : 'outline'}
+        size={24}
+      />
+      <Text variant="label">{t('quotes.compare.pick')}</Text>
+    </Touchable>
+  );
+}
+
+// `stale` says that the quote was changed or withdrawn since it was drawn. Only its button shows that,
+// so the card keeps its height.
+export const QuoteCard = memo(function QuoteCard({ quote, isAlone, isPicked, stale, onPick, onAccept }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const name = quote.providerName;
+  const outcome = quote.isLapsed ? 'lapsed' : quote.status !== 'sent' && quote.status;
+  const isLeading = outcome ? outcome === 'accepted' : quote.tags.includes('best');
+
+  return (
+    <Card role="article" aria-label={name} selected={isLeading} style={styles.card}>
+      <Labels quote={quote} outcome={outcome} />
+      <Row gap="sm">
+        <ProviderLine quote={quote} />
+        <Text variant="title" color={outcome && !isLeading ? 'muted' : 'text'} style={styles.total}>
+          {format.money(quote.totalMinor)}
+        </Text>
+      </Row>
+
+      {!outcome && (
+        <Text
+          variant="label"
+          color={isLeading ? 'brand' : 'text'}
+          style={[styles.why, isLeading && styles.whyBest]}
+        >
+          {tradeOffText(quote, isAlone, { t, format })}
+        </Text>
+      )}
+
+      <Column gap="xs">
+        <Row gap="none" justify="space-between" wrap style={styles.arrival}>
+          <Fact icon="clock-outline" color="text" text={format.window(quote.windowStart, quote.windowEnd)} />
+          <Text variant="caption" color={fitTone(quote.fit)}>
+            {fitText(quote.fit, { t, format })}
+          </Text>
+        </Row>
+        <Materials isIncluded={quote.includesMaterials} />
+        <Verified checkedAt={quote.backgroundCheckedAt} />
+        {quote.note ? <Fact icon="message-text-outline" text={quote.note} numberOfLines={2} /> : null}
+      </Column>
+
+      {!outcome && (
+        <Row>
+          {!isAlone && <CompareBox name={name} isPicked={isPicked} onPress={() => onPick(quote.id)} />}
+          <Button
+            small
+            grow
+            needsNetwork
+            variant={isLeading || isAlone ? 'primary' : 'tinted'}
+            disabled={Boolean(stale)}
+            title={stale ? t(`quotes.outcome.${stale}`) : t('quotes.accept')}
+            label={stale ? undefined : t('quotes.acceptNamed', { name })}
+            onPress={() => onAccept(quote)}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  card: { gap: space.md - 2, paddingVertical: space.md + 2 },
+  total: { flexShrink: 0 },
+  why: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
+  whyBest: { backgroundColor: tones.brand.tint },
+  arrival: { columnGap: space.sm },
+  pick: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+}));

@@ -1,0 +1,71 @@
+// What the quotes screen shows when there is nothing to choose between: yet, or any more.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { repostRequest } from '../../services/api/serviceRequests';
+import { Button, Callout, Card, Column, Divider, EmptyState } from '../ui';
+import { RequestFacts, RequestReach } from './RequestDetails';
+
+const CLOSED_LOOKS = {
+  booked: { tone: 'brand' },
+  expired: { tone: 'neutral', icon: 'timer-sand-complete' },
+  cancelled: { tone: 'neutral', icon: 'close-circle-outline' },
+};
+
+export function ClosedNotice({ request: { status } }) {
+  const { t } = useTranslation();
+  return (
+    <Callout
+      {...CLOSED_LOOKS[status]}
+      title={t(`quotes.closed.${status}`)}
+      text={t(`quotes.closed.${status}Hint`)}
+    />
+  );
+}
+
+export function NoQuotes({ request }) {
+  const { t } = useTranslation();
+  const isOpen = request.status === 'open';
+  return (
+    <Column>
+      {isOpen && (
+        <EmptyState
+          icon="message-badge-outline"
+          title={t('quotes.waiting.title')}
+          hint={t(request.providerCount ? 'quotes.waiting.hint' : 'quotes.waiting.nobodyHint')}
+        />
+      )}
+      <Card>
+        {isOpen && <RequestReach request={request} color="text" />}
+        {isOpen && <Divider />}
+        <RequestFacts request={request} />
+      </Card>
+    </Column>
+  );
+}
+
+export function NextStep({ request: { id, status, bookingId, repostId } }) {
+  const { t } = useTranslation();
+  const open = (requestId) => router.replace(`/requests/${requestId}`);
+  const repost = useAction(() => repostRequest(id), {
+    success: t('quotes.closed.reposted'),
+    onSuccess: (posted) => open(posted.id),
+  });
+
+  if (status === 'booked') {
+    return (
+      <Button title={t('quotes.closed.seeBooking')} onPress={() => router.push(`/bookings/${bookingId}`)} />
+    );
+  }
+  return repostId ? (
+    <Button title={t('quotes.closed.seeRepost')} onPress={() => open(repostId)} />
+  ) : (
+    <Button
+      icon="refresh"
+      needsNetwork
+      title={t('quotes.closed.repost')}
+      busy={repost.isBusy}
+      onPress={repost.run}
+    />
+  );
+}

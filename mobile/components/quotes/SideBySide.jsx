@@ -1,0 +1,195 @@
+import { leaders } from '@greenstoop/core/quote-comparison.js';
+import { shrunkRating } from '@greenstoop/core/ranking.js';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../context/AppContext';
+import { fonts, radius, space, themedStyles } from '../../styles/theme';
+import { Avatar, Button, Column, Icon, Pill, Row, Sheet, Text } from '../ui';
+import { fitText } from './wording';
+
+// Each gives a cell's [figure, small print]. The lowest `measure` is marked as the best.
+const criteria = ({ t, format }) => ({
+  total: {
+    measure: (quote) => quote.totalMinor,
+    cell: (quote) => [format.money(quote.totalMinor), quote.isPriceLow && t('quotes.lowPrice')],
+  },
+  arrival: {
+    measure: (quote) => quote.fit.hours,
+    cell: (quote) => [
+      fitText(quote.fit, { t, format }),
+      format.window(quote.windowStart, quote.windowEnd).replace(/[,،] /, '\n'),
+    ],
+  },
+  rating: {
+    measure: (quote) => -shrunkRating(quote),
+    canLead: (quote) => quote.reviewCount > 0,
+    cell: ({ ratingAvg, reviewCount: count }) => [
+      count ? ratingAvg.toFixed(1) : t('quotes.new'),
+      t('quotes.reviews', { count }),
+    ],
+  },
+  materials: {
+    measure: (quote) => -quote.includesMaterials,
+    cell: (quote) => [t(quote.includesMaterials ? 'quotes.compare.included' : 'quotes.compare.excluded')],
+  },
+  jobs: { measure: (quote) => -quote.jobsDone, cell: (quote) => [format.number(quote.jobsDone)] },
+  checked: { measure: () => 0, cell: (quote) => [format.date(quote.backgroundCheckedAt)] },
+});
+
+const PRICE_PARTS = { quote: 'priceMinor', fee: 'feeMinor', tax: 'taxMinor' };
+
+function Criterion({ title, quotes, measure, cell, canLead = () => true }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const best = leaders(quotes, measure).filter(canLead);
+  return (
+    <Column gap="xxs">
+      <Text variant="caption" color="muted">
+        {title}
+      </Text>
+      <Row gap="xs" align="stretch">
+        {quotes.map((quote) => {
+          const [figure, detail] = cell(quote);
+          const isBest = best.includes(quote);
+          const spoken = [quote.providerName, title, figure, detail, isBest && t('quotes.compare.best')];
+          return (
+            <View
+              key={quote.id}
+              accessible
+              role="group"
+              aria-label={spoken.filter(Boolean).join(', ')}
+              style={[styles.cell, isBest && styles.best]}
+            >
+              <Row gap="xxs" justify="center">
+                {isBest && <Icon name="check-bold" size={14} color="lime" />}
+                <Text variant="label" align="center" color={isBest ? 'lime' : 'text'}>
+                  {figure}
+                </Text>
+              </Row>
+              {detail ? (
+                <Text
+                  variant="caption"
+                  align="center"
+                  color={isBest ? 'lime' : 'muted'}
+                  style={styles.detail}
+                >
+                  {detail}
+                </Text>
+              ) : null}
+            </View>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+function Breakdown({ quotes }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const styles = useStyles();
+  return (
+    <Column gap="xxs">
+      <Text variant="caption" color="muted">
+        {t('quotes.compare.breakdown')}
+      </Text>
+      <Row gap="xs" align="stretch">
+        {quotes.map((quote) => (
+          <View key={quote.id} style={[styles.cell, styles.parts]}>
+            {Object.entries(PRICE_PARTS).map(([part, field]) => (
+              <Row key={part} gap="none" justify="space-between" wrap>
+                <Text variant="caption" color="muted" style={styles.detail}>
+                  {t(`quotes.compare.${part}`)}
+                </Text>
+                <Text variant="caption">{money(quote[field])}</Text>
+              </Row>
+            ))}
+          </View>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const chosen = useRef(null);
+
+  function choose(quote) {
+    chosen.current = quote;
+    onClose();
+  }
+  function leave() {
+    if (chosen.current) onAccept(chosen.current);
+    chosen.current = null;
+  }
+
+  const footer = (
+    <Row gap="xs" align="flex-end">
+      {quotes.map((quote) => (
+        <Column key={quote.id} gap="xs" grow>
+          <Text variant="caption" color="muted" align="center" numberOfLines={1}>
+            {quote.providerName}
+          </Text>
+          <Button
+            small
+            needsNetwork
+            variant={quote === quotes[0] ? 'primary' : 'tinted'}
+            disabled={stale.has(quote.id)}
+            title={stale.has(quote.id) ? t(`quotes.outcome.${stale.get(quote.id)}`) : t('quotes.accept')}
+            label={t('quotes.acceptNamed', { name: quote.providerName })}
+            style={styles.accept}
+            onPress={() => choose(quote)}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+
+  return (
+    <Sheet
+      title={t('quotes.compare.title')}
+      visible={visible}
+      onClose={onClose}
+      onHidden={leave}
+      footer={footer}
+    >
+      <Column gap="sm">
+        <Row gap="xs" align="flex-start">
+          {quotes.map((quote) => (
+            <Column key={quote.id} gap="xs" align="center" grow>
+              <Avatar name={quote.providerName} url={quote.providerAvatarUrl} size={36} />
+              <Text variant="label" align="center" numberOfLines={2}>
+                {quote.providerName}
+              </Text>
+              {quote.tags.includes('best') && <Pill tone="lime" text={t('quotes.sorts.best')} />}
+            </Column>
+          ))}
+        </Row>
+        {Object.entries(criteria({ t, format })).map(([name, criterion]) => (
+          <Criterion key={name} title={t(`quotes.compare.${name}`)} quotes={quotes} {...criterion} />
+        ))}
+        <Breakdown quotes={quotes} />
+      </Column>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.sm - 2,
+    backgroundColor: colors.sunken,
+  },
+  best: { backgroundColor: tones.lime.tint },
+  detail: { fontFamily: fonts.regular },
+  parts: { paddingHorizontal: space.sm },
+  accept: { paddingHorizontal: space.xs },
+}));

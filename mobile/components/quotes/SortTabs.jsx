@@ -1,0 +1,55 @@
+import { QUOTE_SORTS, sortQuotes } from '@greenstoop/core/quote-comparison.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../context/AppContext';
+import { radius, space, themedStyles } from '../../styles/theme';
+import { Text, Touchable } from '../ui';
+
+// Each sort shows what its first quote costs, so the price of each priority is known before any scrolling.
+export function SortTabs({ quotes, value, onChange }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const styles = useStyles();
+  const totals = useMemo(() => QUOTE_SORTS.map((sort) => sortQuotes(quotes, sort)[0].totalMinor), [quotes]);
+  const isLong = totals.some((total) => money(total).length > 9);
+
+  return (
+    <View role="radiogroup" aria-label={t('quotes.sortBy')} style={styles.track}>
+      {QUOTE_SORTS.map((sort, index) => {
+        const isOn = sort === value;
+        return (
+          <Touchable
+            key={sort}
+            role="radio"
+            aria-checked={isOn}
+            style={[styles.tab, isOn && styles.tabOn]}
+            onPress={() => onChange(sort)}
+          >
+            <Text variant="caption" color={isOn ? 'brand' : 'onHeaderMuted'} {...FITTED}>
+              {t(`quotes.sorts.${sort}`)}
+            </Text>
+            <Text variant={isLong ? 'caption' : 'strong'} color={isOn ? 'text' : 'onHeader'} {...FITTED}>
+              {money(totals[index])}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const FITTED = { align: 'center', maxFontSizeMultiplier: 1.3 };
+
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  track: { flexDirection: 'row', padding: 3, borderRadius: radius.md, backgroundColor: colors.headerGlass },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xxs,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.md - 3,
+  },
+  tabOn: { backgroundColor: colors.card, boxShadow: shadows.card },
+}));
