@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { instant } from '../http/answers.js';
 import { offeredCodes, presentMaterial, readCategories, readMaterials } from './catalog.js';
 import { readSettings, settingsSchema } from './settings.js';
+import { windowRoute } from './wall-clock.js';
 
 export const materialAnswer = z.object({
   code: z.string(),
@@ -72,6 +73,7 @@ const routes = [
       };
     },
   },
+  windowRoute,
 ];
 
 export default { routes };
