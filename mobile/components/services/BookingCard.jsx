@@ -25,7 +25,7 @@ function amountFor(role, { closedAt, amountMinor, refundedMinor, priceMinor, ear
   return closedAt ? earnedMinor : priceMinor;
 }
 
-export function BookingCard({ booking }) {
+export function BookingCard({ booking, controls }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = useUser();
@@ -34,6 +34,7 @@ export function BookingCard({ booking }) {
   return (
     <JobCard
       job={booking}
+      controls={controls}
       status={<BookingStatus status={booking.status} />}
       amount={amount && format.money(amount)}
       onPress={() => router.push(`/bookings/${booking.id}`)}

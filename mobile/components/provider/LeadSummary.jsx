@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { JobDescription } from '../services/JobDescription';
+import { Button, Card, Column, Divider, Fact, Header } from '../ui';
+import { Distance } from './LeadCard';
+
+export function LeadHeader({ lead }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return <Header title={t('provider.request')} subtitle={lead && format.category(lead.category)} />;
+}
+
+export function LeadSummary({ lead }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const window = format.window(lead.windowStart, lead.windowEnd);
+  return (
+    <Card>
+      <JobDescription job={lead} />
+      <Divider />
+      <Column gap="sm">
+        <Fact icon="calendar-clock-outline" color="text" text={t('provider.wanted', { window })} />
+        <Distance km={lead.distanceKm} />
+        {lead.status === 'open' && (
+          <Fact icon="timer-sand" text={t('services.closes', { when: format.relative(lead.expiresAt) })} />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+export function RankingLink() {
+  const { t } = useTranslation();
+  return (
+    <Button
+      title={t('provider.ranking')}
+      icon="scale-balance"
+      variant="plain"
+      small
+      onPress={() => router.push('/ranking')}
+    />
+  );
+}

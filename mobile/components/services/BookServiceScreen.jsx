@@ -1,0 +1,127 @@
+import { REQUEST_LIFETIME } from '@greenstoop/core/booking-states.js';
+import { HOUR } from '@greenstoop/core/durations.js';
+import { limits } from '@greenstoop/core/limits.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig, useFormat } from '../../context/AppContext';
+import { useServiceForm } from '../../hooks/useServiceForm';
+import { categoryLook } from '../../utils/catalogue';
+import { AddressChooser } from '../addresses/AddressChooser';
+import { Button, Callout, Fact, Field, Header, IconDisc, Screen, Text, TextField } from '../ui';
+import { PhotoPicker } from '../ui/PhotoPicker';
+import { Tiles } from './Tiles';
+import { WindowPicker } from './WindowPicker';
+
+const PARTS_OF_DAY = { morning: [8, 12], afternoon: [12, 16], evening: [16, 20], anyTime: [8, 20] };
+
+function JobFields({ values, change, errors }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const categories = useConfig().categories.map((code) => ({
+    value: code,
+    title: format.category(code),
+    picture: <IconDisc {...categoryLook(code)} size={40} />,
+  }));
+  return (
+    <>
+      <Field label={t('services.book.category')} error={errors.category}>
+        <Tiles
+          label={t('services.book.category')}
+          columns={4}
+          options={categories}
+          value={values.category}
+          onChange={(category) => change({ category })}
+        />
+      </Field>
+      <TextField
+        label={t('services.book.description')}
+        placeholder={t('services.book.descriptionExample')}
+        hint={t('services.book.descriptionHint')}
+        error={errors.description}
+        multiline
+        maxLength={limits.description}
+        value={values.description}
+        onChangeText={(description) => change({ description })}
+      />
+      <PhotoPicker
+        label={t('services.book.photos')}
+        optional
+        max={limits.photosPerRequest}
+        photos={values.photos}
+        onChange={(photos) => change({ photos })}
+      />
+    </>
+  );
+}
+
+function VisitFields({ values, change, errors }) {
+  const { t } = useTranslation();
+  const presets = Object.entries(PARTS_OF_DAY).map(([part, [from, until]]) => ({
+    from,
+    until,
+    name: t(`services.window.${part}`),
+  }));
+  return (
+    <>
+      <WindowPicker
+        label={t('services.book.when')}
+        presets={presets}
+        value={values.window}
+        onChange={(window) => change({ window })}
+      />
+      <Field label={t('services.book.where')} error={errors.addressId}>
+        <AddressChooser value={values.addressId} onChange={({ id }) => change({ addressId: id })} />
+      </Field>
+      <Fact icon="lock-outline" text={t('services.book.privacy')} />
+      <Fact icon="tag-outline" text={t('services.book.free', { hours: REQUEST_LIFETIME / HOUR })} />
+    </>
+  );
+}
+
+const STEPS = [
+  { name: 'job', Fields: JobFields, required: ['category', 'description'] },
+  { name: 'visit', Fields: VisitFields, required: ['addressId'] },
+];
+
+export default function BookServiceScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { values, change, isReady, post } = useServiceForm();
+  const [{ current, wasTried }, setProgress] = useState({ current: 0 });
+  const { Fields, required } = STEPS[current];
+  const isLast = current === STEPS.length - 1;
+  const missing = required.filter((name) => !values[name]?.trim());
+  const errors = Object.fromEntries(missing.map((name) => [name, t(`services.book.missing.${name}`)]));
+
+  function advance() {
+    if (missing.length > 0) setProgress({ current, wasTried: true });
+    else if (isLast) post.run();
+    else setProgress({ current: current + 1 });
+  }
+
+  const header = (
+    <Header
+      title={t('services.book.title')}
+      steps={{ names: STEPS.map(({ name }) => t(`services.book.steps.${name}`)), current }}
+      back={current > 0 ? () => setProgress({ current: current - 1 }) : undefined}
+    />
+  );
+  const footer = isLast ? (
+    <>
+      {post.error && <Callout tone="danger" text={post.errorText} />}
+      <Text variant="label" align="center">
+        {format.category(values.category)} ·{' '}
+        {format.window(values.window.windowStart, values.window.windowEnd)}
+      </Text>
+      <Button title={t('services.book.submit')} busy={post.isBusy} needsNetwork onPress={advance} />
+    </>
+  ) : (
+    <Button title={t('common.continue')} onPress={advance} />
+  );
+
+  return (
+    <Screen key={current} header={header} footer={footer}>
+      {isReady && <Fields values={values} change={change} errors={wasTried ? errors : {}} />}
+    </Screen>
+  );
+}

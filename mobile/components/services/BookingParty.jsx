@@ -1,0 +1,68 @@
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useFormat, useUser } from '../../context/AppContext';
+import { openDirections } from '../../services/directions';
+import { toast } from '../../services/toast';
+import { accessNotes } from '../addresses/addressText';
+import { Avatar, Button, ListRow, Row, RowGroup } from '../ui';
+
+const BUTTONS = { paddingVertical: 12 };
+
+// The other side of a booking, and while the visit lasts the ways to reach them.
+export function BookingParty({ booking: { provider, resident, address } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isResident = useUser().role === 'resident';
+  const { name, phone, avatarUrl, ratingAvg, reviewCount } = isResident ? provider : resident;
+  const canNavigate = !isResident && Boolean(address);
+  const standing = reviewCount
+    ? t('services.party.rated', { rating: format.number(ratingAvg, 1), count: reviewCount })
+    : t('services.party.new');
+  const call = () =>
+    openURL(`tel:${phone}`).catch(() => toast.error(t('services.party.cannotCall', { phone })));
+  const navigate = () => openDirections(address).catch(() => toast.error(t('services.party.noMapsApp')));
+
+  return (
+    <RowGroup>
+      <ListRow
+        start={<Avatar name={name} url={avatarUrl} size={40} />}
+        title={name ?? t('services.formerUser')}
+        subtitle={isResident ? standing : t('services.party.customer')}
+        onPress={isResident && name ? () => router.push(`/providers/${provider.id}`) : undefined}
+      />
+      {address?.line && (
+        <ListRow
+          icon="map-marker-outline"
+          tone="neutral"
+          title={address.line}
+          subtitle={accessNotes(address, t)}
+        />
+      )}
+      {(phone || canNavigate) && (
+        <Row gap="sm" style={BUTTONS}>
+          {canNavigate && (
+            <Button
+              title={t('services.party.navigate')}
+              icon="navigation-variant-outline"
+              variant="tinted"
+              small
+              grow
+              onPress={navigate}
+            />
+          )}
+          {phone && (
+            <Button
+              title={t('services.party.call')}
+              icon="phone-outline"
+              variant="tinted"
+              small
+              grow
+              onPress={call}
+            />
+          )}
+        </Row>
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,144 @@
+import { DAY } from '@greenstoop/core/durations.js';
+import { FURTHEST_WINDOW } from '@greenstoop/core/windows.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/AppContext';
+import { useNow } from '../../hooks/useNow';
+import { dayOf, daysAfter, minutesOf, windowOn } from '../../utils/wallClock';
+import { Column, Field, Icon, IconButton, Row, Text } from '../ui';
+import { DateField } from '../ui/DateField';
+import { Tiles } from './Tiles';
+
+const DAYS_SHOWN = 3;
+const STEP = 30;
+const LAST_TIME = 24 * 60 - STEP;
+const OTHER = 'other';
+
+function TimeStepper({ name, time, min, max, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const minutes = minutesOf(time);
+  const earlier = (Math.ceil(minutes / STEP) - 1) * STEP;
+  const later = (Math.floor(minutes / STEP) + 1) * STEP;
+  return (
+    <Row>
+      <Text color="muted" grow>
+        {name}
+      </Text>
+      <IconButton
+        icon="minus"
+        label={t('services.window.earlier', { name })}
+        disabled={earlier < min}
+        onPress={() => onChange(earlier)}
+      />
+      <Text variant="heading" align="center" aria-live="polite" style={{ minWidth: 56 }}>
+        {format.time(time)}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={t('services.window.later', { name })}
+        disabled={later > max}
+        onPress={() => onChange(later)}
+      />
+    </Row>
+  );
+}
+
+// Picks a day and hours on the city's clock. `presets` are `{ from, until, name }`, in whole hours.
+// `noteOn(window)` may give a preset's second line. The days on offer begin at `firstDay`, or today.
+export function WindowPicker({ value, onChange, presets, noteOn, firstDay = '', ...field }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = format.iso(useNow());
+  const [opened, setOpened] = useState({});
+
+  const today = dayOf(now);
+  const day = dayOf(value.windowStart);
+  const from = minutesOf(value.windowStart);
+  const until = dayOf(value.windowEnd) === day ? minutesOf(value.windowEnd) : LAST_TIME;
+  const spans = presets.map((preset) => ({ ...preset, from: preset.from * 60, until: preset.until * 60 }));
+  const hasPassed = (onDay, span) => windowOn(onDay, span.from, span.until).windowEnd <= now;
+  const pick = (onDay, span) => onChange(windowOn(onDay, span.from, span.until));
+  const stillAhead = (onDay) => [{ from, until }, ...spans].find((span) => !hasPassed(onDay, span));
+  const pickDay = (onDay) => pick(onDay, stillAhead(onDay) ?? { from, until });
+
+  const earliest = [firstDay, stillAhead(today) ? today : daysAfter(today, 1)].sort()[1];
+  const days = Array.from({ length: DAYS_SHOWN }, (_, index) => daysAfter(earliest, index));
+  const chosenDay = opened.day || !days.includes(day) ? OTHER : day;
+  const match = spans.findIndex((span) => span.from === from && span.until === until);
+  const chosenHours = opened.hours || match < 0 ? OTHER : match;
+
+  const dayTile = (one) => ({
+    value: one,
+    title: one <= daysAfter(today, 1) ? format.day(one) : format.weekday(one),
+    detail: format.date(one),
+  });
+
+  function hoursTile(span, index) {
+    const window = windowOn(day, span.from, span.until);
+    const hours = format.hours(window.windowStart, window.windowEnd);
+    const words = span.name
+      ? { title: span.name, detail: hours }
+      : { title: hours, detail: noteOn?.(window) };
+    return { value: index, disabled: hasPassed(day, span), ...words };
+  }
+
+  const otherTile = (icon, title) => ({ value: OTHER, title, picture: <Icon name={icon} color="muted" /> });
+
+  return (
+    <Field {...field}>
+      <Column>
+        <Tiles
+          label={t('services.window.day')}
+          columns={4}
+          options={[...days.map(dayTile), otherTile('calendar-blank-outline', t('services.window.otherDay'))]}
+          value={chosenDay}
+          onChange={(one) => {
+            setOpened({ ...opened, day: one === OTHER });
+            if (one !== OTHER) pickDay(one);
+          }}
+        />
+        {chosenDay === OTHER && (
+          <DateField
+            label={t('services.window.day')}
+            value={day}
+            min={today}
+            max={daysAfter(today, FURTHEST_WINDOW / DAY - 1)}
+            onChange={pickDay}
+          />
+        )}
+        <Tiles
+          label={t('services.window.hours')}
+          columns={3}
+          options={[
+            ...spans.map(hoursTile),
+            otherTile('clock-edit-outline', t('services.window.otherHours')),
+          ]}
+          value={chosenHours}
+          onChange={(index) => {
+            setOpened({ ...opened, hours: index === OTHER });
+            if (index !== OTHER) pick(day, spans[index]);
+          }}
+        />
+        {chosenHours === OTHER && (
+          <Column gap="sm">
+            <TimeStepper
+              name={t('services.window.from')}
+              time={value.windowStart}
+              min={0}
+              max={LAST_TIME - STEP}
+              onChange={(start) => pick(day, { from: start, until: Math.max(until, start + STEP) })}
+            />
+            <TimeStepper
+              name={t('services.window.until')}
+              time={windowOn(day, from, until).windowEnd}
+              min={STEP}
+              max={LAST_TIME}
+              onChange={(end) => pick(day, { from: Math.min(from, end - STEP), until: end })}
+            />
+          </Column>
+        )}
+      </Column>
+    </Field>
+  );
+}
