@@ -2,13 +2,14 @@ import { limits } from '@greenstoop/core/limits.js';
 import { parseMoney } from '@greenstoop/core/money.js';
 import { priceQuote } from '@greenstoop/core/quote-pricing.js';
 import { formatDecimal } from '@greenstoop/core/typed-numbers.js';
-import { toMs, windowFit, windowsOverlap } from '@greenstoop/core/windows.js';
+import { windowFit, windowsOverlap } from '@greenstoop/core/windows.js';
 import { useConfig, useFormat } from '../context/AppContext';
 import { isPicked, toInstants, windowInstants } from '../services/api/calendar';
 import { sendQuote } from '../services/api/leads';
 import { storeRecord } from '../services/api/queries';
 import { requestRecord } from '../services/api/serviceRequests';
-import { dayOf, daysAfter, windowOn } from '../utils/wallClock';
+import { suggestedArrival } from '../utils/arrivalSlots';
+import { dayOf } from '../utils/wallClock';
 import { useAction } from './useAction';
 import { useRecord } from './useData';
 import { useDraft } from './useDraft';
@@ -20,26 +21,18 @@ function readPrice(text, minorDigits) {
   return parsed.value > limits.amountMinor ? { error: 'too_large' } : parsed;
 }
 
-// A new quote offers the customer's own window; a revision starts from the quote as it stands.
-function startingValues(lead, { minorDigits, now, today }) {
-  const { myQuote } = lead;
-  const ahead = [myQuote, lead].find((window) => window && toMs(window.windowEnd) > now);
-  return {
-    price: myQuote ? formatDecimal(myQuote.priceMinor, minorDigits) : '',
-    includesMaterials: myQuote?.includesMaterials ?? false,
-    note: myQuote?.note ?? '',
-    window: ahead
-      ? { windowStart: ahead.windowStart, windowEnd: ahead.windowEnd }
-      : windowOn(daysAfter(today, 1), 8 * 60, 10 * 60),
-  };
-}
-
 export function useQuoteForm(lead, { success, onSent }) {
   const { minorDigits } = useConfig();
-  const today = useFormat().today();
-  const initial = startingValues(lead, { minorDigits, now: useNow(), today });
+  const now = useFormat().iso(useNow());
+  const { myQuote: earlier } = lead;
+  const initial = {
+    price: earlier ? formatDecimal(earlier.priceMinor, minorDigits) : '',
+    includesMaterials: earlier?.includesMaterials ?? false,
+    note: earlier?.note ?? '',
+    window: suggestedArrival(lead, now),
+  };
   const { draft, update, discard, isReady } = useDraft(`quote:${lead.id}`, initial);
-  const window = dayOf(draft.window.windowEnd) >= today ? draft.window : initial.window;
+  const window = dayOf(draft.window.windowEnd) >= dayOf(now) ? draft.window : initial.window;
   const price = readPrice(draft.price, minorDigits);
   const resolved = useRecord(windowInstants(window), { enabled: isPicked(window), staleTime: Infinity });
   const offered = isPicked(window) ? resolved.data : window;
@@ -65,7 +58,8 @@ export function useQuoteForm(lead, { success, onSent }) {
     values: { ...draft, window },
     change(fields) {
       if (send.error) send.reset();
-      update(fields);
+      // Once the form is touched, the suggestion must not move under it.
+      update({ window, ...fields });
     },
     discard,
     isReady,

@@ -1,22 +1,14 @@
 import { HOUR } from '@greenstoop/core/durations.js';
 import { limits } from '@greenstoop/core/limits.js';
-import { windowFit, windowsOverlap } from '@greenstoop/core/windows.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useQuoteForm } from '../../hooks/useQuoteForm';
+import { ARRIVAL_SLOTS, slotStanding } from '../../utils/arrivalSlots';
 import { dayOf } from '../../utils/wallClock';
 import { WindowPicker } from '../services/WindowPicker';
 import { Button, Callout, Fact, Row, RowGroup, Screen, Stat, SwitchRow, TextField } from '../ui';
 import { LeadHeader, LeadSummary, RankingLink } from './LeadSummary';
-
-const TWO_HOURS_EACH = [8, 10, 12, 14, 16, 18].map((from) => ({ from, until: from + 2 }));
-
-// Read as if in UTC, times on the city's clock compare without the zone. Close enough for a hint.
-const byTheClock = ({ windowStart, windowEnd }) => ({
-  windowStart: `${windowStart.slice(0, 16)}Z`,
-  windowEnd: `${windowEnd.slice(0, 16)}Z`,
-});
 
 function ArrivalField({ lead, form: { values, change, fit, clash } }) {
   const { t } = useTranslation();
@@ -24,17 +16,16 @@ function ArrivalField({ lead, form: { values, change, fit, clash } }) {
   const wording = ({ windowStart, windowEnd }) => ({ window: format.window(windowStart, windowEnd) });
 
   function noteOn(window) {
-    const slot = byTheClock(window);
-    if (lead.bookedWindows.some((job) => windowsOverlap(slot, byTheClock(job))))
-      return t('provider.form.busy');
-    return windowFit(slot, byTheClock(lead)).kind === 'inside' ? t('provider.form.suits') : undefined;
+    const standing = slotStanding(window, lead);
+    return standing && t(`provider.form.${standing}`);
   }
 
   return (
     <>
       <WindowPicker
         label={t('provider.form.arrival')}
-        presets={TWO_HOURS_EACH}
+        dayCount={3}
+        presets={ARRIVAL_SLOTS}
         noteOn={noteOn}
         firstDay={dayOf(lead.windowStart)}
         value={values.window}
@@ -43,7 +34,6 @@ function ArrivalField({ lead, form: { values, change, fit, clash } }) {
       {fit && (
         <Callout
           tone={fit.kind === 'inside' ? 'brand' : 'warning'}
-          title={wording(values.window).window}
           text={t(`provider.form.fit.${fit.kind}`, {
             ...wording(lead),
             span: format.duration(fit.hours * HOUR),
@@ -67,6 +57,8 @@ export function QuoteForm({ lead, onClose }) {
     onSent: () => onClose?.(),
   });
   const { values, change, priced, priceError, send } = form;
+  const { windowStart, windowEnd } = values.window;
+  const needsCare = form.clash || (form.fit && form.fit.kind !== 'inside');
   const money = (name) => (priced ? format.money(priced[name]) : '–');
 
   function submit() {
@@ -80,6 +72,13 @@ export function QuoteForm({ lead, onClose }) {
       {wasTried && !priced && (
         <Fact icon="alert-circle-outline" color="danger" text={t('provider.form.checkPrice')} />
       )}
+      <Row justify="center">
+        <Fact
+          icon={needsCare ? 'alert-outline' : 'clock-outline'}
+          color={needsCare ? 'warning' : 'muted'}
+          text={t('services.terms.arrival', { window: format.window(windowStart, windowEnd) })}
+        />
+      </Row>
       <Row aria-live="polite">
         <Stat value={money('priceMinor')} label={t('provider.youReceive')} />
         <Stat value={money('totalMinor')} label={t('provider.theyPay')} />

@@ -27,7 +27,7 @@ function JobFields({ values, change, errors }) {
       <Field label={t('services.book.category')} error={errors.category}>
         <Tiles
           label={t('services.book.category')}
-          columns={4}
+          columns={categories.length % 4 === 0 ? 4 : 3}
           options={categories}
           value={values.category}
           onChange={(category) => change({ category })}
@@ -65,6 +65,7 @@ function VisitFields({ values, change, errors }) {
     <>
       <WindowPicker
         label={t('services.book.when')}
+        dayCount={7}
         presets={presets}
         value={values.window}
         onChange={(window) => change({ window })}

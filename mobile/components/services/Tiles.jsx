@@ -2,7 +2,7 @@ import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Row, Text, Touchable } from '../ui';
 
-// One choice of a grid. Options are `{ value, title, detail, picture, label, disabled }`.
+// One choice of a grid. Options are `{ value, title, detail, picture, disabled }`.
 export function Tiles({ label, options, value, onChange, columns }) {
   const styles = useStyles();
   // A share that is too wide for one more to fit; the tiles then grow to fill their line.
@@ -16,7 +16,7 @@ export function Tiles({ label, options, value, onChange, columns }) {
           <Touchable
             key={option.value}
             role="radio"
-            label={option.label ?? [option.title, option.detail].filter(Boolean).join(', ')}
+            label={[option.title, option.detail].filter(Boolean).join(', ')}
             aria-checked={isOn}
             disabled={option.disabled}
             style={[styles.tile, { flexBasis }, isOn && styles.on, option.disabled && styles.faded]}

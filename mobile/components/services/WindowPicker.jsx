@@ -9,7 +9,6 @@ import { Column, Field, Icon, IconButton, Row, Text } from '../ui';
 import { DateField } from '../ui/DateField';
 import { Tiles } from './Tiles';
 
-const DAYS_SHOWN = 3;
 const STEP = 30;
 const LAST_TIME = 24 * 60 - STEP;
 const OTHER = 'other';
@@ -45,8 +44,8 @@ function TimeStepper({ name, time, min, max, onChange }) {
 }
 
 // Picks a day and hours on the city's clock. `presets` are `{ from, until, name }`, in whole hours.
-// `noteOn(window)` may give a preset's second line. The days on offer begin at `firstDay`, or today.
-export function WindowPicker({ value, onChange, presets, noteOn, firstDay = '', ...field }) {
+// `noteOn(window)` may give a preset's second line. `dayCount` days are one tap away, from `firstDay` on.
+export function WindowPicker({ value, onChange, presets, noteOn, dayCount, firstDay = '', ...field }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = format.iso(useNow());
@@ -63,7 +62,7 @@ export function WindowPicker({ value, onChange, presets, noteOn, firstDay = '', 
   const pickDay = (onDay) => pick(onDay, stillAhead(onDay) ?? { from, until });
 
   const earliest = [firstDay, stillAhead(today) ? today : daysAfter(today, 1)].sort()[1];
-  const days = Array.from({ length: DAYS_SHOWN }, (_, index) => daysAfter(earliest, index));
+  const days = Array.from({ length: dayCount }, (_, index) => daysAfter(earliest, index));
   const chosenDay = opened.day || !days.includes(day) ? OTHER : day;
   const match = spans.findIndex((span) => span.from === from && span.until === until);
   const chosenHours = opened.hours || match < 0 ? OTHER : match;
@@ -83,7 +82,7 @@ export function WindowPicker({ value, onChange, presets, noteOn, firstDay = '', 
     return { value: index, disabled: hasPassed(day, span), ...words };
   }
 
-  const otherTile = (icon, title) => ({ value: OTHER, title, picture: <Icon name={icon} color="muted" /> });
+  const calendar = <Icon name="calendar-blank-outline" color="muted" />;
 
   return (
     <Field {...field}>
@@ -91,7 +90,10 @@ export function WindowPicker({ value, onChange, presets, noteOn, firstDay = '', 
         <Tiles
           label={t('services.window.day')}
           columns={4}
-          options={[...days.map(dayTile), otherTile('calendar-blank-outline', t('services.window.otherDay'))]}
+          options={[
+            ...days.map(dayTile),
+            { value: OTHER, title: t('services.window.otherDay'), picture: calendar },
+          ]}
           value={chosenDay}
           onChange={(one) => {
             setOpened({ ...opened, day: one === OTHER });
@@ -110,10 +112,7 @@ export function WindowPicker({ value, onChange, presets, noteOn, firstDay = '', 
         <Tiles
           label={t('services.window.hours')}
           columns={3}
-          options={[
-            ...spans.map(hoursTile),
-            otherTile('clock-edit-outline', t('services.window.otherHours')),
-          ]}
+          options={[...spans.map(hoursTile), { value: OTHER, title: t('services.window.otherHours') }]}
           value={chosenHours}
           onChange={(index) => {
             setOpened({ ...opened, hours: index === OTHER });

@@ -15,7 +15,7 @@ export default {
   ranking: 'كيف يعمل الترتيب',
   revise: 'عدّل العرض',
   openJob: 'افتح المهمة',
-  tooEarly: 'يمكنك البدء قبل فترة الوصول بمدة {{span}}: {{when}}.',
+  tooEarly: 'أقرب موعد للبدء: {{when}}، أي قبل فترة الوصول بمدة {{span}}.',
   inbox: {
     requests: 'الطلبات',
     quotes: 'عروضي',

@@ -11,7 +11,7 @@ export default {
   ranking: 'How ranking works',
   revise: 'Revise quote',
   openJob: 'Open the job',
-  tooEarly: 'You can start {{span}} before the arrival window: {{when}}.',
+  tooEarly: 'Earliest start: {{when}}, which is {{span}} before the arrival window.',
   inbox: {
     requests: 'Requests',
     quotes: 'My quotes',
@@ -53,7 +53,7 @@ export default {
   form: {
     price: 'Your price',
     priceHint: 'A fixed price for the whole job. You keep all of it.',
-    extras: 'The customer also pays a {{fee}} platform fee and {{tax}} tax.',
+    extras: 'They also pay a {{fee}} platform fee and {{tax}} tax.',
     checkPrice: 'Check your price above.',
     arrival: 'When will you arrive?',
     suits: 'Suits them',
