@@ -1,4 +1,5 @@
 import { RELEASE_AFTER } from '@greenstoop/core/booking-states.js';
+import { HOUR } from '@greenstoop/core/durations.js';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +56,7 @@ function Order({ quote }) {
         tone="brand"
         icon="shield-lock-outline"
         title={t('quotes.checkout.held')}
-        text={t('quotes.checkout.heldHint', { span: format.duration(RELEASE_AFTER) })}
+        text={t('quotes.checkout.heldHint', { hours: RELEASE_AFTER / HOUR })}
       />
     </>
   );

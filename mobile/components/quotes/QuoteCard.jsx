@@ -86,7 +86,13 @@ export const QuoteCard = memo(function QuoteCard({ quote, isAlone, isPicked, sta
         </Row>
         <Materials isIncluded={quote.includesMaterials} />
         <Verified checkedAt={quote.backgroundCheckedAt} />
-        {quote.note ? <Fact icon="message-text-outline" text={quote.note} numberOfLines={2} /> : null}
+        {quote.note ? (
+          <Fact
+            icon="message-text-outline"
+            text={quote.note}
+            numberOfLines={quote.isPriceLow ? undefined : 3}
+          />
+        ) : null}
       </Column>
 
       {!outcome && (

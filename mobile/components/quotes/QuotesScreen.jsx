@@ -26,7 +26,7 @@ const acceptedFirst = (a, b) => (b.status === 'accepted') - (a.status === 'accep
 function usePicks(quotes) {
   const [ids, setIds] = useState([]);
   return {
-    picked: quotes.filter((quote) => ids.includes(quote.id) && !quote.isLapsed),
+    picked: quotes.filter((quote) => ids.includes(quote.id) && !quote.isLapsed).slice(0, MOST_SIDE_BY_SIDE),
     toggle: useCallback((id) => {
       haptics.select();
       setIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));

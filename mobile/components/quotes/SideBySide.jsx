@@ -8,11 +8,11 @@ import { fonts, radius, space, themedStyles } from '../../styles/theme';
 import { Avatar, Button, Column, Icon, Pill, Row, Sheet, Text } from '../ui';
 import { fitText } from './wording';
 
-// Each gives a cell's [figure, small print]. The lowest `measure` is marked as the best.
+// Each gives a cell's [figure, small print, warning]. The lowest `measure` is marked as the best.
 const criteria = ({ t, format }) => ({
   total: {
     measure: (quote) => quote.totalMinor,
-    cell: (quote) => [format.money(quote.totalMinor), quote.isPriceLow && t('quotes.lowPrice')],
+    cell: (quote) => [format.money(quote.totalMinor), null, quote.isPriceLow && t('quotes.lowPrice')],
   },
   arrival: {
     measure: (quote) => quote.fit.hours,
@@ -50,9 +50,16 @@ function Criterion({ title, quotes, measure, cell, canLead = () => true }) {
       </Text>
       <Row gap="xs" align="stretch">
         {quotes.map((quote) => {
-          const [figure, detail] = cell(quote);
+          const [figure, detail, warning] = cell(quote);
           const isBest = best.includes(quote);
-          const spoken = [quote.providerName, title, figure, detail, isBest && t('quotes.compare.best')];
+          const spoken = [
+            quote.providerName,
+            title,
+            figure,
+            detail,
+            warning,
+            isBest && t('quotes.compare.best'),
+          ];
           return (
             <View
               key={quote.id}
@@ -61,12 +68,19 @@ function Criterion({ title, quotes, measure, cell, canLead = () => true }) {
               aria-label={spoken.filter(Boolean).join(', ')}
               style={[styles.cell, isBest && styles.best]}
             >
-              <Row gap="xxs" justify="center">
-                {isBest && <Icon name="check-bold" size={14} color="lime" />}
-                <Text variant="label" align="center" color={isBest ? 'lime' : 'text'}>
-                  {figure}
+              {isBest && (
+                <View style={styles.mark}>
+                  <Icon name="check-circle" size={16} color="lime" />
+                </View>
+              )}
+              <Text variant="label" align="center" color={isBest ? 'lime' : 'text'}>
+                {figure}
+              </Text>
+              {warning ? (
+                <Text variant="caption" align="center" color="danger">
+                  {warning}
                 </Text>
-              </Row>
+              ) : null}
               {detail ? (
                 <Text
                   variant="caption"
@@ -162,7 +176,7 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
           {quotes.map((quote) => (
             <Column key={quote.id} gap="xs" align="center" grow>
               <Avatar name={quote.providerName} url={quote.providerAvatarUrl} size={36} />
-              <Text variant="label" align="center" numberOfLines={2}>
+              <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
                 {quote.providerName}
               </Text>
               {quote.tags.includes('best') && <Pill tone="lime" text={t('quotes.sorts.best')} />}
@@ -189,6 +203,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     backgroundColor: colors.sunken,
   },
   best: { backgroundColor: tones.lime.tint },
+  mark: { position: 'absolute', top: -4, end: -2, borderRadius: radius.full, backgroundColor: colors.card },
+  name: { paddingHorizontal: space.xs },
   detail: { fontFamily: fonts.regular },
   parts: { paddingHorizontal: space.sm },
   accept: { paddingHorizontal: space.xs },

@@ -26,10 +26,14 @@ export function SortTabs({ quotes, value, onChange }) {
             style={[styles.tab, isOn && styles.tabOn]}
             onPress={() => onChange(sort)}
           >
-            <Text variant="caption" color={isOn ? 'brand' : 'onHeaderMuted'} {...FITTED}>
+            <Text variant="caption" color={isOn ? 'onHighlight' : 'onHeaderMuted'} {...FITTED}>
               {t(`quotes.sorts.${sort}`)}
             </Text>
-            <Text variant={isLong ? 'caption' : 'strong'} color={isOn ? 'text' : 'onHeader'} {...FITTED}>
+            <Text
+              variant={isLong ? 'caption' : 'strong'}
+              color={isOn ? 'onHighlight' : 'onHeader'}
+              {...FITTED}
+            >
               {money(totals[index])}
             </Text>
           </Touchable>
@@ -41,7 +45,7 @@ export function SortTabs({ quotes, value, onChange }) {
 
 const FITTED = { align: 'center', maxFontSizeMultiplier: 1.3 };
 
-const useStyles = themedStyles(({ colors, shadows }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radius.md, backgroundColor: colors.headerGlass },
   tab: {
     flexGrow: 1,
@@ -51,5 +55,5 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     paddingVertical: space.xs + 2,
     borderRadius: radius.md - 3,
   },
-  tabOn: { backgroundColor: colors.card, boxShadow: shadows.card },
+  tabOn: { backgroundColor: colors.highlight },
 }));

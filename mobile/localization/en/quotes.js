@@ -152,7 +152,7 @@ export default {
     cardDemo: 'A demo payment. No money moves.',
     held: 'Held until the job is done',
     heldHint:
-      'The provider is paid when you release it, or {{span}} after the job unless you raise an issue. Cancel before it starts for a full refund.',
+      'The provider is paid when you release it, or {{hours}} hours after the job unless you raise an issue. Cancel before it starts for a full refund.',
     pay: 'Pay {{amount}}',
     pending: 'Waiting for your bank',
     pendingHint: 'You are booked as soon as it approves. If it has not by {{time}}, the payment lapses.',
