@@ -9,10 +9,13 @@ const SETTING_FAULTS = ['EAUTH', 'ENOAUTH', 'ETLS'];
 
 export function mailCourier({ url, from }) {
   const { username, hostname } = new URL(url);
+  const isLocal = THIS_MACHINE.includes(hostname);
   const transport = createTransport({
     url,
     // A password never crosses a network in the clear.
-    requireTLS: Boolean(username) && !THIS_MACHINE.includes(hostname),
+    requireTLS: Boolean(username) && !isLocal,
+    // A relay on this machine usually has a self-signed certificate, and nobody can come between.
+    tls: { rejectUnauthorized: !isLocal },
     dnsTimeout: TIMEOUT,
     connectionTimeout: TIMEOUT,
     greetingTimeout: TIMEOUT,
@@ -31,10 +34,10 @@ export function mailCourier({ url, from }) {
       try {
         await transport.verify();
       } catch (err) {
-        const isCertificate = /certificate/i.test(err.message);
-        if (SETTING_FAULTS.includes(err.code) || isCertificate) {
+        const isTlsFault = /certificate|SSL routines/i.test(err.message);
+        if (SETTING_FAULTS.includes(err.code) || isTlsFault) {
           throw new StartupError(
-            `SMTP_URL does not work: ${err.message}. Check its host and port, and its user and password, ` +
+            `SMTP_URL does not work: ${err.message.trim()}. Check its scheme, host and port, and its user and password, ` +
               'in which characters such as @ and / are written %40 and %2F.',
           );
         }
