@@ -1,44 +1,104 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../context/AppContext';
-import { ROLE_LOOKS } from '../account/roleLooks';
+import { useRecord } from '../../hooks/useData';
+import { walletRecord } from '../../services/api/wallet';
+import { refreshData } from '../../services/cache';
 import { SignOutButton } from '../account/SignOutButton';
 import { VettingNotice } from '../account/VettingNotice';
-import { Avatar, Card, Column, Header, ListRow, Pill, Row, RowGroup, Screen, Text } from '../ui';
+import { Button, Header, ListRow, RowGroup, Screen, Section } from '../ui';
+import { PayoutAccountRow } from '../wallet/PayoutAccountRow';
 import { Preferences } from './Preferences';
+import { ProfileCard } from './ProfileCard';
+
+const isResident = ({ role }) => role === 'resident';
+
+const PLACES = [
+  { path: '/rewards', title: 'rewards.title', icon: 'gift-outline', tone: 'warning', isFor: isResident },
+  {
+    path: '/vouchers',
+    title: 'rewards.vouchers.title',
+    icon: 'ticket-confirmation-outline',
+    tone: 'lime',
+    isFor: isResident,
+  },
+  { path: '/impact', title: 'impact.title', icon: 'leaf', isFor: isResident },
+  {
+    path: '/challenges',
+    title: 'challenges.title',
+    icon: 'trophy-outline',
+    tone: 'warning',
+    isFor: isResident,
+  },
+  {
+    path: '/feed',
+    title: 'feed.title',
+    icon: 'account-group-outline',
+    tone: 'info',
+    isFor: ({ status }) => status === 'active',
+  },
+  {
+    path: '/ranking',
+    title: 'profile.menu.ranking',
+    icon: 'scale-balance',
+    tone: 'neutral',
+    isFor: ({ role }) => role !== 'collector',
+  },
+];
+
+const SETTINGS = [
+  { path: '/addresses', title: 'addresses.title', icon: 'map-marker-outline', isFor: isResident },
+  {
+    path: '/settings/work-area',
+    title: 'profile.menu.workArea',
+    icon: 'map-marker-radius-outline',
+    isFor: ({ profile }) => profile,
+  },
+  {
+    path: '/settings/notices',
+    title: 'profile.choices.title',
+    icon: 'bell-outline',
+    tone: 'warning',
+    isFor: () => true,
+  },
+];
+
+function Menu({ links, children }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const shown = links.filter(({ isFor }) => isFor(user));
+  if (shown.length === 0) return null;
+  return (
+    <RowGroup>
+      {shown.map(({ path, title, icon, tone }) => (
+        <ListRow key={path} icon={icon} tone={tone} title={t(title)} onPress={() => router.push(path)} />
+      ))}
+      {children}
+    </RowGroup>
+  );
+}
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
-  const { name, avatarUrl, email, phone, role } = useUser();
+  const wallet = useRecord(walletRecord).data;
 
   return (
-    <Screen overlap header={<Header title={t('common.tabs.profile')} />}>
-      <Card>
-        <Row gap="lg">
-          <Avatar name={name} url={avatarUrl} size={68} />
-          <Column gap="xs" grow>
-            <Text variant="heading">{name}</Text>
-            <Text variant="small" color="muted">
-              {email ?? phone}
-            </Text>
-            <Row>
-              <Pill {...ROLE_LOOKS[role]} text={t(`common.roles.${role}`)} />
-            </Row>
-          </Column>
-        </Row>
-      </Card>
+    <Screen overlap header={<Header title={t('common.tabs.profile')} />} onRefresh={refreshData}>
+      <ProfileCard wallet={wallet} />
       <VettingNotice />
-      {role === 'resident' && (
-        <RowGroup>
-          <ListRow
-            icon="map-marker-outline"
-            title={t('addresses.title')}
-            onPress={() => router.push('/addresses')}
-          />
-        </RowGroup>
-      )}
-      <Preferences />
+      <Menu links={PLACES} />
+      <Section title={t('profile.menu.settings')}>
+        <Menu links={SETTINGS}>
+          <PayoutAccountRow account={wallet?.payoutAccount} />
+        </Menu>
+        <Preferences />
+      </Section>
       <SignOutButton />
+      <Button
+        title={t('profile.deletion.title')}
+        variant="dangerPlain"
+        onPress={() => router.push('/settings/deletion')}
+      />
     </Screen>
   );
 }
