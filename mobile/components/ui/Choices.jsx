@@ -12,14 +12,14 @@ const choose = (onChange, value) => () => {
   onChange(value);
 };
 
-export function Chip({ title, icon, selected, disabled, ...props }) {
+export function Chip({ title, icon, selected, disabled, style, ...props }) {
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
       label={title}
       disabled={disabled}
-      style={[styles.chip, selected && styles.chipOn, disabled && styles.faded]}
+      style={[styles.chip, selected && styles.chipOn, disabled && styles.faded, style]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={selected ? ink : 'muted'} />}
@@ -31,7 +31,7 @@ export function Chip({ title, icon, selected, disabled, ...props }) {
 }
 
 // Options are `{ value, label, icon, disabled }`. An array as `value` allows several.
-export function Chips({ label, options, value, onChange, scroll }) {
+export function Chips({ label, options, value, onChange, scroll, grid }) {
   const styles = useStyles();
   const isMany = Array.isArray(value);
   const chips = (
@@ -47,6 +47,7 @@ export function Chips({ label, options, value, onChange, scroll }) {
             icon={option.icon}
             disabled={option.disabled}
             selected={isOn}
+            style={grid && styles.cell}
             role={isMany ? 'checkbox' : 'radio'}
             aria-checked={isOn}
             onPress={choose(onChange, isMany ? toggled : option.value)}
@@ -167,6 +168,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  cell: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.sm - 2 },
   chipOn: { backgroundColor: colors.primary, borderColor: colors.primary },
   faded: { opacity: 0.45 },
   bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },

@@ -60,6 +60,7 @@ export function TextField({
   grow,
   icon,
   unit,
+  end,
   multiline,
   style,
   onFocus,
@@ -77,25 +78,31 @@ export function TextField({
 
   return (
     <Field label={label} optional={optional} hint={hint} error={error} grow={grow}>
-      <InputBox icon={icon} isFocused={isFocused} isInvalid={Boolean(error)}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          multiline={multiline}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.muted}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          onFocus={tracking(true, onFocus)}
-          onBlur={tracking(false, onBlur)}
-          style={[styles.input, { textAlign }, multiline && styles.multiline, style]}
-          {...props}
-        />
-        {unit && (
-          <Text variant="strong" color="muted">
-            {unit}
-          </Text>
-        )}
-      </InputBox>
+      <Row gap="sm">
+        <Column grow>
+          {' '}
+          <InputBox icon={icon} isFocused={isFocused} isInvalid={Boolean(error)}>
+            <TextInput
+              aria-label={label}
+              aria-invalid={Boolean(error)}
+              multiline={multiline}
+              maxFontSizeMultiplier={2}
+              placeholderTextColor={colors.muted}
+              keyboardAppearance={isDark ? 'dark' : 'light'}
+              onFocus={tracking(true, onFocus)}
+              onBlur={tracking(false, onBlur)}
+              style={[styles.input, { textAlign }, multiline && styles.multiline, style]}
+              {...props}
+            />
+            {unit && (
+              <Text variant="strong" color="muted">
+                {unit}
+              </Text>
+            )}
+          </InputBox>
+        </Column>
+        {end}
+      </Row>
     </Field>
   );
 }
