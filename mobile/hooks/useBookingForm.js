@@ -8,6 +8,7 @@ import { homeRecord } from '../services/api/home';
 import { bookPickup } from '../services/api/pickups';
 import { estimateOf, readEstimate } from '../utils/estimates';
 import { useAction } from './useAction';
+import { useAddressForm } from './useAddressForm';
 import { useCoverage } from './useCoverage';
 import { useRecord } from './useData';
 import { useDraft } from './useDraft';
@@ -34,7 +35,7 @@ function useAddress(chosenId) {
   const find = (id) => saved.find((address) => address.id === id);
   // An address that was chosen and then removed is asked for again.
   const address = chosenId ? find(chosenId) : (find(lastUsedId) ?? saved[0]);
-  return { address, isLoading: addresses.isLoading };
+  return { address, isLoading: addresses.isLoading, hasNone: addresses.data?.items.length === 0 };
 }
 
 // A new booking, or one like `earlier`. Each keeps its own draft.
@@ -46,7 +47,8 @@ export function useBookingForm(earlier) {
     `pickup:${earlier?.id ?? 'new'}`,
     earlier ? draftFrom(earlier, format) : BLANK,
   );
-  const { address, isLoading } = useAddress(draft.addressId);
+  const { address, isLoading, hasNone } = useAddress(draft.addressId);
+  const addressForm = useAddressForm(undefined, ({ id }) => update({ addressId: id, step: 'time' }));
   const coverage = useCoverage(address);
   const slots = useSlots(draft);
 
@@ -83,7 +85,10 @@ export function useBookingForm(earlier) {
   const unlessKnown = draft.step === 'time' && !address ? 'address' : draft.step;
   return {
     draft,
-    update,
+    update(change) {
+      if (book.error) book.reset();
+      update(change);
+    },
     step: hasMaterials ? unlessKnown : 'materials',
     isReady: isReady && !(isLoading && draft.step !== 'materials'),
     lines,
@@ -91,7 +96,8 @@ export function useBookingForm(earlier) {
     hasMaterials,
     totals: valueLines(readable, materials),
     address,
-    isCheckingCoverage: coverage.isLoading,
+    firstAddress: hasNone && addressForm,
+    isCheckingCoverage: coverage.isPending,
     slots,
     book,
   };

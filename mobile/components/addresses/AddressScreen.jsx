@@ -6,6 +6,7 @@ import { useAddressForm } from '../../hooks/useAddressForm';
 import { useRecord } from '../../hooks/useData';
 import { addressList, removeAddress } from '../../services/api/addresses';
 import { goBack } from '../../utils/navigation';
+import { renderCoverage } from '../booking/CoverageNote';
 import { NotFound } from '../shell/Failures';
 import { Button, ConfirmSheet, Header, RecordScreen, Screen } from '../ui';
 import { AddressFields } from './AddressFields';
@@ -51,7 +52,7 @@ function Editor({ address }) {
       header={<Header title={t(address ? 'addresses.edit' : 'addresses.new')} />}
       footer={<Button title={t('addresses.save')} busy={form.isSaving} needsNetwork onPress={form.submit} />}
     >
-      <AddressFields form={form} />
+      <AddressFields form={form} renderPinNote={renderCoverage} />
       {address && <Removal address={address} />}
     </Screen>
   );

@@ -1,14 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { AddressChooser } from '../addresses/AddressChooser';
+import { AddressFields } from '../addresses/AddressFields';
 import { Section } from '../ui';
-import { CoverageNote } from './CoverageNote';
+import { CoverageNote, renderCoverage } from './CoverageNote';
 
-export function AddressStep({ form: { address, update } }) {
+export function AddressStep({ form: { address, firstAddress, update } }) {
   const { t } = useTranslation();
+  if (firstAddress) {
+    return (
+      <>
+        <Section title={t('booking.where')} hint={t('booking.whereHint')} />
+        <AddressFields form={firstAddress} renderPinNote={renderCoverage} />
+      </>
+    );
+  }
   return (
-    <Section title={t('booking.where')} hint={t(address ? 'addresses.privacy' : 'booking.whereHint')}>
+    <Section title={t('booking.where')}>
       <CoverageNote pin={address} />
-      <AddressChooser value={address?.id} onChange={({ id }) => update({ addressId: id, step: 'address' })} />
+      <AddressChooser
+        value={address?.id}
+        renderPinNote={renderCoverage}
+        onChange={({ id }) => update({ addressId: id, step: 'address' })}
+      />
     </Section>
   );
 }

@@ -24,9 +24,8 @@ function Booking({ earlier }) {
   const Step = STEPS[step];
 
   // A repeat opens on its last step, so Back leaves from there.
-  const isFirstStep = step === (earlier ? 'time' : 'materials') || !form.hasMaterials;
-  const previous = earlier && form.address ? 'time' : 'materials';
-  const stepBack = isFirstStep || previous === step ? undefined : () => update({ step: previous });
+  const entry = earlier && form.address ? 'time' : 'materials';
+  const stepBack = step !== entry && form.hasMaterials ? () => update({ step: entry }) : undefined;
   useHardwareBack(stepBack);
 
   useEffect(() => {

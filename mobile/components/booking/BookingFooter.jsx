@@ -35,7 +35,7 @@ function BookButton({ form: { draft, slots, book, isCheckingCoverage }, onPress 
       {!isOnline && <Fact icon="content-save-outline" text={t('booking.offline')} />}
       <Button
         title={draft.mode === 'now' ? t('booking.bookNow') : scheduled}
-        busy={book.isBusy || isCheckingCoverage}
+        busy={book.isBusy || (isOnline && isCheckingCoverage)}
         needsNetwork
         onPress={onPress}
       />
@@ -45,11 +45,22 @@ function BookButton({ form: { draft, slots, book, isCheckingCoverage }, onPress 
 
 export function BookingFooter({ form, onNext }) {
   const { t } = useTranslation();
-  const isUnanswered = form.step === 'address' ? !form.address : form.lines.length === 0;
+  const { step, firstAddress } = form;
+  if (step === 'address' && firstAddress) {
+    return (
+      <Button
+        title={t('addresses.save')}
+        busy={firstAddress.isSaving}
+        needsNetwork
+        onPress={firstAddress.submit}
+      />
+    );
+  }
+  const isUnanswered = step === 'address' ? !form.address : form.lines.length === 0;
   return (
     <>
       {form.lines.length > 0 && <Totals totals={form.totals} />}
-      {form.step === 'time' ? (
+      {step === 'time' ? (
         <BookButton form={form} onPress={onNext} />
       ) : (
         <Button title={t('common.continue')} disabled={isUnanswered} onPress={onNext} />

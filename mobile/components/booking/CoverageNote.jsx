@@ -17,3 +17,5 @@ export function CoverageNote({ pin }) {
     />
   );
 }
+
+export const renderCoverage = (pin) => <CoverageNote pin={pin} />;

@@ -24,6 +24,7 @@ export function SlotPicker({ slots: { query, days, day, ofDay, slot }, onChange,
               onChange={chooseDay}
             />
             <Chips
+              grid
               label={t('booking.nearDays')}
               options={days.slice(0, NEAR_DAYS).map((value) => ({ value, label: format.day(value) }))}
               value={day}
@@ -32,6 +33,7 @@ export function SlotPicker({ slots: { query, days, day, ofDay, slot }, onChange,
           </Column>
           <Field label={t('booking.slot')} error={error}>
             <Chips
+              grid
               label={t('booking.slot')}
               options={ofDay.map(({ start, end }) => ({ value: start, label: format.hours(start, end) }))}
               value={slot?.start}

@@ -47,7 +47,6 @@ function Preset({ container, centiKg, count, onPress }) {
 export function WeightEditor({ material, estimate, line, showsProblems, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const maxKg = useConfig().settings.maxKgPerMaterial;
   const { centiKg = 0, step, count, problem } = line;
   const name = format.material(material.code);
@@ -61,6 +60,22 @@ export function WeightEditor({ material, estimate, line, showsProblems, onChange
   const ownWords = { zero: 'negative', too_heavy: t('booking.tooHeavy', { max: format.kg(maxKg) }) };
   const isShown = showsProblems || !UNFINISHED.includes(problem);
   const stepLabel = (key) => t(key, { weight: format.kg(toKg(step)), material: name });
+  const stepper = (
+    <>
+      <IconButton
+        icon="minus"
+        label={stepLabel('booking.less')}
+        disabled={centiKg <= step}
+        onPress={() => set(centiKg - step)}
+      />
+      <IconButton
+        icon="plus"
+        label={stepLabel('booking.more')}
+        disabled={centiKg + step > toCentiKg(maxKg)}
+        onPress={() => set(centiKg + step)}
+      />
+    </>
+  );
 
   return (
     <Column>
@@ -76,34 +91,18 @@ export function WeightEditor({ material, estimate, line, showsProblems, onChange
           ))}
         </Row>
       )}
-      <Row gap="sm" align="flex-start">
-        <TextField
-          grow
-          label={t('booking.weight')}
-          aria-label={t('booking.weightOf', { material: name })}
-          unit={t('booking.kg')}
-          inputMode="decimal"
-          maxLength={MAX_TYPED}
-          selectTextOnFocus
-          value={estimate.text}
-          error={isShown ? (ownWords[problem] ?? problem) : undefined}
-          onChangeText={(text) => onChange({ ...estimate, text })}
-        />
-        <Row gap="sm" style={styles.stepper}>
-          <IconButton
-            icon="minus"
-            label={stepLabel('booking.less')}
-            disabled={centiKg <= step}
-            onPress={() => set(centiKg - step)}
-          />
-          <IconButton
-            icon="plus"
-            label={stepLabel('booking.more')}
-            disabled={centiKg + step > toCentiKg(maxKg)}
-            onPress={() => set(centiKg + step)}
-          />
-        </Row>
-      </Row>
+      <TextField
+        label={t('booking.weight')}
+        aria-label={t('booking.weightOf', { material: name })}
+        unit={t('booking.kg')}
+        inputMode="decimal"
+        maxLength={MAX_TYPED}
+        selectTextOnFocus
+        value={estimate.text}
+        error={isShown ? (ownWords[problem] ?? problem) : undefined}
+        onChangeText={(text) => onChange({ ...estimate, text })}
+        end={stepper}
+      />
       {!problem && isBelowMinimum(centiKg, material) && (
         <Callout tone="warning" text={t('booking.belowMinimum', { minimum: format.kg(material.minKg) })} />
       )}
@@ -122,6 +121,4 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderColor: colors.line,
   },
   chosen: { borderColor: colors.primary, backgroundColor: tones.brand.tint },
-  // Level with the field's box, beneath its label.
-  stepper: { marginTop: space.xxl - 1 },
 }));

@@ -7,7 +7,7 @@ import { categoryLook } from '../../utils/catalogue';
 import { Card, IconDisc, ListRow, Pill, Row, RowGroup, Section, Text, Touchable } from '../ui';
 
 // The width that a category's name needs at the usual text size.
-const TILE_WIDTH = 68;
+const TILE_WIDTH = 76;
 
 function RequestRow({ request: { id, category, quoteCount, lowestTotalMinor } }) {
   const { t } = useTranslation();
@@ -69,7 +69,9 @@ export function ServiceCategories() {
   const format = useFormat();
   const { categories } = useConfig();
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(2, Math.min(4, Math.floor((width - 3 * space.lg) / (TILE_WIDTH * fontScale))));
+  const fitting = Math.max(2, Math.min(4, Math.floor((width - 3 * space.lg) / (TILE_WIDTH * fontScale))));
+  // Six make two rows of three, not four and two.
+  const columns = Math.ceil(categories.length / Math.ceil(categories.length / fitting));
   return (
     <Section
       title={t('home.services')}

@@ -46,17 +46,18 @@ export function CollectorCard({ pickup }) {
             {t('pickup.yourCollector')}
           </Text>
           <Text variant="strong">{name}</Text>
-        </Column>
-        <Column gap="none" align="flex-end" accessible>
-          {reviewCount > 0 && (
-            <Row gap="xxs">
-              <Icon name="star" color="star" size={18} />
-              <Text variant="strong">{format.number(ratingAvg, 1)}</Text>
-            </Row>
-          )}
-          <Text variant="small" color="muted">
-            {reviewCount > 0 ? t('pickup.rating.count', { count: reviewCount }) : t('pickup.rating.none')}
-          </Text>
+          <Row gap="xs" accessible>
+            <Icon
+              name={reviewCount ? 'star' : 'star-outline'}
+              color={reviewCount ? 'star' : 'muted'}
+              size={16}
+            />
+            <Text variant="small" color="muted">
+              {reviewCount
+                ? `${format.number(ratingAvg, 1)} · ${t('pickup.rating.count', { count: reviewCount })}`
+                : t('pickup.rating.none')}
+            </Text>
+          </Row>
         </Column>
       </Row>
       {pickup.status === 'completed' && (

@@ -5,14 +5,14 @@ import { Card, Column, Fact, Row, Text } from '../ui';
 import { MaterialMix } from './MaterialMix';
 import { openPickup } from './pickupLinks';
 import { PickupStatusPill } from './PickupStatusPill';
-import { situationWords, whenText } from './pickupWords';
+import { mixText, situationWords, whenText } from './pickupWords';
 
 const weighedItems = ({ items }) =>
   items
     .filter(({ verifiedKg }) => verifiedKg)
     .map(({ materialCode, verifiedKg }) => ({ materialCode, kg: verifiedKg }));
 
-// Children go at the foot.
+// Children replace the last line.
 export function PickupCard({ pickup, caption = pickup.address?.line, children }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -20,19 +20,21 @@ export function PickupCard({ pickup, caption = pickup.address?.line, children })
   const isNow = mode === 'now' && isActive(status);
 
   return (
-    <Card onPress={() => openPickup(pickup)}>
-      <Row align="flex-start">
-        <Column gap="none" grow>
-          <Text variant="small" color="muted" numberOfLines={1}>
+    <Card gap={isActive(status) ? 'md' : 'sm'} onPress={() => openPickup(pickup)}>
+      <Column gap="none">
+        <Row justify="space-between">
+          <Text variant="small" color="muted" numberOfLines={1} grow>
             {caption}
           </Text>
-          <Text variant="heading">{isNow ? t('pickup.soonest') : whenText(pickup, format)}</Text>
-        </Column>
-        <Column gap="xs" align="flex-end">
           <PickupStatusPill status={status} />
-        </Column>
-      </Row>
-      <MaterialMix items={receipt ? weighedItems(receipt) : pickup.estItems} />
+        </Row>
+        <Text variant="heading">{isNow ? t('pickup.soonest') : whenText(pickup, format)}</Text>
+      </Column>
+      {isActive(status) ? (
+        <MaterialMix items={pickup.estItems} />
+      ) : (
+        <Fact icon="scale" text={mixText(receipt ? weighedItems(receipt) : pickup.estItems, { t, format })} />
+      )}
       {children ?? (
         <Fact
           icon={receipt ? 'star-four-points-outline' : 'information-outline'}

@@ -1,13 +1,17 @@
+const NO_BREAK = '\u00a0';
+
 export const mixText = (items, { t, format }) =>
   items
-    .map(({ materialCode, kg }) => `${format.material(materialCode)} ${format.kg(kg)}`)
+    .map(({ materialCode, kg }) =>
+      `${format.material(materialCode)} ${format.kg(kg)}`.replaceAll(' ', NO_BREAK),
+    )
     .join(t('pickup.comma'));
 
 export const whenText = ({ slotStart, slotEnd, createdAt, receipt }, format) =>
   slotStart ? format.window(slotStart, slotEnd) : format.dateTime(receipt?.collectedAt ?? createdAt);
 
 // The key of a pickup's words under `pickup.situation`: its status, told apart wherever what follows differs.
-export function situationOf({ status, mode, isOverdue, cancelReason }) {
+function situationOf({ status, mode, isOverdue, cancelReason }) {
   if (status === 'requested') return `${isOverdue ? 'unclaimed' : 'requested'}_${mode}`;
   if (status === 'accepted') return `accepted_${mode}`;
   return isOverdue ? 'stuck' : (cancelReason ?? status);

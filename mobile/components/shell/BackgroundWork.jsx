@@ -2,6 +2,7 @@ import { lazy, Suspense } from 'react';
 import { useUser } from '../../context/AppContext';
 import { useNoticeAlerts } from '../../hooks/useNoticeAlerts';
 import { useRoutePreload } from '../../hooks/useRoutePreload';
+import { useUpcomingPickups } from '../../hooks/useUpcomingPickups';
 
 const CollectorWork = lazy(() => import('../collector/CollectorWork'));
 
@@ -9,5 +10,6 @@ const CollectorWork = lazy(() => import('../collector/CollectorWork'));
 export function BackgroundWork() {
   useNoticeAlerts();
   useRoutePreload();
+  useUpcomingPickups();
   return <Suspense>{useUser().role === 'collector' && <CollectorWork />}</Suspense>;
 }

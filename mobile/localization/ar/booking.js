@@ -39,7 +39,7 @@ export default {
   change: 'تغيير',
   forCollector: 'للجامع',
   note: 'ملاحظة',
-  notePlaceholder: 'كيسان عند البوابة الجانبية. اقرع الجرس مرتين.',
+  notePlaceholder: 'مثال: اقرع الجرس مرتين',
   bookNow: 'احجز الآن',
   bookFor: 'احجز: {{time}}',
   bookScheduled: 'احجز موعدًا',

@@ -39,7 +39,7 @@ export default {
   change: 'Change',
   forCollector: 'For your collector',
   note: 'Note',
-  notePlaceholder: 'Two bags by the side gate. Please ring twice.',
+  notePlaceholder: 'For example: please ring twice',
   bookNow: 'Book for now',
   bookFor: 'Book for {{time}}',
   bookScheduled: 'Book a slot',

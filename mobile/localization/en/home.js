@@ -19,7 +19,7 @@ export default {
   challenges: 'Challenges',
   allChallenges: 'See all challenges',
   feed: 'Community feed',
-  feedHint: 'See your neighbours’ wins, and share yours',
+  feedHint: 'Share your wins with neighbours',
   activity: {
     pickups: 'Pickups',
     services: 'Services',
