@@ -5,7 +5,7 @@ const SESSION_LIFETIME = 365 * DAY;
 // Renewing on every call would turn each read into a write.
 const RENEWAL_STEP = HOUR;
 
-const sessionIdOf = (token) => hash('sha256', token, 'base64url');
+export const sessionIdOf = (token) => hash('sha256', token, 'base64url');
 
 export async function startSession({ db, clock }, userId) {
   const token = randomBytes(32).toString('base64url');

@@ -21,7 +21,7 @@ import { checkLoad } from './weights.js';
 
 const MAX_OPEN_PICKUPS = 200;
 
-async function currentTerms(ctx) {
+export async function currentTerms(ctx) {
   const settings = await readSettings(ctx);
   return {
     rates: (await readMaterials(ctx)).map(presentMaterial),
