@@ -17,7 +17,7 @@ function Totals({ totals: { points, centiKg } }) {
           {t('booking.worth', { cash })}
         </Text>
       </Column>
-      <Pill icon="scale" tone="brand" text={format.kg(toKg(centiKg))} />
+      <Pill icon="weight-kilogram" tone="brand" text={format.kg(toKg(centiKg))} />
     </Row>
   );
 }

@@ -1,16 +1,13 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { router } from 'expo-router';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/useData';
 import { activePickups, pastPickups } from '../../services/api/pickups';
 import { PickupCard } from '../pickup/PickupCard';
 import { SectionedList } from '../services/SectionedList';
+import { ServiceActivity } from '../services/ServiceActivity';
 import { Header, Screen, Segmented } from '../ui';
-
-const ServiceActivity = lazy(async () => ({
-  default: (await import('../services/ServiceActivity')).ServiceActivity,
-}));
 
 const renderItem = (pickup) => <PickupCard pickup={pickup} />;
 
@@ -52,7 +49,7 @@ export default function ActivityScreen() {
         </Header>
       }
     >
-      <Suspense>{segment === 'pickups' ? <PickupActivity /> : <ServiceActivity />}</Suspense>
+      {segment === 'pickups' ? <PickupActivity /> : <ServiceActivity />}
     </Screen>
   );
 }

@@ -12,19 +12,19 @@ const TILE_WIDTH = 76;
 function RequestRow({ request: { id, category, quoteCount, lowestTotalMinor } }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const quotes =
+    quoteCount &&
+    [
+      t('services.quotesToCompare', { count: quoteCount }),
+      t('services.from', { amount: format.money(lowestTotalMinor) }),
+    ].join(t('pickup.comma'));
   return (
     <ListRow
       {...categoryLook(category)}
       title={format.category(category)}
-      subtitle={
-        quoteCount
-          ? t('services.from', { amount: format.money(lowestTotalMinor) })
-          : t('services.requestStatus.open')
-      }
+      subtitle={quoteCount ? quotes : t('services.requestStatus.open')}
       end={
-        quoteCount ? (
-          <Pill tone="lime" text={t('services.quotesToCompare', { count: quoteCount })} />
-        ) : undefined
+        quoteCount ? <Pill tone="lime" icon="scale-balance" text={format.number(quoteCount)} /> : undefined
       }
       onPress={() => router.push(`/requests/${id}`)}
     />

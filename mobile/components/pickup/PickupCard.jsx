@@ -33,7 +33,10 @@ export function PickupCard({ pickup, caption = pickup.address?.line, children })
       {isActive(status) ? (
         <MaterialMix items={pickup.estItems} />
       ) : (
-        <Fact icon="scale" text={mixText(receipt ? weighedItems(receipt) : pickup.estItems, { t, format })} />
+        <Fact
+          icon="weight-kilogram"
+          text={mixText(receipt ? weighedItems(receipt) : pickup.estItems, { t, format })}
+        />
       )}
       {children ?? (
         <Fact

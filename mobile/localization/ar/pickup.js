@@ -24,11 +24,11 @@ export default {
       text: 'نبّهنا فريقنا. انقل الطلب إلى موعد لاحق أو واصل الانتظار. يُلغى إن لم يقبله أحد حتى {{time}}.',
     },
     accepted_now: {
-      title: 'قبل {{name}} طلبك',
+      title: 'وافق {{name}} على طلبك',
       text: 'تابعه هنا حين ينطلق. إن لم ينطلق حتى {{time}} فسنبحث عن غيره.',
     },
     accepted_scheduled: {
-      title: 'قبل {{name}} طلبك',
+      title: 'وافق {{name}} على طلبك',
       text: 'جهّز المواد قبل موعدك. إن لم ينطلق حتى {{time}} فسنبحث عن غيره.',
     },
     en_route: { title: '{{name}} في الطريق', text: 'أحضر المواد إلى الباب وجهّز رمزك.' },
@@ -84,7 +84,7 @@ export default {
     unknown: 'موقعه غير متاح الآن.',
   },
   reschedule: 'تغيير الموعد',
-  rescheduleText: 'قبل الجامع الموعد السابق، لذا سنبحث عن جامع من جديد.',
+  rescheduleText: 'وافق الجامع على الموعد السابق، لذا سنبحث عن جامع من جديد.',
   chooseSlot: 'اختر فترة',
   moveTo: 'انقله إلى {{time}}',
   moved: 'تغيّر الموعد',
@@ -117,7 +117,7 @@ export default {
     upheld: 'راجع فريقنا الأوزان وأكدها.',
   },
   notices: {
-    pickup_accepted: 'قبل أحد الجامعين طلبك.',
+    pickup_accepted: 'وافق أحد الجامعين على طلبك.',
     pickup_en_route: 'الجامع في الطريق إليك.',
     pickup_arrived: 'الجامع عند بابك. اعرض رمزك.',
     pickup_completed: 'اكتمل الجمع. كسبت {{points}}.',
