@@ -67,6 +67,7 @@ export const button = (within, name) => within.getByRole('button', { name, exact
 export const heading = (within, name) =>
   within.getByRole('heading', { name, exact: typeof name === 'string' });
 export const field = (within, name) => within.getByRole('textbox', { name, exact: typeof name === 'string' });
+export const radio = (within, name) => within.getByRole('radio', { name, exact: typeof name === 'string' });
 export const tab = (page, name) => page.getByRole('navigation').getByRole('link', { name });
 export const sheet = (page) => page.getByRole('dialog');
 // Screens that were left stay in the page, hidden.
