@@ -31,7 +31,10 @@ function ArrivalField({ lead, form: { values, change, fit, clash } }) {
         value={values.window}
         onChange={(window) => change({ window })}
       />
-      {fit && (
+      {clash && (
+        <Callout tone="danger" icon="calendar-alert" text={t('provider.form.clash', wording(clash))} />
+      )}
+      {fit && !(clash && fit.kind === 'inside') && (
         <Callout
           tone={fit.kind === 'inside' ? 'brand' : 'warning'}
           text={t(`provider.form.fit.${fit.kind}`, {
@@ -39,9 +42,6 @@ function ArrivalField({ lead, form: { values, change, fit, clash } }) {
             span: format.duration(fit.hours * HOUR),
           })}
         />
-      )}
-      {clash && (
-        <Callout tone="danger" icon="calendar-alert" text={t('provider.form.clash', wording(clash))} />
       )}
     </>
   );

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
+import { bookingRecord } from '../../services/api/bookings';
+import { storeRecord } from '../../services/api/queries';
 import { Fact, Pill } from '../ui';
 import { JobCard } from './JobCard';
 
@@ -31,13 +33,20 @@ export function BookingCard({ booking, controls }) {
   const { role } = useUser();
   const { name } = role === 'resident' ? booking.provider : booking.resident;
   const amount = amountFor(role, booking);
+
+  // The list has the whole booking, so it opens at once, and at a door with no signal.
+  function open() {
+    storeRecord(bookingRecord(booking.id), booking);
+    router.push(`/bookings/${booking.id}`);
+  }
+
   return (
     <JobCard
       job={booking}
       controls={controls}
       status={<BookingStatus status={booking.status} />}
       amount={amount && format.money(amount)}
-      onPress={() => router.push(`/bookings/${booking.id}`)}
+      onPress={open}
     >
       <Fact icon="account-outline" text={name ?? t('services.formerUser')} />
       {role === 'provider' && booking.address && (
