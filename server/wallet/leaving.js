@@ -2,7 +2,7 @@
 import { formatDecimal } from '#core/typed-numbers.js';
 import { lockWallet } from '../ledger/ledger.js';
 import { payoutDetails, setPayoutAccount } from './payout-account.js';
-import { startWithdrawal } from './payouts.js';
+import { startPayout, withdrawalOf } from './payouts.js';
 import { findWallet, listTxns } from './statement.js';
 
 async function outstanding(ctx, user) {
@@ -10,26 +10,39 @@ async function outstanding(ctx, user) {
   return { pointsBalance, cashBalanceMinor };
 }
 
+async function lastIfFailed(ctx, user, type) {
+  const [last] = (await listTxns(ctx, user, { type, limit: 1 })).items;
+  return last?.status === 'failed' ? last : undefined;
+}
+
+// The payout that would settle with a leaver, if any. Points lapse at erasure, but not those whose
+// redemption failed: their owner asked for the cash, and may have left believing that it was on its way.
+async function owedPayout(ctx, user, { cashBalanceMinor, pointsBalance }) {
+  if (cashBalanceMinor) return withdrawalOf(user, cashBalanceMinor);
+  const failed = await lastIfFailed(ctx, user, 'points_redeemed_cash');
+  if (!failed || -failed.points > pointsBalance) return undefined;
+  const { type, userId, points, amountMinor } = failed;
+  return { type, userId, points, amountMinor };
+}
+
 async function erasureBlockers(ctx, user) {
-  const { cashBalanceMinor } = await findWallet(ctx, user.id);
+  const owed = await owedPayout(ctx, user, await findWallet(ctx, user.id));
   const { currency, minorDigits } = ctx.city;
-  return cashBalanceMinor
-    ? [`${formatDecimal(cashBalanceMinor, minorDigits)} ${currency} is still owed`]
-    : [];
+  return owed ? [`${formatDecimal(Math.abs(owed.amountMinor), minorDigits)} ${currency} is still owed`] : [];
 }
 
 // Someone who has left can no longer add or mend a payout account. Without one that works, the payout skips
 // the gateway and waits for the operator, who has their contact to arrange it.
 async function payOutBalance(ctx, user) {
   const wallet = await lockWallet(ctx, user.id);
-  if (!wallet.cashBalanceMinor) return;
+  const owed = await owedPayout(ctx, user, wallet);
+  if (!owed) return;
 
-  const { items } = await listTxns(ctx, user, { type: 'withdrawal', limit: 1 });
-  if (wallet.payoutAccount && items[0]?.status !== 'failed') {
-    await startWithdrawal(ctx, user.id, wallet.cashBalanceMinor, payoutDetails(wallet));
+  if (wallet.payoutAccount && !(await lastIfFailed(ctx, user, owed.type))) {
+    await startPayout(ctx, owed, payoutDetails(wallet));
   } else {
     const details = { holder: user.name, account: `To be agreed with ${user.email ?? user.phone}` };
-    await startWithdrawal({ ...ctx, gateway: null }, user.id, wallet.cashBalanceMinor, details);
+    await startPayout({ ...ctx, gateway: null }, owed, details);
   }
 }
 

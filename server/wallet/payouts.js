@@ -39,11 +39,14 @@ export async function startPayout(ctx, txn, details) {
   });
 }
 
-export const startWithdrawal = (ctx, userId, amountMinor, details) =>
-  startPayout(ctx, { type: 'withdrawal', userId, amountMinor: -amountMinor }, details);
+export const withdrawalOf = (user, amountMinor) => ({
+  type: 'withdrawal',
+  userId: user.id,
+  amountMinor: -amountMinor,
+});
 
 export const withdraw = async (ctx, user, { amountMinor }) =>
-  startWithdrawal(ctx, user.id, amountMinor, payoutDetails(await findWallet(ctx, user.id)));
+  startPayout(ctx, withdrawalOf(user, amountMinor), payoutDetails(await findWallet(ctx, user.id)));
 
 // A route's `finish`: the transaction as it stands once the gateway has been asked.
 export async function finishPayout(ctx, call, id) {

@@ -111,11 +111,11 @@ test('transactions are paged newest first and filtered by type', async () => {
   expect([...first.items, ...rest.items].map((txn) => txn.amountMinor)).toEqual([-3, -2, -1]);
 });
 
-async function payOutLeaver(city) {
+async function payOutLeaver(city, owed = '12.50') {
   const operator = await city.operator();
   const [blocked] = (await operator.get('/admin/cases')).items;
   const { details } = await operator.get(`/admin/cases/${blocked.id}`);
-  expect(details.blockers).toEqual(['12.50 USD is still owed']);
+  expect(details.blockers).toEqual([`${owed} USD is still owed`]);
   await operator.post(`/admin/cases/${blocked.id}/settle`, { action: 'pay_out', note: 'Leaving' });
   return (await transfers(city)).at(-1);
 }
@@ -150,4 +150,20 @@ test('a leaver whose payout account fails is paid by hand the next time', async 
   expect((await payOutLeaver(city)).status).toBe('failed');
   await city.advance(THIRTY_DAYS);
   expect((await payOutLeaver(city)).status).toBe('manual');
+});
+
+test('a redemption that fails after its owner has left is still paid, and other points lapse', async () => {
+  const city = await testCity();
+  const resident = await residentWith(city, 1250);
+  await city.setGateway({ payouts: 'pending' });
+  await resident.post('/rewards/cash', { points: 1200 });
+  await resident.post('/me/deletion');
+  await city.setGateway({ payouts: 'fail' });
+  await city.advance(THIRTY_DAYS);
+
+  const { id, status, amountMinor } = await payOutLeaver(city, '12.00');
+  expect([status, amountMinor]).toEqual(['manual', 1200]);
+  await (await city.operator()).post(`/admin/payouts/${id}/paid`, { note: 'Bank transfer' });
+  await city.advance(24 * 60);
+  expect((await city.signIn(resident.contact)).id).not.toBe(resident.id);
 });
