@@ -63,7 +63,7 @@ test('12.50 left in the wallet is shown before confirming deletion, and can be t
 test("a provider's name, photo, work area and notification choices are saved", async ({ open, people }) => {
   const provider = await people.provider();
   const page = await open(provider, '/profile');
-  await button(page, 'Edit name and photo').click();
+  await button(page, /Edit name and photo/).click();
   await addPhoto(page);
   await expect(button(page, 'Change photo')).toBeEnabled();
   await field(page, 'Your name').fill(' Renamed Sample ');

@@ -36,7 +36,8 @@ export function usePayout(write, onSent) {
       visible: isOpen,
       busy: payout.isBusy,
       error: payout.errorText ?? failure,
-      onClose: () => setOpen(false),
+      // The sheet is where a failure is told, so it stays until the answer is in.
+      onClose: () => !payout.isBusy && setOpen(false),
     },
   };
 }

@@ -5,7 +5,7 @@ import { press, type } from './support/gestures';
 test('a new name and a silenced group of notices are saved', async () => {
   const resident = await people.resident();
   await openApp(resident, '/profile');
-  await press('Edit name and photo');
+  await press(/Edit name and photo/);
   await type('Your name', 'ليلى 🌱');
   await press('Save');
   expect(await screen.findByText('ليلى 🌱')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { BarChart } from 'react-native-chart-kit';
 import { useFormat } from '../../context/AppContext';
+import { useIsRtl } from '../../hooks/useIsRtl';
 import { fonts, useTheme } from '../../styles/theme';
 import { Directed } from '../ui';
 
@@ -12,6 +13,7 @@ const PADDING = { paddingTop: 20, marginTop: -20, paddingRight: 0 };
 export default function MonthlyChart({ months, height }) {
   const format = useFormat();
   const { colors } = useTheme();
+  const isRtl = useIsRtl();
   const [width, setWidth] = useState(0);
   const labels = months.map(({ month }) => format.month(month));
   const values = months.map(({ co2Kg }) => co2Kg);
@@ -26,7 +28,8 @@ export default function MonthlyChart({ months, height }) {
     barPercentage: width / months.length / 2 / BAR_WIDTH,
     barRadius: 6,
     formatTopBarValue: (co2Kg) => format.number(co2Kg, co2Kg < 100 ? 1 : 0),
-    propsForLabels: { fontFamily: fonts.regular },
+    // Arabic has no short names for months.
+    propsForLabels: { fontFamily: fonts.regular, fontSize: isRtl ? 10 : 12 },
     propsForTopLabels: { fontFamily: fonts.medium, fill: colors.text, dy: -4 },
   };
 

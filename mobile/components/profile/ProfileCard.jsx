@@ -4,7 +4,7 @@ import { useFormat, useUser } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
 import { impactRecord } from '../../services/api/impact';
 import { ROLE_LOOKS } from '../account/roleLooks';
-import { Avatar, Card, Column, Divider, IconButton, Pill, Row, Stat, Text } from '../ui';
+import { Avatar, Card, Column, Divider, Icon, Pill, Row, Stat, Text, Touchable } from '../ui';
 
 const UNKNOWN = '–';
 
@@ -66,23 +66,23 @@ export function ProfileCard({ wallet }) {
   const { name, avatarUrl, email, phone, role, profile } = useUser();
   return (
     <Card gap="lg">
-      <Row>
-        <Avatar name={name} url={avatarUrl} size={64} />
-        <Column gap="xs" grow>
-          <Text variant="heading">{name}</Text>
-          <Text variant="small" color="muted" style={{ writingDirection: 'ltr' }}>
-            {email ?? phone}
-          </Text>
-          <Row>
-            <Pill {...ROLE_LOOKS[role]} text={t(`common.roles.${role}`)} />
-          </Row>
-        </Column>
-        <IconButton
-          icon="pencil-outline"
-          label={t('profile.edit.open')}
-          onPress={() => router.push('/settings/profile')}
-        />
-      </Row>
+      <Touchable label={t('profile.edit.open', { name })} onPress={() => router.push('/settings/profile')}>
+        <Row>
+          <Avatar name={name} url={avatarUrl} size={64} />
+          <Column gap="xs" grow>
+            <Row gap="sm" justify="space-between">
+              <Text variant="heading">{name}</Text>
+              <Icon name="pencil-outline" color="primary" />
+            </Row>
+            <Text variant="small" color="muted" style={{ writingDirection: 'ltr' }}>
+              {email ?? phone}
+            </Text>
+            <Row>
+              <Pill {...ROLE_LOOKS[role]} text={t(`common.roles.${role}`)} />
+            </Row>
+          </Column>
+        </Row>
+      </Touchable>
       <Divider />
       <Row gap="sm" align="flex-start">
         {profile ? <WorkerStats wallet={wallet} profile={profile} /> : <ResidentStats wallet={wallet} />}

@@ -90,7 +90,7 @@ export function DonateTab({ header, wallet }) {
         busy={give.isBusy}
         error={give.errorText}
         onConfirm={() => give.run({ charity, points })}
-        onClose={asking.close}
+        onClose={() => !give.isBusy && asking.close()}
       >
         <PointsField
           label={t('rewards.donate.points')}

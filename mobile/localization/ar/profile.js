@@ -6,7 +6,7 @@ export default {
   stats: { points: 'النقاط', balance: 'الرصيد', rating: 'التقييم', reviews: 'المراجعات' },
   menu: { settings: 'الإعدادات', workArea: 'منطقة العمل', ranking: 'كيف نرتّب العروض' },
   edit: {
-    open: 'تعديل الاسم والصورة',
+    open: '{{name}}. تعديل الاسم والصورة',
     title: 'الاسم والصورة',
     changePhoto: 'غيّر الصورة',
     removePhoto: 'أزل الصورة',

@@ -6,7 +6,7 @@ export default {
   stats: { points: 'Points', balance: 'Balance', rating: 'Rating', reviews: 'Reviews' },
   menu: { settings: 'Settings', workArea: 'Work area', ranking: 'How quotes are ranked' },
   edit: {
-    open: 'Edit name and photo',
+    open: '{{name}}. Edit name and photo',
     title: 'Name and photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
