@@ -10,7 +10,9 @@ export const loggedWrite = ({ action, body, change, ...route }) => ({
   body: body.extend({ note: optionalText(limits.reason) }),
   async handle(ctx, { user: operator, params, body: { note, ...input } }) {
     const record = await change(ctx, { operator, id: params.id, input });
-    await logAction(ctx, operator, { action, refId: record.id, note, details: input });
+    // The record has the values in the operator's units; the parsed input has them in ours.
+    const changed = Object.entries(input).map(([field, value]) => [field, record[field] ?? value]);
+    await logAction(ctx, operator, { action, refId: record.id, note, details: Object.fromEntries(changed) });
     return record;
   },
 });

@@ -3,11 +3,11 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { limitByAddress } from '../live/address-limit.js';
 import { commonRefusals } from '../refusals.js';
 import { answerError } from './errors.js';
 import { mountRoute, validatorCompiler } from './mount.js';
+import { swaggerOptions } from './openapi.js';
 import { uploadLimits } from './upload.js';
 import { isScreenRequest, serveWebApp } from './web-app.js';
 
@@ -26,12 +26,6 @@ const contentSecurityPolicy = {
     // TLS ends at the operator's proxy, and the demo has none.
     upgradeInsecureRequests: null,
   },
-};
-
-const openapi = {
-  info: { title: 'Greenstoop API', version: '1' },
-  servers: [{ url: '/api' }],
-  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
 };
 
 // Many clients send a JSON content type with no body on DELETE.
@@ -78,7 +72,7 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
 
   app.register(helmet, { contentSecurityPolicy });
   app.register(multipart, { limits: uploadLimits });
-  app.register(swagger, { openapi, transform: jsonSchemaTransform });
+  app.register(swagger, swaggerOptions);
   app.register(
     async (api) => {
       if (!ctx.city.isDemo) await limitByAddress(api, ctx.config);

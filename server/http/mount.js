@@ -31,14 +31,13 @@ function schemaOf(route) {
     ...(names.length && { params: z.object(Object.fromEntries(names.map((name) => [name, id]))) }),
     ...(route.query && { querystring: route.query }),
     ...(takesJson && { body: route.body ?? EMPTY }),
-    ...(route.takesFile && { consumes: ['multipart/form-data'] }),
     response: { ...(!route.sendsFile && { 200: route.answer ?? EMPTY }), '4xx': refusalAnswer },
   };
 }
 
-export function mountRoute(api, ctx, route) {
-  const isSignedInWrite = route.method !== 'GET' && route.access !== 'anyone';
+export const isSignedInWrite = ({ method, access }) => method !== 'GET' && access !== 'anyone';
 
+export function mountRoute(api, ctx, route) {
   api.route({
     method: route.method,
     url: route.url,
@@ -53,7 +52,7 @@ export function mountRoute(api, ctx, route) {
       const { user, params, query, body, ip } = request;
       const file = route.takesFile ? await readUpload(request) : undefined;
       const call = { user, params, query, body, file, ip, language: languageOf(request) };
-      if (isSignedInWrite) return performWrite(ctx, route, call, request.headers['idempotency-key']);
+      if (isSignedInWrite(route)) return performWrite(ctx, route, call, request.headers['idempotency-key']);
 
       const answer = await route.handle(ctx, call);
       return route.sendsFile ? reply.headers(answer.headers).send(answer.content) : (answer ?? {});

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import { allows } from '#core/pickup-states.js';
+import { MAX_PROBLEMS_PER_CHECK } from '../ledger/audit.js';
 import { lockPickup } from './deadlines.js';
 import { cancel, returnToQueue, tellResident } from './release.js';
 import { activePickupsOf, countActive, partyColumn } from './store.js';
-
-const MAX_PROBLEMS_PER_CHECK = 100;
 
 const activeIds = async (ctx, user) =>
   (await activePickupsOf(ctx, user).select('id').orderBy('id').execute()).map(({ id }) => id);
