@@ -2,13 +2,13 @@ import { limits } from '@greenstoop/core/limits.js';
 import { parseMoney } from '@greenstoop/core/money.js';
 import { priceQuote } from '@greenstoop/core/quote-pricing.js';
 import { formatDecimal } from '@greenstoop/core/typed-numbers.js';
-import { windowFit, windowsOverlap } from '@greenstoop/core/windows.js';
+import { windowFit } from '@greenstoop/core/windows.js';
 import { useConfig, useFormat } from '../context/AppContext';
 import { isPicked, toInstants, windowInstants } from '../services/api/calendar';
 import { sendQuote } from '../services/api/leads';
 import { storeRecord } from '../services/api/queries';
 import { requestRecord } from '../services/api/serviceRequests';
-import { suggestedArrival } from '../utils/arrivalSlots';
+import { clashingJob, suggestedArrival } from '../utils/arrivalSlots';
 import { dayOf } from '../utils/wallClock';
 import { useAction } from './useAction';
 import { useRecord } from './useData';
@@ -67,6 +67,6 @@ export function useQuoteForm(lead, { success, onSent }) {
     priceError: price.error,
     priced: price.error ? undefined : priceQuote(price.value, lead.rates),
     fit: offered && windowFit(offered, lead),
-    clash: offered && lead.bookedWindows.find((booked) => windowsOverlap(offered, booked)),
+    clash: clashingJob(window, lead),
   };
 }

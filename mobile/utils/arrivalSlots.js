@@ -10,11 +10,13 @@ const byTheClock = ({ windowStart, windowEnd }) => ({
   windowEnd: `${windowEnd.slice(0, 16)}Z`,
 });
 
+export const clashingJob = (window, { bookedWindows }) =>
+  bookedWindows.find((job) => windowsOverlap(byTheClock(window), byTheClock(job)));
+
 // "busy" if it meets a booked job, else "suits" if it lies inside the customer's window.
 export function slotStanding(window, lead) {
-  const slot = byTheClock(window);
-  if (lead.bookedWindows.some((job) => windowsOverlap(slot, byTheClock(job)))) return 'busy';
-  return windowFit(slot, byTheClock(lead)).kind === 'inside' ? 'suits' : undefined;
+  if (clashingJob(window, lead)) return 'busy';
+  return windowFit(byTheClock(window), byTheClock(lead)).kind === 'inside' ? 'suits' : undefined;
 }
 
 const slotsOn = (day) => ARRIVAL_SLOTS.map(({ from, until }) => windowOn(day, from * 60, until * 60));
