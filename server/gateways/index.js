@@ -1,4 +1,6 @@
+import { stuckTransferCase } from './stuck.js';
 import {
+  STUCK_CASE,
   eraseTransferDetails,
   hasUnsettledTransfers,
   hurryTransfers,
@@ -7,6 +9,7 @@ import {
 
 export default {
   deadlines: [unsettledTransfers],
+  caseKinds: { [STUCK_CASE]: stuckTransferCase },
   hooks: {
     freezeLifted: hurryTransfers,
     erasureBlockers: async (ctx, user) =>

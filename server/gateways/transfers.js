@@ -2,15 +2,18 @@
 // is asked after the commit with the transfer's id as its key, and the sweep asks again until it has settled.
 // Its purpose names the feature's { succeeded(ctx, transfer), failed(ctx, transfer) }; exactly one runs, once.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, SECOND } from '#core/durations.js';
-import { isFrozen } from '../cases/cases.js';
+import { DAY, HOUR, SECOND } from '#core/durations.js';
+import { closeCases, isFrozen, openCase } from '../cases/cases.js';
 import { newId } from '../db/ids.js';
 import { transact } from '../db/transact.js';
+import { readAnswer } from './answers.js';
 
 const GATEWAY_TIMEOUT = 10 * SECOND;
 const SHORTEST_WAIT = 3 * SECOND;
 const LONGEST_WAIT = HOUR;
-const FINAL_STATUSES = ['succeeded', 'failed'];
+const STUCK_AFTER = 7 * DAY;
+
+export const STUCK_CASE = 'transfer_stuck';
 
 const withDetails = (row) => row && { ...row, details: JSON.parse(row.details) };
 
@@ -19,6 +22,8 @@ export const findTransfer = async ({ db }, id) =>
 
 const updateUnsettled = ({ db }, changes) =>
   db.updateTable('transfers').set(changes).where('settledAt', 'is', null);
+
+const isOld = (ctx, { createdAt }) => ctx.clock.now() - createdAt >= STUCK_AFTER;
 
 // The older an unsettled transfer, the less often the gateway is asked.
 function nextAsk(ctx, { createdAt }) {
@@ -63,7 +68,9 @@ export const settleTransfer = (ctx, id, { status, ref, reason }) =>
         .returningAll()
         .executeTakeFirst(),
     );
-    if (transfer) await ctx.features.transferPurposes[transfer.purpose][status](ctx, transfer);
+    if (!transfer) return undefined;
+    if (isOld(ctx, transfer)) await closeCases(ctx, { refId: id, kinds: [STUCK_CASE], resolution: status });
+    await ctx.features.transferPurposes[transfer.purpose][status](ctx, transfer);
     return transfer;
   });
 
@@ -73,7 +80,7 @@ async function callGateway(ctx, { id, kind, userId, amountMinor, details }) {
   try {
     const request = { ...details, key: id, userId, amountMinor, currency: ctx.city.currency };
     const stalled = sleep(GATEWAY_TIMEOUT, { status: 'pending' }, { signal: answered.signal });
-    return await Promise.race([stalled, ctx.gateway[kind](request)]);
+    return readAnswer(await Promise.race([stalled, ctx.gateway[kind](request)]));
   } catch (err) {
     ctx.log.error({ err, transferId: id }, 'gateway call failed');
     return { status: 'pending' };
@@ -84,12 +91,15 @@ async function callGateway(ctx, { id, kind, userId, amountMinor, details }) {
 
 async function ask(ctx, transfer) {
   const { id, kind, status, userId } = transfer;
-  if (kind === 'payout' && status === 'created' && (await isFrozen(ctx, userId))) return;
+  if (kind === 'payout' && status === 'created') {
+    // In this order: the correction that lifts a freeze may have called the payout back.
+    if ((await isFrozen(ctx, userId)) || (await findTransfer(ctx, id)).settledAt !== null) return;
+  }
 
   const answer = await callGateway(ctx, transfer);
-  if (FINAL_STATUSES.includes(answer?.status)) await settleTransfer(ctx, id, answer);
+  if (answer.status !== 'pending') await settleTransfer(ctx, id, answer);
   else {
-    const progress = { status: 'pending', gatewayRef: answer?.ref, actionUrl: answer?.actionUrl };
+    const progress = { status: 'pending', gatewayRef: answer.ref, actionUrl: answer.actionUrl };
     await updateUnsettled(ctx, progress).where('id', '=', id).execute();
   }
 }
@@ -108,6 +118,9 @@ export const unsettledTransfers = {
     await updateUnsettled(ctx, { dueAt: nextAsk(ctx, row) })
       .where('id', '=', row.id)
       .execute();
+    if (row.status === 'pending' && isOld(ctx, row)) {
+      await openCase(ctx, { kind: STUCK_CASE, refId: row.id, userId: row.userId });
+    }
     ctx.afterCommit((ctx) => ask(ctx, withDetails(row)));
   },
 };
@@ -120,6 +133,20 @@ export async function hurryTransfers(ctx, userId) {
     .execute();
 }
 
+// Fails the payouts that a freeze has held from their start, and which therefore nobody was asked to pay.
+export async function callBackHeldPayouts(ctx, { userId, createdAt: frozenAt }) {
+  const held = await ctx.db
+    .selectFrom('transfers')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('settledAt', 'is', null)
+    .where('kind', '=', 'payout')
+    .where('status', 'in', ['created', 'manual'])
+    .where('createdAt', '>', frozenAt)
+    .execute();
+  for (const { id } of held) await settleTransfer(ctx, id, { status: 'failed', reason: 'Weights corrected' });
+}
+
 export const hasUnsettledTransfers = async ({ db }, userId) =>
   Boolean(
     await db
@@ -130,10 +157,11 @@ export const hasUnsettledTransfers = async ({ db }, userId) =>
       .executeTakeFirst(),
   );
 
+// The reference of a payment made by hand is the operator's own text, and may name the person.
 export async function eraseTransferDetails({ db }, user) {
   await db
     .updateTable('transfers')
-    .set({ details: '{}', failureReason: null })
+    .set({ details: '{}', failureReason: null, gatewayRef: null })
     .where('userId', '=', user.id)
     .execute();
 }
