@@ -138,7 +138,7 @@ const heavy = (summary, { party }) => ({
       summary: 'Correct a pickup, by default the one that opened the case, and lift the hold',
       input: withWeights.extend({ pickupId: id.optional() }),
       run: (ctx, { settled, input }) =>
-        correctWeights(ctx, input.pickupId ?? settled.details.pickupId, input.items),
+        correctWeights(ctx, input.pickupId ?? settled.details.pickupId, input.items, settled),
     },
   },
 });

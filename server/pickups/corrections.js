@@ -1,5 +1,6 @@
 import { logAction } from '../cases/action-log.js';
-import { closeCases } from '../cases/cases.js';
+import { closeCases, openCases } from '../cases/cases.js';
+import { callBackHeldPayouts } from '../gateways/transfers.js';
 import { lockWallet } from '../ledger/ledger.js';
 import { announceCollected, payParties } from './credit.js';
 import { lockPickup } from './deadlines.js';
@@ -27,8 +28,23 @@ const differences = (before, after) =>
     };
   });
 
+// A withdrawal that a freeze holds must not carry the fee out of a correction's reach.
+async function regainHeldCash(ctx, collectorId, closingCase) {
+  const freeze =
+    closingCase?.userId === collectorId
+      ? closingCase
+      : await openCases(ctx)
+          .where('userId', '=', collectorId)
+          .where('freezesUser', '=', 1)
+          .$call(ctx.dialect.lock)
+          .executeTakeFirst();
+  if (freeze) await callBackHeldPayouts(ctx, freeze);
+  return lockWallet(ctx, collectorId);
+}
+
 // The materials named get their new weight, at the pickup's own rates. The others keep theirs.
-export async function correctWeights(ctx, id, items) {
+// `closingCase` is the heavy case that this correction settles, if any.
+export async function correctWeights(ctx, id, items, closingCase) {
   const pickup = await lockPickup(ctx, id);
   if (pickup.status !== 'completed') throw refuseStatus(pickup);
   const { residentId, collectorId, terms, pointsPaid, feePaidMinor } = pickup;
@@ -38,6 +54,9 @@ export async function correctWeights(ctx, id, items) {
 
   const wallets = {};
   for (const userId of [residentId, collectorId].sort()) wallets[userId] = await lockWallet(ctx, userId);
+  if (before.feeMinor - after.feeMinor > wallets[collectorId].cashBalanceMinor) {
+    wallets[collectorId] = await regainHeldCash(ctx, collectorId, closingCase);
+  }
   const points = adjustment({
     before: before.points,
     after: after.points,
