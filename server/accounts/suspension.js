@@ -6,10 +6,16 @@ import { lockUser, showUser, updateUser } from './users.js';
 import { findWorkerProfile } from './worker-profiles.js';
 
 const refuse = defineRefusals({
+  account_inactive: [403, 'Your account is no longer active.', 'حسابك لم يعد نشطًا.'],
   cannot_suspend_self: [422, 'You cannot suspend your own account.', 'لا يمكنك إيقاف حسابك.'],
   already_suspended: [409, 'This account is already suspended.', 'هذا الحساب موقوف بالفعل.'],
   not_suspended: [409, 'This account is not suspended.', 'هذا الحساب غير موقوف.'],
 });
+
+// Comes before any new work, so that a suspension or a deletion request either stops it or finds it.
+export async function lockActiveUser(ctx, { id }) {
+  if ((await lockUser(ctx, id)).status !== 'active') throw refuse.account_inactive();
+}
 
 // While deletion is requested, a suspension applies to the status that keeping the account would restore.
 const standingColumn = (user) => (user.status === 'deletion_requested' ? 'statusBeforeDeletion' : 'status');

@@ -14,7 +14,6 @@ export const refuse = defineRefusals({
   code_not_locked: [409, 'The current code still works.', 'الرمز الحالي ما زال صالحًا.'],
   already_rated: [409, 'You have already rated this pickup.', 'سبق أن قيّمت هذا الاستلام.'],
   already_contested: [409, 'You have already contested these weights.', 'سبق أن اعترضت على هذه الأوزان.'],
-  account_inactive: [403, 'Your account is no longer active.', 'حسابك لم يعد نشطًا.'],
   contest_too_late: [
     422,
     'Weights can be contested for 48 hours after the pickup.',

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '#core/durations.js';
 import { priceQuote } from '#core/quote-pricing.js';
+import { lockActiveUser } from '../accounts/suspension.js';
 import { readSettings } from '../city/settings.js';
 import { notify } from '../notices/notify.js';
 import { orNotFound } from '../refusals.js';
@@ -11,7 +12,7 @@ import { quotesBy, standingOn } from './provider-views.js';
 import { refuse, requireOpen, requireUsableWindow } from './refusals.js';
 import { lockRequest } from './requests.js';
 
-export const MAX_QUOTES_PER_REQUEST = 500;
+const MAX_QUOTES_PER_REQUEST = 500;
 const QUARTER_HOUR = 15 * MINUTE;
 
 export const updateQuote = ({ db }, id, changes) =>
@@ -43,6 +44,7 @@ const arrivalFrom = (windowStart, now) =>
   windowStart < now - QUARTER_HOUR ? now - (now % QUARTER_HOUR) : windowStart;
 
 export async function sendQuote(ctx, user, offer) {
+  await lockActiveUser(ctx, user);
   const request = await lockRequest(ctx, offer.requestId);
   const { quote: earlier } = orNotFound(await standingOn(ctx, user, request));
   requireOpen(request);

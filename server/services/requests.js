@@ -5,7 +5,7 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 import { REQUEST_LIFETIME } from '#core/booking-states.js';
 import { snapPin } from '#core/geo.js';
 import { findAddress } from '../accounts/addresses.js';
-import { lockUser } from '../accounts/users.js';
+import { lockActiveUser } from '../accounts/suspension.js';
 import { requireCategories } from '../city/catalog.js';
 import { newId } from '../db/ids.js';
 import { lockCurrent } from '../deadlines/deadlines.js';
@@ -16,7 +16,7 @@ import { orNotFound } from '../refusals.js';
 import { audienceOf, isOpen } from './reach.js';
 import { refuse, requireOpen, requireUsableWindow } from './refusals.js';
 
-export const MAX_OPEN_REQUESTS = 50;
+const MAX_OPEN_REQUESTS = 50;
 const MAX_PROVIDERS_TOLD = 200;
 
 export const findRequest = ({ db }, id) =>
@@ -64,7 +64,7 @@ async function lockOwnRequest(ctx, user, id) {
 async function publish(ctx, user, { category, description, photoIds, addressId, address, window }) {
   requireUsableWindow(ctx, window);
   await requireCategories(ctx, [category]);
-  await lockUser(ctx, user.id);
+  await lockActiveUser(ctx, user);
   if ((await openRequestsOf(ctx, user)).length >= MAX_OPEN_REQUESTS) {
     throw refuse.too_many_open_requests({ most: MAX_OPEN_REQUESTS });
   }
