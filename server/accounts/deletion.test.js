@@ -2,6 +2,8 @@ import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
 import { TEST_PIN, uploadPhoto } from '../testing/people.js';
 import { book, collectionOf, pickupAt } from '../testing/pickups.js';
+import { settleCaseOf } from '../testing/services.js';
+import { collectorWith } from '../testing/wallets.js';
 
 const DAYS = 24 * 60;
 const MARK = 'zzsecret';
@@ -99,6 +101,32 @@ test('cash still owed opens a case and holds off erasure until it is paid', asyn
     .where('kind', '=', 'payout')
     .execute();
   expect(payouts).toMatchObject([{ amountMinor: 1250, status: 'succeeded' }]);
+});
+
+test('a payout made by hand keeps no contact after erasure, not even in its reference', async () => {
+  const city = await testCity();
+  const [leaver, operator] = [await collectorWith(city, 1250, { hasAccount: false }), await city.operator()];
+  await leaver.post('/me/deletion');
+  await settleCaseOf(city, 'deletion_blocked', 'pay_out');
+  const [{ id }] = (await operator.get('/admin/payouts')).items;
+  await operator.post(`/admin/payouts/${id}/paid`, { reference: `To ${leaver.contact}` });
+
+  await city.advance(30 * DAYS);
+  expect(await tablesHolding(city.ctx, [leaver.contact])).toEqual([]);
+});
+
+test("a charity's logo outlasts the operator who uploaded it", async () => {
+  const city = await testCity();
+  const [resident, operator] = [await city.resident(), await city.operator()];
+  const logoPhotoId = (await uploadPhoto(operator)).id;
+  const { logoUrl } = await operator.post('/admin/charities', {
+    name: 'Trees',
+    description: 'Plants them',
+    logoPhotoId,
+  });
+  await operator.post('/me/deletion');
+  await city.advance(30 * DAYS);
+  expect((await resident.attempt.get(logoUrl)).status).toBe(200);
 });
 
 test.each(['resident', 'collector', 'provider'])(

@@ -34,4 +34,10 @@ export async function eraseActionNotes({ db }, user) {
     db.selectFrom(table).select(id).where(owner, '=', user.id),
   ).reduce((all, next) => all.unionAll(next));
   await db.updateTable('operatorActions').set({ note: null }).where('refId', 'in', records).execute();
+  // So may the reference of a payment. Its amount stays on the transfer.
+  await db
+    .updateTable('operatorActions')
+    .set({ details: '{}' })
+    .where('refId', 'in', db.selectFrom('transfers').select('id').where('userId', '=', user.id))
+    .execute();
 }

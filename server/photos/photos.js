@@ -76,6 +76,11 @@ export async function readPhoto(ctx, user, id, size) {
   throw commonRefusals.not_found();
 }
 
+// A charity's logo is not the data of the operator who uploaded it.
 export async function erasePhotos({ db }, user) {
-  await db.deleteFrom('photos').where('ownerId', '=', user.id).execute();
+  await db
+    .deleteFrom('photos')
+    .where('ownerId', '=', user.id)
+    .where('purpose', 'is distinct from', 'charity')
+    .execute();
 }
