@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { instant } from '../http/answers.js';
+import { defineRefusals } from '../refusals.js';
 import { offeredCodes, presentMaterial, readCategories, readMaterials } from './catalog.js';
 import { readSettings, settingsSchema } from './settings.js';
 import { windowRoute } from './wall-clock.js';
+
+const refuse = defineRefusals({
+  database_down: [503, 'The database does not answer.', 'قاعدة البيانات لا تستجيب.'],
+});
 
 export const materialAnswer = z.object({
   code: z.string(),
@@ -23,11 +28,14 @@ const routes = [
   {
     method: 'GET',
     url: '/health',
-    summary: 'Answers when the database does',
+    summary: '200 while the database answers, and 503 while it does not',
     access: 'anyone',
     answer: z.object({ ok: z.boolean() }),
-    async handle({ db }) {
-      await sql`select 1`.execute(db);
+    async handle({ db, log }) {
+      await sql`select 1`.execute(db).catch((err) => {
+        log.warn({ err }, 'database does not answer');
+        throw refuse.database_down();
+      });
       return { ok: true };
     },
   },
