@@ -31,10 +31,7 @@ export const accountAdminRoutes = [
     access: ['admin'],
     query: paging,
     answer: pageOf(
-      workerProfileAnswer.extend({
-        userId: z.string(),
-        ...userAnswer.pick({ role: true, name: true, phone: true, email: true }).shape,
-      }),
+      workerProfileAnswer.extend(userAnswer.pick({ role: true, name: true, phone: true, email: true }).shape),
     ),
     handle: (ctx, { query }) => listApplications(ctx, query),
   },

@@ -4,6 +4,7 @@ import { instant } from '../http/answers.js';
 const maybeText = z.string().nullable();
 
 export const workerProfileAnswer = z.object({
+  userId: z.string(),
   vetStatus: z.enum(['pending', 'approved', 'rejected']),
   rejectionReason: maybeText,
   backgroundCheckedAt: z.iso.date().nullable(),

@@ -62,8 +62,7 @@ export async function listApplications(ctx, paging) {
     .where('vetStatus', '=', sql.lit('pending'))
     .where('status', '=', 'pending');
   const page = await readPage(waiting, paging, { by: 'submittedAt', id: 'userId', direction: 'asc' });
-  return presentPage(page, ({ userId, role, name, phone, email, ...profile }) => ({
-    userId,
+  return presentPage(page, ({ role, name, phone, email, ...profile }) => ({
     role,
     name,
     phone,

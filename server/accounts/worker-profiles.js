@@ -13,6 +13,7 @@ export const ratingOf = ({ starsSum, reviewCount }) => ({
 });
 
 export const presentWorkerProfile = (ctx, profile) => ({
+  userId: profile.userId,
   vetStatus: profile.vetStatus,
   rejectionReason: profile.rejectionReason,
   backgroundCheckedAt: profile.backgroundCheckedAt,

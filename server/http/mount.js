@@ -9,10 +9,14 @@ import { performWrite } from './write.js';
 
 const EMPTY = z.object({});
 
-export function validatorCompiler({ schema }) {
+// `?type=` is how a form says that it has no filter.
+const withoutBlanks = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+export function validatorCompiler({ schema, httpPart }) {
   return (given) => {
     try {
-      return { value: parseInput(schema, given ?? {}) };
+      return { value: parseInput(schema, httpPart === 'querystring' ? withoutBlanks(given) : (given ?? {})) };
     } catch (error) {
       return { error };
     }

@@ -21,6 +21,8 @@ const totals = {
 const receipt = z.object({
   items: z.array(
     z.object({
+      id: z.string(),
+      pickupId: z.string(),
       materialCode: z.string(),
       estKg: z.number().nullable().describe('Null for a material that was added at the door'),
       verifiedKg: z.number(),

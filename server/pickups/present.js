@@ -25,8 +25,17 @@ export function presentRequest(ctx, pickup, { showsFee }) {
   };
 }
 
+// A pickup has one item per material, so the two name it.
+function weighedOf({ id: pickupId, estimated, verified, terms }) {
+  const { items, ...totals } = receiptOf(estimated, verified, terms.rates);
+  return {
+    items: items.map((item) => ({ id: `${pickupId}_${item.materialCode}`, pickupId, ...item })),
+    ...totals,
+  };
+}
+
 const presentReceipt = (ctx, pickup, { showsFee }) => ({
-  ...receiptOf(pickup.estimated, pickup.verified, pickup.terms.rates),
+  ...weighedOf(pickup),
   ...(showsFee && { feeMinor: worthOf(ctx, pickup.verified, pickup.terms).feeMinor }),
   collectedAt: ctx.iso(pickup.collectedAt),
   correctedAt: ctx.iso(pickup.correctedAt),

@@ -167,3 +167,8 @@ test('a redemption that fails after its owner has left is still paid, and other 
   await city.advance(24 * 60);
   expect((await city.signIn(resident.contact)).id).not.toBe(resident.id);
 });
+
+test('a blank filter is no filter', async () => {
+  const collector = await collectorWith(await testCity(), 500);
+  expect((await collector.get('/wallet/transactions?type=&cursor=')).items).toHaveLength(1);
+});
