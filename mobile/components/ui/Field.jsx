@@ -80,7 +80,6 @@ export function TextField({
     <Field label={label} optional={optional} hint={hint} error={error} grow={grow}>
       <Row gap="sm">
         <Column grow>
-          {' '}
           <InputBox icon={icon} isFocused={isFocused} isInvalid={Boolean(error)}>
             <TextInput
               aria-label={label}
