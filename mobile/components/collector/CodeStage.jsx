@@ -95,7 +95,7 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
             inputMode="numeric"
             autoComplete="off"
             maxLength={12}
-            placeholder="••••••"
+            placeholder="––––––"
             style={LARGE_DIGITS}
           />
         </Card>

@@ -9,7 +9,7 @@ import { activeJobList, pastJobList, storeJob } from '../../services/api/jobs';
 import { isFinal, statusOnPhone } from '../../services/outbox';
 import { MaterialMix } from '../pickup/MaterialMix';
 import { PickupStatusPill } from '../pickup/PickupStatusPill';
-import { Card, Header, PagedList, Pill, Row, Screen, Segmented } from '../ui';
+import { Card, Divider, Header, Icon, PagedList, Pill, Row, Screen, Segmented } from '../ui';
 import { JobHead } from './JobSummary';
 import { problemTitle } from './problemText';
 
@@ -19,16 +19,20 @@ function ActiveCard({ job, entry }) {
     <Card onPress={() => router.push(`/job/${job.id}`)}>
       <JobHead job={job} detail={job.address?.line} />
       <MaterialMix items={job.estItems} />
-      <Row gap="xs" wrap>
-        {!entry?.problem && !entry?.steps.some(isFinal) && (
-          <PickupStatusPill status={statusOnPhone(job, entry)} />
-        )}
-        {entry?.steps.length > 0 && (
-          <Pill tone="warning" icon="cloud-upload-outline" text={t('collector.outbox.saved')} />
-        )}
-        {entry?.problem && (
-          <Pill tone="danger" icon="alert-circle-outline" text={problemTitle(entry.problem, t)} />
-        )}
+      <Divider />
+      <Row>
+        <Row gap="xs" wrap grow>
+          {!entry?.problem && !entry?.steps.some(isFinal) && (
+            <PickupStatusPill status={statusOnPhone(job, entry)} />
+          )}
+          {entry?.steps.length > 0 && (
+            <Pill tone="warning" icon="cloud-upload-outline" text={t('collector.outbox.saved')} />
+          )}
+          {entry?.problem && (
+            <Pill tone="danger" icon="alert-circle-outline" text={problemTitle(entry.problem, t)} />
+          )}
+        </Row>
+        <Icon name="chevron-right" color="muted" size={22} />
       </Row>
     </Card>
   );

@@ -5,7 +5,6 @@ import { useOnline } from '../../hooks/useOnline';
 import { toast } from '../../services/toast';
 import { accessNotes } from '../addresses/addressText';
 import { Avatar, Callout, Column, Fact, Header, IconButton, Photo, Row, Text } from '../ui';
-import { whenText } from './JobSummary';
 import { problemTitle } from './problemText';
 
 const STEPS = ['travel', 'code', 'weigh'];
@@ -16,7 +15,7 @@ export function StageHeader({ job, stage, title }) {
   return (
     <Header
       title={title}
-      subtitle={whenText(job, { t, format })}
+      subtitle={job.slotStart ? format.window(job.slotStart, job.slotEnd) : t('collector.wantedNow')}
       steps={{ names: STEPS.map((step) => t(`collector.steps.${step}`)), current: STEPS.indexOf(stage) }}
     />
   );

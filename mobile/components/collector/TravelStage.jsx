@@ -29,9 +29,10 @@ function SetOff({ job, location: { status, locate } }) {
     if (position) takeStep(job, 'set_off', position);
   }
 
+  const when = (iso) => (iso.startsWith(format.today()) ? format.time(iso) : format.dateTime(iso));
   const timing = isTooEarly
-    ? t('collector.travel.notBefore', { time: format.dateTime(job.setOffFrom) })
-    : job.deadline && t('collector.travel.startBy', { time: format.dateTime(job.deadline.at) });
+    ? t('collector.travel.notBefore', { time: when(job.setOffFrom) })
+    : job.deadline && t('collector.travel.startBy', { time: when(job.deadline.at) });
   return (
     <>
       {['denied', 'unavailable'].includes(status) ? (

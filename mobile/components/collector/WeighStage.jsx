@@ -1,7 +1,9 @@
 import { toKg } from '@greenstoop/core/weights.js';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useConfig, useFormat } from '../../context/AppContext';
+import { useKeptInView } from '../../hooks/useKeptInView';
 import { serverNow } from '../../services/api/config';
 import { changeDoor } from '../../services/outbox';
 import { space } from '../../styles/theme';
@@ -11,6 +13,8 @@ import { SyncNote } from './JobParts';
 import { Keypad } from './Keypad';
 import { AddMaterialSheet, DoubtSheet, LeaveOutSheet } from './WeighSheets';
 import { WeightRow } from './WeightRow';
+
+const LIST = { gap: space.md, padding: space.lg };
 
 // `change` gets the material's typed state; giving nothing removes the material.
 const changeWeight = (job, materialCode, change) =>
@@ -41,8 +45,6 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
   );
   // A sheet keeps its line while it slides away.
   const [sheet, setSheet] = useState({ line: lines[0] });
-  const scroller = useRef(null);
-  const offsets = useRef({});
 
   const selected = lines.find(({ materialCode }) => materialCode === selectedCode) ?? lines[0];
   const next = lines.find((line) => !line.isDone && line !== selected);
@@ -53,16 +55,12 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
     onClose: () => setSheet({ line: sheet.line }),
   });
 
-  const scrollTo = (code) => scroller.current?.scrollTo({ y: (offsets.current[code] ?? 0) - space.md });
-  function select(code) {
-    setSelectedCode(code);
-    scrollTo(code);
-  }
+  const { scrollProps, onLayoutOf } = useKeptInView(selected.materialCode);
 
   function answerSheet(materialCode, typed, thenSelect) {
     changeWeight(job, materialCode, () => typed);
     setSheet({ line: sheet.line });
-    select(
+    setSelectedCode(
       thenSelect ??
         (lines.find((line) => !line.isDone && line.materialCode !== materialCode) ?? sheet.line).materialCode,
     );
@@ -71,7 +69,7 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
   function proceed() {
     const doubtful = lines.find((line) => line.isDoubtful);
     if (doubtful) return setSheet({ name: 'doubt', line: doubtful });
-    if (next) return select(next.materialCode);
+    if (next) return setSelectedCode(next.materialCode);
     // A completion that is sent again with a corrected code keeps its first time.
     const collectedAt = door.collectedAt ?? new Date(serverNow()).toISOString();
     changeDoor(job, () => ({ collectedAt }));
@@ -107,45 +105,48 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
     <Screen
       header={<Header title={t('collector.weigh.title')} subtitle={subtitle} />}
       footer={footer}
-      scrollRef={scroller}
+      scroll={false}
     >
-      {entry.problem && <SyncNote job={job} entry={entry} />}
-      {lines.map((line) => (
-        <WeightRow
-          key={line.materialCode}
-          line={line}
-          maxKg={job.maxKg}
-          isSelected={line === selected}
-          onSelect={() => setSelectedCode(line.materialCode)}
-          onType={(text) => changeWeight(job, line.materialCode, () => ({ text }))}
-          onLeaveOut={() =>
-            line.estimate
-              ? setSheet({ name: 'leaveOut', line })
-              : changeWeight(job, line.materialCode, () => null)
-          }
-          onLayout={({ nativeEvent }) => {
-            const isNew = !(line.materialCode in offsets.current);
-            offsets.current[line.materialCode] = nativeEvent.layout.y;
-            if (isNew && line === selected) scrollTo(line.materialCode);
-          }}
-        />
-      ))}
-      {addable.length > 0 && (
-        <Button
-          title={t('collector.weigh.add')}
-          icon="plus"
-          variant="outline"
-          onPress={() => setSheet({ ...sheet, name: 'add' })}
-        />
-      )}
-      {!door.isCodeChecked && !loss && (
-        <Button
-          title={t('collector.weigh.changeCode')}
-          variant="plain"
-          onPress={() => changeDoor(job, () => ({ code: null }))}
-        />
-      )}
-      {!loss && <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={LIST}
+        {...scrollProps}
+      >
+        {entry.problem && <SyncNote job={job} entry={entry} />}
+        {lines.map((line) => (
+          <WeightRow
+            key={line.materialCode}
+            line={line}
+            maxKg={job.maxKg}
+            isSelected={line === selected}
+            onSelect={() => setSelectedCode(line.materialCode)}
+            onType={(text) => changeWeight(job, line.materialCode, () => ({ text }))}
+            onLeaveOut={() =>
+              line.estimate
+                ? setSheet({ name: 'leaveOut', line })
+                : changeWeight(job, line.materialCode, () => null)
+            }
+            onLayout={onLayoutOf(line.materialCode)}
+          />
+        ))}
+        {addable.length > 0 && (
+          <Button
+            title={t('collector.weigh.add')}
+            icon="plus"
+            variant="outline"
+            onPress={() => setSheet({ ...sheet, name: 'add' })}
+          />
+        )}
+        {!door.isCodeChecked && !loss && (
+          <Button
+            title={t('collector.weigh.changeCode')}
+            variant="plain"
+            onPress={() => changeDoor(job, () => ({ code: null }))}
+          />
+        )}
+        {!loss && <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />}
+      </ScrollView>
 
       <AddMaterialSheet
         {...sheetProps('add')}

@@ -1,6 +1,7 @@
 export default {
   job: 'المهمة',
   now: 'الآن',
+  wantedNow: 'مطلوب في أقرب وقت',
   open: 'فتح',
   earned: 'أجرك',
   estimatedFee: 'أجر تقديري',

@@ -1,6 +1,7 @@
 export default {
   job: 'Job',
   now: 'Now',
+  wantedNow: 'Wanted as soon as possible',
   open: 'Open',
   earned: 'earned',
   estimatedFee: 'est. fee',

@@ -1,0 +1,35 @@
+import { button, expect, field, heading, text } from './fixtures.js';
+
+export const SAVED = 'Saved, not yet verified';
+
+export async function travel(page) {
+  await button(page, 'Set off').click();
+  await button(page, 'Mark arrived').click();
+  await expect(heading(page, 'At the door')).toBeVisible();
+}
+
+export async function typeCode(page, code, action = 'Check code') {
+  await field(page, 'Handover code').fill(code);
+  await button(page, action).click();
+}
+
+export async function typeCodeTwice(page, code) {
+  await typeCode(page, code);
+  await expect(text(page, 'Type the code once more')).toBeVisible();
+  await typeCode(page, code, 'Confirm code');
+}
+
+export async function keyIn(page, weight) {
+  for (const key of weight) await button(page, key === '.' ? 'Decimal point' : key).click();
+}
+
+// From an accepted job's screen, with the network cut.
+export async function finishOffline(page, code, weight) {
+  await travel(page);
+  await typeCodeTwice(page, code);
+  await keyIn(page, weight);
+  await button(page, 'Complete').click();
+  await expect(text(page, SAVED)).toBeVisible();
+}
+
+export const pointsOf = async (resident) => (await resident.get('/wallet')).pointsBalance;
