@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, HOUR } from '#core/durations.js';
+import { compileFirst } from '../db/compiled.js';
 
 const SESSION_LIFETIME = 365 * DAY;
 // Renewing on every call would turn each read into a write.
@@ -16,9 +17,8 @@ export async function startSession({ db, clock }, userId) {
   return token;
 }
 
-export async function findSessionUser({ db, clock }, token) {
-  const now = clock.now();
-  const user = await db
+const selectSessionUser = compileFirst(({ db }, { sessionId }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select([
@@ -29,13 +29,17 @@ export async function findSessionUser({ db, clock }, token) {
       'sessions.id as sessionId',
       'sessions.dueAt as sessionEndsAt',
     ])
-    .where('sessions.id', '=', sessionIdOf(token))
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+export async function findSessionUser(ctx, token) {
+  const now = ctx.clock.now();
+  const user = await selectSessionUser(ctx, { sessionId: sessionIdOf(token) });
   if (!user || user.sessionEndsAt <= now) return undefined;
 
   const dueAt = now + SESSION_LIFETIME;
   if (dueAt - user.sessionEndsAt > RENEWAL_STEP) {
-    await db.updateTable('sessions').set({ dueAt }).where('id', '=', user.sessionId).execute();
+    await ctx.db.updateTable('sessions').set({ dueAt }).where('id', '=', user.sessionId).execute();
   }
   return user;
 }

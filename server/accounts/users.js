@@ -1,4 +1,5 @@
 import { newId } from '../db/ids.js';
+import { lockRow } from '../db/rows.js';
 import { attachPhoto, deletePhoto, photoUrl } from '../photos/photos.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
 import { findWorkerProfile, presentWorkerProfile } from './worker-profiles.js';
@@ -9,8 +10,7 @@ const refuse = defineRefusals({
 
 export const selectUser = ({ db }, id) => db.selectFrom('users').selectAll().where('id', '=', id);
 
-export const lockUser = async (ctx, id) =>
-  orNotFound(await selectUser(ctx, id).$call(ctx.dialect.lock).executeTakeFirst());
+export const lockUser = (ctx, id) => lockRow(ctx, 'users', id);
 
 export async function updateUser({ db }, id, changes) {
   await db.updateTable('users').set(changes).where('id', '=', id).execute();

@@ -1,3 +1,4 @@
+import { compileFirst } from '../db/compiled.js';
 import { newId } from '../db/ids.js';
 import { runHooks } from '../hooks.js';
 import { notifyOperators } from '../notices/notify.js';
@@ -48,8 +49,17 @@ export async function closeCases(ctx, { refId, kinds, resolution }) {
   return closed;
 }
 
-export const isFrozen = async (ctx, userId) =>
-  Boolean(await openCases(ctx).where('userId', '=', userId).where('freezesUser', '=', 1).executeTakeFirst());
+// `userId` is a value, or a reference to a column of an outer query.
+export const freezesOf = (ctx, userId) =>
+  openCases(ctx)
+    .clearSelect()
+    .select('cases.id')
+    .where('cases.userId', '=', userId)
+    .where('freezesUser', '=', 1);
+
+const selectFreeze = compileFirst((ctx, { userId }) => freezesOf(ctx, userId));
+
+export const isFrozen = async (ctx, userId) => Boolean(await selectFreeze(ctx, { userId }));
 
 export async function requireNotFrozen(ctx, userId) {
   if (await isFrozen(ctx, userId)) throw refuse.account_under_review();

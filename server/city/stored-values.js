@@ -1,7 +1,12 @@
 // Named JSON values in the settings table.
+import { compileFirst } from '../db/compiled.js';
 
-export async function readStored({ db }, name) {
-  const row = await db.selectFrom('settings').select('value').where('name', '=', name).executeTakeFirst();
+const selectValue = compileFirst(({ db }, { name }) =>
+  db.selectFrom('settings').select('value').where('name', '=', name),
+);
+
+export async function readStored(database, name) {
+  const row = await selectValue(database, { name });
   return row && JSON.parse(row.value);
 }
 

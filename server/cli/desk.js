@@ -43,7 +43,7 @@ async function actingOperator(ctx, typed) {
 
 const gatewayOf = (ctx) =>
   ctx.city.isDemo
-    ? standInGateway(ctx.db)
+    ? standInGateway(ctx)
     : gatewayForCommand(ctx, readEnvironment(gatewayEnvironment, process.env).GATEWAY_MODULE);
 
 function deskOf(ctx, { as }) {

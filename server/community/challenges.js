@@ -1,5 +1,6 @@
 import { HUNDREDTHS, challengeGain } from '#core/challenges.js';
-import { presentPage, readPage } from '../db/page.js';
+import { compileFirst, compileOnce } from '../db/compiled.js';
+import { compilePage, presentPage, readPage } from '../db/page.js';
 import { lockRow } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { defineRefusals } from '../refusals.js';
@@ -35,10 +36,13 @@ const withEntries = ({ db }, userId) =>
 const runningAt = (ctx, userId, time) =>
   withEntries(ctx, userId).where('endsAt', '>', time).where('startsAt', '<=', time);
 
+const runningPage = compilePage((ctx, { userId, now }) => runningAt(ctx, userId, now), {
+  orderOf: () => ({ by: 'endsAt', direction: 'asc' }),
+});
+
 // Running challenges with the user's progress, soonest to end first. `paging` is { limit, cursor? }.
 export async function listActiveChallenges(ctx, user, paging) {
-  const running = runningAt(ctx, user.id, ctx.clock.now());
-  const page = await readPage(running, paging, { by: 'endsAt', direction: 'asc' });
+  const page = await runningPage(ctx, { userId: user.id, now: ctx.clock.now(), ...paging });
   return presentPage(page, (row) => presentChallenge(ctx, row));
 }
 
@@ -59,30 +63,34 @@ export async function joinChallenge(ctx, user, id) {
   return presentChallenge(ctx, await withEntries(ctx, user.id).where('id', '=', id).executeTakeFirst());
 }
 
+const selectEntered = compileOnce((ctx, { userId, collectedAt }) =>
+  runningAt(ctx, userId, collectedAt).where('joinedAt', '<=', collectedAt).orderBy('id'),
+);
+
+const updateEntry = ({ db }, { challengeId, userId }) =>
+  db.updateTable('challengeEntries').where('challengeId', '=', challengeId).where('userId', '=', userId);
+
+const addProgress = compileFirst((ctx, entry) =>
+  updateEntry(ctx, entry)
+    .set((eb) => ({ progress: eb('progress', '+', entry.gain) }))
+    .returning(['progress', 'completedAt']),
+);
+
 // Only collectedAt decides what a pickup counts for, so a late sync and a later correction both find the
 // same challenges. A correction that drops below the goal takes the badge back.
 export async function advanceChallenges(ctx, collection) {
   const { userId, collectedAt } = collection;
-  const entered = await runningAt(ctx, userId, collectedAt)
-    .where('joinedAt', '<=', collectedAt)
-    .orderBy('id')
-    .execute();
-
-  for (const challenge of entered) {
+  for (const challenge of await selectEntered(ctx, collection)) {
     const gain = challengeGain(challenge, collection);
     if (!gain) continue;
-    const entry = ctx.db
-      .updateTable('challengeEntries')
-      .where('challengeId', '=', challenge.id)
-      .where('userId', '=', userId);
-    const { progress, completedAt } = await entry
-      .set((eb) => ({ progress: eb('progress', '+', gain) }))
-      .returning(['progress', 'completedAt'])
-      .executeTakeFirst();
+    const entry = { challengeId: challenge.id, userId, gain };
+    const { progress, completedAt } = await addProgress(ctx, entry);
 
     const isReached = progress >= challenge.goal;
     if (isReached === (completedAt !== null)) continue;
-    await entry.set({ completedAt: isReached ? collectedAt : null }).execute();
+    await updateEntry(ctx, entry)
+      .set({ completedAt: isReached ? collectedAt : null })
+      .execute();
     if (isReached) await notify(ctx, userId, 'challenge_completed', { challengeId: challenge.id });
   }
 }

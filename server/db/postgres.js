@@ -10,10 +10,17 @@ const CONNECT_TIMEOUT_MS = 10_000;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-// The error arrives before the socket closes, and in between the pool would lend the connection again.
+// A statement with a name is parsed and planned once on each connection.
+const statementNames = new Map();
+
+function keepPrepared(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+}
+
 class Client extends pg.Client {
   query(text, values) {
-    return super.query(text, values).catch((error) => {
+    return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
+      // The error arrives before the socket closes, and in between the pool would lend the connection again.
       if (CONNECTION_ENDED.test(error.code)) this.end();
       throw error;
     });
@@ -40,6 +47,7 @@ export function postgres(connectionString, log) {
   return {
     name: 'postgres',
     kysely: new PostgresDialect({ pool }),
+    keepPrepared,
     columnTypes: { id: 'text collate "C"', bytes: 'bytea' },
     // NO KEY lets other transactions keep inserting rows that refer to the locked one.
     lock: (query) => query.forNoKeyUpdate(),

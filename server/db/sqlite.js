@@ -28,6 +28,30 @@ function useWriteAheadLog(database) {
   }
 }
 
+// The driver's own row objects are slow to make and slow to read. Copies of one blank row share a shape.
+function withFastRows(statement) {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map((column) => column.name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  }
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
+
+// Kysely prepares every statement anew. Those that it was asked to keep are handed back instead.
+function keepStatements(database) {
+  const kept = new Map();
+  const prepare = database.prepare.bind(database);
+  database.prepare = (text) => kept.get(text) ?? prepare(text);
+  return (text) => kept.set(text, withFastRows(prepare(text)));
+}
+
 export function sqlite(file, { readonly = false } = {}) {
   const database = new Database(file, { readonly, timeout: BUSY_TIMEOUT_MS });
   if (!readonly) useWriteAheadLog(database);
@@ -43,6 +67,7 @@ export function sqlite(file, { readonly = false } = {}) {
       createDriver: () => new ImmediateDriver({ database }),
       createAdapter: () => new AtomicMigrationAdapter(),
     }),
+    keepPrepared: keepStatements(database),
     columnTypes: { id: 'text', bytes: 'blob' },
     // One writer at a time: a transaction already holds every row.
     lock: (query) => query,

@@ -2,6 +2,7 @@
 // once dueAt has passed. dueAt is cleared first, so fire sets the next one if there is one.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#core/durations.js';
+import { lockIfFound, setColumns } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 
 const BATCH_SIZE = 200;
@@ -11,7 +12,7 @@ const selectRow = (ctx, { table }, id) => ctx.db.selectFrom(table).selectAll().w
 
 async function fireIfDue(ctx, deadline, row) {
   if (row?.dueAt == null || row.dueAt > ctx.clock.now()) return false;
-  await ctx.db.updateTable(deadline.table).set({ dueAt: null }).where('id', '=', row.id).execute();
+  await setColumns(ctx, deadline.table, row.id, { dueAt: null });
   await deadline.fire(ctx, row);
   return true;
 }
@@ -19,7 +20,7 @@ async function fireIfDue(ctx, deadline, row) {
 // Locks a row for this transaction and fires whatever is overdue on it, so that no request outruns the sweep.
 export async function lockCurrent(ctx, deadline, id) {
   for (;;) {
-    const row = await selectRow(ctx, deadline, id).$call(ctx.dialect.lock).executeTakeFirst();
+    const row = await lockIfFound(ctx, deadline.table, id);
     if (!(await fireIfDue(ctx, deadline, row))) return row;
   }
 }

@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 import { limitByAddress } from '../live/address-limit.js';
 import { commonRefusals } from '../refusals.js';
 import { answerError } from './errors.js';
@@ -14,6 +14,8 @@ import { isScreenRequest, serveWebApp } from './web-app.js';
 const MAX_JSON_BYTES = 64 * 1024;
 // A smaller answer fits one packet anyway.
 const GZIP_FROM_BYTES = 1400;
+// Up to here, compressing takes less of the main thread than handing the work to another would.
+const GZIP_AT_ONCE_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 const contentSecurityPolicy = {
@@ -70,7 +72,9 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
   acceptEmptyJson(app);
   hangUpWhenClosing(app);
 
-  app.register(helmet, { contentSecurityPolicy });
+  // Fastify's own helmet plugin would build all the headers again for every request.
+  const secure = helmet({ contentSecurityPolicy });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, done));
   app.register(multipart, { limits: uploadLimits });
   app.register(swagger, swaggerOptions);
   app.register(
@@ -79,6 +83,8 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
       await api.register(compress, {
         encodings: ['gzip'],
         threshold: GZIP_FROM_BYTES,
+        syncThreshold: GZIP_AT_ONCE_BYTES,
+        zlibOptions: { level: 1 },
         globalDecompression: false,
       });
       for (const route of ctx.features.routes) mountRoute(api, ctx, route);

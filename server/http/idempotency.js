@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { DAY } from '#core/durations.js';
+import { compileInsert, setColumns } from '../db/rows.js';
 import { expiry } from '../deadlines/deadlines.js';
 import { defineRefusals } from '../refusals.js';
 
@@ -21,6 +22,10 @@ const refuse = defineRefusals({
 
 export const expiredKeys = expiry('idempotencyKeys');
 
+const insertUnlessTaken = compileInsert('idempotencyKeys', (insert) =>
+  insert.onConflict((conflict) => conflict.doNothing()).returning('id'),
+);
+
 const NO_KEY = { claim: async () => undefined, remember: async () => {} };
 
 // The stored outcome of one user's write. claim() gives the earlier outcome if there is one; on PostgreSQL
@@ -34,15 +39,11 @@ export function outcomeRecord(key, route, { user, params, body, file }) {
   const fingerprint = hash('sha256', JSON.stringify(request), 'base64');
 
   return {
-    async claim({ db, clock }) {
-      const claimed = await db
-        .insertInto('idempotencyKeys')
-        .values({ id, userId: user.id, fingerprint, dueAt: clock.now() + KEY_LIFETIME })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('id')
-        .executeTakeFirst();
+    async claim(ctx) {
+      const dueAt = ctx.clock.now() + KEY_LIFETIME;
+      const [claimed] = await insertUnlessTaken(ctx, [{ id, userId: user.id, fingerprint, dueAt }]);
       if (claimed) return undefined;
-      const earlier = await db
+      const earlier = await ctx.db
         .selectFrom('idempotencyKeys')
         .selectAll()
         .where('id', '=', id)
@@ -51,13 +52,7 @@ export function outcomeRecord(key, route, { user, params, body, file }) {
         ? JSON.parse(earlier.outcome)
         : { refusal: refuse.idempotency_key_reused() };
     },
-    async remember({ db }, outcome) {
-      await db
-        .updateTable('idempotencyKeys')
-        .set({ outcome: JSON.stringify(outcome) })
-        .where('id', '=', id)
-        .execute();
-    },
+    remember: (ctx, outcome) => setColumns(ctx, 'idempotencyKeys', id, { outcome: JSON.stringify(outcome) }),
   };
 }
 

@@ -2,6 +2,8 @@
 import { sql } from 'kysely';
 import { toCo2Kg, toKg } from '#core/weights.js';
 import { cityDate } from '../city/time.js';
+import { compileFirst } from '../db/compiled.js';
+import { compileInsert } from '../db/rows.js';
 
 const MONTHS_SHOWN = 6;
 const NOTHING = { centiKg: 0, co2Centigrams: 0, pickups: 0 };
@@ -9,34 +11,34 @@ const COLUMNS = Object.keys(NOTHING);
 
 const cityMonth = (ctx, ms) => cityDate(ctx, ms).slice(0, 7);
 
+const addToTotals = compileInsert('impactTotals', (insert) =>
+  insert.onConflict((conflict) =>
+    conflict
+      .columns(['userId', 'kind', 'key'])
+      .doUpdateSet(
+        Object.fromEntries(
+          COLUMNS.map((name) => [name, sql`"impactTotals".${sql.ref(name)} + excluded.${sql.ref(name)}`]),
+        ),
+      ),
+  ),
+);
+
 export async function addToImpact(ctx, { userId, collectedAt, pickups, items }) {
   const sumOf = (column) => items.reduce((sum, item) => sum + item[column], 0);
   const whole = { userId, centiKg: sumOf('centiKg'), co2Centigrams: sumOf('co2Centigrams'), pickups };
-  await ctx.db
-    .insertInto('impactTotals')
-    .values([
-      // First, so that two collections for one resident queue here and cannot deadlock further on.
-      { ...whole, kind: 'lifetime', key: '' },
-      { ...whole, kind: 'month', key: cityMonth(ctx, collectedAt) },
-      ...items.map(({ materialCode: key, centiKg, co2Centigrams }) => ({
-        userId,
-        kind: 'material',
-        key,
-        centiKg,
-        co2Centigrams,
-        pickups: 0,
-      })),
-    ])
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'kind', 'key'])
-        .doUpdateSet(
-          Object.fromEntries(
-            COLUMNS.map((name) => [name, sql`"impactTotals".${sql.ref(name)} + excluded.${sql.ref(name)}`]),
-          ),
-        ),
-    )
-    .execute();
+  await addToTotals(ctx, [
+    // First, so that two collections for one resident queue here and cannot deadlock further on.
+    { ...whole, kind: 'lifetime', key: '' },
+    { ...whole, kind: 'month', key: cityMonth(ctx, collectedAt) },
+    ...items.map(({ materialCode: key, centiKg, co2Centigrams }) => ({
+      userId,
+      kind: 'material',
+      key,
+      centiKg,
+      co2Centigrams,
+      pickups: 0,
+    })),
+  ]);
 }
 
 const totalsOf = ({ db }, user) => db.selectFrom('impactTotals').selectAll().where('userId', '=', user.id);
@@ -48,8 +50,9 @@ const weights = ({ centiKg, co2Centigrams } = NOTHING) => ({
 
 const summary = (lifetime = NOTHING) => ({ ...weights(lifetime), pickups: lifetime.pickups });
 
-export const impactSummary = async (ctx, user) =>
-  summary(await totalsOf(ctx, user).where('kind', '=', 'lifetime').executeTakeFirst());
+const selectLifetime = compileFirst((ctx, user) => totalsOf(ctx, user).where('kind', '=', 'lifetime'));
+
+export const impactSummary = async (ctx, user) => summary(await selectLifetime(ctx, user));
 
 function recentMonths(ctx) {
   const [year, month] = cityMonth(ctx, ctx.clock.now()).split('-').map(Number);

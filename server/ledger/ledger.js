@@ -1,4 +1,6 @@
+import { compileFirst } from '../db/compiled.js';
 import { newId } from '../db/ids.js';
+import { compileInsert } from '../db/rows.js';
 import { defineRefusals } from '../refusals.js';
 import { ownerOf } from './accounts.js';
 
@@ -18,15 +20,19 @@ const move = (unit) => (amount, fromAccount, toAccount) =>
 export const movePoints = move('points');
 export const moveCash = move('cash');
 
-async function changeBalance({ db }, { userId, unit, change }) {
-  const column = BALANCE_COLUMNS[unit];
-  const { numUpdatedRows } = await db
+const insertEntries = compileInsert('ledgerEntries');
+
+const addIfCovered = compileFirst(({ db }, { userId, change, least }, column) =>
+  db
     .updateTable('wallets')
     .set((eb) => ({ [column]: eb(column, '+', change) }))
     .where('userId', '=', userId)
-    .where(column, '>=', -change)
-    .executeTakeFirst();
-  if (!numUpdatedRows)
+    .where(column, '>=', least)
+    .returning('userId'),
+);
+
+async function changeBalance(ctx, { userId, unit, change }) {
+  if (!(await addIfCovered(ctx, { userId, change, least: -change }, BALANCE_COLUMNS[unit])))
     throw unit === 'points' ? balanceRefusals.insufficient_points() : balanceRefusals.insufficient_funds();
 }
 
@@ -48,7 +54,7 @@ export async function postToLedger(ctx, refId, moves) {
     .sort((a, b) => (a.userId < b.userId ? -1 : Number(a.userId > b.userId)));
   for (const change of changes) await changeBalance(ctx, change);
 
-  await ctx.db.insertInto('ledgerEntries').values(entries).execute();
+  await insertEntries(ctx, entries);
 }
 
 // For decisions that rest on a balance, such as how much of a correction the user can bear.

@@ -1,6 +1,7 @@
 // Wallet transactions are the user's view of the ledger. Points and amounts are signed as the user sees them:
 // positive comes to them, negative leaves them.
 import { newId } from '../db/ids.js';
+import { compileInsert } from '../db/rows.js';
 
 export const TXN_TYPES = [
   'points_earned',
@@ -17,6 +18,8 @@ export const TXN_TYPES = [
 // The other types' money goes to or from the user's card or bank without passing through the wallet.
 export const CASH_BALANCE_TYPES = ['collector_fee', 'service_earning', 'withdrawal'];
 
+const insertTxns = compileInsert('walletTxns');
+
 export async function recordTxns(ctx, txns) {
   const rows = txns.map(({ isCorrection = false, ...txn }) => ({
     id: newId(),
@@ -27,7 +30,7 @@ export async function recordTxns(ctx, txns) {
     ...txn,
     isCorrection: Number(isCorrection),
   }));
-  await ctx.db.insertInto('walletTxns').values(rows).execute();
+  await insertTxns(ctx, rows);
   return rows;
 }
 

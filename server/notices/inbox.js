@@ -1,22 +1,26 @@
-import { presentPage, readPage } from '../db/page.js';
+import { sql } from 'kysely';
+import { compileFirst } from '../db/compiled.js';
+import { compilePage, presentPage } from '../db/page.js';
 
 const MAX_COUNTED = 100;
 
-export async function countUnread({ db }, user) {
+const selectUnread = compileFirst(({ db }, { id }) => {
   const unread = db
     .selectFrom('notices')
     .select('userId')
-    .where('userId', '=', user.id)
+    .where('userId', '=', id)
     .where('readAt', 'is', null);
-  const { count } = await db
-    .selectFrom(unread.limit(MAX_COUNTED).as('unread'))
-    .select(db.fn.countAll().as('count'))
-    .executeTakeFirst();
-  return count;
-}
+  return db.selectFrom(unread.limit(sql.lit(MAX_COUNTED)).as('unread')).select(db.fn.countAll().as('count'));
+});
+
+export const countUnread = async (ctx, user) => (await selectUnread(ctx, user)).count;
+
+const noticePage = compilePage(({ db }, { userId }) =>
+  db.selectFrom('notices').selectAll().where('userId', '=', userId),
+);
 
 export async function listNotices(ctx, user, paging) {
-  const page = await readPage(ctx.db.selectFrom('notices').selectAll().where('userId', '=', user.id), paging);
+  const page = await noticePage(ctx, { userId: user.id, ...paging });
   return {
     ...presentPage(page, ({ id, type, payload, createdAt, readAt }) => ({
       id,

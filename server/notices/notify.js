@@ -1,15 +1,18 @@
 import { sql } from 'kysely';
 import { newId } from '../db/ids.js';
+import { compileInsert } from '../db/rows.js';
+
+const insertNotices = compileInsert('notices');
 
 // Stores a notice for the app to show. The app words it, so a payload holds ids, codes, numbers and times,
 // and never anyone's name or text.
 export async function notifyAll(ctx, userIds, type, payload = {}) {
   if (!userIds.length) return;
   const notice = { type, payload: JSON.stringify(payload), createdAt: ctx.clock.now() };
-  await ctx.db
-    .insertInto('notices')
-    .values(userIds.map((userId) => ({ id: newId(), userId, ...notice })))
-    .execute();
+  await insertNotices(
+    ctx,
+    userIds.map((userId) => ({ id: newId(), userId, ...notice })),
+  );
 }
 
 export const notify = (ctx, userId, type, payload) => notifyAll(ctx, [userId], type, payload);

@@ -1,5 +1,6 @@
 // Without a gateway, money leaves by the operator's hand. Those transfers have the status "manual".
 import { logAction } from '../cases/action-log.js';
+import { freezesOf } from '../cases/cases.js';
 import { presentPage, readPage } from '../db/page.js';
 import { settleTransfer } from '../gateways/transfers.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
@@ -19,24 +20,12 @@ const refuse = defineRefusals({
 
 const STATUS_NAMES = { manual: 'waiting', succeeded: 'paid', failed: 'failed' };
 
-const outgoing = ({ db }) =>
-  db
+const outgoing = (ctx) =>
+  ctx.db
     .selectFrom('transfers')
     .innerJoin('users', 'users.id', 'transfers.userId')
     .selectAll('transfers')
-    .select((eb) => [
-      'users.name',
-      eb
-        .exists(
-          eb
-            .selectFrom('cases')
-            .select('cases.id')
-            .whereRef('cases.userId', '=', 'transfers.userId')
-            .where('freezesUser', '=', 1)
-            .where('closedAt', 'is', null),
-        )
-        .as('isFrozen'),
-    ])
+    .select((eb) => ['users.name', eb.exists(freezesOf(ctx, eb.ref('transfers.userId'))).as('isFrozen')])
     .where('kind', '<>', 'charge');
 
 function presentPayout(ctx, { id, kind, status, isFrozen, amountMinor, userId, name, details, createdAt }) {

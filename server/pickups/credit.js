@@ -3,6 +3,7 @@ import { DAY } from '#core/durations.js';
 import { toCentiKg } from '#core/weights.js';
 import { openCase } from '../cases/cases.js';
 import { readSettings } from '../city/settings.js';
+import { compileFirst } from '../db/compiled.js';
 import { runHooks } from '../hooks.js';
 import { account } from '../ledger/accounts.js';
 import { moveCash, movePoints, postToLedger } from '../ledger/ledger.js';
@@ -43,20 +44,23 @@ export const announceCollected = (ctx, pickup, pickups, lines) =>
 export const endedSince = ({ db }, party, userId, since) =>
   db.selectFrom('pickups').where(party, '=', userId).where('endedAt', '>', since);
 
+const selectDayTotals = compileFirst((ctx, values) =>
+  ctx.db.selectNoFrom(
+    Object.values(HEAVY_CASES).map(({ party }) =>
+      endedSince(ctx, party, values[party], values.since)
+        .select(ctx.db.fn.sum('centiKg').as('total'))
+        .as(party),
+    ),
+  ),
+);
+
 // Counted by the server's time, which no phone can backdate. It runs while the wallets are locked,
 // so two completions at once cannot each miss the other.
 async function flagHeavyDays(ctx, pickup) {
-  const since = ctx.clock.now() - DAY;
-  const kinds = Object.entries(HEAVY_CASES);
-  const totals = await ctx.db
-    .selectNoFrom(
-      kinds.map(([, { party }]) =>
-        endedSince(ctx, party, pickup[party], since).select(ctx.db.fn.sum('centiKg').as('total')).as(party),
-      ),
-    )
-    .executeTakeFirst();
+  const { residentId, collectorId } = pickup;
+  const totals = await selectDayTotals(ctx, { residentId, collectorId, since: ctx.clock.now() - DAY });
   const settings = await readSettings(ctx);
-  for (const [kind, { party, setting }] of kinds) {
+  for (const [kind, { party, setting }] of Object.entries(HEAVY_CASES)) {
     if (totals[party] <= toCentiKg(settings[setting])) continue;
     const userId = pickup[party];
     await openCase(ctx, { kind, refId: userId, userId, freezesUser: true, details: { pickupId: pickup.id } });

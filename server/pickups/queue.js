@@ -1,71 +1,80 @@
 import { sql } from 'kysely';
 import { boxAround, pinOffset, snapPin } from '#core/geo.js';
 import { QUEUE_RADIUS_KM } from '#core/pickup-states.js';
-import { readPage } from '../db/page.js';
+import { compilePage, presentPage } from '../db/page.js';
 import { presentRequest } from './present.js';
 import { fromRow } from './store.js';
 
-// A busy city fills a page from the first small box; only a quiet one reads the whole circle.
-const BOX_STEPS_KM = [0.6, 2.5, QUEUE_RADIUS_KM];
+// A busy city fills a page from the first small circle; only a quiet one reads the whole radius.
+const FIRST_STEP_KM = 1;
 
 const toReach = (km) => Math.round((km * 1000) ** 2);
 const toKm = (reach) => Math.sqrt(Math.max(reach, 0)) / 1000;
 
-// Narrows a query to rows whose pin is within the radius, and selects `reach`: the squared distance in
-// metres on a flat map, which is a whole number that both databases can sort and page by.
-function within(query, [latColumn, lngColumn], from, radiusKm) {
-  const [lat, lng] = [sql.ref(latColumn), sql.ref(lngColumn)];
-  const perDegree = pinOffset({ lat: from.lat, lng: 0 }, { lat: from.lat + 1, lng: 1 });
-  const north = sql`((${lat} - ${from.lat}) * ${perDegree.northKm * 1000})`;
-  const east = sql`((180 - abs(180 - abs(${lng} - ${from.lng}))) * ${perDegree.eastKm * 1000})`;
-  const reach = sql`cast(${north} * ${north} + ${east} * ${east} as bigint)`;
-
-  const box = boxAround(from, radiusKm);
-  const joiner = sql.raw(box.west <= box.east ? 'and' : 'or');
-  return query
-    .select(reach.as('reach'))
-    .where(sql`${lat} between ${box.south} and ${box.north}`)
-    .where(sql`(${lng} >= ${box.west} ${joiner} ${lng} <= ${box.east})`)
-    .where(reach, '<=', toReach(radiusKm));
+function circleAround({ lat, lng }, radiusKm) {
+  const perDegree = pinOffset({ lat, lng: 0 }, { lat: lat + 1, lng: 1 });
+  const { south, north, west, east } = boxAround({ lat, lng }, radiusKm);
+  const [metresNorth, metresEast] = [perDegree.northKm * 1000, perDegree.eastKm * 1000];
+  return { lat, lng, south, north, west, east, metresNorth, metresEast, mostReach: toReach(radiusKm) };
 }
 
-const openRequests = ({ db }) => db.selectFrom('pickups').where('status', '=', sql.lit('requested'));
+const crossesMeridian = ({ west, east }) => west > east;
 
-async function nearestPage(ctx, from, paging) {
-  const passedKm = paging.cursor ? toKm(parseInt(paging.cursor, 10)) : 0;
-  for (const stepKm of BOX_STEPS_KM) {
+// Narrows a query to rows whose pin is in the circle, and selects `reach`: the squared distance in
+// metres on a flat map, which is a whole number that both databases can sort and page by.
+function within(query, [latColumn, lngColumn], circle, isAcrossMeridian) {
+  const [lat, lng] = [sql.ref(latColumn), sql.ref(lngColumn)];
+  const north = sql`((${lat} - ${circle.lat}) * ${circle.metresNorth})`;
+  const east = sql`((180 - abs(180 - abs(${lng} - ${circle.lng}))) * ${circle.metresEast})`;
+  const reach = sql`cast(${north} * ${north} + ${east} * ${east} as bigint)`;
+  return query
+    .select(reach.as('reach'))
+    .where(sql`${lat} between ${circle.south} and ${circle.north}`)
+    .where(
+      sql`(${lng} >= ${circle.west} ${sql.raw(isAcrossMeridian ? 'or' : 'and')} ${lng} <= ${circle.east})`,
+    )
+    .where(reach, '<=', circle.mostReach);
+}
+
+// The index alone finds the page, and only then are its rows read.
+const pageInCircle = compilePage(
+  ({ db }, circle, isAcrossMeridian) => {
+    const open = db.selectFrom('pickups').select('id').where('status', '=', sql.lit('requested'));
+    return db
+      .selectFrom(within(open, ['areaLat', 'areaLng'], circle, isAcrossMeridian).as('near'))
+      .selectAll();
+  },
+  {
+    orderOf: () => ({ by: 'reach', direction: 'asc' }),
+    around: ({ db }, page) =>
+      db
+        .selectFrom(page.as('page'))
+        .innerJoin('pickups', 'pickups.id', 'page.id')
+        .selectAll('page')
+        .select(['status', 'mode', 'slotStart', 'estimated', 'terms', 'areaLat', 'areaLng', 'createdAt'])
+        .orderBy('reach')
+        .orderBy('page.id'),
+  },
+);
+
+async function nearestPage(ctx, { lat, lng, cursor, limit }) {
+  const passedKm = cursor ? toKm(parseInt(cursor, 10)) : 0;
+  for (let stepKm = FIRST_STEP_KM; ;) {
     const radiusKm = Math.min(passedKm + stepKm, QUEUE_RADIUS_KM);
-    const near = within(openRequests(ctx).select('id'), ['areaLat', 'areaLng'], from, radiusKm);
-    const page = await readPage(ctx.db.selectFrom(near.as('near')).selectAll(), paging, {
-      by: 'reach',
-      direction: 'asc',
-    });
+    const circle = circleAround({ lat, lng }, radiusKm);
+    const page = await pageInCircle(ctx, { ...circle, cursor, limit }, crossesMeridian(circle));
     if (page.nextCursor || radiusKm === QUEUE_RADIUS_KM) return page;
+    // Wide enough for about three pages, if the rest is as busy as this circle was.
+    stepKm *= Math.sqrt((3 * (limit + 1)) / (page.rows.length + 1));
   }
 }
 
-export async function listQueue(ctx, { lat, lng, ...paging }) {
-  const { rows: nearest, nextCursor } = await nearestPage(ctx, { lat, lng }, paging);
-  if (!nearest.length) return { items: [], nextCursor };
-
-  const rows = await ctx.db
-    .selectFrom('pickups')
-    .select(['id', 'status', 'mode', 'slotStart', 'estimated', 'terms', 'areaLat', 'areaLng', 'createdAt'])
-    .where(
-      'id',
-      'in',
-      nearest.map(({ id }) => id),
-    )
-    .execute();
-  const items = nearest
-    .map(({ id, reach }) => ({ row: rows.find((row) => row.id === id), reach }))
-    .filter(({ row }) => row.status === 'requested')
-    .map(({ row, reach }) => ({
-      ...presentRequest(ctx, fromRow(row), { showsFee: true }),
-      distanceKm: Math.round(toKm(reach) * 100) / 100,
-    }));
-  return { items, nextCursor };
-}
+export const listQueue = async (ctx, query) =>
+  presentPage(await nearestPage(ctx, query), (row) =>
+    Object.assign(presentRequest(ctx, fromRow(row), { showsFee: true }), {
+      distanceKm: Math.round(toKm(row.reach) * 100) / 100,
+    }),
+  );
 
 // Asked of the snapped pin, as the queue is, so that it also gives away no collector's exact base.
 export async function showCoverage({ db }, pin) {
@@ -74,7 +83,8 @@ export async function showCoverage({ db }, pin) {
     .innerJoin('users', 'users.id', 'userId')
     .where('role', '=', 'collector')
     .where('status', '=', 'active');
-  const found = await within(collectors, ['lat', 'lng'], snapPin(pin), QUEUE_RADIUS_KM)
+  const circle = circleAround(snapPin(pin), QUEUE_RADIUS_KM);
+  const found = await within(collectors, ['lat', 'lng'], circle, crossesMeridian(circle))
     .limit(1)
     .executeTakeFirst();
   return { isCovered: Boolean(found) };

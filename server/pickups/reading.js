@@ -1,7 +1,8 @@
 import { distanceKm } from '#core/geo.js';
 import { POSITION_STALE_AFTER } from '#core/pickup-states.js';
 import { SECOND } from '#core/durations.js';
-import { readPage } from '../db/page.js';
+import { compileFirst } from '../db/compiled.js';
+import { compilePage } from '../db/page.js';
 import { orNotFound } from '../refusals.js';
 import { needsSlotOffer, presentFor } from './present.js';
 import { refuse } from './refusals.js';
@@ -33,8 +34,12 @@ async function presentAll(ctx, user, rows) {
   return rows.map((row) => presentFor[user.role](ctx, fromRow(row), slotStarts));
 }
 
+const selectPickup = compileFirst((ctx, { id, userId }, role) =>
+  withPeople(visibleTo(ctx, { id: userId, role })).where('pickups.id', '=', id),
+);
+
 export async function showPickup(ctx, user, id) {
-  const row = await withPeople(visibleTo(ctx, user)).where('pickups.id', '=', id).executeTakeFirst();
+  const row = await selectPickup(ctx, { id, userId: user.id }, user.role);
   const [pickup] = await presentAll(ctx, user, [orNotFound(row)]);
   return pickup;
 }
@@ -45,10 +50,13 @@ const SCOPES = {
   past: { by: 'endedAt', narrow: (query) => query.where('endedAt', 'is not', null) },
 };
 
+const pickupPage = compilePage(
+  (ctx, { userId }, scope, role) => SCOPES[scope].narrow(withPeople(visibleTo(ctx, { id: userId, role }))),
+  { orderOf: (scope) => ({ ...SCOPES[scope], id: 'pickups.id' }) },
+);
+
 export async function listPickups(ctx, user, { scope, ...paging }) {
-  const { narrow, ...order } = SCOPES[scope];
-  const query = narrow(withPeople(visibleTo(ctx, user)));
-  const { rows, nextCursor } = await readPage(query, paging, { ...order, id: 'pickups.id' });
+  const { rows, nextCursor } = await pickupPage(ctx, { userId: user.id, ...paging }, scope, user.role);
   return { items: await presentAll(ctx, user, rows), nextCursor };
 }
 

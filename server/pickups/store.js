@@ -1,6 +1,7 @@
 // Reading and changing a pickup's row. Every change of state goes through `act`.
 import { allows, isActive, nextDeadline, statusAfter } from '#core/pickup-states.js';
 import { closeCases } from '../cases/cases.js';
+import { setColumns } from '../db/rows.js';
 import { refuseStatus } from './refusals.js';
 
 export const STUCK_CASE = 'pickup_stuck';
@@ -33,13 +34,12 @@ export async function insertPickup({ db }, pickup) {
 }
 
 // The row must be locked. Gives the changed pickup.
-export async function savePickup({ db }, pickup, changes) {
+export async function savePickup(ctx, pickup, changes) {
   const saved = withDeadline({ ...pickup, ...changes });
-  await db
-    .updateTable('pickups')
-    .set({ ...convertJson(changes, JSON.stringify), dueAt: saved.dueAt })
-    .where('id', '=', pickup.id)
-    .execute();
+  await setColumns(ctx, 'pickups', pickup.id, {
+    ...convertJson(changes, JSON.stringify),
+    dueAt: saved.dueAt,
+  });
   return saved;
 }
 

@@ -1,7 +1,8 @@
 // Bookings as each party sees them.
 import { VISIT_STATUSES, bookingActions, startableAt } from '#core/booking-states.js';
 import { ratingOf } from '../accounts/worker-profiles.js';
-import { presentPage, readPage } from '../db/page.js';
+import { compileFirst } from '../db/compiled.js';
+import { compilePage, presentPage } from '../db/page.js';
 import { photoUrl } from '../photos/photos.js';
 import { orNotFound } from '../refusals.js';
 import { photoUrlsOf, presentWindow } from './present.js';
@@ -23,7 +24,7 @@ export const bookingsInFull = ({ db }) =>
     .select(['resident.name as residentName', 'resident.phone as residentPhone'])
     .select(['provider.name as providerName', 'provider.phone as providerPhone', 'provider.avatarPhotoId']);
 
-const bookingsOf = (ctx, user) => bookingsInFull(ctx).where(`bookings.${user.role}Id`, '=', user.id);
+const bookingsOf = (ctx, userId, role) => bookingsInFull(ctx).where(`bookings.${role}Id`, '=', userId);
 
 function actionsFor(ctx, { role }, row) {
   const actions = bookingActions(row, role, ctx.clock.now());
@@ -73,19 +74,26 @@ function presentBooking(ctx, user, row) {
   };
 }
 
+const selectBooking = compileFirst((ctx, { id, userId }, role) =>
+  bookingsOf(ctx, userId, role).where('bookings.id', '=', id),
+);
+
 export const showBooking = async (ctx, user, id) =>
-  presentBooking(
-    ctx,
-    user,
-    orNotFound(await bookingsOf(ctx, user).where('bookings.id', '=', id).executeTakeFirst()),
-  );
+  presentBooking(ctx, user, orNotFound(await selectBooking(ctx, { id, userId: user.id }, user.role)));
 
 // Active bookings still hold money and come soonest first; the other lists come newest first.
+const SOONEST_FIRST = { by: 'bookings.windowStart', id: 'bookings.id', direction: 'asc' };
+const NEWEST_FIRST = { by: 'bookings.createdAt', id: 'bookings.id' };
+
+const bookingPage = compilePage(
+  (ctx, { userId }, scope, role) =>
+    bookingsOf(ctx, userId, role).$if(Boolean(scope), (all) =>
+      all.where('closedAt', scope === 'active' ? 'is' : 'is not', null),
+    ),
+  { orderOf: (scope) => (scope === 'active' ? SOONEST_FIRST : NEWEST_FIRST) },
+);
+
 export async function listBookings(ctx, user, { scope, ...paging }) {
-  const query = bookingsOf(ctx, user).$if(Boolean(scope), (all) =>
-    all.where('closedAt', scope === 'active' ? 'is' : 'is not', null),
-  );
-  const order = scope === 'active' ? { by: 'bookings.windowStart', direction: 'asc' } : {};
-  const page = await readPage(query, paging, { by: 'bookings.createdAt', id: 'bookings.id', ...order });
+  const page = await bookingPage(ctx, { userId: user.id, ...paging }, scope, user.role);
   return presentPage(page, (row) => presentBooking(ctx, user, row));
 }

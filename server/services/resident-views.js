@@ -1,20 +1,22 @@
 // Requests and quotes as the resident who asked sees them.
+import { sql } from 'kysely';
 import { compareQuotes, sortQuotes } from '#core/quote-comparison.js';
 import { ratingOf } from '../accounts/worker-profiles.js';
-import { presentPage, readPage, wholeList } from '../db/page.js';
+import { compileFirst, compileOnce } from '../db/compiled.js';
+import { compilePage, presentPage, wholeList } from '../db/page.js';
 import { photoUrl } from '../photos/photos.js';
 import { orNotFound } from '../refusals.js';
 import { presentQuote, presentRequest } from './present.js';
 import { audienceOf, isOpen } from './reach.js';
 
-function ownRequests({ db, clock }, user) {
+function ownRequests({ db }, { userId, now }) {
   const onOffer = (eb, figure) =>
     eb
       .selectFrom('quotes')
       .select(figure.as('figure'))
       .whereRef('quotes.requestId', '=', 'serviceRequests.id')
-      .where('quotes.status', '=', 'sent')
-      .where('quotes.windowEnd', '>', clock.now());
+      .where('quotes.status', '=', sql.lit('sent'))
+      .where('quotes.windowEnd', '>', now);
   return db
     .selectFrom('serviceRequests')
     .selectAll()
@@ -22,7 +24,7 @@ function ownRequests({ db, clock }, user) {
       onOffer(eb, eb.fn.countAll()).as('quoteCount'),
       onOffer(eb, eb.fn.min('totalMinor')).as('lowestTotalMinor'),
     ])
-    .where('residentId', '=', user.id);
+    .where('residentId', '=', userId);
 }
 
 const presentOwnRequest = (ctx, row) => ({
@@ -37,15 +39,21 @@ const presentOwnRequest = (ctx, row) => ({
   repostId: row.repostId,
 });
 
-export async function listOwnRequests(ctx, user, { scope, ...paging }) {
-  const query = ownRequests(ctx, user)
+const requestPage = compilePage((ctx, values, scope) =>
+  ownRequests(ctx, values)
     .$if(scope === 'active', (all) => all.where(isOpen))
-    .$if(scope === 'past', (all) => all.where('status', '<>', 'open'));
-  return presentPage(await readPage(query, paging), (row) => presentOwnRequest(ctx, row));
+    .$if(scope === 'past', (all) => all.where('status', '<>', sql.lit('open'))),
+);
+
+export async function listOwnRequests(ctx, user, { scope, ...paging }) {
+  const page = await requestPage(ctx, { userId: user.id, now: ctx.clock.now(), ...paging }, scope);
+  return presentPage(page, (row) => presentOwnRequest(ctx, row));
 }
 
+const selectRequest = compileFirst((ctx, values) => ownRequests(ctx, values).where('id', '=', values.id));
+
 export async function showOwnRequest(ctx, user, id) {
-  const row = orNotFound(await ownRequests(ctx, user).where('id', '=', id).executeTakeFirst());
+  const row = orNotFound(await selectRequest(ctx, { id, userId: user.id, now: ctx.clock.now() }));
   // The count matters while the resident waits, and providers may have joined or left since the posting.
   if (row.status === 'open' && row.quoteCount === 0) row.providerCount = (await audienceOf(ctx, row)).length;
   return presentOwnRequest(ctx, row);
@@ -68,13 +76,16 @@ const presentOffer = (ctx, row) =>
     jobsDone: row.jobsDone ?? 0,
   });
 
+const selectQuotes = compileOnce((ctx, { requestId }) =>
+  quotesWithProviders(ctx)
+    .where('requestId', '=', requestId)
+    .where('quotes.status', '<>', sql.lit('withdrawn')),
+);
+
 // All of a request's quotes in one list, since a ranking cannot be read in pages.
 export async function listQuotes(ctx, user, requestId, { sort }) {
   const request = await showOwnRequest(ctx, user, requestId);
-  const rows = await quotesWithProviders(ctx)
-    .where('requestId', '=', requestId)
-    .where('quotes.status', '<>', 'withdrawn')
-    .execute();
+  const rows = await selectQuotes(ctx, { requestId });
   const offers = rows.map((row) => presentOffer(ctx, row));
   return { ...wholeList(sortQuotes(compareQuotes(offers, request), sort)), request };
 }

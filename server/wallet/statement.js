@@ -1,9 +1,17 @@
 import { maskAccount } from '#core/payout-accounts.js';
-import { isFrozen } from '../cases/cases.js';
-import { presentPage, readPage } from '../db/page.js';
+import { freezesOf } from '../cases/cases.js';
+import { compileFirst } from '../db/compiled.js';
+import { compilePage, presentPage } from '../db/page.js';
 
-export const findWallet = ({ db }, userId) =>
-  db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirst();
+const selectWallet = compileFirst((ctx, { userId }) =>
+  ctx.db
+    .selectFrom('wallets')
+    .selectAll()
+    .select((eb) => eb.exists(freezesOf(ctx, userId)).as('isFrozen'))
+    .where('userId', '=', userId),
+);
+
+export const findWallet = (ctx, userId) => selectWallet(ctx, { userId });
 
 export async function showWallet(ctx, user) {
   const wallet = await findWallet(ctx, user.id);
@@ -16,7 +24,7 @@ export async function showWallet(ctx, user) {
       holder: wallet.payoutHolder,
       account: maskAccount(wallet.payoutAccount),
     },
-    isUnderReview: await isFrozen(ctx, user.id),
+    isUnderReview: Boolean(wallet.isFrozen),
   };
 }
 
@@ -26,11 +34,15 @@ export const presentTxn = (ctx, txn) => ({
   createdAt: ctx.iso(txn.createdAt),
 });
 
-export async function listTxns(ctx, user, { type, ...paging }) {
-  const txns = ctx.db
+const txnPage = compilePage(({ db }, { userId, type }, hasType) =>
+  db
     .selectFrom('walletTxns')
     .selectAll()
-    .where('userId', '=', user.id)
-    .$if(Boolean(type), (query) => query.where('type', '=', type));
-  return presentPage(await readPage(txns, paging), (txn) => presentTxn(ctx, txn));
+    .where('userId', '=', userId)
+    .$if(hasType, (query) => query.where('type', '=', type)),
+);
+
+export async function listTxns(ctx, user, query) {
+  const page = await txnPage(ctx, { userId: user.id, ...query }, Boolean(query.type));
+  return presentPage(page, (txn) => presentTxn(ctx, txn));
 }
