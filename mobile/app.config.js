@@ -1,11 +1,8 @@
 const path = require('node:path');
 
-const {
-  GOOGLE_MAPS_API_KEY: MAPS_KEY,
-  EXPO_PUBLIC_API_URL: API_URL,
-  APP_ID = 'org.greenstoop.app',
-  NODE_ENV,
-} = process.env;
+const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+const APP_ID = process.env.APP_ID ?? 'org.greenstoop.app';
 const EMERALD = '#047857';
 
 // Gradle and Xcode bundle with export:embed. A plain export may go without an address, since it cannot be
@@ -13,7 +10,7 @@ const EMERALD = '#047857';
 const isInstallable = process.argv.includes('export:embed');
 const isAddressSafe =
   /^https:\/\/.+\/api$/.test(API_URL) || (!isInstallable && (API_URL ?? '/api') === '/api');
-if (NODE_ENV === 'production' && !isAddressSafe) {
+if (process.env.NODE_ENV === 'production' && !isAddressSafe) {
   throw new Error('A release build needs an HTTPS EXPO_PUBLIC_API_URL, such as https://city.example/api');
 }
 

@@ -61,10 +61,12 @@ let waiting = null;
 
 // One run at a time, with at most one more behind it. Resolves when a run that began after this call has ended.
 export function sendOutbox() {
-  waiting ??= running = running.then(() => {
+  function begin() {
     waiting = null;
     return sendAll();
-  });
+  }
+  // A run that broke must not stop the next.
+  waiting ??= running = running.then(begin, begin);
   return waiting;
 }
 

@@ -1,11 +1,11 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+// The two libraries load on first use, which keeps them out of the web's first load.
 import { SAVE_OPTIONS, toUpload } from './photoFile';
 
 const LONGEST_SIDE = 1600;
 
 // JPEG, because the server cannot read HEIC; small, because doorsteps have poor signal.
 async function shrink({ uri, width, height }) {
+  const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
   const image = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE)
     image.resize({ [width > height ? 'width' : 'height']: LONGEST_SIDE });
@@ -15,10 +15,11 @@ async function shrink({ uri, width, height }) {
 
 // Answers `{ file }`, `{ problem }`, or `{}` when the person changed their mind.
 export async function pickPhoto(from) {
-  if (from === 'camera' && !(await requestCameraPermissionsAsync()).granted)
-    return { problem: 'cameraDenied' };
   try {
-    const launch = from === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const picker = await import('expo-image-picker');
+    if (from === 'camera' && !(await picker.requestCameraPermissionsAsync()).granted)
+      return { problem: 'cameraDenied' };
+    const launch = from === 'camera' ? picker.launchCameraAsync : picker.launchImageLibraryAsync;
     const { canceled, assets } = await launch({ mediaTypes: 'images' });
     return canceled ? {} : { file: await shrink(assets[0]) };
   } catch {

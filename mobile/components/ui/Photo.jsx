@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { photoSource } from '../../services/api/photos';
 import { fonts, radius, useTheme } from '../../styles/theme';
+import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
 const AVATAR_TONES = ['brand', 'info', 'lime', 'warning'];
@@ -12,12 +12,10 @@ export function Photo({ url, label = '', thumb, fit = 'cover', style }) {
   const backgroundColor = useTheme().colors.sunken;
   const source = useMemo(() => photoSource(url, thumb), [url, thumb]);
   return (
-    <Image
+    <RemoteImage
       source={source}
-      alt={label}
-      accessibilityLabel={label}
-      contentFit={fit}
-      recyclingKey={url}
+      label={label}
+      fit={fit}
       style={[{ borderRadius: radius.md, backgroundColor }, style]}
     />
   );

@@ -1,11 +1,11 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { create } from 'axios';
-import { randomUUID } from 'expo-crypto';
 import { i18n } from '../../localization';
 import { recheckConnection } from '../connection';
 import { endSession, session } from '../session';
 import { API_URL } from './baseUrl';
 import { ApiError, toApiError } from './errors';
+import { newRequestKey } from './requestKey';
 
 const http = create({
   timeout: 15 * SECOND,
@@ -38,7 +38,7 @@ async function send({ asUser, headers, ...request }) {
   return response.data;
 }
 
-export const newRequestKey = () => randomUUID();
+export { newRequestKey };
 
 // The last write to each path whose outcome is unknown. Repeating it repeats its key.
 const unsettled = new Map();

@@ -1,0 +1,1 @@
+export { randomUUID as newRequestKey } from 'expo-crypto';
