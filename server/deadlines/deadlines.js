@@ -33,9 +33,10 @@ const dueIds = (ctx, table) =>
     .orderBy('dueAt')
     .limit(BATCH_SIZE);
 
-async function fireBatch(ctx, deadline, lock) {
-  let fired = 0;
-  for (const { id } of await dueIds(ctx, deadline.table).execute()) {
+async function fireBatch(ctx, deadline, lock, skipped = 0) {
+  const due = await dueIds(ctx, deadline.table).offset(skipped).execute();
+  let [fired, broken] = [0, 0];
+  for (const { id } of due) {
     try {
       fired += await transact(ctx, async (ctx) =>
         fireIfDue(ctx, deadline, await selectRow(ctx, deadline, id).$call(lock).executeTakeFirst()),
@@ -43,9 +44,12 @@ async function fireBatch(ctx, deadline, lock) {
     } catch (err) {
       // One broken row must not hold up the rest; it stays due.
       ctx.log.error({ err, table: deadline.table, id }, 'deadline failed');
+      broken++;
     }
   }
-  return fired;
+  // Broken rows keep their place at the front, so it reads on past them.
+  const isCrowded = broken > 0 && due.length === BATCH_SIZE;
+  return isCrowded ? fired + (await fireBatch(ctx, deadline, lock, skipped + broken)) : fired;
 }
 
 async function deleteBatch(ctx, { table }) {
@@ -78,7 +82,7 @@ export function startSweeping(ctx) {
       const fired = await sweepBatch(ctx, deadline, ctx.dialect.lockOrSkip).catch((err) =>
         ctx.log.error({ err, table: deadline.table }, 'sweep failed'),
       );
-      await sleep(fired === BATCH_SIZE ? 0 : SWEEP_INTERVAL);
+      await sleep(fired >= BATCH_SIZE ? 0 : SWEEP_INTERVAL);
     }
   });
   return async () => {
