@@ -22,3 +22,16 @@ test.each([
     expect(await (await city.operator()).get('/admin/audit')).toEqual({ ok: true, problems: [] });
   },
 );
+
+test('the past of a demo started at night happened by day, and its samples outlast a year', async () => {
+  const city = await testCity({ isSeeded: true, now: '2027-03-01T03:10:00-05:00' });
+  const resident = await city.signIn('resident@example.com');
+  const { items: txns } = await resident.get('/wallet/transactions?limit=100');
+  expect(txns.filter(({ createdAt }) => !/T(0[89]|1\d|20):/.test(createdAt))).toEqual([]);
+
+  await city.advance(360 * 24 * 60);
+  await city.advance(1);
+  const stocks = (await resident.get('/rewards/offers')).items.map(({ stock }) => stock);
+  expect(stocks).toEqual([200, 120, 0, 8, 25]);
+  expect((await resident.get('/challenges')).items).toHaveLength(4);
+});
