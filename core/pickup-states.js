@@ -1,7 +1,7 @@
 // A pickup's life in one table: who may do what in which state, and what the clock does if nobody acts.
 import { HOUR, MINUTE, SECOND } from './durations.js';
 
-export const ACTIVE_STATUSES = ['requested', 'accepted', 'en_route', 'arrived'];
+const ACTIVE_STATUSES = ['requested', 'accepted', 'en_route', 'arrived'];
 export const PICKUP_STATUSES = [...ACTIVE_STATUSES, 'completed', 'cancelled', 'rejected'];
 
 export const REJECT_REASONS = ['nobody_home', 'contaminated', 'wrong_material', 'other'];
@@ -20,7 +20,7 @@ const UNDER_WAY = ['en_route', 'arrived'];
 
 // A clock row's `due` gives its time, or nothing where it does not apply. The first that applies is next.
 // flaggedAt is set once a state's warning has gone out.
-export const PICKUP_ACTIONS = {
+const PICKUP_ACTIONS = {
   accept: { actor: 'collector', from: ['requested'], to: 'accepted' },
   set_off: { actor: 'collector', from: ['accepted'], to: 'en_route' },
   arrive: { actor: 'collector', from: ['en_route'], to: 'arrived' },

@@ -9,7 +9,7 @@ const COLUMNS = ['id', 'kind', 'amount', 'currency', 'holder', 'account', 'charg
 // A spreadsheet would drop leading zeros and round a long number. The apostrophe marks it as text.
 const asText = (account) => (/^(0\d*|\d{12,}|\d+e\d+)$/i.test(account) ? `'${account}` : account);
 
-export function payoutsCsv(payouts, { minorDigits }) {
+function payoutsCsv(payouts, { minorDigits }) {
   const rows = payouts.map((payout) => ({
     ...payout,
     amount: formatDecimal(payout.amountMinor, minorDigits),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
-import { collect, collectionOf, noticeTypes, outcomeOf, pickupScene, weighed } from '../testing/pickups.js';
+import { noticeTypes, outcomeOf } from '../testing/client.js';
+import { collect, collectionOf, pickupScene, weighed } from '../testing/pickups.js';
 
 async function challengeScene(options) {
   const scene = await pickupScene(await testCity(options));
@@ -92,7 +93,7 @@ test('only a running challenge is listed and can be joined', async () => {
   for (const minutes of [0, 20]) {
     await city.advance(minutes);
     expect(await progress()).toEqual([]);
-    expect(await outcomeOf(resident.attempt.post(`/challenges/${id}/join`))).toBe(
+    expect(outcomeOf(await resident.attempt.post(`/challenges/${id}/join`))).toBe(
       '409 challenge_not_running',
     );
   }
@@ -108,14 +109,14 @@ test('terms that make no sense are refused with the cause', async () => {
     [{ metric: 'material_kg', materialCode: 'gold' }, 'challenge_material_invalid'],
     [{ materialCode: 'glass' }, 'challenge_material_invalid'],
   ]) {
-    expect(await outcomeOf(operator.attempt.post('/admin/challenges', termsOf(terms)))).toBe(`422 ${code}`);
+    expect(outcomeOf(await operator.attempt.post('/admin/challenges', termsOf(terms)))).toBe(`422 ${code}`);
   }
 });
 
 test('once someone has joined, only the title and a future end can change', async () => {
   const { city, resident, operator, add } = await challengeScene();
   const { id } = await add({ metric: 'material_kg', materialCode: 'glass' });
-  const change = (terms) => outcomeOf(operator.attempt.patch(`/admin/challenges/${id}`, terms));
+  const change = async (terms) => outcomeOf(await operator.attempt.patch(`/admin/challenges/${id}`, terms));
   expect(await change({ metric: 'pickups', goal: 3 })).toBe('200');
   await resident.post(`/challenges/${id}/join`);
   await city.advance(60);

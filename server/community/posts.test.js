@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
+import { outcomeOf } from '../testing/client.js';
 import { uploadPhoto } from '../testing/people.js';
-import { verdict } from '../testing/wallets.js';
 
 const feedOf = async (person) => (await person.get('/posts')).items;
 
@@ -15,14 +15,14 @@ async function cityWithPost() {
 test('only its author can delete a post, and then it and its photo are gone for everyone', async () => {
   const { author, reader, post } = await cityWithPost();
   expect(await feedOf(reader)).toEqual([post]);
-  expect(verdict(await reader.attempt.get(post.photoUrl))).toBe('200');
-  expect(verdict(await reader.attempt.delete(`/posts/${post.id}`))).toBe('404 not_found');
+  expect(outcomeOf(await reader.attempt.get(post.photoUrl))).toBe('200');
+  expect(outcomeOf(await reader.attempt.delete(`/posts/${post.id}`))).toBe('404 not_found');
 
   await reader.post(`/posts/${post.id}/like`);
   await author.delete(`/posts/${post.id}`);
   expect([await feedOf(author), await feedOf(reader)]).toEqual([[], []]);
-  expect(verdict(await author.attempt.get(post.photoUrl))).toBe('404 not_found');
-  expect(verdict(await reader.attempt.post(`/posts/${post.id}/like`))).toBe('404 not_found');
+  expect(outcomeOf(await author.attempt.get(post.photoUrl))).toBe('404 not_found');
+  expect(outcomeOf(await reader.attempt.post(`/posts/${post.id}/like`))).toBe('404 not_found');
 });
 
 test('text stays text, up to 500 characters, and a post cannot be empty', async () => {
@@ -40,7 +40,7 @@ test('text stays text, up to 500 characters, and a post cannot be empty', async 
   expect([...first.items, ...rest.items].map((post) => post.text)).toEqual(texts.toReversed());
 
   for (const text of ['  ', 'a'.repeat(501), undefined]) {
-    expect(verdict(await author.attempt.post('/posts', { text }))).toBe('400 invalid_input');
+    expect(outcomeOf(await author.attempt.post('/posts', { text }))).toBe('400 invalid_input');
   }
 });
 
@@ -48,9 +48,9 @@ test("an author cannot make up an impact card or use someone else's photo", asyn
   const { author, reader } = await cityWithPost();
   const boast = await author.post('/posts', { text: 'Look', impactSnapshot: { kg: 999, co2Kg: 999 } });
   expect(boast.impactSnapshot).toBeNull();
-  expect(verdict(await author.attempt.post('/posts', { includeImpact: true }))).toBe('422 no_impact_yet');
+  expect(outcomeOf(await author.attempt.post('/posts', { includeImpact: true }))).toBe('422 no_impact_yet');
   const photoId = (await uploadPhoto(reader)).id;
-  expect(verdict(await author.attempt.post('/posts', { photoId }))).toBe('422 photo_unavailable');
+  expect(outcomeOf(await author.attempt.post('/posts', { photoId }))).toBe('422 photo_unavailable');
 });
 
 test('each user likes a post once, however often and however fast they tap', async () => {
@@ -65,7 +65,7 @@ test('each user likes a post once, however often and however fast they tap', asy
 test('reports open one case and hide the post from the reporters; the operator removes it', async () => {
   const { city, author, reader, operator, post } = await cityWithPost();
   const path = `/posts/${post.id}/report`;
-  expect(verdict(await author.attempt.post(path))).toBe('422 own_post');
+  expect(outcomeOf(await author.attempt.post(path))).toBe('422 own_post');
   await reader.post(path, { reason: 'Advertising' });
   await (await city.resident()).post(path);
   expect(await feedOf(reader)).toEqual([]);
@@ -100,7 +100,7 @@ test('posts disappear when their author asks for deletion, and return if the acc
   const { city, author, reader, post } = await cityWithPost();
   await author.post('/me/deletion');
   expect(await feedOf(reader)).toEqual([]);
-  expect(verdict(await reader.attempt.get(post.photoUrl))).toBe('404 not_found');
+  expect(outcomeOf(await reader.attempt.get(post.photoUrl))).toBe('404 not_found');
   await (await city.signIn(author.contact)).delete('/me/deletion');
   expect(await feedOf(reader)).toEqual([post]);
 });
@@ -118,7 +118,7 @@ test('the 101st post in a day waits until tomorrow', async () => {
   const author = await city.resident();
   const post = () => author.attempt.post('/posts', { text: 'Again' });
   await Promise.all(Array.from({ length: 100 }, post));
-  expect(verdict(await post())).toBe('429 daily_limit_reached');
+  expect(outcomeOf(await post())).toBe('429 daily_limit_reached');
   await city.advance(24 * 60);
-  expect(verdict(await post())).toBe('200');
+  expect(outcomeOf(await post())).toBe('200');
 });

@@ -69,7 +69,7 @@ export const time = z.iso
 
 export const pin = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 
-export const fromQuery = (number) =>
+const fromQuery = (number) =>
   z.preprocess((value) => (typeof value === 'string' && value.trim() ? Number(value) : value), number);
 
 export const queryPin = { lat: fromQuery(pin.lat), lng: fromQuery(pin.lng) };

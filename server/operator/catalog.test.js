@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
-import { verdict } from '../testing/wallets.js';
+import { outcomeOf } from '../testing/client.js';
 
 test('a change of one setting keeps the others, and is logged with its reason', async () => {
   const operator = await (await testCity()).operator();
@@ -32,7 +32,7 @@ test('changes that contradict the rest are refused and leave nothing', async () 
     ['materials/glass', { co2KgPerKg: 0.3151 }, '400 invalid_input'],
     ['materials/gold', { minKg: 1 }, '404 not_found'],
   ]) {
-    expect(verdict(await operator.attempt.patch(`/admin/${path}`, body))).toBe(refusal);
+    expect(outcomeOf(await operator.attempt.patch(`/admin/${path}`, body))).toBe(refusal);
   }
   expect(await read()).toEqual(before);
 });
@@ -50,12 +50,12 @@ test('categories are added, renamed and retired, but one stays on offer', async 
   const painting = { code: 'painting', nameEn: 'Paint', nameAr: 'دهان' };
   const { items: others } = await operator.get('/admin/categories');
   await operator.post('/admin/categories', painting);
-  expect(verdict(await operator.attempt.post('/admin/categories', painting))).toBe('409 category_exists');
+  expect(outcomeOf(await operator.attempt.post('/admin/categories', painting))).toBe('409 category_exists');
   await operator.patch('/admin/categories/painting', { nameEn: 'Painting' });
 
   for (const { code } of others) await operator.patch(`/admin/categories/${code}`, { isOffered: false });
   const last = await operator.attempt.patch('/admin/categories/painting', { isOffered: false });
-  expect(verdict(last)).toBe('422 last_category');
+  expect(outcomeOf(last)).toBe('422 last_category');
   expect(await city.stranger.get('/config')).toMatchObject({
     categories: ['painting'],
     categoryNames: { painting: { en: 'Painting' } },

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 import { MINUTE } from '#core/durations.js';
 import { openCase } from '../cases/cases.js';
 import { testCity } from '../testing/city.js';
+import { outcomeOf } from '../testing/client.js';
 import { liveCity } from '../testing/live-city.js';
-import { PAYOUT_ACCOUNT, residentWith, verdict } from '../testing/wallets.js';
+import { PAYOUT_ACCOUNT, residentWith } from '../testing/wallets.js';
 
 async function cityWithPayout() {
   const city = await liveCity();
@@ -28,8 +29,8 @@ test('a payout marked paid is done, once, and logged', async () => {
     { id, status: 'waiting', amountMinor: 1000, currency: 'GBP', ...PAYOUT_ACCOUNT },
   ]);
   const twice = await Promise.all([1, 2].map(() => mark('paid', { reference: 'BANK-1' })));
-  expect(twice.map(verdict).sort()).toEqual(['200', '409 payout_not_waiting']);
-  expect(verdict(await mark('failed', { reason: 'Too late' }))).toBe('409 payout_not_waiting');
+  expect(twice.map(outcomeOf).sort()).toEqual(['200', '409 payout_not_waiting']);
+  expect(outcomeOf(await mark('failed', { reason: 'Too late' }))).toBe('409 payout_not_waiting');
 
   expect((await resident.get('/wallet/transactions')).items[0]).toMatchObject({ id, status: 'done' });
   expect((await operator.get('/admin/payouts')).items).toEqual([]);
@@ -50,9 +51,9 @@ test("a frozen user's payout is on hold until the case is settled", async () => 
   const { operator, mark, freeze } = await cityWithPayout();
   const caseId = await freeze();
   expect((await operator.get('/admin/payouts')).items).toMatchObject([{ status: 'on_hold' }]);
-  expect(verdict(await mark('paid'))).toBe('422 payout_on_hold');
+  expect(outcomeOf(await mark('paid'))).toBe('422 payout_on_hold');
   await operator.post(`/admin/cases/${caseId}/settle`, { action: 'clear', note: 'A house clearance' });
-  expect(verdict(await mark('paid'))).toBe('200');
+  expect(outcomeOf(await mark('paid'))).toBe('200');
 });
 
 test('a payout that is with the gateway cannot be marked by hand', async () => {
@@ -61,7 +62,7 @@ test('a payout that is with the gateway cannot be marked by hand', async () => {
   const { id } = await (await residentWith(city, 1000)).post('/rewards/cash', { points: 1000 });
   const operator = await city.operator();
   expect((await operator.get('/admin/payouts')).items).toEqual([]);
-  expect(verdict(await operator.attempt.post(`/admin/payouts/${id}/paid`))).toBe('409 payout_not_waiting');
+  expect(outcomeOf(await operator.attempt.post(`/admin/payouts/${id}/paid`))).toBe('409 payout_not_waiting');
 });
 
 test.each([1, 2, 20])('everything that waits comes oldest first, in pages of %i', async (limit) => {

@@ -1,16 +1,9 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
+import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { changeSettings } from '../city/settings.js';
 import { TEST_PIN, uploadPhoto } from '../testing/people.js';
-import {
-  PET_3_KG,
-  book,
-  collect,
-  collectionOf,
-  noticeTypes,
-  outcomeOf,
-  pickupScene,
-} from '../testing/pickups.js';
+import { PET_3_KG, book, collect, collectionOf, pickupScene } from '../testing/pickups.js';
 import { nextAndLastPickup } from './reading.js';
 
 const slotsOf = async (resident) => (await resident.get('/pickups/slots')).items;
@@ -68,7 +61,7 @@ test('a booking that breaks a rule is refused with the cause', async () => {
     [{ photoId: (await uploadPhoto(neighbour)).id }, '422 photo_unavailable'],
   ]) {
     const body = { addressId: resident.address.id, mode: 'now', estItems: PET_3_KG, ...fields };
-    expect(await outcomeOf(resident.attempt.post('/pickups', body)), JSON.stringify(fields)).toBe(outcome);
+    expect(outcomeOf(await resident.attempt.post('/pickups', body)), JSON.stringify(fields)).toBe(outcome);
   }
 });
 
@@ -88,7 +81,7 @@ test('a pickup can be cancelled until the collector arrives', async () => {
   const { resident, collector, at } = await pickupScene(await testCity());
   const outcomes = [];
   for (const status of ['requested', 'accepted', 'en_route', 'arrived']) {
-    outcomes.push(await outcomeOf(resident.attempt.post(`/pickups/${(await at(status)).id}/cancel`)));
+    outcomes.push(outcomeOf(await resident.attempt.post(`/pickups/${(await at(status)).id}/cancel`)));
   }
   expect(outcomes).toEqual(['200', '200', '200', '409 pickup_arrived']);
   expect((await noticeTypes(collector)).filter((type) => type === 'pickup_job_cancelled')).toHaveLength(2);
@@ -106,7 +99,7 @@ test('rescheduling returns an accepted pickup to the queue, and stops once the c
   });
   expect(await noticeTypes(collector)).toContain('pickup_job_rescheduled');
   const underWay = await at('en_route');
-  expect(await outcomeOf(resident.attempt.post(`/pickups/${underWay.id}/reschedule`, { slotStart }))).toBe(
+  expect(outcomeOf(await resident.attempt.post(`/pickups/${underWay.id}/reschedule`, { slotStart }))).toBe(
     '409 pickup_en_route',
   );
 });
@@ -132,10 +125,10 @@ test('lists split into active and past, and Home gets the next and the last', as
 test('the collector is rated once, after completion', async () => {
   const { resident, collector, at } = await pickupScene(await testCity());
   const rate = ({ id }, stars) => resident.attempt.post(`/pickups/${id}/rate`, { stars });
-  expect(await outcomeOf(rate(await at('arrived'), 5))).toBe('409 pickup_arrived');
+  expect(outcomeOf(await rate(await at('arrived'), 5))).toBe('409 pickup_arrived');
   const done = await collect(resident, collector);
   expect((await rate(done, 4)).body).toMatchObject({ stars: 4, collector: { ratingAvg: 4, reviewCount: 1 } });
-  expect(await outcomeOf(rate(done, 1))).toBe('409 already_rated');
+  expect(outcomeOf(await rate(done, 1))).toBe('409 already_rated');
 });
 
 test('the demo resident has months of history and one pickup to come, and the queue is not bare', async () => {

@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
+import { outcomeOf } from '../testing/client.js';
 import { isFrozen } from '../cases/cases.js';
 import { changeSettings } from '../city/settings.js';
 import { account } from '../ledger/accounts.js';
 import { movePoints, postToLedger } from '../ledger/ledger.js';
 import { recordTxns } from '../ledger/wallet-txns.js';
 import { TEST_PIN } from '../testing/people.js';
-import { collect, collectionOf, otherCode, outcomeOf, pickupScene, weighed } from '../testing/pickups.js';
+import { collect, collectionOf, otherCode, pickupScene, weighed } from '../testing/pickups.js';
 
 const LATE = 'pickup_late_completion';
 
@@ -17,7 +18,7 @@ test('cancelled while offline: 409, and with the right code the operator can cre
   const send = async (code) =>
     (await collector.attempt.post('/collections', { ...collectionOf(pickup), code })).body;
 
-  expect(await outcomeOf(collector.attempt.post(`/pickups/${pickup.id}/en-route`, TEST_PIN))).toBe(
+  expect(outcomeOf(await collector.attempt.post(`/pickups/${pickup.id}/en-route`, TEST_PIN))).toBe(
     '409 pickup_cancelled',
   );
   expect(await send(otherCode(pickup.handoverCode))).toMatchObject({
@@ -54,11 +55,11 @@ test.each([
   const rival = await city.collector();
   for (const step of ['accept', 'en-route', 'arrive'])
     await rival.post(`/pickups/${pickup.id}/${step}`, TEST_PIN);
-  const rivalCompletes = () =>
-    outcomeOf(rival.attempt.post('/collections', collectionOf(pickup, { plastic_pet: 1 })));
+  const rivalCompletes = async () =>
+    outcomeOf(await rival.attempt.post('/collections', collectionOf(pickup, { plastic_pet: 1 })));
   if (isDone) await rivalCompletes();
 
-  expect(await outcomeOf(collector.attempt.post('/collections', collectionOf(pickup)))).toBe(
+  expect(outcomeOf(await collector.attempt.post('/collections', collectionOf(pickup)))).toBe(
     '409 pickup_reassigned',
   );
   await settle(LATE, 'credit');
@@ -71,8 +72,8 @@ test('weights are contested once, within 48 hours, and corrected or upheld', asy
   const done = [];
   for (let count = 0; count < 3; count++)
     done.push(await collect(resident, collector, { plastic_pet: 2.5, paper: 1 }));
-  const contest = ({ id }) =>
-    outcomeOf(resident.attempt.post(`/pickups/${id}/contest`, { reason: 'It was heavier' }));
+  const contest = async ({ id }) =>
+    outcomeOf(await resident.attempt.post(`/pickups/${id}/contest`, { reason: 'It was heavier' }));
 
   await city.advance(48 * 60 - 1);
   expect([await contest(done[0]), await contest(done[0])]).toEqual(['200', '409 already_contested']);

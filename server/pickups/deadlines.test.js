@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
+import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { HOUR } from '#core/durations.js';
 import { TEST_PIN } from '../testing/people.js';
-import { collectionOf, noticeTypes, outcomeOf, pickupScene, weighed } from '../testing/pickups.js';
+import { collectionOf, pickupScene, weighed } from '../testing/pickups.js';
 
 // 22 hours after the test city's start.
 const TOMORROW = { mode: 'scheduled', slotStart: '2027-03-02T08:00:00-05:00' };
@@ -43,13 +44,13 @@ test('a request cannot outrun a deadline that the sweep has not reached', async 
   const { city, collector, at } = await pickupScene(await testCity());
   const { id } = await at('requested');
   city.ctx.clock.lead += 4 * HOUR;
-  expect(await outcomeOf(collector.attempt.post(`/pickups/${id}/accept`))).toBe('409 pickup_cancelled');
+  expect(outcomeOf(await collector.attempt.post(`/pickups/${id}/accept`))).toBe('409 pickup_cancelled');
 });
 
 test('a collector sets off no earlier than 2 hours before the slot', async () => {
   const { city, collector, at } = await pickupScene(await testCity());
   const { id } = await at('accepted', TOMORROW);
-  const setOff = () => outcomeOf(collector.attempt.post(`/pickups/${id}/en-route`, TEST_PIN));
+  const setOff = async () => outcomeOf(await collector.attempt.post(`/pickups/${id}/en-route`, TEST_PIN));
   await city.advance(20 * 60 - 1);
   expect(await setOff()).toBe('422 too_early');
   await city.advance(1);

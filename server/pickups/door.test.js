@@ -1,14 +1,15 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
+import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { movePin } from '#core/geo.js';
 import { TEST_PIN } from '../testing/people.js';
-import { collectionOf, noticeTypes, otherCode, outcomeOf, pickupScene } from '../testing/pickups.js';
+import { collectionOf, otherCode, pickupScene } from '../testing/pickups.js';
 
 test('check 2: a wrong code is refused, and the right one pays both sides', async () => {
   const { resident, collector, at, show, balances } = await pickupScene(await testCity());
   const pickup = await at('arrived');
   const wrong = { ...collectionOf(pickup), code: otherCode(pickup.handoverCode) };
-  expect(await outcomeOf(collector.attempt.post('/collections', wrong))).toBe('422 wrong_code');
+  expect(outcomeOf(await collector.attempt.post('/collections', wrong))).toBe('422 wrong_code');
   expect(await balances()).toEqual([0, 0]);
 
   const { status, receipt } = await collector.post('/collections', collectionOf(pickup));
@@ -31,7 +32,7 @@ test('lines merge, a material can be added or left out, and 8.2 kg at 15 earns 1
   const pickup = await at('arrived');
   const send = (items) => collector.attempt.post('/collections', { ...collectionOf(pickup), items });
   const leftOut = { materialCode: 'plastic_pet', verifiedKg: 0, leftOutReason: 'contaminated' };
-  expect(await outcomeOf(send([leftOut]))).toBe('422 nothing_weighed');
+  expect(outcomeOf(await send([leftOut]))).toBe('422 nothing_weighed');
 
   const half = { materialCode: 'paper', verifiedKg: 0.5 };
   const { body } = await send([leftOut, half, half, { materialCode: 'ewaste', verifiedKg: 8.2 }]);
@@ -45,8 +46,8 @@ test('lines merge, a material can be added or left out, and 8.2 kg at 15 earns 1
 test('a completion pays once, however it is sent again', async () => {
   const { collector, at, balances } = await pickupScene(await testCity());
   const collection = collectionOf(await at('arrived'));
-  const send = (key) =>
-    outcomeOf(collector.attempt.post('/collections', collection, { 'idempotency-key': key }));
+  const send = async (key) =>
+    outcomeOf(await collector.attempt.post('/collections', collection, { 'idempotency-key': key }));
   expect(await Promise.all(['a', 'a', 'b', 'c', ''].map(send))).toEqual(Array(5).fill('200'));
   expect(await send('d')).toBe('200');
   expect(await balances()).toEqual([25, 113]);
@@ -66,15 +67,15 @@ test('steps come in order, and only from the assigned collector', async () => {
   const { city, collector, at } = await pickupScene(await testCity());
   const pickup = await at('accepted');
   const rival = await city.collector();
-  expect(await outcomeOf(collector.attempt.post(`/pickups/${pickup.id}/arrive`))).toBe('409 pickup_accepted');
-  expect(await outcomeOf(collector.attempt.post(`/pickups/${pickup.id}/en-route`))).toBe('400 invalid_input');
-  expect(await outcomeOf(collector.attempt.post('/collections', collectionOf(pickup)))).toBe(
+  expect(outcomeOf(await collector.attempt.post(`/pickups/${pickup.id}/arrive`))).toBe('409 pickup_accepted');
+  expect(outcomeOf(await collector.attempt.post(`/pickups/${pickup.id}/en-route`))).toBe('400 invalid_input');
+  expect(outcomeOf(await collector.attempt.post('/collections', collectionOf(pickup)))).toBe(
     '409 pickup_accepted',
   );
-  expect(await outcomeOf(rival.attempt.post(`/pickups/${pickup.id}/en-route`, TEST_PIN))).toBe(
+  expect(outcomeOf(await rival.attempt.post(`/pickups/${pickup.id}/en-route`, TEST_PIN))).toBe(
     '404 not_found',
   );
-  expect(await outcomeOf(rival.attempt.post('/collections', collectionOf(pickup)))).toBe('404 not_found');
+  expect(outcomeOf(await rival.attempt.post('/collections', collectionOf(pickup)))).toBe('404 not_found');
 });
 
 test('five different wrong codes lock it until the resident issues a new one', async () => {
@@ -85,20 +86,20 @@ test('five different wrong codes lock it until the resident issues a new one', a
 
   await Promise.all(Array.from({ length: 6 }, () => check(otherCode(pickup.handoverCode))));
   expect((await show(pickup)).codeTriesLeft).toBe(4);
-  expect(await outcomeOf(renew())).toBe('409 code_not_locked');
+  expect(outcomeOf(await renew())).toBe('409 code_not_locked');
 
   const guesses = await Promise.all(
-    [2, 3, 4, 5, 6, 7].map((nth) => outcomeOf(check(otherCode(pickup.handoverCode, nth)))),
+    [2, 3, 4, 5, 6, 7].map(async (nth) => outcomeOf(await check(otherCode(pickup.handoverCode, nth)))),
   );
   expect(guesses.filter((outcome) => outcome === '422 wrong_code')).toHaveLength(4);
-  expect(await outcomeOf(collector.attempt.post('/collections', collectionOf(pickup)))).toBe(
+  expect(outcomeOf(await collector.attempt.post('/collections', collectionOf(pickup)))).toBe(
     '422 code_locked',
   );
   expect(await noticeTypes(resident)).toContain('pickup_code_locked');
 
   const { handoverCode } = (await renew()).body;
   const arabic = handoverCode.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
-  expect(await outcomeOf(check(`${arabic.slice(0, 3)} ${arabic.slice(3)}`))).toBe('200');
+  expect(outcomeOf(await check(`${arabic.slice(0, 3)} ${arabic.slice(3)}`))).toBe('200');
 });
 
 test.each([
@@ -117,7 +118,7 @@ test('a position is shared only en route, with its age and distance', async () =
   const { city, resident, collector, at } = await pickupScene(await testCity());
   const { id } = await at('accepted');
   const path = `/pickups/${id}/position`;
-  expect(await outcomeOf(collector.attempt.put(path, TEST_PIN))).toBe('409 not_en_route');
+  expect(outcomeOf(await collector.attempt.put(path, TEST_PIN))).toBe('409 not_en_route');
 
   await collector.post(`/pickups/${id}/en-route`, movePin(TEST_PIN, { northKm: 2, eastKm: 0 }));
   await city.advance(2);
@@ -126,7 +127,7 @@ test('a position is shared only en route, with its age and distance', async () =
   expect(await resident.get(path)).toMatchObject({ ...TEST_PIN, distanceKm: 0, ageSeconds: 0, stale: false });
 
   await collector.post(`/pickups/${id}/arrive`);
-  expect(await outcomeOf(resident.attempt.get(path))).toBe('409 not_en_route');
+  expect(outcomeOf(await resident.attempt.get(path))).toBe('409 not_en_route');
 });
 
 test('a collection is dated by the phone, between acceptance and sync', async () => {

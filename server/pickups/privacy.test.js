@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
+import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { TEST_PIN, uploadPhoto } from '../testing/people.js';
-import { book, collect, collectionOf, noticeTypes, outcomeOf, pickupScene } from '../testing/pickups.js';
+import { book, collect, collectionOf, pickupScene } from '../testing/pickups.js';
 
 const PHONE = '+447400123456';
 const SECRETS = [PHONE, '1 Test Street', 'Buzzer 9', 'Side door', String(TEST_PIN.lat)];
@@ -37,7 +38,7 @@ test("a suspended collector's jobs return to the queue", async () => {
   const pickup = await at('en_route');
   await operator.post(`/admin/users/${collector.id}/suspend`, { note: 'Complaints' });
   expect(await show(pickup)).toMatchObject({ status: 'requested', collector: null });
-  expect(await outcomeOf(resident.attempt.get(`/pickups/${pickup.id}/position`))).toBe('409 not_en_route');
+  expect(outcomeOf(await resident.attempt.get(`/pickups/${pickup.id}/position`))).toBe('409 not_en_route');
 });
 
 test('deletion cancels open pickups, and erasure leaves a receipt with no home in it', async () => {

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
+import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { distanceKm, movePin, snapPin } from '#core/geo.js';
 import { changeSettings } from '../city/settings.js';
 import { TEST_PIN } from '../testing/people.js';
-import { book, noticeTypes, outcomeOf, pickupScene } from '../testing/pickups.js';
+import { book, pickupScene } from '../testing/pickups.js';
 
 const queuePath = ({ lat, lng }) => `/pickups/queue?lat=${lat}&lng=${lng}`;
 
@@ -56,7 +57,7 @@ test('a pin is covered only by an approved collector within 10 km', async () => 
   const applicant = await city.collector({ isApproved: false });
   await city.provider();
   expect(await isCovered(0)).toBe(false);
-  expect(await outcomeOf(applicant.attempt.get(queuePath(TEST_PIN)))).toBe('403 account_pending');
+  expect(outcomeOf(await applicant.attempt.get(queuePath(TEST_PIN)))).toBe('403 account_pending');
   await city.collector();
   expect([await isCovered(9), await isCovered(11)]).toEqual([true, false]);
 });
@@ -83,7 +84,7 @@ test('the limit on active jobs holds when accepts race, and giving one back make
   const { city, resident, collector, show } = await pickupScene(await testCity());
   await changeSettings(city.ctx, { maxActiveJobs: 2 });
   const pickups = await Promise.all([1, 2, 3].map(() => book(resident)));
-  const accept = ({ id }) => outcomeOf(collector.attempt.post(`/pickups/${id}/accept`));
+  const accept = async ({ id }) => outcomeOf(await collector.attempt.post(`/pickups/${id}/accept`));
   const outcomes = await Promise.all(pickups.map(accept));
   expect(outcomes.toSorted()).toEqual(['200', '200', '422 too_many_jobs']);
 

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { openCase } from '../cases/cases.js';
 import { testCity } from '../testing/city.js';
+import { outcomeOf } from '../testing/client.js';
 import { uploadPhoto } from '../testing/people.js';
-import { residentWith, verdict } from '../testing/wallets.js';
+import { residentWith } from '../testing/wallets.js';
 
 const pointsOf = async (person) => (await person.get('/wallet')).pointsBalance;
 const cash = (person, points) => person.attempt.post('/rewards/cash', { points });
@@ -41,7 +42,7 @@ test.each([
 test('cash needs 1,000 points, whole hundreds, the balance and a payout account', async () => {
   const resident = await residentWith(await testCity(), 1500, { hasAccount: false });
   const answers = await Promise.all([900, 1050, 1600, 1000].map((points) => cash(resident, points)));
-  expect(answers.map(verdict)).toEqual([
+  expect(answers.map(outcomeOf)).toEqual([
     '422 below_cash_minimum',
     '422 not_whole_hundreds',
     '422 insufficient_points',
@@ -75,10 +76,10 @@ test('a voucher costs its points, takes one from stock and keeps its terms', asy
   const { body: voucher } = await redeem(resident, offer);
   expect(voucher.code).toMatch(/^\w{4}-\w{4}-\w{4}$/);
   expect(await pointsOf(resident)).toBe(200);
-  expect(verdict(await redeem(resident, offer))).toBe('422 insufficient_points');
+  expect(outcomeOf(await redeem(resident, offer))).toBe('422 insufficient_points');
 
   await operator.patch(`/admin/offers/${offer.id}`, { title: 'A roll', pointsCost: 100, note: 'New menu' });
-  expect(verdict(await redeem(resident, offer, { pointsCost: 300 }))).toBe('409 offer_changed');
+  expect(outcomeOf(await redeem(resident, offer, { pointsCost: 300 }))).toBe('409 offer_changed');
   expect((await resident.get('/rewards/offers')).items).toMatchObject([{ title: 'A roll', stock: 4 }]);
   expect((await resident.get('/rewards/vouchers')).items).toEqual([voucher]);
   expect((await operator.get(`/admin/offers/${offer.id}/vouchers`)).items).toEqual([voucher]);
@@ -95,8 +96,8 @@ test('an offer with no stock is listed, and refused before the balance is looked
   const city = await testCity();
   const [resident, offer] = [await city.resident(), await addOffer(city, { stock: 0 })];
   expect((await resident.get('/rewards/offers')).items).toEqual([offer]);
-  expect(verdict(await redeem(resident, offer))).toBe('422 out_of_stock');
-  expect(verdict(await redeem(resident, { id: 'none' }))).toBe('404 not_found');
+  expect(outcomeOf(await redeem(resident, offer))).toBe('422 out_of_stock');
+  expect(outcomeOf(await redeem(resident, { id: 'none' }))).toBe('404 not_found');
 });
 
 test("an offer lasts until the city's midnight on its last day, across a clock change", async () => {
@@ -105,9 +106,9 @@ test("an offer lasts until the city's midnight on its last day, across a clock c
     await residentWith(city, 900),
     await addOffer(city, { expiresAt: '2027-03-14' }),
   ];
-  expect(verdict(await redeem(resident, offer))).toBe('200');
+  expect(outcomeOf(await redeem(resident, offer))).toBe('200');
   await city.advance(1);
-  expect(verdict(await redeem(resident, offer))).toBe('422 offer_expired');
+  expect(outcomeOf(await redeem(resident, offer))).toBe('422 offer_expired');
   expect((await resident.get('/rewards/offers')).items).toEqual([]);
   expect((await (await city.operator()).get('/admin/offers')).items).toMatchObject([
     { expiresAt: '2027-03-14' },
@@ -119,7 +120,7 @@ test('of twenty residents racing for the last voucher, one gets it and only that
   const offer = await addOffer(city, { stock: 1 });
   const residents = await Promise.all(Array.from({ length: 20 }, () => residentWith(city, 300)));
   const answers = await Promise.all(residents.map((resident) => redeem(resident, offer)));
-  expect(answers.map(verdict).sort()).toEqual(['200', ...Array(19).fill('422 out_of_stock')]);
+  expect(answers.map(outcomeOf).sort()).toEqual(['200', ...Array(19).fill('422 out_of_stock')]);
   expect(await Promise.all(residents.map(pointsOf))).toEqual(
     answers.map(({ status }) => (status === 200 ? 0 : 300)),
   );
@@ -131,7 +132,7 @@ test('parallel spending of every kind never takes the balance below zero', async
   const [offer, charity] = [await addOffer(city, { pointsCost: 1000, stock: 50 }), await addCharity(city)];
   const spendAllWays = () => [cash(resident, 1000), redeem(resident, offer), give(resident, charity, 1000)];
   const answers = await Promise.all(Array.from({ length: 7 }, spendAllWays).flat());
-  expect(answers.map(verdict).sort()).toEqual([
+  expect(answers.map(outcomeOf).sort()).toEqual([
     ...Array(3).fill('200'),
     ...Array(18).fill('422 insufficient_points'),
   ]);
@@ -150,7 +151,7 @@ test('no points can be spent while a case freezes the resident', async () => {
     redeem(resident, offer),
     give(resident, charity, 100),
   ]);
-  expect(answers.map(verdict)).toEqual(Array(3).fill('422 account_under_review'));
+  expect(answers.map(outcomeOf)).toEqual(Array(3).fill('422 account_under_review'));
 });
 
 test.each([
@@ -164,14 +165,14 @@ test.each([
     await city.operator(),
     await addCharity(city),
   ];
-  expect(verdict(await give(resident, charity, 99))).toBe('422 below_donation_minimum');
+  expect(outcomeOf(await give(resident, charity, 99))).toBe('422 below_donation_minimum');
   expect((await give(resident, charity, 150)).body).toMatchObject({ type: 'points_donated', points: -150 });
   await give(resident, charity, 150);
   expect((await operator.get('/admin/charities')).items).toMatchObject([{ donatedPoints: 300, owedMinor }]);
 
   const pay = (amountMinor) =>
     operator.attempt.post(`/admin/charities/${charity.id}/payments`, { amountMinor });
-  expect(verdict(await pay(owedMinor + 1))).toBe('422 more_than_owed');
+  expect(outcomeOf(await pay(owedMinor + 1))).toBe('422 more_than_owed');
   expect((await pay(owedMinor)).body).toMatchObject({ owedMinor: 0, paidMinor: owedMinor });
   await give(resident, charity, 100);
   expect((await operator.get('/admin/charities')).items).toMatchObject([{ owedMinor: owedMinor / 3 }]);
@@ -190,7 +191,7 @@ test('residents see the logo of a listed charity, and cannot give to an unlisted
 
   await operator.patch(`/admin/charities/${charity.id}`, { isListed: false });
   expect((await resident.get('/rewards/charities')).items).toEqual([]);
-  expect(verdict(await give(resident, charity, 100))).toBe('409 charity_unlisted');
+  expect(outcomeOf(await give(resident, charity, 100))).toBe('409 charity_unlisted');
 });
 
 test("the audit finds a charity's books that differ from the ledger", async () => {

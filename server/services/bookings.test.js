@@ -3,14 +3,8 @@ import { HOUR } from '#core/durations.js';
 import { runAllDue } from '../deadlines/deadlines.js';
 import { auditLedger } from '../ledger/audit.js';
 import { testCity } from '../testing/city.js';
-import {
-  bookedJob,
-  cashOf,
-  openCaseKinds,
-  refusalOf,
-  settleCaseOf,
-  statementOf,
-} from '../testing/services.js';
+import { outcomeOf } from '../testing/client.js';
+import { bookedJob, cashOf, openCaseKinds, settleCaseOf, statementOf } from '../testing/services.js';
 
 const DAYS = 24 * 60;
 const ISSUE = { reason: 'The oven was not touched' };
@@ -26,14 +20,14 @@ test('check 9: 48 h after completion the money is released to the provider, once
   expect(await cashOf(provider)).toBe(0);
   await city.advance(1);
   expect(await resident.get(path)).toMatchObject({ status: 'released', closedBy: 'deadline' });
-  expect(refusalOf(await resident.attempt.post(`${path}/release`))).toBe('409 booking_changed');
+  expect(outcomeOf(await resident.attempt.post(`${path}/release`))).toBe('409 booking_changed');
   expect(await statementOf(provider)).toEqual(['service_earning 10000 done']);
 });
 
 test('steps come in order, from the right party, and no earlier than 2 h before the window', async () => {
   const city = await testCity();
   const { resident, provider, rival, path } = await bookedJob(city);
-  const tried = async (person, step) => refusalOf(await person.attempt.post(`${path}/${step}`, ISSUE));
+  const tried = async (person, step) => outcomeOf(await person.attempt.post(`${path}/${step}`, ISSUE));
   expect(await tried(resident, 'start')).toBe('403 wrong_role');
   expect(await tried(rival, 'cancel')).toBe('404 not_found');
   expect(await tried(provider, 'complete')).toBe('409 booking_changed');
@@ -90,7 +84,7 @@ test.each([
   await city.advance(10 * DAYS);
   expect((await resident.get(path)).status).toBe('disputed');
   const tooMuch = await settleCaseOf(city, 'booking_disputed', 'split', { providerMinor: 10_001 });
-  expect(refusalOf(tooMuch)).toBe('422 split_out_of_range');
+  expect(outcomeOf(tooMuch)).toBe('422 split_out_of_range');
 
   await settleCaseOf(city, 'booking_disputed', action, input);
   expect(await resident.get(path)).toMatchObject(outcome);
@@ -168,7 +162,7 @@ test('reviews come once per completed booking, make the profile, and flag a low 
     const review = () =>
       resident.attempt.post('/reviews', { bookingId: body.id, stars, text: '<b>نظيف</b>' });
     await provider.post(`/bookings/${body.id}/start`);
-    expect(refusalOf(await review())).toBe('409 not_completed');
+    expect(outcomeOf(await review())).toBe('409 not_completed');
     await provider.post(`/bookings/${body.id}/complete`);
     const twice = await Promise.all([review(), review()]);
     expect(twice.map(({ status }) => status).sort()).toEqual([200, 409]);

@@ -1,11 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { testCity } from '../testing/city.js';
-import { apiClient, sendOverHttp } from '../testing/client.js';
+import { apiClient, noticeTypes, outcomeOf, sendOverHttp } from '../testing/client.js';
 import { scratchDatabase } from '../testing/database.js';
 import { peopleOf } from '../testing/people.js';
 import { startServer } from '../testing/process.js';
-import { noticeTypesOf, quotedRequest, refusalOf, statementOf } from '../testing/services.js';
+import { quotedRequest, statementOf } from '../testing/services.js';
 
 const statuses = async (scene) => (await scene.quotes()).map(({ status }) => status);
 const bookingsOf = async (person) => (await person.get('/bookings')).items;
@@ -42,8 +42,8 @@ test('check 8: paying confirms the booking, declines the rival and charges the t
   expect(await statuses(scene)).toEqual(['accepted', 'declined']);
   expect(await statementOf(scene.resident)).toEqual(['service_payment -624 done']);
   expect(await keptByGateway(city)).toBe(624);
-  expect(await noticeTypesOf(scene.rival)).toContain('quote_declined');
-  expect(refusalOf(await scene.provider.attempt.post(`/quotes/${quote.id}/withdraw`))).toBe(
+  expect(await noticeTypes(scene.rival)).toContain('quote_declined');
+  expect(outcomeOf(await scene.provider.attempt.post(`/quotes/${quote.id}/withdraw`))).toBe(
     '409 request_booked',
   );
 });
@@ -52,7 +52,7 @@ test('a failed payment changes nothing, and can be tried again', async () => {
   const city = await testCity();
   const scene = await quotedRequest(city);
   await city.setGateway({ payments: 'fail' });
-  expect(refusalOf(await scene.pay(scene.quote))).toBe('422 payment_failed');
+  expect(outcomeOf(await scene.pay(scene.quote))).toBe('422 payment_failed');
   expect(await statuses(scene)).toEqual(['sent', 'sent']);
   expect(await statementOf(scene.resident)).toEqual([]);
   await city.setGateway({ payments: 'succeed' });
@@ -77,7 +77,7 @@ test.each(
   const city = await testCity();
   const scene = await quotedRequest(city);
   await change({ city, ...scene });
-  expect(refusalOf(await scene.pay(scene.quote))).toBe(`409 ${code}`);
+  expect(outcomeOf(await scene.pay(scene.quote))).toBe(`409 ${code}`);
   expect(await keptByGateway(city)).toBe(0);
 });
 
@@ -117,7 +117,7 @@ test("the gateway's page for the payer is passed on, and without a gateway check
   const city = await testCity();
   const scene = await quotedRequest(city);
   city.ctx.gateway = undefined;
-  expect(refusalOf(await scene.pay(scene.quote))).toBe('422 payments_not_set_up');
+  expect(outcomeOf(await scene.pay(scene.quote))).toBe('422 payments_not_set_up');
   const actionUrl = 'https://bank.example/approve';
   city.ctx.gateway = { charge: async () => ({ status: 'pending', actionUrl }) };
   expect((await scene.pay(scene.quote)).body).toMatchObject({ status: 'pending', actionUrl });

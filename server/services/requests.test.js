@@ -3,8 +3,9 @@ import { movePin } from '#core/geo.js';
 import { rankQuotes } from '#core/ranking.js';
 import { changeSettings } from '../city/settings.js';
 import { testCity } from '../testing/city.js';
+import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { TEST_PIN, uploadPhoto } from '../testing/people.js';
-import { noticeTypesOf, quotedRequest, refusalOf } from '../testing/services.js';
+import { quotedRequest } from '../testing/services.js';
 
 const inboxOf = async (provider) => (await provider.get('/service-requests/inbox')).items;
 const away = (northKm, eastKm = 0) => movePin(TEST_PIN, { northKm, eastKm });
@@ -22,7 +23,7 @@ test('check 7: only approved providers in the category and radius see a request 
   expect(request.providerCount).toBe(2);
   expect(await inboxOf(provider)).toMatchObject([{ id: request.id, myQuote: { priceMinor: 10_000 } }]);
   expect(await inboxOf(pending)).toEqual([]);
-  expect(refusalOf(await pending.attempt.post('/quotes', terms()))).toBe('403 account_pending');
+  expect(outcomeOf(await pending.attempt.post('/quotes', terms()))).toBe('403 account_pending');
   for (const outsider of outsiders) {
     expect(await inboxOf(outsider)).toEqual([]);
     expect((await outsider.attempt.get(`/service-requests/${request.id}`)).status).toBe(404);
@@ -80,7 +81,7 @@ test('a window that cannot be used is refused with its cause', async () => {
       await resident.attempt.post('/service-requests', { ...job, ...window(...hours) }),
       await provider.attempt.post('/quotes', terms(window(...hours))),
     ];
-    expect(refusals.map(refusalOf)).toEqual(Array(2).fill(`422 window_${cause}`));
+    expect(refusals.map(outcomeOf)).toEqual(Array(2).fill(`422 window_${cause}`));
   }
 });
 
@@ -113,7 +114,7 @@ test('a provider has one quote: it is revised, withdrawn and sent again under th
   expect((await provider.get('/service-requests/quoted?scope=active')).items).toEqual([]);
   const again = await offer(provider, window(-5, 2));
   expect(again).toMatchObject({ id: quote.id, version: 3, status: 'sent', windowStart: city.inMinutes(0) });
-  expect(await noticeTypesOf(resident)).toEqual(
+  expect(await noticeTypes(resident)).toEqual(
     ['received', 'withdrawn', 'revised', 'received', 'received'].map((event) => `quote_${event}`),
   );
   expect(await resident.get(`/service-requests/${request.id}`)).toMatchObject({ quoteCount: 2 });
@@ -123,7 +124,7 @@ test('a request expires after 72 h, and is reposted once, for the same hours acr
   const city = await testCity({ now: '2027-03-11T15:00:00Z' });
   const { resident, provider, request, terms, quotes, window } = await quotedRequest(city);
   const path = `/service-requests/${request.id}`;
-  expect(refusalOf(await resident.attempt.post(`${path}/repost`))).toBe('409 request_still_open');
+  expect(outcomeOf(await resident.attempt.post(`${path}/repost`))).toBe('409 request_still_open');
   await city.advance(72 * 60 - 1);
   expect((await resident.get(path)).status).toBe('open');
   await city.advance(1);
@@ -131,7 +132,7 @@ test('a request expires after 72 h, and is reposted once, for the same hours acr
   expect((await resident.get(path)).status).toBe('expired');
   expect((await quotes()).map(({ status }) => status)).toEqual(['declined', 'declined']);
   expect(await inboxOf(provider)).toEqual([]);
-  expect(refusalOf(await provider.attempt.post('/quotes', terms(window(80, 82))))).toBe(
+  expect(outcomeOf(await provider.attempt.post('/quotes', terms(window(80, 82))))).toBe(
     '409 request_expired',
   );
 

@@ -22,6 +22,11 @@ export function apiClient(send, token) {
   return client;
 }
 
+// "409 already_taken", or just the status of a success.
+export const outcomeOf = ({ status, body }) => (status < 300 ? String(status) : `${status} ${body.code}`);
+
+export const noticeTypes = async (person) => (await person.get('/notices')).items.map(({ type }) => type);
+
 const decode = (type, bytes) => (type?.includes('json') ? JSON.parse(bytes) : bytes);
 
 export const sendInProcess =

@@ -63,11 +63,3 @@ export async function pickupScene(city) {
     },
   };
 }
-
-export const noticeTypes = async (person) => (await person.get('/notices')).items.map(({ type }) => type);
-
-// "409 already_taken", or just the status of a success.
-export async function outcomeOf(attempt) {
-  const { status, body } = await attempt;
-  return status < 300 ? String(status) : `${status} ${body.code}`;
-}

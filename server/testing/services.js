@@ -40,16 +40,12 @@ export async function bookedJob(people, status = 'confirmed', options) {
   return { ...scene, path, booking: await scene.resident.get(path) };
 }
 
-export const refusalOf = ({ status, body }) => `${status} ${body.code}`;
-
 export const cashOf = async (person) => (await person.get('/wallet')).cashBalanceMinor;
 
 export const statementOf = async (person) =>
   (await person.get('/wallet/transactions')).items.map(
     (txn) => `${txn.type} ${txn.amountMinor} ${txn.status}`,
   );
-
-export const noticeTypesOf = async (person) => (await person.get('/notices')).items.map(({ type }) => type);
 
 // Settles the one open case of this kind.
 export async function settleCaseOf(people, kind, action, input) {

@@ -6,7 +6,7 @@ import { recordTxns } from '../ledger/wallet-txns.js';
 export const PAYOUT_ACCOUNT = { holder: 'Sample Holder', account: 'GB82WEST12345698765432' };
 
 // Fills a wallet without the pickups that would have earned it, and gives it a payout account.
-export async function funded(city, person, { points = 0, amountMinor = 0, hasAccount = true }) {
+async function funded(city, person, { points = 0, amountMinor = 0, hasAccount = true }) {
   const refId = newId();
   const accounts = [account.rewardsFunding, account.user(person.id)];
   await city.inTransaction(async (ctx) => {
@@ -23,6 +23,3 @@ export const residentWith = async (city, points, options) =>
 
 export const collectorWith = async (city, amountMinor, options) =>
   funded(city, await city.collector(), { amountMinor, ...options });
-
-// "200", or "422 out_of_stock".
-export const verdict = ({ status, body }) => (status < 300 ? `${status}` : `${status} ${body.code}`);

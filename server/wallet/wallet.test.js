@@ -2,7 +2,8 @@ import { expect, test, vi } from 'vitest';
 import { closeCases, openCase } from '../cases/cases.js';
 import { settleTransfer } from '../gateways/transfers.js';
 import { testCity } from '../testing/city.js';
-import { PAYOUT_ACCOUNT, collectorWith, residentWith, verdict } from '../testing/wallets.js';
+import { outcomeOf } from '../testing/client.js';
+import { PAYOUT_ACCOUNT, collectorWith, residentWith } from '../testing/wallets.js';
 
 const THIRTY_DAYS = 30 * 24 * 60;
 
@@ -15,12 +16,12 @@ test('a payout account is normalised for the gateway and only ever answered mask
   const payout = vi.spyOn(city.ctx.gateway, 'payout');
   const collector = await collectorWith(city, 1250, { hasAccount: false });
   const withdraw = () => collector.attempt.post('/wallet/withdraw', { amountMinor: 1000 });
-  expect(verdict(await withdraw())).toBe('422 payout_account_missing');
+  expect(outcomeOf(await withdraw())).toBe('422 payout_account_missing');
 
   const save = (account) =>
     collector.attempt.put('/wallet/payout-account', { holder: ' Sample Holder ', account });
   expect((await save('GB82WEST12345698765433')).body.message).toMatch(/IBAN has a wrong/);
-  expect(verdict(await save('hello'))).toBe('400 invalid_input');
+  expect(outcomeOf(await save('hello'))).toBe('400 invalid_input');
   const { body: wallet } = await save('gb82 west 1234 5698 7654 32');
   expect(wallet.payoutAccount).toEqual({ holder: 'Sample Holder', account: '•••• 5432' });
   expect(await collector.get('/wallet')).toEqual(wallet);
@@ -30,12 +31,14 @@ test('a payout account is normalised for the gateway and only ever answered mask
     expect.objectContaining({ ...PAYOUT_ACCOUNT, amountMinor: 1000, currency: 'USD' }),
   );
   expect(await cashOf(collector)).toBe(250);
-  expect(verdict(await withdraw())).toBe('422 insufficient_funds');
+  expect(outcomeOf(await withdraw())).toBe('422 insufficient_funds');
 });
 
 test('residents cannot withdraw', async () => {
   const resident = await residentWith(await testCity(), 2000);
-  expect(verdict(await resident.attempt.post('/wallet/withdraw', { amountMinor: 1 }))).toBe('403 wrong_role');
+  expect(outcomeOf(await resident.attempt.post('/wallet/withdraw', { amountMinor: 1 }))).toBe(
+    '403 wrong_role',
+  );
 });
 
 test('a pending withdrawal is held, and returned exactly once when it fails', async () => {
@@ -69,7 +72,7 @@ test('parallel withdrawals never take the balance below zero', async () => {
   const answers = await Promise.all(
     Array.from({ length: 20 }, () => collector.attempt.post('/wallet/withdraw', { amountMinor: 300 })),
   );
-  expect(answers.map(verdict).sort()).toEqual([
+  expect(answers.map(outcomeOf).sort()).toEqual([
     ...Array(3).fill('200'),
     ...Array(17).fill('422 insufficient_funds'),
   ]);
