@@ -41,8 +41,12 @@ export const challengeRoutes = [
     url: '/challenges/:id/join',
     summary: 'Join a challenge; pickups count from now until it ends',
     access: ['resident'],
-    answer: challengeAnswer,
-    handle: (ctx, { user, params }) => joinChallenge(ctx, user, params.id),
+    answer: challengeAnswer.extend({ challengeId: z.string(), userId: z.string() }),
+    handle: async (ctx, { user, params }) => ({
+      ...(await joinChallenge(ctx, user, params.id)),
+      challengeId: params.id,
+      userId: user.id,
+    }),
   },
   {
     method: 'GET',

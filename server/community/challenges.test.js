@@ -47,7 +47,12 @@ test('a pickup from before joining counts for nothing, nor does its correction',
   await resident.post(`/challenges/${id}/join`);
   await collect(resident, collector, { paper: 2 });
   await correct(earlier, { paper: 1 });
-  expect(await resident.post(`/challenges/${id}/join`)).toMatchObject({ joined: true, progress: 2 });
+  expect(await resident.post(`/challenges/${id}/join`)).toMatchObject({
+    challengeId: id,
+    userId: resident.id,
+    joined: true,
+    progress: 2,
+  });
   expect(await progress()).toEqual([2]);
   expect((await (await city.resident()).get('/challenges')).items).toMatchObject([
     { joined: false, progress: 0 },
