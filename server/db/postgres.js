@@ -4,6 +4,8 @@ import pg from 'pg';
 const DEADLOCK = '40P01';
 // The classes of error after which PostgreSQL hangs up.
 const CONNECTION_ENDED = /^(57P|08)/;
+// A newer release has changed the columns of a statement that this process had prepared.
+const STALE_STATEMENT = '0A000';
 const CONNECT_TIMEOUT_MS = 10_000;
 
 // pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
@@ -21,7 +23,8 @@ class Client extends pg.Client {
   query(text, values) {
     return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
       // The error arrives before the socket closes, and in between the pool would lend the connection again.
-      if (CONNECTION_ENDED.test(error.code)) this.end();
+      // A stale statement would fail for as long as its connection lived.
+      if (CONNECTION_ENDED.test(error.code) || error.code === STALE_STATEMENT) this.end();
       throw error;
     });
   }
