@@ -40,7 +40,7 @@ export async function freePort() {
   return port;
 }
 
-// Gives { url, programs, stop(mode), start(), remove() }. `settings` are PostgreSQL's own.
+// Gives { url, stop(mode), start(), remove() }. `settings` are PostgreSQL's own.
 export async function startCluster(settings = {}) {
   const programs = findPrograms();
   const user = unprivilegedUser();
@@ -61,7 +61,6 @@ export async function startCluster(settings = {}) {
 
   const cluster = {
     url: `postgres://greenstoop@127.0.0.1:${port}/postgres`,
-    programs,
     start: () => run('pg_ctl', 'start', '--wait', '--log', 'log', '-o', options),
     stop: (mode = 'fast') => run('pg_ctl', 'stop', '--wait', '--mode', mode),
     async remove() {
