@@ -63,6 +63,7 @@ const door = z.object({
 const residentOnly = z.object({
   addressId: z.string(),
   handoverCode: z.string().describe('For the resident only'),
+  wasReturned: z.boolean().describe('Back in the queue because its collector could not come'),
   slotOffer: slotAnswer.nullable().describe('A slot to move to in one tap, while nobody accepts'),
   contestUntil: maybeInstant,
 });

@@ -89,6 +89,7 @@ function forResident(ctx, pickup, slotStarts) {
     ...presentDoor(pickup),
     addressId: pickup.addressId,
     handoverCode: pickup.handoverCode,
+    wasReturned: pickup.status === 'requested' && Boolean(pickup.returnedAt),
     slotOffer: offered ? presentSlot(ctx, offered) : null,
     contestUntil: canContest ? ctx.iso(pickup.endedAt + CONTEST_WINDOW) : null,
   };

@@ -89,8 +89,9 @@ test('the limit on active jobs holds when accepts race, and giving one back make
   expect(outcomes.toSorted()).toEqual(['200', '200', '422 too_many_jobs']);
 
   const held = pickups[outcomes.indexOf('200')];
+  expect((await show(held)).wasReturned).toBe(false);
   await collector.post(`/pickups/${held.id}/give-back`);
-  expect(await show(held)).toMatchObject({ status: 'requested', collector: null });
+  expect(await show(held)).toMatchObject({ status: 'requested', collector: null, wasReturned: true });
   expect(await noticeTypes(resident)).toContain('pickup_returned');
   expect(await accept(pickups[outcomes.indexOf('422 too_many_jobs')])).toBe('200');
   expect((await collector.get(queuePath(TEST_PIN))).items).toMatchObject([{ id: held.id }]);

@@ -22,6 +22,7 @@ export const returnToQueue = (ctx, pickup, action, changes) =>
     collectorId: null,
     formerCollectors: withCollectorAsFormer(pickup),
     queuedAt: ctx.clock.now(),
+    returnedAt: action === 'reschedule' ? null : ctx.clock.now(),
     acceptedAt: null,
     enRouteAt: null,
     flaggedAt: null,

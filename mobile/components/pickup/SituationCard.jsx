@@ -3,7 +3,6 @@ import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
 import { homeRecord } from '../../services/api/home';
-import { noticeList } from '../../services/api/notices';
 import { reschedulePickup } from '../../services/api/pickups';
 import { Button, Callout, Card, Column, Fact, IconDisc, Row, Text } from '../ui';
 import { STATUS_LOOKS } from './PickupStatusPill';
@@ -20,16 +19,6 @@ function SlotOffer({ pickup: { id, slotOffer } }) {
   return <Button title={t('pickup.moveTo', { time })} busy={move.isBusy} needsNetwork onPress={move.run} />;
 }
 
-// Back in the queue, a pickup looks like a new one. Only its notices tell the difference.
-function ReturnedNote({ id }) {
-  const { t } = useTranslation();
-  const notices = useRecord(noticeList, { refetchOnMount: false }).data?.items;
-  const wasReturned = notices?.some(
-    ({ type, payload }) => type === 'pickup_returned' && payload.pickupId === id,
-  );
-  return wasReturned ? <Callout icon="backup-restore" text={t('pickup.returned')} /> : null;
-}
-
 function ReviewNote() {
   const { t } = useTranslation();
   return useRecord(homeRecord).data?.isUnderReview ? (
@@ -41,7 +30,7 @@ function ReviewNote() {
 export function SituationCard({ pickup, children }) {
   const { t } = useTranslation();
   const { title, text } = situationWords(pickup, { t, format: useFormat() });
-  const { id, status, isOverdue, reasonNote, cancelReason, enRouteAt } = pickup;
+  const { status, isOverdue, reasonNote, cancelReason, enRouteAt } = pickup;
 
   return (
     <Card>
@@ -58,7 +47,7 @@ export function SituationCard({ pickup, children }) {
       </Row>
       {reasonNote ? <Fact icon="message-text-outline" color="text" text={reasonNote} /> : null}
       {cancelReason === 'resident_cancelled' && enRouteAt && <Callout text={t('pickup.alreadyCollected')} />}
-      {status === 'requested' && <ReturnedNote id={id} />}
+      {pickup.wasReturned && <Callout icon="backup-restore" text={t('pickup.returned')} />}
       {status === 'completed' && <ReviewNote />}
       {pickup.slotOffer && <SlotOffer pickup={pickup} />}
       {children}

@@ -40,6 +40,7 @@ export async function up({ table, index }) {
     collectedAt: 'bigint',
     endedAt: 'bigint',
     correctedAt: 'bigint',
+    returnedAt: 'bigint',
     flaggedAt: 'bigint',
     dueAt: 'bigint',
   });
