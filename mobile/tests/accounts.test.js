@@ -1,9 +1,7 @@
 import { openApp, people, setOnline } from './support/app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from './support/gestures';
 
 test('a newcomer signs in, chooses a role and gets the resident’s tabs', async () => {
   await openApp();

@@ -1,7 +1,7 @@
 import { openApp, people, setOnline } from './support/app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { press } from './support/gestures';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const firstAccept = () => screen.getAllByRole('button', { name: /^Accept / })[0];
 
 async function openQuotes(preferences) {

@@ -6,6 +6,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import english from '../localization/en/pickup';
 import { cancel, schedule } from '../services/deviceNotices';
+import { control, press } from './support/gestures';
 
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(async () => {}),
@@ -19,8 +20,6 @@ jest.mock('../services/deviceNotices', () => ({
 }));
 
 const see = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
-const control = (name, role = 'button') => screen.findByRole(role, { name, disabled: false });
-const press = async (name, role) => fireEvent.press(await control(name, role));
 
 const book = (resident, fields) =>
   resident.post('/pickups', {

@@ -1,11 +1,10 @@
 import { openApp, people, setOnline } from './support/app';
 import { HOUR } from '@greenstoop/core/durations.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { suggestedArrival } from '../utils/arrivalSlots';
+import { press, type } from './support/gestures';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const shown = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 // A request whose window opens in an hour, and a provider who can see it.

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/useData';
 import { activePickups, pastPickups } from '../../services/api/pickups';
 import { PickupCard } from '../pickup/PickupCard';
-import { SectionedList } from '../services/SectionedList';
 import { ServiceActivity } from '../services/ServiceActivity';
-import { Header, Screen, Segmented } from '../ui';
+import { Header, Screen, SectionedList, Segmented } from '../ui';
 
 const renderItem = (pickup) => <PickupCard pickup={pickup} />;
 

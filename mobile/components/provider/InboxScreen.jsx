@@ -5,8 +5,7 @@ import { useFormat, useUser } from '../../context/AppContext';
 import { usePagedList } from '../../hooks/useData';
 import { inboxList, quotedList } from '../../services/api/leads';
 import { VettingNotice } from '../account/VettingNotice';
-import { SectionedList } from '../services/SectionedList';
-import { EmptyState, Header, PagedList, Screen, Segmented } from '../ui';
+import { EmptyState, Header, PagedList, Screen, SectionedList, Segmented } from '../ui';
 import { LeadCard } from './LeadCard';
 
 const LIVE = { pollMs: 15 * SECOND };

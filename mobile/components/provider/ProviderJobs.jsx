@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/useData';
 import { bookingList } from '../../services/api/bookings';
 import { BookingCard } from '../services/BookingCard';
-import { SectionedList } from '../services/SectionedList';
 import { useBookingSteps } from '../services/useBookingSteps';
 import { WorkButton } from '../services/WorkButton';
-import { Header, Screen } from '../ui';
+import { Header, Screen, SectionedList } from '../ui';
 
 const isToDo = ({ status }) => VISIT_STATUSES.includes(status);
 

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/useData';
 import { bookingList } from '../../services/api/bookings';
 import { requestList } from '../../services/api/serviceRequests';
-import { Button } from '../ui';
+import { Button, SectionedList } from '../ui';
 import { BookingCard } from './BookingCard';
 import { RequestCard } from './RequestCard';
-import { SectionedList } from './SectionedList';
 
 const LIVE = { pollMs: 15 * SECOND };
 

@@ -1,4 +1,5 @@
-import { PagedList, Section } from '../ui';
+import { Section } from './Card';
+import { PagedList } from './PagedList';
 
 // Several paged queries as one list: each section `{ title, query, items, renderItem }` follows the whole of
 // the one before it. Takes PagedList's other props.
