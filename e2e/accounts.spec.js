@@ -165,3 +165,11 @@ test('the demo panel moves the clock and sets the gateway', async ({ open, peopl
   expect(await people.stranger.get('/demo/gateway')).toEqual({ payments: 'succeed', payouts: 'fail' });
   await expectAccessible(page);
 });
+
+test('signing in registers the device for notices', async ({ open, people }) => {
+  const { contact } = await people.resident();
+  const page = await open();
+  const registered = page.waitForResponse('**/api/notices/device');
+  await signIn(page, contact);
+  expect((await registered).ok()).toBe(true);
+});

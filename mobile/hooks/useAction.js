@@ -29,7 +29,7 @@ export function useAction(write, { success, onSuccess, onError, inlineError, ref
     },
   });
 
-  const { mutateAsync, isPending, error, variables, reset } = mutation;
+  const { mutateAsync, isPending, isSuccess, error, variables, reset } = mutation;
 
   const run = useCallback(
     async (input) => {
@@ -45,6 +45,7 @@ export function useAction(write, { success, onSuccess, onError, inlineError, ref
   return {
     run,
     isBusy: isPending,
+    isDone: isSuccess,
     input: variables,
     error,
     errorText: error ? messageOf(error) : undefined,

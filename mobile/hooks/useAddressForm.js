@@ -6,26 +6,30 @@ import { toast } from '../services/toast';
 import { useAction } from './useAction';
 import { useDraft } from './useDraft';
 
-// Edits `address`, or a new one without it. What is typed survives leaving the form.
+// Edits `address`, or a new one without it. What is typed survives a restart.
 export function useAddressForm(address, onSaved) {
   const { t } = useTranslation();
   const [wasSubmitted, setSubmitted] = useState(false);
-  const { draft, update, discard, isReady } = useDraft(`address:${address?.id ?? 'new'}`, {
+  const initial = {
     label: address?.label ?? t('addresses.labels.home'),
     line: address?.line ?? '',
     floor: address?.floor ?? '',
     gate: address?.gate ?? '',
     landmark: address?.landmark ?? '',
     pin: address ? { lat: address.lat, lng: address.lng } : null,
-  });
+  };
+  const { draft, update, discard, send, isReady } = useDraft(`address:${address?.id ?? 'new'}`, initial);
 
-  const save = useAction(({ pin, ...fields }) => saveAddress(address?.id, { ...fields, ...pin }), {
-    success: t('addresses.saved'),
-    async onSuccess(saved) {
-      await Promise.all([discard(), refreshData([addressList.path])]);
-      onSaved(saved);
+  const save = useAction(
+    ({ pin, ...fields }) => send((options) => saveAddress(address?.id, { ...fields, ...pin }, options)),
+    {
+      success: t('addresses.saved'),
+      async onSuccess(saved) {
+        await refreshData([addressList.path]);
+        onSaved(saved);
+      },
     },
-  });
+  );
 
   const problems = {
     label: !draft.label.trim() && t('addresses.labelMissing'),
@@ -40,5 +44,6 @@ export function useAddressForm(address, onSaved) {
     else toast.error(t('common.checkFields'));
   }
 
-  return { draft, update, isReady, errors: wasSubmitted ? problems : {}, submit, isSaving: save.isBusy };
+  const isChanged = JSON.stringify(draft) !== JSON.stringify(initial);
+  return { draft, update, discard, isReady, isChanged, errors: wasSubmitted ? problems : {}, submit, save };
 }

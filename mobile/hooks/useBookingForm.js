@@ -43,7 +43,7 @@ export function useBookingForm(earlier) {
   const { t } = useTranslation();
   const format = useFormat();
   const { materials, settings } = useConfig();
-  const { draft, update, discard, isReady } = useDraft(
+  const { draft, update, send, isReady } = useDraft(
     `pickup:${earlier?.id ?? 'new'}`,
     earlier ? draftFrom(earlier, format) : BLANK,
   );
@@ -64,21 +64,23 @@ export function useBookingForm(earlier) {
 
   const book = useAction(
     () =>
-      bookPickup({
-        addressId: address.id,
-        mode: draft.mode,
-        slotStart: draft.mode === 'scheduled' ? slots.slot.start : undefined,
-        estItems,
-        note: draft.note,
-        photoId: draft.photos[0]?.id,
-      }),
+      send((options) =>
+        bookPickup(
+          {
+            addressId: address.id,
+            mode: draft.mode,
+            slotStart: draft.mode === 'scheduled' ? slots.slot.start : undefined,
+            estItems,
+            note: draft.note,
+            photoId: draft.photos[0]?.id,
+          },
+          options,
+        ),
+      ),
     {
       success: t('booking.booked'),
       inlineError: true,
-      async onSuccess({ id }) {
-        await discard();
-        router.replace(`/pickups/${id}`);
-      },
+      onSuccess: ({ id }) => router.replace(`/pickups/${id}`),
     },
   );
 

@@ -4,6 +4,7 @@ import { useUser } from '../context/AppContext';
 import { noticeList } from '../services/api/notices';
 import { refreshData } from '../services/cache';
 import { listen } from '../services/deviceNotices';
+import { deviceToken } from '../services/deviceToken';
 import { useRecord } from './useData';
 import { useNotifier } from './useNotifier';
 
@@ -12,11 +13,14 @@ const MAX_AT_ONCE = 3;
 // Announces the notices that arrive while the app is open. Older ones wait behind the bell.
 export function useNoticeAlerts() {
   const { id: userId } = useUser();
-  const { notify } = useNotifier();
+  const { notify, register } = useNotifier();
   const { data, isFetchedAfterMount } = useRecord(noticeList, { pollMs: 10 * SECOND });
   const known = useRef(null);
 
   useEffect(() => listen(), []);
+
+  // At sign-in, and again at each start, which makes up for a try that failed.
+  useEffect(() => void Promise.allSettled([deviceToken().then(register)]), [register]);
 
   useEffect(() => {
     if (!data || !isFetchedAfterMount) return;

@@ -14,7 +14,7 @@ export function useServiceForm() {
   const today = useFormat().today();
   const params = useLocalSearchParams();
   const addresses = useRecord(addressList).data?.items ?? [];
-  const { draft, update, discard, isReady } = useDraft('service', { description: '', photos: [] });
+  const { draft, update, send, isReady } = useDraft('service', { description: '', photos: [] });
 
   const isAhead = draft.window && dayOf(draft.window.windowEnd) >= today;
   const values = {
@@ -28,14 +28,12 @@ export function useServiceForm() {
     async () => {
       const { category, description, addressId, photos, window } = values;
       const photoIds = photos.map(({ id }) => id);
-      return postRequest({ category, description, addressId, photoIds, ...(await toInstants(window)) });
+      const request = { category, description, addressId, photoIds, ...(await toInstants(window)) };
+      return send((options) => postRequest(request, options));
     },
     {
       inlineError: true,
-      async onSuccess({ id }) {
-        await discard();
-        router.replace(`/requests/${id}`);
-      },
+      onSuccess: ({ id }) => router.replace(`/requests/${id}`),
     },
   );
 

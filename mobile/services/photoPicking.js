@@ -14,14 +14,15 @@ async function shrink({ uri, width, height }) {
 }
 
 // Answers `{ file }`, `{ problem }`, or `{}` when the person changed their mind.
-export async function pickPhoto(from) {
+// `watch` is given the work of shrinking, and returns it.
+export async function pickPhoto(from, watch) {
   try {
     const picker = await import('expo-image-picker');
     if (from === 'camera' && !(await picker.requestCameraPermissionsAsync()).granted)
       return { problem: 'cameraDenied' };
     const launch = from === 'camera' ? picker.launchCameraAsync : picker.launchImageLibraryAsync;
     const { canceled, assets } = await launch({ mediaTypes: 'images' });
-    return canceled ? {} : { file: await shrink(assets[0]) };
+    return canceled ? {} : { file: await watch(shrink(assets[0])) };
   } catch {
     return { problem: 'unreadable' };
   }

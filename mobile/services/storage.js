@@ -4,7 +4,7 @@ export const userKey = (userId, name) => `user:${userId}:${name}`;
 
 export const readStored = async (key) => JSON.parse(await AsyncStorage.getItem(key));
 export const writeStored = (key, value) => AsyncStorage.setItem(key, JSON.stringify(value));
-export const removeStored = (key) => AsyncStorage.removeItem(key);
+export const removeStored = (...keys) => AsyncStorage.multiRemove(keys);
 
 export async function removeUserData(userId) {
   const keys = await AsyncStorage.getAllKeys();

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useRecord } from '../../hooks/useData';
 import { keepAccount } from '../../services/api/account';
+import { outstandingRecord } from '../../services/api/profile';
+import { DeletionButton } from '../profile/DeletionButton';
 import { Button, EmptyState, Header, Screen } from '../ui';
 import { SignOutButton } from './SignOutButton';
 
@@ -12,6 +15,7 @@ export default function AccountOnHoldScreen() {
   const { status, eraseAt } = useUser();
   const keep = useAction(keepAccount, { success: t('account.leaving.kept') });
   const isLeaving = status === 'deletion_requested';
+  const outstanding = useRecord(outstandingRecord, { enabled: !isLeaving }).data;
 
   const footer = (
     <>
@@ -19,6 +23,7 @@ export default function AccountOnHoldScreen() {
         <Button title={t('account.leaving.keep')} busy={keep.isBusy} needsNetwork onPress={keep.run} />
       )}
       <SignOutButton />
+      {!isLeaving && outstanding && <DeletionButton outstanding={outstanding} variant="dangerPlain" />}
     </>
   );
 

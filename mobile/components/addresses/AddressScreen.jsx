@@ -8,7 +8,7 @@ import { addressList, removeAddress } from '../../services/api/addresses';
 import { goBack } from '../../utils/navigation';
 import { renderCoverage } from '../booking/CoverageNote';
 import { NotFound } from '../shell/Failures';
-import { Button, ConfirmSheet, Header, RecordScreen, Screen } from '../ui';
+import { Button, ConfirmSheet, Header, RecordScreen, Screen, UnsavedGuard } from '../ui';
 import { AddressFields } from './AddressFields';
 
 function Removal({ address }) {
@@ -50,10 +50,13 @@ function Editor({ address }) {
   return (
     <Screen
       header={<Header title={t(address ? 'addresses.edit' : 'addresses.new')} />}
-      footer={<Button title={t('addresses.save')} busy={form.isSaving} needsNetwork onPress={form.submit} />}
+      footer={
+        <Button title={t('addresses.save')} busy={form.save.isBusy} needsNetwork onPress={form.submit} />
+      }
     >
       <AddressFields form={form} renderPinNote={renderCoverage} />
       {address && <Removal address={address} />}
+      <UnsavedGuard isChanged={form.isChanged} save={form.save} onDiscard={form.discard} />
     </Screen>
   );
 }

@@ -6,7 +6,9 @@ import { AddressFields } from './AddressFields';
 export default function NewAddressSheet({ onSaved, renderPinNote, ...sheet }) {
   const { t } = useTranslation();
   const form = useAddressForm(undefined, onSaved);
-  const save = <Button title={t('addresses.save')} busy={form.isSaving} needsNetwork onPress={form.submit} />;
+  const save = (
+    <Button title={t('addresses.save')} busy={form.save.isBusy} needsNetwork onPress={form.submit} />
+  );
   return (
     <Sheet title={t('addresses.new')} footer={save} {...sheet}>
       <AddressFields form={form} renderPinNote={renderPinNote} />

@@ -50,7 +50,7 @@ export function BookingFooter({ form, onNext }) {
     return (
       <Button
         title={t('addresses.save')}
-        busy={firstAddress.isSaving}
+        busy={firstAddress.save.isBusy}
         needsNetwork
         onPress={firstAddress.submit}
       />

@@ -16,17 +16,14 @@ export default function NewPostScreen() {
   const { role } = useUser();
   const params = useLocalSearchParams();
   const impact = useRecord(impactRecord, { enabled: role === 'resident' }).data;
-  const { draft, update, discard, isReady } = useDraft('post', {
+  const { draft, update, send, isReady } = useDraft('post', {
     text: '',
     photos: [],
     includeImpact: Boolean(params.impact),
   });
-  const publish = useAction(createPost, {
+  const publish = useAction((post) => send((options) => createPost(post, options)), {
     success: t('feed.new.done'),
-    async onSuccess() {
-      await discard();
-      router.dismissTo('/feed');
-    },
+    onSuccess: () => router.dismissTo('/feed'),
   });
 
   const hasImpact = impact?.kg > 0;

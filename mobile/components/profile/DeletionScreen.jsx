@@ -1,67 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat, useUser } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
-import { forgetUser, outstandingRecord, requestDeletion } from '../../services/api/profile';
+import { outstandingRecord } from '../../services/api/profile';
 import { walletRecord } from '../../services/api/wallet';
-import { toast } from '../../services/toast';
-import { goToStart } from '../../utils/navigation';
-import { Button, Callout, ConfirmSheet, Header, ListRow, RecordScreen, RowGroup, Section } from '../ui';
+import { Header, ListRow, RecordScreen, RowGroup, Section } from '../ui';
+import { DeletionButton } from './DeletionButton';
 import { Outstanding } from './Outstanding';
 
 const STAGES = { now: 'logout', meanwhile: 'undo-variant', later: 'eraser' };
-
-function Confirmation({ outstanding: { pointsBalance, cashBalanceMinor } }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { id } = useUser();
-  const [step, setStep] = useState('closed');
-  const request = useAction(requestDeletion, {
-    refresh: false,
-    onSuccess: () => setStep('requested'),
-  });
-
-  async function leave() {
-    if (step !== 'requested') return;
-    await forgetUser(id);
-    goToStart();
-    toast.success(t('profile.deletion.done'));
-  }
-
-  return (
-    <>
-      <Button
-        title={t('profile.deletion.title')}
-        variant="danger"
-        needsNetwork
-        onPress={() => setStep('asking')}
-      />
-      <ConfirmSheet
-        danger
-        visible={step === 'asking'}
-        title={t('profile.deletion.question')}
-        text={t('profile.deletion.text')}
-        confirmTitle={t('profile.deletion.confirm')}
-        busy={request.isBusy}
-        onConfirm={request.run}
-        onClose={() => !request.isBusy && setStep('closed')}
-        onHidden={leave}
-      >
-        {cashBalanceMinor > 0 && (
-          <Callout
-            tone="warning"
-            title={t('profile.deletion.cash', { amount: format.money(cashBalanceMinor) })}
-            text={t('profile.deletion.cashText')}
-          />
-        )}
-        {pointsBalance > 0 && (
-          <Callout tone="warning" title={format.points(pointsBalance)} text={t('profile.deletion.points')} />
-        )}
-      </ConfirmSheet>
-    </>
-  );
-}
 
 export default function DeletionScreen() {
   const { t } = useTranslation();
@@ -72,7 +17,7 @@ export default function DeletionScreen() {
     <RecordScreen
       query={query}
       header={<Header title={t('profile.deletion.header')} />}
-      footer={(outstanding) => <Confirmation outstanding={outstanding} />}
+      footer={(outstanding) => <DeletionButton outstanding={outstanding} />}
     >
       {(outstanding) => (
         <>

@@ -5,7 +5,7 @@ import { useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { editProfile } from '../../services/api/profile';
 import { goBack } from '../../utils/navigation';
-import { Avatar, Button, Card, Column, Header, Row, Screen, TextField } from '../ui';
+import { Avatar, Button, Card, Column, Header, Row, Screen, TextField, UnsavedGuard } from '../ui';
 import { usePhotoUpload } from '../ui/PhotoPicker';
 
 export default function EditProfileScreen() {
@@ -67,6 +67,7 @@ export default function EditProfileScreen() {
         />
       </Card>
       {upload.sheet}
+      <UnsavedGuard isChanged={name.trim() !== user.name} save={save} />
     </Screen>
   );
 }

@@ -6,16 +6,17 @@ import { useAction } from '../../hooks/useAction';
 import { changeWorkArea } from '../../services/api/profile';
 import { goBack } from '../../utils/navigation';
 import { WorkAreaFields } from '../account/WorkAreaFields';
-import { Button, Header, Screen } from '../ui';
+import { Button, Header, Screen, UnsavedGuard } from '../ui';
 
 function Editor({ isProvider, profile }) {
   const { t } = useTranslation();
   const offered = useConfig().categories;
-  const [area, setArea] = useState({
+  const saved = {
     pin: { lat: profile.lat, lng: profile.lng },
     categories: profile.categories.filter((code) => offered.includes(code)),
     radiusKm: profile.radiusKm,
-  });
+  };
+  const [area, setArea] = useState(saved);
   const save = useAction(changeWorkArea, { success: t('common.saved'), onSuccess: goBack });
 
   const { pin, categories, radiusKm } = area;
@@ -42,6 +43,7 @@ function Editor({ isProvider, profile }) {
         errors={errors}
         onChange={(change) => setArea((before) => ({ ...before, ...change }))}
       />
+      <UnsavedGuard isChanged={JSON.stringify(area) !== JSON.stringify(saved)} save={save} />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import { inkOf, radius, space, themedStyles, TOUCH_SIZE, useTheme } from '../../styles/theme';
+import { IsHeld } from './footerHold';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,6 +36,7 @@ export function Button({
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
+  const isBusy = use(IsHeld) || Boolean(busy);
   const isCutOff = !useOnline() && needsNetwork;
   const isOff = Boolean(disabled || isCutOff);
   const ink = isOff && variant !== 'glass' ? 'muted' : INKS[variant];
@@ -43,8 +46,8 @@ export function Button({
     <Touchable
       label={label ?? title}
       accessibilityHint={isCutOff ? t('common.offline.needed') : undefined}
-      aria-busy={Boolean(busy)}
-      disabled={isOff || Boolean(busy)}
+      aria-busy={isBusy}
+      disabled={isOff || isBusy}
       style={[
         styles.button,
         small && styles.small,
@@ -55,8 +58,8 @@ export function Button({
       ]}
       {...props}
     >
-      {busy && <ActivityIndicator aria-hidden color={inkOf(theme, ink)} />}
-      {!busy && shownIcon && <Icon name={shownIcon} color={ink} size={small ? 18 : 20} />}
+      {isBusy && <ActivityIndicator aria-hidden color={inkOf(theme, ink)} />}
+      {!isBusy && shownIcon && <Icon name={shownIcon} color={ink} size={small ? 18 : 20} />}
       <Text variant={small ? 'label' : 'strong'} color={ink} align="center">
         {title}
       </Text>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
@@ -8,6 +8,7 @@ import { pickPhoto } from '../../services/photoPicking';
 import { toast } from '../../services/toast';
 import { radius, space, themedStyles, useTheme } from '../../styles/theme';
 import { Field } from './Field';
+import { HoldFooter } from './footerHold';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Photo } from './Photo';
@@ -21,11 +22,15 @@ export function usePhotoUpload(onPhoto) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const chosen = useRef(null);
-  const upload = useAction(uploadPhoto, { onSuccess: (photo) => onPhoto(photo), refresh: false });
+  const hold = use(HoldFooter);
+  const upload = useAction((file) => hold(uploadPhoto(file)), {
+    onSuccess: (photo) => onPhoto(photo),
+    refresh: false,
+  });
 
   async function pick(from) {
     chosen.current = null;
-    const { file, problem } = await pickPhoto(from);
+    const { file, problem } = await pickPhoto(from, hold);
     if (problem) toast.error(t(`common.photo.${problem}`));
     if (file) await upload.run(file);
   }
@@ -107,7 +112,9 @@ export function PhotoPicker({ photos, onChange, max = 1, ...field }) {
               />
             )}
             <Text variant="caption" color={isOnline ? 'primary' : 'muted'} align="center">
-              {t(isOnline ? 'common.photo.add' : 'common.offline.needed')}
+              {isOnline
+                ? t(isBusy ? 'common.photo.sending' : 'common.photo.add')
+                : t('common.offline.needed')}
             </Text>
           </Touchable>
         )}

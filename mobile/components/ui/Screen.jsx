@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../hooks/useOnline';
 import { radius, space, themedStyles, useTheme } from '../../styles/theme';
+import { HoldFooter, IsHeld, useFooterHold } from './footerHold';
 import { HEADER_OVERLAP } from './Header';
 import { Column } from './Layout';
 import { Loaded, OfflineBanner } from './States';
@@ -41,6 +42,7 @@ export function Screen({ header, footer, scroll = true, overlap, onRefresh, scro
   const tabBar = use(BottomTabBarHeightContext);
   const isOnline = useOnline();
   const refreshControl = usePullToRefresh(onRefresh);
+  const { hold, isHeld } = useFooterHold();
   const underneath = tabBar ?? bottom;
   const clearance = space.xl + (footer ? 0 : underneath);
   const isOverlapping = overlap && isOnline;
@@ -63,7 +65,7 @@ export function Screen({ header, footer, scroll = true, overlap, onRefresh, scro
             gap="lg"
             style={[styles.content, { paddingBottom: clearance }, isOverlapping && styles.overlapping]}
           >
-            {children}
+            <HoldFooter value={hold}>{children}</HoldFooter>
           </Column>
         </ScrollView>
       ) : (
@@ -76,7 +78,7 @@ export function Screen({ header, footer, scroll = true, overlap, onRefresh, scro
       {overlap && <View style={[styles.statusBar, { height: top }]} />}
       {footer ? (
         <Column gap="sm" style={[styles.footer, { paddingBottom: Math.max(underneath, space.lg) }]}>
-          {footer}
+          <IsHeld value={isHeld}>{footer}</IsHeld>
         </Column>
       ) : null}
     </KeyboardAvoidingView>

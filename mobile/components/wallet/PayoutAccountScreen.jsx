@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
 import { savePayoutAccount, walletRecord } from '../../services/api/wallet';
 import { goBack } from '../../utils/navigation';
-import { Button, Callout, Card, Fact, Header, Screen, TextField } from '../ui';
+import { Button, Callout, Card, Fact, Header, Screen, TextField, UnsavedGuard } from '../ui';
 
 export default function PayoutAccountScreen() {
   const { t } = useTranslation();
@@ -67,6 +67,7 @@ export default function PayoutAccountScreen() {
         />
       </Card>
       <Fact icon="lock-outline" text={t('wallet.account.privacy')} />
+      <UnsavedGuard isChanged={account !== '' || typedHolder !== undefined} save={save} />
     </Screen>
   );
 }

@@ -53,7 +53,15 @@ export default {
     busy: 'Too many tries. Wait a moment and try again.',
     signedOut: 'Sign in again to continue.',
     refused: 'That could not be done.',
+    alreadySent:
+      'Your earlier try did reach us, before these changes. Look for it before you send this one too.',
     unexpected: 'Something went wrong. Try again.',
+  },
+  unsaved: {
+    title: 'Discard your changes?',
+    text: 'They have not been saved.',
+    discard: 'Discard',
+    keep: 'Keep editing',
   },
   crash: { title: 'Something went wrong', hint: 'What you saved is safe. Try this screen again.' },
   notFound: {
@@ -76,6 +84,7 @@ export default {
     name: 'Photo',
     numbered: 'Photo {{number}}',
     add: 'Add photo',
+    sending: 'Sending the photo…',
     take: 'Take a photo',
     choose: 'Choose from library',
     remove: 'Remove photo {{number}}',

@@ -16,7 +16,7 @@ export function storePickup(pickup) {
 
 const step = (name) => (id, body) => api.post(`/pickups/${id}/${name}`, body).then(storePickup);
 
-export const bookPickup = (booking) => api.post('/pickups', booking).then(storePickup);
+export const bookPickup = (booking, options) => api.post('/pickups', booking, options).then(storePickup);
 export const cancelPickup = step('cancel');
 export const reschedulePickup = step('reschedule');
 export const issueNewCode = step('new-code');

@@ -14,7 +14,7 @@ function editFeed(change) {
 
 const dropPost = (id) => editFeed((posts) => posts.filter((post) => post.id !== id));
 
-export const createPost = (post) => api.post('/posts', post);
+export const createPost = (post, options) => api.post('/posts', post, options);
 
 export async function setLike(id, liked) {
   const likes = await api[liked ? 'post' : 'delete'](`/posts/${id}/like`);

@@ -4,6 +4,6 @@ import { api } from './client';
 export const requestList = (scope) => ({ path: '/service-requests', params: { scope }, persist: true });
 export const requestRecord = (id) => ({ path: `/service-requests/${id}`, persist: true });
 
-export const postRequest = (request) => api.post('/service-requests', request);
+export const postRequest = (request, options) => api.post('/service-requests', request, options);
 export const cancelRequest = (id) => api.post(`/service-requests/${id}/cancel`);
 export const repostRequest = (id) => api.post(`/service-requests/${id}/repost`);
