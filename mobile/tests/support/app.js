@@ -19,6 +19,12 @@ jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
   if (!/not wrapped in act|not configured to support act/.test(message)) reportError(message, ...rest);
 });
 
+// react-native-modal, under every sheet, still calls InteractionManager.
+const warn = console.warn; // eslint-disable-line no-console
+jest.spyOn(console, 'warn').mockImplementation((message, ...rest) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) warn(message, ...rest);
+});
+
 afterEach(async () => {
   cleanup();
   dismissToast();
