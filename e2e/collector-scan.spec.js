@@ -5,7 +5,7 @@ import { handoverPayload } from '#core/pickup-handover.js';
 import { book, otherCode, pickupAt } from '#server/testing/pickups.js';
 import { launchOptions } from './support/browser.js';
 import { fakeCameraArgs, holdBeforeCamera, qrPicture } from './support/camera.js';
-import { keyIn, pointsOf } from './support/collector.js';
+import { keyIn, pointsOf, SAVED } from './support/collector.js';
 import { button, expect, expectAccessible, test, text } from './support/fixtures.js';
 
 const VIDEO = path.join(tmpdir(), `greenstoop-camera-${process.pid}.y4m`);
@@ -26,6 +26,27 @@ test("check 2: completion by scanning the QR on the resident's screen", async ({
   await button(page, 'Complete').click();
   await expect(text(page, 'You earned $1.13')).toBeVisible();
   expect(await pointsOf(resident)).toBe(25);
+});
+
+test('a QR is scanned with the network cut, though the scanner was never opened', async ({
+  open,
+  people,
+}) => {
+  const [resident, collector] = [await people.resident(), await people.collector()];
+  const pickup = await pickupAt('arrived', resident, collector);
+  await holdBeforeCamera(VIDEO, await qrPicture(handoverPayload(pickup)));
+  const page = await open(collector, `/job/${pickup.id}`);
+  await page.waitForFunction(
+    () => performance.getEntriesByName(`${location.origin}/zxing_reader.wasm`).length,
+  );
+
+  await page.context().setOffline(true);
+  await button(page, 'Scan QR code').click();
+  await keyIn(page, '2.5');
+  await button(page, 'Complete').click();
+  await expect(text(page, SAVED)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(() => pointsOf(resident)).toBe(25);
 });
 
 test("another pickup's QR costs no try, and a wrong one that is seen five times costs one", async ({

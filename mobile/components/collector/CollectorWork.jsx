@@ -3,6 +3,7 @@ import { POSITION_INTERVAL } from '@greenstoop/core/pickup-states.js';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
 import { useLocation } from '../../hooks/useLocation';
@@ -12,6 +13,7 @@ import { useOutbox } from '../../hooks/useOutbox';
 import { activeJobList, sharePosition } from '../../services/api/jobs';
 import { outbox, readOutbox, statusOnPhone } from '../../services/outbox';
 import { lastOutcome, sendOutbox } from '../../services/outboxSender';
+import { prepareQrDecoder } from '../../services/qrDecoder';
 import { toast } from '../../services/toast';
 import { problemTitle } from './problemText';
 
@@ -61,6 +63,15 @@ function useOutcomeToasts() {
   );
 }
 
+// A browser fetches the scanner and its decoder on demand, and the door may have no signal.
+// After a failure it tries again at the next connection, or when the scanner is opened.
+function useScannerPreload(hasJob) {
+  const isWanted = useOnline() && hasJob && Platform.OS === 'web';
+  useEffect(() => {
+    if (isWanted) Promise.allSettled([import('./Scanner'), prepareQrDecoder()]);
+  }, [isWanted]);
+}
+
 // Mounted anew for each trip, so that a refusal of location is not remembered beyond it.
 function PositionSharing({ jobIds }) {
   const { status, locate } = useLocation();
@@ -97,6 +108,7 @@ export default function CollectorWork() {
   const entries = useOutbox();
   useOutboxSending(entries);
   useOutcomeToasts();
+  useScannerPreload(jobs.length > 0);
 
   const idsOnTheWay = jobs
     .filter((job) => job.status === 'en_route' && statusOnPhone(job, entries?.[job.id]) === 'en_route')
