@@ -68,6 +68,15 @@ function Overview({ provider }) {
     <>
       {!provider.isActive && <Callout tone="warning" text={t('quotes.provider.inactive')} />}
       <Card gap="sm">
+        <Row>
+          <Avatar name={provider.name} url={provider.avatarUrl} size={56} />
+          <Column gap="none" grow>
+            <Text variant="strong">{provider.name}</Text>
+            <Text variant="small" color="muted">
+              {t('quotes.provider.since', { date: format.date(provider.joinedAt) })}
+            </Text>
+          </Column>
+        </Row>
         <Verified checkedAt={provider.backgroundCheckedAt} color="brand" />
         <Fact icon="toolbox-outline" text={provider.categories.map(format.category).join(' · ')} />
       </Card>
@@ -105,11 +114,7 @@ export default function ProviderScreen() {
   const reviews = usePagedList(reviewList(id));
 
   const header = (
-    <Header
-      title={provider?.name ?? t('common.roles.provider')}
-      subtitle={provider && t('quotes.provider.since', { date: format.date(provider.joinedAt) })}
-      start={provider && <Avatar name={provider.name} url={provider.avatarUrl} />}
-    >
+    <Header title={provider?.name ?? t('common.roles.provider')}>
       <HeaderPanel>
         {RECORD.map((name) => (
           <Stat

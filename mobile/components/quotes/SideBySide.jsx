@@ -34,12 +34,13 @@ const criteria = ({ t, format }) => ({
     cell: (quote) => [t(quote.includesMaterials ? 'quotes.compare.included' : 'quotes.compare.excluded')],
   },
   jobs: { measure: (quote) => -quote.jobsDone, cell: (quote) => [format.number(quote.jobsDone)] },
-  checked: { measure: () => 0, cell: (quote) => [format.date(quote.backgroundCheckedAt)] },
+  checked: { cell: (quote) => [format.date(quote.backgroundCheckedAt)] },
+  quote: { cell: (quote) => [format.money(quote.priceMinor)] },
+  fee: { cell: (quote) => [format.money(quote.feeMinor)] },
+  tax: { cell: (quote) => [format.money(quote.taxMinor)] },
 });
 
-const PRICE_PARTS = { quote: 'priceMinor', fee: 'feeMinor', tax: 'taxMinor' };
-
-function Criterion({ title, quotes, measure, cell, canLead = () => true }) {
+function Criterion({ title, quotes, cell, measure = () => 0, canLead = () => true }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const best = leaders(quotes, measure).filter(canLead);
@@ -94,33 +95,6 @@ function Criterion({ title, quotes, measure, cell, canLead = () => true }) {
             </View>
           );
         })}
-      </Row>
-    </Column>
-  );
-}
-
-function Breakdown({ quotes }) {
-  const { t } = useTranslation();
-  const { money } = useFormat();
-  const styles = useStyles();
-  return (
-    <Column gap="xxs">
-      <Text variant="caption" color="muted">
-        {t('quotes.compare.breakdown')}
-      </Text>
-      <Row gap="xs" align="stretch">
-        {quotes.map((quote) => (
-          <View key={quote.id} style={[styles.cell, styles.parts]}>
-            {Object.entries(PRICE_PARTS).map(([part, field]) => (
-              <Row key={part} gap="none" justify="space-between" wrap>
-                <Text variant="caption" color="muted" style={styles.detail}>
-                  {t(`quotes.compare.${part}`)}
-                </Text>
-                <Text variant="caption">{money(quote[field])}</Text>
-              </Row>
-            ))}
-          </View>
-        ))}
       </Row>
     </Column>
   );
@@ -186,7 +160,6 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
         {Object.entries(criteria({ t, format })).map(([name, criterion]) => (
           <Criterion key={name} title={t(`quotes.compare.${name}`)} quotes={quotes} {...criterion} />
         ))}
-        <Breakdown quotes={quotes} />
       </Column>
     </Sheet>
   );
@@ -206,6 +179,5 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   mark: { position: 'absolute', top: -4, end: -2, borderRadius: radius.full, backgroundColor: colors.card },
   name: { paddingHorizontal: space.xs },
   detail: { fontFamily: fonts.regular },
-  parts: { paddingHorizontal: space.sm },
   accept: { paddingHorizontal: space.xs },
 }));

@@ -91,7 +91,6 @@ export default {
     excluded: 'غير مشمولة',
     jobs: 'أعمال منجزة',
     checked: 'فحص السجل',
-    breakdown: 'تفصيل السعر',
     quote: 'العرض',
     fee: 'الرسوم',
     tax: 'الضريبة',

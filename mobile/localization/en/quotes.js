@@ -71,7 +71,6 @@ export default {
     excluded: 'Not included',
     jobs: 'Jobs done',
     checked: 'Background check',
-    breakdown: 'Price breakdown',
     quote: 'Quote',
     fee: 'Fee',
     tax: 'Tax',
