@@ -31,8 +31,9 @@ test('a quote of 5.25 costs 6.24, and is revised, withdrawn and sent again', asy
   const page = await open(provider, '/inbox');
   await button(page, /An oven/).click();
   await button(page, 'Photo 1').click();
-  await expect(sheet(page).getByRole('img', { name: 'Photo 1' })).toBeVisible();
-  await button(sheet(page), 'Close').click();
+  await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  await button(page, 'Photo 1').click();
+  await expect(page.getByRole('img', { name: 'Photo 1' })).toBeHidden();
 
   await field(page, 'Your price').fill('1,250');
   await button(page, 'Send quote').click();

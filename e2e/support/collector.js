@@ -9,7 +9,7 @@ export async function travel(page) {
 }
 
 export async function typeCode(page, code, action = 'Check code') {
-  await field(page, 'Handover code').fill(code);
+  await field(page, /^(Handover code|Type the code once more)$/).fill(code);
   await button(page, action).click();
 }
 

@@ -1,6 +1,7 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { isActive } from '@greenstoop/core/pickup-states.js';
-import { activeJobList, jobRecord } from '../services/api/jobs';
+import { activeJobList } from '../services/api/jobs';
+import { pickupRecord } from '../services/api/pickups';
 import { isFinal, LOSSES, statusOnPhone } from '../services/outbox';
 import { useRecord } from './useData';
 import { useOutbox } from './useOutbox';
@@ -27,7 +28,7 @@ function stageOf(job, entry, loss) {
 // A job as the server and the phone know it together.
 // `stage` is loading, travel, code, weigh, saved, ended or lost.
 export function useJob(id) {
-  const query = useRecord(jobRecord(id), { pollMs: whileActive });
+  const query = useRecord(pickupRecord(id), { pollMs: whileActive });
   const listed = useRecord(activeJobList, { enabled: false }).data?.items.find((job) => job.id === id);
   const entries = useOutbox();
   const entry = entries?.[id];

@@ -3,7 +3,8 @@ import { isActive } from '@greenstoop/core/pickup-states.js';
 import { onlineManager } from '@tanstack/react-query';
 import { createStore } from '../utils/store';
 import { newRequestKey } from './api/client';
-import { sendStep, storeJob } from './api/jobs';
+import { sendStep } from './api/jobs';
+import { storePickup } from './api/pickups';
 import { refreshData } from './cache';
 import { changeEntry, CODE_PROBLEMS, entryOf, forgetJob, isFinal, LOSSES, outbox } from './outbox';
 
@@ -13,7 +14,7 @@ export const lastOutcome = createStore(null);
 const without = (steps, { key }) => steps.filter((step) => step.key !== key);
 
 async function noteAccepted(job, step) {
-  storeJob(job);
+  storePickup(job);
   if (isActive(job.status)) return changeEntry(job, ({ steps }) => ({ job, steps: without(steps, step) }));
   await forgetJob(job);
   lastOutcome.set({ job });

@@ -16,11 +16,8 @@ const LARGE_DIGITS = {
   writingDirection: 'ltr',
 };
 
-function CodeNote({ job, entry, isRepeating }) {
+function CodeNote({ job, entry }) {
   const { t } = useTranslation();
-  if (isRepeating) {
-    return <Callout icon="repeat" title={t('collector.code.again')} text={t('collector.code.againText')} />;
-  }
   if (job.codeTriesLeft === 0) {
     return (
       <Callout
@@ -80,14 +77,14 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <CodeNote job={job} entry={entry} isRepeating={code.isRepeating} />
+      <CodeNote job={job} entry={entry} />
       {camera ? (
         <camera.Scanner jobId={job.id} onCode={takeScan} onUnavailable={giveUpCamera} />
       ) : (
         <Card>
           <TextField
-            label={t('collector.code.label')}
-            hint={t('collector.code.hint')}
+            label={t(code.isRepeating ? 'collector.code.again' : 'collector.code.label')}
+            hint={t(code.isRepeating ? 'collector.code.againText' : 'collector.code.hint')}
             error={code.error}
             value={code.typed}
             onChangeText={code.type}

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { usePagedList, useRecord } from '../../hooks/useData';
 import { useOutbox } from '../../hooks/useOutbox';
-import { activeJobList, pastJobList, storeJob } from '../../services/api/jobs';
+import { activeJobList } from '../../services/api/jobs';
+import { pastPickups, storePickup } from '../../services/api/pickups';
 import { isFinal, statusOnPhone } from '../../services/outbox';
 import { MaterialMix } from '../pickup/MaterialMix';
 import { PickupStatusPill } from '../pickup/PickupStatusPill';
@@ -68,7 +69,7 @@ function PastCard({ job }) {
     ? `${format.kg(receipt.kg)} · ${format.points(receipt.points)}`
     : t(`collector.reasons.${cancelReason}`);
   return (
-    <Card onPress={() => router.push(`/job/${storeJob(job).id}`)}>
+    <Card onPress={() => router.push(`/job/${storePickup(job).id}`)}>
       <JobHead job={job} title={format.dateTime(receipt?.collectedAt ?? job.endedAt)} detail={detail} />
       {!receipt && (
         <Row>
@@ -83,7 +84,7 @@ function PastJobs() {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={usePagedList(pastJobList)}
+      query={usePagedList(pastPickups)}
       renderItem={(job) => <PastCard job={job} />}
       empty={{ icon: 'history', title: t('collector.jobs.noPast'), hint: t('collector.jobs.noPastHint') }}
     />

@@ -1,8 +1,7 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useOnline } from '../../hooks/useOnline';
-import { toast } from '../../services/toast';
+import { dial } from '../../services/reach';
 import { accessNotes } from '../addresses/addressText';
 import { Avatar, Callout, Column, Fact, Header, IconButton, Photo, Row, Text } from '../ui';
 import { problemTitle } from './problemText';
@@ -47,7 +46,6 @@ export function Doorstep({ job: { address } }) {
 
 export function ResidentRow({ job: { resident, note, photoUrl }, showsPhoto }) {
   const { t } = useTranslation();
-  const call = () => openURL(`tel:${resident.phone}`).catch(() => toast.error(t('collector.cannotCall')));
   return (
     <>
       <Row>
@@ -62,7 +60,7 @@ export function ResidentRow({ job: { resident, note, photoUrl }, showsPhoto }) {
           <IconButton
             icon="phone-outline"
             label={t('collector.call', { name: resident.name })}
-            onPress={call}
+            onPress={() => dial(resident.phone)}
           />
         )}
       </Row>

@@ -5,10 +5,9 @@ import { useFormat } from '../../context/AppContext';
 import { useLocation } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
 import { serverNow } from '../../services/api/config';
-import { openDirections } from '../../services/directions';
 import { haptics } from '../../services/haptics';
 import { queueStep } from '../../services/outboxSender';
-import { toast } from '../../services/toast';
+import { openDirections } from '../../services/reach';
 import { PinMap } from '../map/PinMap';
 import { MaterialMix } from '../pickup/MaterialMix';
 import { Button, Callout, Card, Divider, Fact, Screen, ValueRow } from '../ui';
@@ -72,7 +71,6 @@ export function TravelStage({ job, entry, status, query, onGiveBack }) {
       ? [{ ...location.position, icon: 'truck', color: 'info', label: t('collector.travel.you') }]
       : []),
   ];
-  const navigate = () => openDirections(address).catch(() => toast.error(t('collector.travel.noMapsApp')));
 
   const footer = isOnTheWay ? (
     <>
@@ -102,7 +100,7 @@ export function TravelStage({ job, entry, status, query, onGiveBack }) {
           title={t('collector.travel.navigate')}
           icon="navigation-variant-outline"
           variant="tinted"
-          onPress={navigate}
+          onPress={() => openDirections(address)}
         />
       </Card>
       <Card>

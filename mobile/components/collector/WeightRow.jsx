@@ -1,10 +1,13 @@
 import { toKg } from '@greenstoop/core/weights.js';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, TextInput } from 'react-native';
+import { Platform, Pressable, TextInput, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { fonts, radius, space, themedStyles, useTheme } from '../../styles/theme';
 import { materialLook } from '../../utils/catalogue';
 import { Button, Card, Column, IconDisc, Row, Text } from '../ui';
+
+// Narrower than this, the material's name needs the icon's room.
+const WIDTH_FOR_ICON = 360;
 
 // What the line is worth, or why not: { text, color }.
 function remarkOn(line, maxKg, { t, format }) {
@@ -31,6 +34,7 @@ export function WeightRow({ line, maxKg, isSelected, onSelect, onType, onLeaveOu
   const { colors } = useTheme();
   const format = useFormat();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const name = format.material(line.materialCode);
   const remark = remarkOn(line, maxKg, { t, format });
   const removal = line.estimate ? t('collector.weigh.leaveOut') : t('common.remove');
@@ -39,7 +43,7 @@ export function WeightRow({ line, maxKg, isSelected, onSelect, onType, onLeaveOu
     <Pressable accessible={false} tabIndex={-1} onPress={onSelect} onLayout={onLayout}>
       <Card selected={isSelected} gap="none" style={styles.card}>
         <Row>
-          <IconDisc {...materialLook(line.materialCode)} size={40} />
+          {width / fontScale >= WIDTH_FOR_ICON && <IconDisc {...materialLook(line.materialCode)} size={40} />}
           <Column gap="none" grow>
             <Text variant="strong">{name}</Text>
             <Text variant="small" color="muted">

@@ -1,32 +1,17 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { cancelRequest } from '../../services/api/serviceRequests';
-import { useState } from 'react';
-import { Button, Callout, Column, Fact, Photo, Row, Sheet, Text } from '../ui';
-
-const THUMBNAIL = { width: 72, height: 72 };
+import { JobDescription } from '../services/JobDescription';
+import { Button, Callout, Column, Fact, Sheet } from '../ui';
 
 export function RequestFacts({ request }) {
-  const { t } = useTranslation();
   const format = useFormat();
   return (
     <Column>
-      <Text>{request.description}</Text>
-      {request.photoUrls.length > 0 && (
-        <Row gap="sm" wrap>
-          {request.photoUrls.map((url, index) => (
-            <Photo
-              key={url}
-              url={url}
-              thumb
-              style={THUMBNAIL}
-              label={t('common.photo.numbered', { number: index + 1 })}
-            />
-          ))}
-        </Row>
-      )}
+      <JobDescription job={request} />
       <Column gap="xs">
         <Fact icon="clock-outline" text={format.window(request.windowStart, request.windowEnd)} />
         <Fact icon="map-marker-outline" text={request.address.line} />

@@ -1,9 +1,7 @@
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
-import { openDirections } from '../../services/directions';
-import { toast } from '../../services/toast';
+import { dial, openDirections } from '../../services/reach';
 import { accessNotes } from '../addresses/addressText';
 import { Avatar, Button, ListRow, Row, RowGroup } from '../ui';
 
@@ -19,9 +17,6 @@ export function BookingParty({ booking: { provider, resident, address } }) {
   const standing = reviewCount
     ? t('services.party.rated', { rating: format.number(ratingAvg, 1), count: reviewCount })
     : t('services.party.new');
-  const call = () =>
-    openURL(`tel:${phone}`).catch(() => toast.error(t('services.party.cannotCall', { phone })));
-  const navigate = () => openDirections(address).catch(() => toast.error(t('services.party.noMapsApp')));
 
   return (
     <RowGroup>
@@ -48,7 +43,7 @@ export function BookingParty({ booking: { provider, resident, address } }) {
               variant="tinted"
               small
               grow
-              onPress={navigate}
+              onPress={() => openDirections(address)}
             />
           )}
           {phone && (
@@ -58,7 +53,7 @@ export function BookingParty({ booking: { provider, resident, address } }) {
               variant="tinted"
               small
               grow
-              onPress={call}
+              onPress={() => dial(phone)}
             />
           )}
         </Row>

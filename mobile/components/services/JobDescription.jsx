@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Photo, Row, Sheet, Text, Touchable } from '../ui';
+import { Photo, Row, Text, Touchable } from '../ui';
 
 const THUMB = { width: 92, height: 92 };
-const FULL = { width: '100%', aspectRatio: 3 / 4 };
+const FULL = { width: '100%', aspectRatio: 1 };
 
-// What the resident asked for, in their words and photos.
+// What the resident asked for, in their words and photos. A photo opens in place, since this may be in a sheet.
 export function JobDescription({ job: { description, photoUrls } }) {
   const { t } = useTranslation();
-  const [{ index, isOpen }, setViewer] = useState({ index: 0 });
+  const [openUrl, setOpenUrl] = useState(null);
   const nameOf = (at) => t('common.photo.numbered', { number: at + 1 });
   return (
     <>
@@ -16,14 +16,25 @@ export function JobDescription({ job: { description, photoUrls } }) {
       {photoUrls.length > 0 && (
         <Row gap="sm" wrap>
           {photoUrls.map((url, at) => (
-            <Touchable key={url} label={nameOf(at)} onPress={() => setViewer({ index: at, isOpen: true })}>
+            <Touchable
+              key={url}
+              label={nameOf(at)}
+              aria-expanded={url === openUrl}
+              onPress={() => setOpenUrl(url === openUrl ? null : url)}
+            >
               <Photo url={url} thumb style={THUMB} />
             </Touchable>
           ))}
-          <Sheet visible={isOpen} title={nameOf(index)} onClose={() => setViewer({ index })}>
-            <Photo url={photoUrls[index]} label={nameOf(index)} fit="contain" style={FULL} />
-          </Sheet>
         </Row>
+      )}
+      {openUrl && (
+        <Photo
+          key={openUrl}
+          url={openUrl}
+          label={nameOf(photoUrls.indexOf(openUrl))}
+          fit="contain"
+          style={FULL}
+        />
       )}
     </>
   );

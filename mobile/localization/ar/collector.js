@@ -7,7 +7,6 @@ export default {
   estimatedFee: 'أجر تقديري',
   toQueue: 'ابحث عن طلب',
   call: 'اتصل بـ {{name}}',
-  cannotCall: 'هذا الجهاز لا يجري مكالمات.',
   noPhone: 'لا يوجد رقم هاتف',
   photo: 'صورة المواد من الساكن',
   openSettings: 'افتح الإعدادات',
@@ -42,7 +41,6 @@ export default {
     onTheWay: 'في الطريق',
     you: 'أنت',
     navigate: 'الاتجاهات',
-    noMapsApp: 'تعذّر فتح تطبيق الخرائط.',
     feeFor: 'أجرك عن نحو {{kg}}',
     setOff: 'انطلق',
     notBefore: 'يمكنك الانطلاق بدءًا من {{time}}.',
@@ -50,7 +48,7 @@ export default {
     denied: 'فعّل الموقع لتنطلق',
     unavailable: 'تعذّر تحديد موقعك',
     locationNeeded: 'يرى الساكن اقترابك حتى تصل. اسمح للتطبيق بالوصول إلى الموقع ثم حاول مجددًا.',
-    sharing: 'يرى الساكن موقعك حتى تصل.',
+    sharing: 'يرى الساكن موقعك ما دام التطبيق مفتوحًا.',
     arrive: 'لقد وصلت',
   },
   giveBack: {
@@ -84,7 +82,7 @@ export default {
   weigh: {
     title: 'الوزن',
     codeChecked: 'الرمز صحيح',
-    codeSaved: 'حُفظ الرمز، ويُفحص عند الإرسال',
+    codeSaved: 'لم يُفحص الرمز بعد',
     changeCode: 'أدخل الرمز مجددًا',
     field: '{{material}} بالكيلوغرام',
     kg: 'كغ',

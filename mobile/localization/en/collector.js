@@ -7,7 +7,6 @@ export default {
   estimatedFee: 'est. fee',
   toQueue: 'Find a pickup',
   call: 'Call {{name}}',
-  cannotCall: 'This device cannot make calls.',
   noPhone: 'No phone number given',
   photo: 'The resident’s photo of the materials',
   openSettings: 'Open Settings',
@@ -43,7 +42,6 @@ export default {
     onTheWay: 'On the way',
     you: 'You',
     navigate: 'Navigate',
-    noMapsApp: 'No maps app could be opened.',
     feeFor: 'Your fee for about {{kg}}',
     setOff: 'Set off',
     notBefore: 'You can set off from {{time}}.',
@@ -52,7 +50,7 @@ export default {
     unavailable: 'Your position could not be found',
     locationNeeded:
       'The resident sees you coming until you arrive. Allow location for Greenstoop, then try again.',
-    sharing: 'The resident sees your position until you arrive.',
+    sharing: 'The resident sees your position while this app is open.',
     arrive: 'Mark arrived',
   },
   giveBack: {
@@ -86,7 +84,7 @@ export default {
   weigh: {
     title: 'Weigh',
     codeChecked: 'The code is right',
-    codeSaved: 'Code saved, checked when sent',
+    codeSaved: 'Code not checked yet',
     changeCode: 'Enter the code again',
     field: '{{material}} in kg',
     kg: 'kg',

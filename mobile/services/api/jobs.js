@@ -1,20 +1,13 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { api } from './client';
 import { ApiError } from './errors';
-import { storeRecord } from './queries';
+import { storePickup } from './pickups';
 
 // A collector holds at most 100 jobs, so one page has them all.
 export const activeJobList = { path: '/pickups', params: { scope: 'active', limit: 100 }, persist: true };
-export const pastJobList = { path: '/pickups', params: { scope: 'past' }, persist: true };
-export const jobRecord = (id) => ({ path: `/pickups/${id}`, persist: true });
 export const queueNear = ({ lat, lng }) => ({ path: '/pickups/queue', params: { lat, lng }, persist: true });
 
-export function storeJob(job) {
-  storeRecord(jobRecord(job.id), job);
-  return job;
-}
-
-export const acceptJob = (id) => api.post(`/pickups/${id}/accept`).then(storeJob);
+export const acceptJob = (id) => api.post(`/pickups/${id}/accept`).then(storePickup);
 export const giveJobBack = (id) => api.post(`/pickups/${id}/give-back`);
 export const sharePosition = (id, position) => api.put(`/pickups/${id}/position`, position);
 

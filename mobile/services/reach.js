@@ -1,5 +1,8 @@
+// Hands over to the phone's dialler or maps app, and says so where there is none.
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { i18n } from '../localization';
+import { toast } from './toast';
 
 const directionsUrl = ({ lat, lng }) =>
   Platform.select({
@@ -9,5 +12,11 @@ const directionsUrl = ({ lat, lng }) =>
   });
 
 // In a browser, expo-linking would leave the app for the map; a new tab keeps the job open.
-export const openDirections = async (pin) =>
+const openMap = async (pin) =>
   Platform.OS === 'web' ? window.open(directionsUrl(pin), '_blank', 'noopener') : openURL(directionsUrl(pin));
+
+export const openDirections = (pin) =>
+  openMap(pin).catch(() => toast.error(i18n.t('services.party.noMapsApp')));
+
+export const dial = (phone) =>
+  openURL(`tel:${phone}`).catch(() => toast.error(i18n.t('services.party.cannotCall', { phone })));
