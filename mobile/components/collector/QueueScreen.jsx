@@ -1,5 +1,6 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { QUEUE_RADIUS_KM } from '@greenstoop/core/pickup-states.js';
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
@@ -54,7 +55,12 @@ function OpenQueue() {
   const { t } = useTranslation();
   const radius = useFormat().distance(QUEUE_RADIUS_KM);
   const { isReady, pin, origin, fallback, choose } = useQueueOrigin();
-  const query = usePagedList(queueNear(pin), { enabled: isReady, pollMs: 10 * SECOND });
+  // A new position is a new list; the old one stays until it comes, so that no card goes from under a finger.
+  const query = usePagedList(queueNear(pin), {
+    enabled: isReady,
+    pollMs: 10 * SECOND,
+    placeholderData: keepPreviousData,
+  });
   const unsent = Object.values(useOutbox() ?? {}).filter(({ steps, problem }) => steps.length || problem);
   const accept = useAction(acceptJob, {
     refresh: ['/pickups'],
