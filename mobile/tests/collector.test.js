@@ -1,21 +1,21 @@
 import { openApp, people, setOnline } from './support/app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { readOutbox } from '../services/outbox';
 import { readStored } from '../services/storage';
+import { press, type } from './support/gestures';
 import { entryOfRelease1 } from './support/storedOutbox';
 
 const SAVED = 'Saved, not yet verified';
 
 const see = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 const pointsOf = async (resident) => (await resident.get('/wallet')).pointsBalance;
 
 async function enterCode(code, field = 'Handover code', action = 'Check code') {
-  fireEvent.changeText(await screen.findByLabelText(field), code);
+  await type(field, code);
   await press(action);
 }
 
