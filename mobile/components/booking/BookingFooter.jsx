@@ -2,6 +2,7 @@ import { pointsToMinor } from '@greenstoop/core/money.js';
 import { toKg } from '@greenstoop/core/weights.js';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useOnline } from '../../hooks/useOnline';
 import { Button, Callout, Column, Fact, Pill, Row, Text } from '../ui';
 
@@ -9,10 +10,18 @@ function Totals({ totals: { points, centiKg } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const cash = format.money(pointsToMinor(points, useConfig().minorDigits));
+  const about = t('booking.about', { points: format.points(points) });
+  // A pinned footer must leave room for the form.
+  if (useIsCramped())
+    return (
+      <Text role="status" variant="label" align="center">
+        {about}
+      </Text>
+    );
   return (
     <Row role="status" justify="space-between">
       <Column gap="none" grow>
-        <Text variant="heading">{t('booking.about', { points: format.points(points) })}</Text>
+        <Text variant="heading">{about}</Text>
         <Text variant="small" color="muted">
           {t('booking.worth', { cash })}
         </Text>

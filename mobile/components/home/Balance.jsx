@@ -5,6 +5,7 @@ import { useConfig, useFormat } from '../../context/AppContext';
 import { space } from '../../styles/theme';
 import { Button, Column, Row, Text } from '../ui';
 
+const FITTED = { maxWidth: '100%' };
 const INDENT = { paddingStart: space.xs };
 
 // Keeps its height while `points` is unknown, so that nothing jumps.
@@ -17,7 +18,7 @@ export function Balance({ points }) {
 
   return (
     <Row wrap justify="space-between" style={INDENT}>
-      <Column gap="none" accessible>
+      <Column gap="none" accessible style={FITTED}>
         <Text variant="figure" color="onHeader">
           {isKnown ? format.number(points) : '–'}
         </Text>

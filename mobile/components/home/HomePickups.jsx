@@ -4,7 +4,20 @@ import { useFormat } from '../../context/AppContext';
 import { PickupCard } from '../pickup/PickupCard';
 import { repeatPickup } from '../pickup/pickupLinks';
 import { mixText, situationWords } from '../pickup/pickupWords';
-import { Button, Card, Column, Divider, Fact, Icon, IconDisc, ListRow, Row, RowGroup, Text } from '../ui';
+import {
+  Beside,
+  Button,
+  Card,
+  Column,
+  Divider,
+  Fact,
+  Icon,
+  IconDisc,
+  ListRow,
+  Row,
+  RowGroup,
+  Text,
+} from '../ui';
 
 const book = () => router.push('/book-pickup');
 
@@ -16,7 +29,7 @@ function NextPickup({ pickup }) {
   return (
     <PickupCard pickup={pickup} caption={t('home.nextPickup')}>
       <Divider />
-      <Row justify="space-between">
+      <Beside justify="space-between">
         <Text variant="small" color={needsResident ? 'warning' : 'muted'} grow>
           {isLocked ? t('pickup.code.locked') : title}
         </Text>
@@ -25,7 +38,7 @@ function NextPickup({ pickup }) {
         ) : (
           <Fact icon="qrcode" color="primary" variant="label" text={t('home.showCode')} />
         )}
-      </Row>
+      </Beside>
     </PickupCard>
   );
 }

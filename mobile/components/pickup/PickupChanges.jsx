@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSlots } from '../../hooks/useSlots';
 import { cancelPickup, reschedulePickup } from '../../services/api/pickups';
 import { SlotPicker } from '../booking/SlotPicker';
-import { Button, ConfirmSheet, ReasonSheet, Row } from '../ui';
+import { Beside, Button, ConfirmSheet, ReasonSheet } from '../ui';
 
 function RescheduleSheet({ pickup, ...sheet }) {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function PickupChanges({ pickup }) {
   return (
     <>
       {allows(pickup.status, 'cancel') && (
-        <Row gap="sm" align="stretch">
+        <Beside gap="sm" align="stretch">
           {allows(pickup.status, 'reschedule') && (
             <Button
               title={t('pickup.reschedule')}
@@ -86,7 +86,7 @@ export function PickupChanges({ pickup }) {
             needsNetwork
             onPress={open(CancelSheet)}
           />
-        </Row>
+        </Beside>
       )}
       {sheet && (
         <sheet.Sheet

@@ -86,7 +86,7 @@ export function Segmented({ label, options, value, onChange, onHeader }) {
             style={[styles.segment, isOn && styles.segmentOn]}
           >
             {option.icon && <Icon name={option.icon} size={18} color={ink} />}
-            <Text variant="label" color={ink} align="center">
+            <Text variant="label" color={ink} align="center" maxFontSizeMultiplier={1.5}>
               {option.label}
             </Text>
           </Touchable>

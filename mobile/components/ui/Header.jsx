@@ -52,7 +52,7 @@ export function Header({ title, subtitle, back, start, actions, steps, overlap, 
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" color="onHeaderMuted" numberOfLines={2}>
+            <Text variant="small" color="onHeaderMuted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           ) : null}

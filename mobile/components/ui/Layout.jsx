@@ -1,4 +1,6 @@
+import { Children, cloneElement } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { space, useTheme } from '../../styles/theme';
 
 const GROW = { flex: 1, minWidth: 0 };
@@ -15,6 +17,21 @@ export function Row({ gap = 'md', align = 'center', justify, wrap, grow, style, 
     flexWrap: wrap ? 'wrap' : 'nowrap',
   };
   return <View style={[flow, { gap: space[gap] }, grow && GROW, style]} {...props} />;
+}
+
+// A Row that turns into a Column under large text.
+export function Beside({ gap, children, ...row }) {
+  if (!useIsCramped())
+    return (
+      <Row gap={gap} {...row}>
+        {children}
+      </Row>
+    );
+  // A child that shared the row's width would have no height in a column.
+  const stacked = Children.map(children, (child) =>
+    child?.props.grow ? cloneElement(child, { grow: false }) : child,
+  );
+  return <Column gap={gap}>{stacked}</Column>;
 }
 
 export function Divider() {

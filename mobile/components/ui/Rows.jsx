@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { space } from '../../styles/theme';
 import { Icon, IconDisc } from './Icon';
 import { Column, Row } from './Layout';
@@ -8,9 +9,10 @@ import { Touchable } from './Touchable';
 // `start` replaces the icon's disc. `end` replaces the chevron of a row that can be pressed.
 export function ListRow({ icon, tone, start, title, subtitle, value, end, onPress, style, ...props }) {
   const Frame = onPress ? Touchable : View;
+  const hasRoom = !useIsCramped();
   return (
     <Frame style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
-      {start ?? (icon && <IconDisc icon={icon} tone={tone} size={40} />)}
+      {start ?? (icon && hasRoom && <IconDisc icon={icon} tone={tone} size={40} />)}
       <Column gap="none" grow>
         <Text variant="strong">{title}</Text>
         {subtitle ? (
@@ -63,10 +65,20 @@ export function Stat({ value, label, icon, tone, onHeader }) {
           <IconDisc icon={icon} tone={tone} size={40} />
         </View>
       )}
-      <Text variant="heading" align="center" color={onHeader ? 'onHeader' : 'text'}>
+      <Text
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        color={onHeader ? 'onHeader' : 'text'}
+      >
         {value}
       </Text>
-      <Text variant="small" align="center" color={onHeader ? 'onHeaderMuted' : 'muted'}>
+      <Text
+        variant="small"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        color={onHeader ? 'onHeaderMuted' : 'muted'}
+      >
         {label}
       </Text>
     </Column>

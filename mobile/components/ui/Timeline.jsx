@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Beside, Column, Row } from './Layout';
 import { Text } from './Text';
 
 // Steps are `{ title, detail, time, state }`; the state is done, current, todo or failed.
@@ -26,7 +26,7 @@ export function Timeline({ steps }) {
               {next && <View style={[styles.line, next.state !== 'todo' && styles.done]} />}
             </Column>
             <Column gap="none" grow style={next && styles.spaced}>
-              <Row align="baseline">
+              <Beside gap="sm" align="baseline">
                 <Text
                   variant={state === 'todo' ? 'body' : 'strong'}
                   color={state === 'todo' ? 'muted' : 'text'}
@@ -35,11 +35,11 @@ export function Timeline({ steps }) {
                   {title}
                 </Text>
                 {time ? (
-                  <Text variant="small" color="muted" align="end">
+                  <Text variant="small" color="muted">
                     {time}
                   </Text>
                 ) : null}
-              </Row>
+              </Beside>
               {detail ? (
                 <Text variant="small" color="muted">
                   {detail}

@@ -8,7 +8,7 @@ export { Directed } from './Directed';
 export { Field, TextField } from './Field';
 export { Gradient, Header, HeaderPanel } from './Header';
 export { Icon, IconDisc } from './Icon';
-export { Column, Divider, Row } from './Layout';
+export { Beside, Column, Divider, Row } from './Layout';
 export { PagedList } from './PagedList';
 export { Avatar, Photo } from './Photo';
 export { Pill } from './Pill';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { space } from '../../styles/theme';
 import { Card, Column, ListRow, Pill, Text } from '../ui';
 
@@ -21,10 +22,11 @@ export function TxnRow({ txn: { type, points, amountMinor, status, isCorrection,
   const { t } = useTranslation();
   const format = useFormat();
   const isIncoming = (points || amountMinor) > 0;
+  const isCramped = useIsCramped();
   const hasFailed = status === 'failed';
 
   const figures = (
-    <Column gap="xxs" align="flex-end">
+    <Column gap="xxs" align={isCramped ? 'flex-start' : 'flex-end'}>
       <Text
         variant="strong"
         color={hasFailed ? 'muted' : isIncoming ? 'brand' : 'text'}
@@ -37,19 +39,21 @@ export function TxnRow({ txn: { type, points, amountMinor, status, isCorrection,
   );
 
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible gap="none" style={[styles.card, isCramped && styles.stacked]}>
       <ListRow
         icon={ICONS[type]}
         tone={isIncoming ? 'brand' : 'neutral'}
         title={t(`wallet.types.${isCorrection ? 'correction' : type}`, { amount: format.money(amountMinor) })}
         subtitle={format.dateTime(createdAt)}
-        end={figures}
+        end={!isCramped && figures}
       />
+      {isCramped && figures}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xxs },
+  stacked: { paddingBottom: space.md },
   struck: { textDecorationLine: 'line-through' },
 });
