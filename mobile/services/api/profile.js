@@ -12,7 +12,7 @@ export const changeWorkArea = (area) => api.patch('/me/work-area', area).then(st
 // Drafts go too, which a plain sign-out keeps. They go at once: the next poll's 401 can close the screen.
 export async function requestDeletion(userId) {
   await api.post('/me/deletion');
-  await Promise.all([removeUserData(userId), clearPhotoCache()]);
+  await Promise.allSettled([removeUserData(userId), clearPhotoCache()]);
 }
 
 // The server has ended every sign-in by now.
