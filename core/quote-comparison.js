@@ -37,8 +37,8 @@ function tagWinners(ranked) {
 function lowPriceLine(totals) {
   if (totals.length < FEWEST_TO_JUDGE_A_PRICE) return 0;
   const others = [...totals].sort((a, b) => a - b).slice(1);
-  const middle = (others.length - 1) / 2;
-  return (LOW_PRICE_SHARE * (others[Math.floor(middle)] + others[Math.ceil(middle)])) / 2;
+  // Of two in the middle the lower counts, so that one wild price cannot make the fair ones look suspect.
+  return LOW_PRICE_SHARE * others[Math.floor((others.length - 1) / 2)];
 }
 
 // Gives the quotes best first, each with `rank`, `tags`, `fit`, `extraMinor` (over the cheapest) and

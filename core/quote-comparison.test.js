@@ -49,6 +49,7 @@ test('a price far below the others is labelled, once there are others to judge b
   expect(low(FIVE)).toEqual(['cheap']);
   expect(low([FIVE[1], FIVE[4]])).toEqual([]);
   expect(low([...FIVE.slice(0, 4), quote('dear', 900_000, 100, 4, 4)])).toEqual([]);
+  expect(low([119, 143, 14_666].map((total) => quote(`at ${total}`, total, 100, 4, 4)))).toEqual([]);
 });
 
 test('the trade-off names price, window and rating, each on its side of the "but"', () => {

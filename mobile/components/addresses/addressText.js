@@ -12,4 +12,7 @@ export function addressIcon({ label }, t) {
 }
 
 export const accessNotes = ({ floor, gate, landmark }, t) =>
-  [floor && t('addresses.onFloor', { floor }), gate, landmark].filter(Boolean).join(' · ');
+  [floor && t('addresses.onFloor', { floor }), gate, landmark]
+    .filter(Boolean)
+    .map((note) => t('addresses.accessNote', { note }))
+    .join(' · ');

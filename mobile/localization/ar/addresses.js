@@ -18,6 +18,8 @@ export default {
   finding: 'للوصول إلى بابك (اختياري)',
   privacy: 'لا يرى هذه التفاصيل إلا من يتولى طلبك، وأثناء تنفيذه فقط.',
   floor: 'الطابق',
+  // Isolated, or a gate code such as 4471# would read backwards.
+  accessNote: '\u2068{{note}}\u2069',
   onFloor: 'الطابق {{floor}}',
   gate: 'البوابة أو الجرس',
   landmark: 'علامة مميزة',
