@@ -3,7 +3,7 @@ import { RANKING, rankQuotes, shrunkRating } from './ranking.js';
 import { toMs, windowFit } from './windows.js';
 
 // A total under this share of the other quotes' median is labelled. The label never touches the score.
-export const LOW_PRICE_SHARE = 0.6;
+export const LOW_PRICE_SHARE = 2 / 3;
 const FEWEST_TO_JUDGE_A_PRICE = 3;
 
 // Lower is better.

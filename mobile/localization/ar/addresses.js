@@ -18,8 +18,8 @@ export default {
   finding: 'للوصول إلى بابك (اختياري)',
   privacy: 'لا يرى هذه التفاصيل إلا من يتولى طلبك، وأثناء تنفيذه فقط.',
   floor: 'الطابق',
-  // Isolated, or a gate code such as 4471# would read backwards.
-  accessNote: '\u2068{{note}}\u2069',
+  // A filled-in value is isolated, so a gate code such as 4471# keeps its order.
+  accessNote: '{{note}}',
   onFloor: 'الطابق {{floor}}',
   gate: 'البوابة أو الجرس',
   landmark: 'علامة مميزة',
