@@ -52,7 +52,7 @@ module.exports = {
   web: { output: 'single' },
   extra: { hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: EMERALD }],
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_LIBRARIES] } }],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],

@@ -15,8 +15,7 @@ const { resolve } = createRequire(path.join(mobile, 'package.json'));
 const COMPRESSIBLE = /\.(js|css|html|svg|ttf|wasm)$/;
 // The top level takes twenty times as long for a few per cent.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 8 } };
-// Tree shaking takes 25 KB off the first load, and a minute that Metro's cache does not save.
-const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+const SHARED_CHUNK_TAG = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
 
 function exportApp(folder) {
   execFileSync(process.execPath, [resolve('expo/bin/cli'), 'export', '-p', 'web', '--output-dir', folder], {
@@ -24,13 +23,20 @@ function exportApp(folder) {
     stdio: 'inherit',
     env: {
       ...process.env,
-      ...(process.argv.includes('--release') && TREE_SHAKING),
       NODE_ENV: 'production',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_API_URL: '/api',
     },
   });
+}
+
+// mobile/bundling/sharedChunk.js fetches it when it is first needed.
+async function postponeSharedChunk(page) {
+  const html = await readFile(page, 'utf8');
+  const [tag, address] = html.match(SHARED_CHUNK_TAG);
+  const meta = `<meta name="shared-chunk" content="${address}" />`;
+  await writeFile(page, html.replace(tag, '').replace('</head>', `${meta}</head>`));
 }
 
 async function compress(file) {
@@ -43,6 +49,7 @@ async function compress(file) {
 const draft = path.join(mobile, 'dist', 'web');
 try {
   exportApp(draft);
+  await postponeSharedChunk(path.join(draft, 'index.html'));
   await cp(resolve('zxing-wasm/reader/zxing_reader.wasm'), path.join(draft, 'zxing_reader.wasm'));
   const files = await readdir(draft, { recursive: true });
   await Promise.all(

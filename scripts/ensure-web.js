@@ -25,7 +25,7 @@ if (!process.env.GREENSTOOP_SKIP_WEB_BUILD) {
   const stampFile = join(ROOT, 'web', '.sources');
   const wanted = hashSources();
   if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== wanted) {
-    run('Building the web app. This takes a minute or two.', 'node scripts/build-web.js --release');
+    run('Building the web app. This takes a minute or two.', 'node scripts/build-web.js');
     writeFileSync(stampFile, wanted);
   }
 }

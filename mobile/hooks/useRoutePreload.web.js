@@ -1,7 +1,7 @@
 import { SECOND } from '@greenstoop/core/durations.js';
-import { ctx as routes } from 'expo-router/_ctx';
 import { useEffect } from 'react';
 import { useUser } from '../context/AppContext';
+import { loadScreen, routeFiles } from '../services/webScreens';
 import { isRouteFor } from '../utils/navigation';
 import { useOnline } from './useOnline';
 
@@ -14,8 +14,8 @@ export function useRoutePreload() {
 
   useEffect(() => {
     if (!isOnline) return;
-    const files = routes.keys().filter((file) => isRouteFor(role, file));
-    const timer = setTimeout(() => Promise.allSettled(files.map((file) => routes(file))), AFTER_FIRST_SCREEN);
+    const files = routeFiles.filter((file) => isRouteFor(role, file));
+    const timer = setTimeout(() => Promise.allSettled(files.map(loadScreen)), AFTER_FIRST_SCREEN);
     return () => clearTimeout(timer);
   }, [role, isOnline]);
 }

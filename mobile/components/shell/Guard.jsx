@@ -4,9 +4,9 @@ import { Fragment, lazy, Suspense, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppContext } from '../../context/AppContext';
 import { isRouteFor, TABS_BY_ROLE } from '../../utils/navigation';
+import SignIn from '../account/SignInScreen';
 import { Header, Loaded, Screen } from '../ui';
 
-const SignIn = lazy(() => import('../account/SignInScreen'));
 const Onboarding = lazy(() => import('../account/OnboardingScreen'));
 const AccountOnHold = lazy(() => import('../account/AccountOnHoldScreen'));
 const Operator = lazy(() => import('../account/OperatorScreen'));
