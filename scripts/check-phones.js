@@ -1,31 +1,18 @@
 // Exports the iOS and Android bundles, then generates the native projects in a scratch copy and checks
 // what they ask of the phone. Nothing is compiled.
 import assert from 'node:assert/strict';
-import { cpSync, mkdtempSync, readFileSync, readdirSync, rmSync, statSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { exportPhones, MAX_ANDROID_BYTES, PHONE_ENV as env } from './export-phones.js';
 import { ROOT, run } from './run.js';
-
-const MAX_ANDROID_BYTES = 7e6;
-const env = {
-  CI: '1',
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_PUBLIC_API_URL: 'https://city.example/api',
-  GOOGLE_MAPS_API_KEY: 'sample-maps-key',
-};
 
 const namesIn = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).sort();
 
 function checkExports() {
-  run('Exporting for iOS and Android', 'npm run export -w mobile', env);
-  const exported = join(ROOT, 'mobile/dist/native');
-  const { fileMetadata } = JSON.parse(readFileSync(join(exported, 'metadata.json')));
-  const sizes = {};
-  for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
-    const files = new Set([bundle, ...assets.map((asset) => asset.path)]);
-    sizes[platform] = [...files].reduce((total, file) => total + statSync(join(exported, file)).size, 0);
-    console.log(`${platform}: ${(sizes[platform] / 1e6).toFixed(2)} MB of code and assets`);
+  const sizes = exportPhones();
+  for (const [platform, bytes] of Object.entries(sizes)) {
+    console.log(`${platform}: ${(bytes / 1e6).toFixed(2)} MB of code and assets`);
   }
   assert.ok(sizes.ios > 0 && sizes.android <= MAX_ANDROID_BYTES, 'the Android export is within 7 MB');
 }
