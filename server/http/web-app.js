@@ -3,7 +3,7 @@ import { basename, extname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 
-const WEB_BUILD_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+export const WEB_BUILD_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 
 const HAS_CONTENT_HASH = /[.-][0-9a-f]{16,}[.@]/;
 
