@@ -20,6 +20,7 @@ test('deletion shows what is outstanding, and then signs the user out', async ()
   expect(await screen.findByText(/in your wallet/)).toBeOnTheScreen();
   await press('Request data deletion');
   await press('Delete my account');
-  expect(await screen.findByLabelText('Phone or e-mail')).toBeOnTheScreen();
+  // Sign-in is drawn twice, as the app returns to its first route.
+  await waitFor(() => expect(screen.getByLabelText('Phone or e-mail')).toBeOnTheScreen());
   expect((await (await people.signIn('collector@example.com')).get('/me')).status).toBe('deletion_requested');
 });
