@@ -23,10 +23,7 @@ async function shoot({ id, token }, path, act) {
   const page = await browser.newPage({ ...phone, baseURL: server.origin });
   await page.addInitScript(presetDevice, { session: { token, userId: id } });
   await page.goto(path);
-  await page
-    .getByText(/\d (kg|points|quotes)/)
-    .first()
-    .waitFor();
+  await button(page, /^(Back|Rewards)$/).waitFor();
   await act?.(page);
   await page.waitForTimeout(SETTLE_MS);
   return page.screenshot().finally(() => page.close());
