@@ -6,6 +6,7 @@ import {
   expectAccessible,
   field,
   heading,
+  radio,
   sheet,
   tab,
   test,
@@ -60,11 +61,30 @@ test('check 3: competing accepts', async ({ open, people }) => {
   await expect(text(second, /already taken/)).toBeVisible();
 });
 
-test('far from any request, the queue offers the base', async ({ open, people }) => {
+test('far from any request, the queue shows those near the base until one is booked nearby', async ({
+  open,
+  people,
+}) => {
+  const far = { lat: 10, lng: 10 };
   await book(await people.resident());
-  const page = await open(await people.collector(), '/queue', { at: { lat: 10, lng: 10 } });
-  await button(page, 'Search near my base').click();
+  const page = await open(await people.collector(), '/queue', { at: far });
+  await expect(text(page, 'Nothing is open near you.')).toBeVisible();
   await expect(button(page, ACCEPT)).toBeVisible();
+
+  await book(await people.resident({ address: { ...far, line: '2 Far Street' } }));
+  await expect(radio(page, 'Near me')).toBeChecked();
+  await button(page, ACCEPT).click();
+  await button(page, 'Back').click();
+  await button(page, /Carry on with your job.*2 Far Street/).click();
+  await expect(heading(page, 'Job accepted')).toBeVisible();
+});
+
+test('a collector based far from the demo’s samples moves to them in one tap', async ({ open, people }) => {
+  const page = await open(await people.collector(), '/queue', { at: TEST_PIN });
+  await expect(text(page, 'No open pickups within 10 km')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Move to their neighbourhood').click();
+  await expect(button(page, ACCEPT).first()).toBeVisible();
 });
 
 test('setting off needs location, which is then shared until the job is given back', async ({

@@ -2,6 +2,7 @@ import { openApp, people, setOnline } from './support/app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { getCurrentPositionAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import { readOutbox } from '../services/outbox';
 import { readStored } from '../services/storage';
@@ -54,6 +55,20 @@ test('a pickup goes from the queue to its receipt, past a wrong code', async () 
   await weighAndComplete();
   await see('You earned $1.13');
   expect(await pointsOf(resident)).toBe(25);
+});
+
+test('the queue can be used while the phone is still looking for its position', async () => {
+  let answer;
+  getCurrentPositionAsync.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  const { collector } = await bookedPickup();
+  await openApp(collector, '/queue');
+  await see(/^Finding your position/);
+  expect(await screen.findByRole('button', { name: /^Accept:/ })).toBeEnabled();
+
+  answer({ coords: { latitude: 10, longitude: 10 } });
+  await see(/^Nothing is open near you/);
+  await press(/^Accept:/);
+  await see('Job accepted');
 });
 
 test('a job done offline is stored, and sent when the connection returns', async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat, useUser } from '../../context/AppContext';
 import { categoryLook } from '../../utils/catalogue';
+import { SampleAreaNote } from '../demo/SampleAreaNote';
 import { PinField } from '../map/PinField';
 import { Chips, Field } from '../ui';
 
@@ -13,6 +14,7 @@ export function WorkAreaFields({ value, onChange, errors = {} }) {
   const { categories } = useConfig();
   const isProvider = useUser().role === 'provider';
   const radii = [...new Set([...RADII_KM, value.radiusKm])].sort((a, b) => a - b);
+  const movePin = (pin) => onChange({ pin });
 
   return (
     <>
@@ -47,8 +49,10 @@ export function WorkAreaFields({ value, onChange, errors = {} }) {
         icon="briefcase"
         radiusKm={isProvider ? value.radiusKm : undefined}
         value={value.pin}
-        onChange={(pin) => onChange({ pin })}
-      />
+        onChange={movePin}
+      >
+        <SampleAreaNote pin={value.pin} onMove={movePin} />
+      </PinField>
     </>
   );
 }

@@ -1,19 +1,32 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { QUEUE_RADIUS_KM } from '@greenstoop/core/pickup-states.js';
-import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { usePagedList } from '../../hooks/useData';
+import { useRecord } from '../../hooks/useData';
 import { useOutbox } from '../../hooks/useOutbox';
-import { useQueueOrigin } from '../../hooks/useQueueOrigin';
-import { acceptJob, queueNear } from '../../services/api/jobs';
+import { useQueue } from '../../hooks/useQueue';
+import { acceptJob, activeJobList } from '../../services/api/jobs';
 import { haptics } from '../../services/haptics';
-import { changeEntry } from '../../services/outbox';
+import { changeEntry, isFinal, statusOnPhone } from '../../services/outbox';
 import { VettingNotice } from '../account/VettingNotice';
+import { WorkAreaHelp } from '../account/WorkAreaHelp';
 import { MaterialMix } from '../pickup/MaterialMix';
-import { Button, Card, Fact, Header, ListRow, PagedList, RowGroup, Screen, Segmented } from '../ui';
+import {
+  Button,
+  Card,
+  Column,
+  Fact,
+  Header,
+  Icon,
+  ListRow,
+  PagedList,
+  Row,
+  RowGroup,
+  Screen,
+  Segmented,
+  Text,
+} from '../ui';
 import { JobHead, whenText } from './JobSummary';
 
 function RequestCard({ request, accept }) {
@@ -51,17 +64,43 @@ function UnsentWork({ entries }) {
   );
 }
 
+function JobInHand({ job }) {
+  const { t } = useTranslation();
+  return (
+    <Card tone="info" onPress={() => router.push(`/job/${job.id}`)}>
+      <Row>
+        <Icon name="truck-fast-outline" color="info" size={24} />
+        <Column gap="none" grow>
+          <Text variant="strong" color="info">
+            {t('collector.queue.carryOn')}
+          </Text>
+          <Text variant="small" numberOfLines={1}>
+            {job.address.line}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" color="info" size={22} />
+      </Row>
+    </Card>
+  );
+}
+
+// The job to get back to: one that is under way, or else one that is wanted now.
+function jobInHand(jobs, entries) {
+  const open = jobs.filter(({ id }) => !entries[id]?.problem && !entries[id]?.steps.some(isFinal));
+  return (
+    open.find((job) => statusOnPhone(job, entries[job.id]) !== 'accepted') ??
+    open.find((job) => !job.slotStart)
+  );
+}
+
 function OpenQueue() {
   const { t } = useTranslation();
   const radius = useFormat().distance(QUEUE_RADIUS_KM);
-  const { isReady, pin, origin, fallback, choose } = useQueueOrigin();
-  // A new position is a new list; the old one stays until it comes, so that no card goes from under a finger.
-  const query = usePagedList(queueNear(pin), {
-    enabled: isReady,
-    pollMs: 10 * SECOND,
-    placeholderData: keepPreviousData,
-  });
-  const unsent = Object.values(useOutbox() ?? {}).filter(({ steps, problem }) => steps.length || problem);
+  const { query, origin, fallback, choose } = useQueue();
+  const entries = useOutbox() ?? {};
+  const unsent = Object.values(entries).filter(({ steps, problem }) => steps.length || problem);
+  // CollectorWork keeps this list fresh.
+  const inHand = jobInHand(useRecord(activeJobList, { enabled: false }).data?.items ?? [], entries);
   const accept = useAction(acceptJob, {
     refresh: ['/pickups'],
     onSuccess(job) {
@@ -88,6 +127,7 @@ function OpenQueue() {
   );
   const notes = [
     unsent.length > 0 && <UnsentWork key="unsent" entries={unsent} />,
+    inHand && <JobInHand key="inHand" job={inHand} />,
     fallback && <Fact key="fallback" icon="crosshairs-question" text={t(`collector.queue.${fallback}`)} />,
   ].filter(Boolean);
 
@@ -101,10 +141,7 @@ function OpenQueue() {
           icon: 'map-marker-radius-outline',
           title: t('collector.queue.empty', { radius }),
           hint: t('collector.queue.emptyHint'),
-          action: origin === 'device' && {
-            title: t('collector.queue.tryBase'),
-            onPress: () => choose('base'),
-          },
+          children: <WorkAreaHelp />,
         }}
       />
     </Screen>

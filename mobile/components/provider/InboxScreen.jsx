@@ -5,6 +5,7 @@ import { useFormat, useUser } from '../../context/AppContext';
 import { usePagedList } from '../../hooks/useData';
 import { inboxList, quotedList } from '../../services/api/leads';
 import { VettingNotice } from '../account/VettingNotice';
+import { WorkAreaHelp } from '../account/WorkAreaHelp';
 import { EmptyState, Header, PagedList, Screen, SectionedList, Segmented } from '../ui';
 import { LeadCard } from './LeadCard';
 
@@ -29,6 +30,7 @@ function OpenRequests() {
         icon: 'inbox-outline',
         title: t('provider.inbox.empty'),
         hint: t('provider.inbox.emptyHint', reach),
+        children: <WorkAreaHelp />,
       }}
     />
   );

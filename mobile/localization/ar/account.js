@@ -41,6 +41,7 @@ export default {
     submit: 'أرسل الطلب',
     sent: 'أُرسل الطلب',
   },
+  changeArea: 'غيّر منطقة العمل',
   vetting: {
     pending: 'طلبك قيد التحقق',
     pendingText: 'يظهر العمل فور الموافقة على طلبك.',

@@ -44,6 +44,7 @@ export default {
     submit: 'Send application',
     sent: 'Application sent',
   },
+  changeArea: 'Change work area',
   vetting: {
     pending: 'You are being vetted',
     pendingText: 'Work appears as soon as you are approved.',
