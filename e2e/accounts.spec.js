@@ -74,6 +74,7 @@ test('a provider applies, is rejected, applies again and is approved', async ({ 
 
   await button(page, 'Send application').click();
   await expect(text(page, 'Add a photo of your ID.')).toBeVisible();
+  await expectAccessible(page);
   await addPhoto(page);
   await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
   await page.getByRole('checkbox', { name: 'Cleaning' }).click();
@@ -85,12 +86,15 @@ test('a provider applies, is rejected, applies again and is approved', async ({ 
   await expectAccessible(page);
 
   const operator = await open(await people.operator());
+  await expect(button(operator, 'Approve Sample Painter')).toBeVisible();
+  await expectAccessible(operator);
   await button(operator, 'Reject Sample Painter').click();
   await field(sheet(operator), 'Reason').fill('The photo is blurred');
   await expectAccessible(operator);
   await button(sheet(operator), 'Reject').click();
 
   await expect(text(page, 'The photo is blurred')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Apply again').click();
   await addPhoto(page);
   await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
@@ -106,6 +110,27 @@ test('a provider applies, is rejected, applies again and is approved', async ({ 
   await expectAccessible(page);
   await button(page, 'Back').click();
   await expect(button(page, 'Notifications')).toBeVisible();
+});
+
+test('a new collector far from the demo’s samples applies in their neighbourhood and finds work', async ({
+  open,
+  people,
+}) => {
+  const collector = await people.signIn();
+  const page = await open(collector, '/', { at: TEST_PIN, theme: 'dark' });
+  await field(page, 'Your name').fill('Sample Carter');
+  await page.getByRole('radio', { name: /Collector/ }).click();
+  await button(page, 'Continue').click();
+  await addPhoto(page);
+  await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  await button(page, 'Use my location').click();
+  await button(page, 'Move to their neighbourhood').click();
+  await button(page, 'Send application').click();
+  await expect(text(page, 'You are being vetted')).toBeVisible();
+  await expectAccessible(page);
+
+  await (await people.operator()).post(`/admin/applications/${collector.id}/approve`);
+  await expect(button(page, /^Accept:/).first()).toBeVisible();
 });
 
 test('a revoked token signs out, and signing in again offers to keep the account', async ({
@@ -131,6 +156,9 @@ test('a suspended account sees only that', async ({ open, people }) => {
   const page = await open(resident, '/wallet');
   await expect(text(page, 'Your account is suspended')).toBeVisible();
   await expect(page.getByRole('navigation')).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, 'Sign out').click();
+  await expectAccessible(page);
 });
 
 test('Arabic runs right to left, and both it and the dark theme outlast a reload', async ({

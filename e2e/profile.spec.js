@@ -52,6 +52,7 @@ test('12.50 left in the wallet is shown before confirming deletion, and can be t
   await field(page, 'Account number').fill('+254 712 345678');
   await button(page, 'Save account').click();
   await button(page, 'Withdraw').click();
+  await expectAccessible(page);
   await button(sheet(page), 'Withdraw $12.50').click();
   await expect(text(page, '$0.00 in your wallet').first()).toBeVisible();
   expect((await collector.get('/wallet/transactions')).items[0]).toMatchObject({

@@ -6,15 +6,16 @@ import { useAction } from '../../hooks/useAction';
 import { usePagedList } from '../../hooks/useData';
 import { applicationList, approveApplication, rejectApplication } from '../../services/api/vetting';
 import {
+  Beside,
   Button,
   Callout,
   Card,
+  Fact,
   Header,
   ListRow,
   PagedList,
   Photo,
   ReasonSheet,
-  Row,
   Screen,
   Section,
 } from '../ui';
@@ -34,11 +35,13 @@ function Application({ application, onReject }) {
       <ListRow
         {...ROLE_LOOKS[role]}
         title={name}
-        subtitle={[t(`common.roles.${role}`), ...categories.map(format.category)].join(' · ')}
-        value={format.relative(submittedAt)}
+        subtitle={`${t(`common.roles.${role}`)} · ${format.relative(submittedAt)}`}
       />
+      {categories.length > 0 && (
+        <Fact icon="tag-outline" text={categories.map(format.category).join(' · ')} />
+      )}
       <Photo url={idPhotoUrl} label={t('account.application.id')} fit="contain" style={{ height: 140 }} />
-      <Row gap="sm">
+      <Beside gap="sm">
         <Button
           title={t('account.operator.reject')}
           label={t('account.operator.rejectName', { name })}
@@ -56,7 +59,7 @@ function Application({ application, onReject }) {
           needsNetwork
           onPress={approve.run}
         />
-      </Row>
+      </Beside>
     </Card>
   );
 }

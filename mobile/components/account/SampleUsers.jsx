@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { signIn } from '../../services/api/account';
 import { space } from '../../styles/theme';
 import { Card, IconDisc, Row, Section, Text } from '../ui';
@@ -16,6 +17,7 @@ const CONTACTS = {
 
 export function SampleUsers() {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const enter = useAction((role) => signIn({ contact: CONTACTS[role], code: DEMO_CODE }), { refresh: false });
 
   return (
@@ -28,7 +30,7 @@ export function SampleUsers() {
             selected={enter.isBusy && enter.input === role}
             onPress={() => enter.run(role)}
             gap="sm"
-            style={styles.sample}
+            style={[styles.sample, isCramped && styles.wide]}
           >
             <IconDisc {...ROLE_LOOKS[role]} size={36} />
             <Text variant="label" grow>
@@ -49,4 +51,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.md - 2,
   },
+  wide: { flexBasis: '100%' },
 });

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { requestCode, signIn } from '../../services/api/account';
-import { fonts } from '../../styles/theme';
 import { Button, Column, Row, Text, TextField } from '../ui';
-
-const CODE_STYLE = { textAlign: 'center', fontFamily: fonts.bold, fontSize: 26, letterSpacing: 8 };
+import { CodeField } from './CodeField';
 
 export function ContactForm({ value, onChange, onSent }) {
   const { t } = useTranslation();
@@ -80,16 +78,14 @@ export function CodeForm({ contact, onBack }) {
           {t(demo ? 'account.code.demo' : 'account.code.sent', { contact })}
         </Text>
       </Column>
-      <TextField
+      <CodeField
         label={t('account.code.label')}
         error={cause ?? verify.errorText}
         value={typed}
         onChangeText={type}
         onSubmitEditing={submit}
-        inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        style={CODE_STYLE}
       />
       <Button title={t('account.code.submit')} busy={verify.isBusy} needsNetwork onPress={submit} />
       <Row gap="none" justify="space-between" wrap>

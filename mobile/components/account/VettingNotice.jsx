@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat, useUser } from '../../context/AppContext';
-import { Button, Callout, Card, Column, IconDisc, Row, Text, Timeline } from '../ui';
+import { Beside, Button, Callout, Card, Column, IconDisc, Text, Timeline } from '../ui';
 
 // Where a collector's or provider's application stands. Draws nothing once it is approved.
 export function VettingNotice() {
@@ -14,7 +14,7 @@ export function VettingNotice() {
 
   return (
     <Card gap="lg">
-      <Row>
+      <Beside>
         <IconDisc
           icon={isRejected ? 'shield-alert-outline' : 'shield-search'}
           tone={isRejected ? 'danger' : 'warning'}
@@ -26,7 +26,7 @@ export function VettingNotice() {
             {t(`account.vetting.${profile.vetStatus}Text`)}
           </Text>
         </Column>
-      </Row>
+      </Beside>
       <Timeline
         steps={[
           { title: t('account.vetting.sent'), time: format.relative(profile.submittedAt), state: 'done' },

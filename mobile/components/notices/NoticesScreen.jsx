@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { usePagedList } from '../../hooks/useData';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { markNoticesRead, noticeList } from '../../services/api/notices';
 import { noticeLook, noticePath, noticeText } from '../../utils/notices';
 import { Card, Column, Header, Icon, IconDisc, PagedList, Pill, Row, Screen, Text } from '../ui';
@@ -11,6 +12,7 @@ import { Card, Column, Header, Icon, IconDisc, PagedList, Pill, Row, Screen, Tex
 function Notice({ notice }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const path = noticePath(notice.payload, useUser().role);
   // Opening the inbox marks everything read; what was new stays marked until it is left.
   const [isNew] = useState(!notice.readAt);
@@ -18,10 +20,10 @@ function Notice({ notice }) {
   return (
     <Card onPress={path && (() => router.navigate(path))}>
       <Row>
-        <IconDisc {...noticeLook(notice.type)} />
+        {!isCramped && <IconDisc {...noticeLook(notice.type)} />}
         <Column gap="xs" grow>
           <Text variant={isNew ? 'strong' : 'body'}>{noticeText(notice, { t, format })}</Text>
-          <Row gap="sm">
+          <Row gap="sm" wrap>
             {isNew && <Pill tone="lime" text={t('inbox.new')} />}
             <Text variant="small" color="muted">
               {format.relative(notice.createdAt)}

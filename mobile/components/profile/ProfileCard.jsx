@@ -4,60 +4,48 @@ import { useFormat, useUser } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
 import { impactRecord } from '../../services/api/impact';
 import { ROLE_LOOKS } from '../account/roleLooks';
-import { Avatar, Card, Column, Divider, Icon, Pill, Row, Stat, Text, Touchable } from '../ui';
+import { Avatar, Beside, Card, Column, Divider, Icon, Pill, Row, Text, Touchable } from '../ui';
+import { Figures } from '../wallet/Figures';
 
 const UNKNOWN = '–';
 
-function ResidentStats({ wallet }) {
+function ResidentFigures({ wallet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const impact = useRecord(impactRecord).data;
+  const pickups = impact ? format.number(impact.pickups) : UNKNOWN;
+  const points = wallet ? format.number(wallet.pointsBalance) : UNKNOWN;
+  const co2 = impact ? format.kg(impact.co2Kg, impact.co2Kg < 100 ? 1 : 0) : UNKNOWN;
   return (
-    <>
-      <Stat
-        icon="recycle"
-        label={t('impact.pickups')}
-        value={impact ? format.number(impact.pickups) : UNKNOWN}
-      />
-      <Stat
-        icon="star-four-points-outline"
-        tone="warning"
-        label={t('profile.stats.points')}
-        value={wallet ? format.number(wallet.pointsBalance) : UNKNOWN}
-      />
-      <Stat
-        icon="leaf"
-        tone="lime"
-        label={t('impact.co2')}
-        value={impact ? format.kg(impact.co2Kg, impact.co2Kg < 100 ? 1 : 0) : UNKNOWN}
-      />
-    </>
+    <Figures
+      items={[
+        { icon: 'recycle', label: t('impact.pickups'), value: pickups },
+        {
+          icon: 'star-four-points-outline',
+          tone: 'warning',
+          label: t('profile.stats.points'),
+          value: points,
+        },
+        { icon: 'leaf', tone: 'lime', label: t('impact.co2'), value: co2 },
+      ]}
+    />
   );
 }
 
-function WorkerStats({ wallet, profile: { ratingAvg, reviewCount } }) {
+function WorkerFigures({ wallet, profile: { ratingAvg, reviewCount } }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const balance = wallet ? format.money(wallet.cashBalanceMinor) : UNKNOWN;
+  const rating = reviewCount ? ratingAvg.toFixed(1) : UNKNOWN;
+  const reviews = format.number(reviewCount);
   return (
-    <>
-      <Stat
-        icon="wallet-outline"
-        label={t('profile.stats.balance')}
-        value={wallet ? format.money(wallet.cashBalanceMinor) : UNKNOWN}
-      />
-      <Stat
-        icon="star-outline"
-        tone="warning"
-        label={t('profile.stats.rating')}
-        value={reviewCount ? ratingAvg.toFixed(1) : UNKNOWN}
-      />
-      <Stat
-        icon="comment-text-outline"
-        tone="info"
-        label={t('profile.stats.reviews')}
-        value={format.number(reviewCount)}
-      />
-    </>
+    <Figures
+      items={[
+        { icon: 'wallet-outline', label: t('profile.stats.balance'), value: balance },
+        { icon: 'star-outline', tone: 'warning', label: t('profile.stats.rating'), value: rating },
+        { icon: 'comment-text-outline', tone: 'info', label: t('profile.stats.reviews'), value: reviews },
+      ]}
+    />
   );
 }
 
@@ -67,11 +55,13 @@ export function ProfileCard({ wallet }) {
   return (
     <Card gap="lg">
       <Touchable label={t('profile.edit.open', { name })} onPress={() => router.push('/settings/profile')}>
-        <Row>
+        <Beside>
           <Avatar name={name} url={avatarUrl} size={64} />
           <Column gap="xs" grow>
-            <Row gap="sm" justify="space-between">
-              <Text variant="heading">{name}</Text>
+            <Row gap="sm">
+              <Text variant="heading" grow numberOfLines={3}>
+                {name}
+              </Text>
               <Icon name="pencil-outline" color="primary" />
             </Row>
             <Text variant="small" color="muted" style={{ writingDirection: 'ltr' }}>
@@ -81,12 +71,10 @@ export function ProfileCard({ wallet }) {
               <Pill {...ROLE_LOOKS[role]} text={t(`common.roles.${role}`)} />
             </Row>
           </Column>
-        </Row>
+        </Beside>
       </Touchable>
       <Divider />
-      <Row gap="sm" align="flex-start">
-        {profile ? <WorkerStats wallet={wallet} profile={profile} /> : <ResidentStats wallet={wallet} />}
-      </Row>
+      {profile ? <WorkerFigures wallet={wallet} profile={profile} /> : <ResidentFigures wallet={wallet} />}
     </Card>
   );
 }

@@ -2,16 +2,25 @@ import { pointsToMinor } from '@greenstoop/core/money.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat, useUser } from '../../context/AppContext';
-import { Button, Card, Column, Divider, Row, Stat, Text } from '../ui';
+import { Beside, Button, Card, Column, Divider, Text } from '../ui';
+import { Figures } from './Figures';
 import { WithdrawButton } from './WithdrawButton';
 
-function Figure({ label, value }) {
+// More characters than this do not fit a small phone in the largest type.
+const LONGEST_FIGURE = 9;
+
+function Balance({ label, value }) {
   return (
     <Column gap="none" accessible>
       <Text color="muted" align="center">
         {label}
       </Text>
-      <Text variant="figure" color="primary" align="center">
+      <Text
+        variant={value.length > LONGEST_FIGURE ? 'display' : 'figure'}
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={1.1}
+      >
         {value}
       </Text>
     </Column>
@@ -27,23 +36,22 @@ export function BalanceCard({ wallet }) {
   if (useUser().role !== 'resident') {
     return (
       <Card>
-        <Figure {...cash} />
+        <Balance {...cash} />
         <WithdrawButton wallet={wallet} />
       </Card>
     );
   }
   return (
     <Card>
-      <Figure label={t('wallet.pointsBalance')} value={format.number(wallet.pointsBalance)} />
+      <Balance label={t('wallet.pointsBalance')} value={format.number(wallet.pointsBalance)} />
       <Divider />
-      <Row align="flex-start">
-        <Stat
-          label={t('wallet.worth')}
-          value={format.money(pointsToMinor(wallet.pointsBalance, minorDigits))}
-        />
-        <Stat {...cash} />
-      </Row>
-      <Row gap="sm" align="stretch">
+      <Figures
+        items={[
+          { label: t('wallet.worth'), value: format.money(pointsToMinor(wallet.pointsBalance, minorDigits)) },
+          cash,
+        ]}
+      />
+      <Beside gap="sm" align="stretch">
         <Button grow small title={t('rewards.cash.redeem')} onPress={() => router.push('/rewards')} />
         <Button
           grow
@@ -52,7 +60,7 @@ export function BalanceCard({ wallet }) {
           title={t('rewards.tabs.offers')}
           onPress={() => router.push('/rewards?tab=offers')}
         />
-      </Row>
+      </Beside>
     </Card>
   );
 }

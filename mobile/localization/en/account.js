@@ -73,8 +73,7 @@ export default {
   },
   operator: {
     command: 'Run the city from a terminal',
-    commandText:
-      'Vetting, cases, payouts and rates are managed with the greenstoop command. Start with “greenstoop --help”.',
+    commandText: 'Vetting, cases, payouts and rates are managed with the greenstoop command.',
     waiting: 'Waiting applications',
     empty: 'Nobody is waiting',
     emptyHint: 'Sign up as a new collector or provider in another window to try vetting.',
