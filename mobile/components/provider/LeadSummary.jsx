@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { JobDescription } from '../services/JobDescription';
 import { Button, Card, Column, Divider, Fact, Header } from '../ui';
-import { Distance } from './LeadCard';
+import { LeadFacts } from './LeadFacts';
 
 export function LeadHeader({ lead }) {
   const { t } = useTranslation();
   const format = useFormat();
-  return <Header title={t('provider.request')} subtitle={lead && format.category(lead.category)} />;
+  return <Header title={lead ? format.category(lead.category) : t('provider.request')} />;
 }
 
 export function LeadSummary({ lead }) {
@@ -21,10 +21,7 @@ export function LeadSummary({ lead }) {
       <Divider />
       <Column gap="sm">
         <Fact icon="calendar-clock-outline" color="text" text={t('provider.wanted', { window })} />
-        <Distance km={lead.distanceKm} />
-        {lead.status === 'open' && (
-          <Fact icon="timer-sand" text={t('services.closes', { when: format.relative(lead.expiresAt) })} />
-        )}
+        <LeadFacts lead={lead} />
       </Column>
     </Card>
   );

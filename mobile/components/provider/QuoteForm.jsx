@@ -1,14 +1,70 @@
 import { HOUR } from '@greenstoop/core/durations.js';
 import { limits } from '@greenstoop/core/limits.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useQuoteForm } from '../../hooks/useQuoteForm';
+import { fonts } from '../../styles/theme';
 import { ARRIVAL_SLOTS, slotStanding } from '../../utils/arrivalSlots';
 import { dayOf } from '../../utils/wallClock';
 import { WindowPicker } from '../services/WindowPicker';
-import { Button, Callout, Fact, Row, RowGroup, Screen, Stat, SwitchRow, TextField } from '../ui';
+import {
+  Button,
+  Callout,
+  Card,
+  Column,
+  Divider,
+  Fact,
+  Row,
+  RowGroup,
+  Screen,
+  SwitchRow,
+  Text,
+  TextField,
+} from '../ui';
+import { Figures } from '../wallet/Figures';
 import { LeadHeader, LeadSummary, RankingLink } from './LeadSummary';
+
+const PRICE_DIGITS = { fontFamily: fonts.bold, fontSize: 22 };
+
+function PriceCard({ form: { values, change, priced, priceError }, wasTried, inputRef }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <TextField
+        ref={inputRef}
+        label={t('provider.form.price')}
+        unit={format.currencySign}
+        inputMode="decimal"
+        maxLength={20}
+        maxFontSizeMultiplier={1.4}
+        style={PRICE_DIGITS}
+        hint={!priced && t('provider.form.priceHint')}
+        error={priceError === 'empty' ? wasTried && t('provider.form.priceMissing') : priceError}
+        value={values.price}
+        onChangeText={(price) => change({ price })}
+      />
+      {priced && (
+        <Column gap="sm" aria-live="polite">
+          <Figures
+            items={[
+              { label: t('provider.youReceive'), value: format.money(priced.priceMinor) },
+              { label: t('provider.theyPay'), value: format.money(priced.totalMinor) },
+            ]}
+          />
+          <Divider />
+          <Text variant="small" color="muted" align="center">
+            {t('provider.form.extras', {
+              fee: format.money(priced.feeMinor),
+              tax: format.money(priced.taxMinor),
+            })}
+          </Text>
+        </Column>
+      )}
+    </Card>
+  );
+}
 
 function ArrivalField({ lead, form: { values, change, fit, clash } }) {
   const { t } = useTranslation();
@@ -52,36 +108,37 @@ export function QuoteForm({ lead, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [wasTried, setTried] = useState(false);
+  const priceInput = useRef(null);
   const form = useQuoteForm(lead, {
     success: t(onClose ? 'provider.form.revised' : 'provider.form.sent'),
     onSent: () => onClose?.(),
   });
-  const { values, change, priced, priceError, send } = form;
+  const { values, change, priced, send } = form;
   const { windowStart, windowEnd } = values.window;
   const needsCare = form.clash || (form.fit && form.fit.kind !== 'inside');
-  const money = (name) => (priced ? format.money(priced[name]) : '–');
 
   function submit() {
     setTried(true);
     if (priced) send.run();
+    else priceInput.current?.focus();
   }
 
+  const window = format.window(windowStart, windowEnd);
+  const summary = priced
+    ? t('provider.form.summary', { total: format.money(priced.totalMinor), window })
+    : t('services.terms.arrival', { window });
+  const footNote = send.error
+    ? { icon: 'alert-circle-outline', color: 'danger', role: 'alert', text: send.errorText }
+    : {
+        icon: needsCare ? 'alert-outline' : 'clock-outline',
+        color: needsCare ? 'warning' : 'muted',
+        text: summary,
+      };
+  // One line and the button, so that a field stays in view between the header and the keyboard.
   const footer = (
     <>
-      {send.error && <Callout tone="danger" text={send.errorText} />}
-      {wasTried && !priced && (
-        <Fact icon="alert-circle-outline" color="danger" text={t('provider.form.checkPrice')} />
-      )}
       <Row justify="center">
-        <Fact
-          icon={needsCare ? 'alert-outline' : 'clock-outline'}
-          color={needsCare ? 'warning' : 'muted'}
-          text={t('services.terms.arrival', { window: format.window(windowStart, windowEnd) })}
-        />
-      </Row>
-      <Row aria-live="polite">
-        <Stat value={money('priceMinor')} label={t('provider.youReceive')} />
-        <Stat value={money('totalMinor')} label={t('provider.theyPay')} />
+        <Fact maxFontSizeMultiplier={1.3} {...footNote} />
       </Row>
       <Button
         title={t(onClose ? 'provider.form.resend' : 'provider.form.send')}
@@ -101,20 +158,7 @@ export function QuoteForm({ lead, onClose }) {
       <LeadSummary lead={lead} />
       {form.isReady && (
         <>
-          <TextField
-            label={t('provider.form.price')}
-            unit={format.currencySign}
-            inputMode="decimal"
-            maxLength={20}
-            hint={
-              priced
-                ? t('provider.form.extras', { fee: money('feeMinor'), tax: money('taxMinor') })
-                : t('provider.form.priceHint')
-            }
-            error={wasTried || priceError !== 'empty' ? priceError : undefined}
-            value={values.price}
-            onChangeText={(price) => change({ price })}
-          />
+          <PriceCard form={form} wasTried={wasTried} inputRef={priceInput} />
           <ArrivalField lead={lead} form={form} />
           <RowGroup>
             <SwitchRow

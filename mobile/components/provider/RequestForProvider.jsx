@@ -21,7 +21,6 @@ function Outcome({ lead }) {
   return (
     <>
       <Callout {...look} title={t(`provider.standing.${name}`)} text={t(`provider.outcome.${name}`)} />
-      <LeadSummary lead={lead} />
       {myQuote && (
         <Section title={t('provider.yourQuote')}>
           <Card>
@@ -31,6 +30,9 @@ function Outcome({ lead }) {
           </Card>
         </Section>
       )}
+      <Section title={t('provider.request')}>
+        <LeadSummary lead={lead} />
+      </Section>
       <RankingLink />
     </>
   );

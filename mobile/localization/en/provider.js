@@ -53,8 +53,8 @@ export default {
   form: {
     price: 'Your price',
     priceHint: 'A fixed price for the whole job. You keep all of it.',
-    extras: 'They also pay a {{fee}} platform fee and {{tax}} tax.',
-    checkPrice: 'Check your price above.',
+    extras: 'Their total includes a {{fee}} platform fee and {{tax}} tax.',
+    priceMissing: 'Enter your price for the whole job.',
     arrival: 'When will you arrive?',
     suits: 'Suits them',
     busy: 'Booked',
@@ -67,7 +67,9 @@ export default {
     clash: 'This clashes with a job that you are booked for: {{window}}.',
     note: 'Note to the customer',
     noteExample: 'What the price covers, and how long it takes',
+    summary: 'They pay {{total}} · {{window}}',
     send: 'Send quote',
+
     resend: 'Send revised quote',
     keep: 'Keep my quote as it was',
     sent: 'The customer has your quote',
