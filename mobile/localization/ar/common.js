@@ -1,13 +1,11 @@
 export default {
   appName: 'Greenstoop',
   back: 'رجوع',
-  cancel: 'إلغاء',
   checkFields: 'هناك ما ينقص. راجع الحقول المحددة.',
   close: 'إغلاق',
   continue: 'متابعة',
   dismiss: 'إخفاء',
   done: 'تم',
-  edit: 'تعديل',
   notNow: 'ليس الآن',
   remove: 'إزالة',
   retry: 'أعد المحاولة',

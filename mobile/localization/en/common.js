@@ -1,13 +1,11 @@
 export default {
   appName: 'Greenstoop',
   back: 'Back',
-  cancel: 'Cancel',
   checkFields: 'Something is missing. Check the marked fields.',
   close: 'Close',
   continue: 'Continue',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   notNow: 'Not now',
   remove: 'Remove',
   retry: 'Try again',
