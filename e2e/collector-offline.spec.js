@@ -39,11 +39,12 @@ test('check 10: offline completion', async ({ scene: { resident, pickup, code, p
   await travel(page);
   await typeCode(page, code);
   await expect(text(page, 'Type the code once more')).toBeVisible();
-  await typeCode(page, otherCode(code), 'Confirm code');
+  await typeCode(page, otherCode(code));
   await expect(text(page, 'The two codes differ.')).toBeVisible();
+  await expectAccessible(page);
   await typeCode(page, code);
   await expect(text(page, 'Type the code once more')).toBeVisible();
-  await typeCode(page, code, 'Confirm code');
+  await typeCode(page, code);
   await keyIn(page, '2.5');
   await button(page, 'Complete').click();
   await expect(text(page, SAVED)).toBeVisible();
@@ -97,6 +98,8 @@ test('cancelled in the middle of weighing: the weights can still be sent', async
   await keyIn(page, '2');
   await resident.post(`/pickups/${pickup.id}/cancel`);
   await setOffline(false);
+  await expect(button(page, 'Drop this job')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Finish weighing').click();
   await button(page, 'Complete').click();
   await expect(text(page, 'the operator has your weights')).toBeVisible();
@@ -111,6 +114,7 @@ test('wrong code at sync: the weights stay, and the code is entered again', asyn
 
   await button(page, /The saved code was wrong/).click();
   await expect(text(page, 'Your weights are kept.')).toBeVisible();
+  await expectAccessible(page);
   await typeCode(page, code);
   await expect(field(page, 'Plastic (PET) in kg')).toHaveValue('2.5');
   await button(page, 'Complete').click();

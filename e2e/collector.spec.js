@@ -101,14 +101,16 @@ test('setting off needs location, which is then shared until the job is given ba
 
   await page.context().setGeolocation({ latitude: 51.52, longitude: -0.13 });
   await page.context().grantPermissions(['geolocation']);
-  await button(page, 'Set off').click();
+  await button(sheet(page), 'Try again').click();
   await expect(heading(page, 'On the way')).toBeVisible();
   await page.context().setGeolocation({ latitude: 51.51, longitude: -0.13 });
   await expect
     .poll(async () => (await resident.attempt.get(`/pickups/${id}/position`)).body.lat, { timeout: 30_000 })
     .toBe(51.51);
+  await expectAccessible(page);
 
   await button(page, 'I can’t make it').click();
+  await expectAccessible(page);
   await button(sheet(page), 'Give it back').click();
   await expect(text(page, 'No active jobs')).toBeVisible();
   expect((await resident.get(`/pickups/${id}`)).status).toBe('requested');
@@ -132,8 +134,10 @@ test('weights survive a restart, a slip is asked about once, and materials come 
   await expectAccessible(page);
   await button(sheet(page), 'Change to 2.5 kg').click();
   await button(page, 'Leave out: Glass').click();
+  await expectAccessible(page);
   await button(sheet(page), 'Contaminated').click();
   await button(page, 'Add a material').click();
+  await expectAccessible(page);
   await button(sheet(page), /E-waste/).click();
   await field(page, 'E-waste in kg').fill('1,250');
   await expect(text(page, 'That could be read two ways.')).toBeVisible();
@@ -146,14 +150,28 @@ test('weights survive a restart, a slip is asked about once, and materials come 
   await expect(text(page, 'Left out: contaminated.')).toBeVisible();
 });
 
+test('with every material left out, the main action is to reject', async ({ open, people }) => {
+  const collector = await people.collector();
+  const { id, handoverCode } = await pickupAt('arrived', await people.resident(), collector);
+  const page = await open(collector, `/job/${id}`);
+  await typeCode(page, handoverCode);
+  await button(page, 'Leave out: Plastic (PET)').click();
+  await button(sheet(page), 'Contaminated').click();
+  await expect(button(page, 'Complete')).toHaveCount(0);
+  await button(page, 'Reject items').click();
+  await expect(heading(page, 'Reject this pickup?')).toBeVisible();
+});
+
 test('nobody home: the pickup is rejected and listed among past jobs', async ({ open, people }) => {
   const [resident, collector] = [await people.resident(), await people.collector()];
   const { id } = await pickupAt('arrived', resident, collector);
   const page = await open(collector, `/job/${id}`);
   await button(page, 'Reject items').click();
   await sheet(page).getByRole('radio', { name: 'Nobody home' }).click();
+  await expectAccessible(page);
   await button(sheet(page), 'Reject pickup').click();
   await expect(heading(page, 'Rejected')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Done').click();
   await tab(page, 'Jobs').click();
   await page.getByRole('radio', { name: 'Past' }).click();

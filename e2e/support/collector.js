@@ -8,15 +8,12 @@ export async function travel(page) {
   await expect(heading(page, 'At the door')).toBeVisible();
 }
 
-export async function typeCode(page, code, action = 'Check code') {
-  await field(page, /^(Handover code|Type the code once more)$/).fill(code);
-  await button(page, action).click();
-}
+export const typeCode = (page, code) => field(page, /^(Handover code|Type the code once more)$/).fill(code);
 
 export async function typeCodeTwice(page, code) {
   await typeCode(page, code);
   await expect(text(page, 'Type the code once more')).toBeVisible();
-  await typeCode(page, code, 'Confirm code');
+  await typeCode(page, code);
 }
 
 export async function keyIn(page, weight) {

@@ -22,7 +22,8 @@ async function verify(job, code) {
   }
 }
 
-// Takes the code at the door. Where the server cannot check it, a typed one must be typed twice.
+// Takes the code at the door, as soon as its sixth digit is typed.
+// Where the server cannot check it, a typed one must be typed twice.
 export function useHandoverCode(job) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
@@ -55,8 +56,8 @@ export function useHandoverCode(job) {
     },
   });
 
-  function submit() {
-    const { value: code, error: cause } = parseCode(typed);
+  function submit(text) {
+    const { value: code, error: cause } = parseCode(text);
     setError(cause);
     if (cause) return;
     if (!firstEntry) check.run({ code });
@@ -72,8 +73,9 @@ export function useHandoverCode(job) {
     type(text) {
       setTyped(text);
       setError(null);
+      if (parseCode(text).value) submit(text);
     },
-    submit,
+    submit: () => submit(typed),
     submitScanned: (code) => check.run({ code, isScanned: true }),
   };
 }

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { space } from '../styles/theme';
 
-// Scrolls just enough to show the child named `key`. Spread `scrollProps` on the ScrollView, and give each
-// of its children `onLayoutOf(its key)`.
+// Scrolls just enough to show the child named `key`. Spread `scrollProps` on the ScrollView, and have
+// each of its children call `onChildLayout(its key, event)`.
 export function useKeptInView(key) {
   const ref = useRef(null);
   const seen = useRef({ top: 0, height: 0, children: {} });
@@ -26,11 +26,9 @@ export function useKeptInView(key) {
         reveal();
       },
     },
-    onLayoutOf:
-      (childKey) =>
-      ({ nativeEvent }) => {
-        seen.current.children[childKey] = nativeEvent.layout;
-        if (childKey === key) reveal();
-      },
+    onChildLayout(childKey, { nativeEvent }) {
+      seen.current.children[childKey] = nativeEvent.layout;
+      if (childKey === key) reveal();
+    },
   };
 }

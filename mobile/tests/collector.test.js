@@ -15,10 +15,7 @@ const see = async (words) => expect(await screen.findByText(words)).toBeOnTheScr
 const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 const pointsOf = async (resident) => (await resident.get('/wallet')).pointsBalance;
 
-async function enterCode(code, field = 'Handover code', action = 'Check code') {
-  await type(field, code);
-  await press(action);
-}
+const enterCode = (code, field = 'Handover code') => type(field, code);
 
 async function weighAndComplete() {
   for (const key of ['2', 'Decimal point', '5', 'Complete']) await press(key);
@@ -80,7 +77,7 @@ test('a job done offline is stored, and sent when the connection returns', async
   await press('Set off');
   await press('Mark arrived');
   await enterCode(code);
-  await enterCode(code, 'Type the code once more', 'Confirm code');
+  await enterCode(code, 'Type the code once more');
   await weighAndComplete();
   await see(SAVED);
   const { steps } = await readStored(`user:${collector.id}:outbox:${id}`);

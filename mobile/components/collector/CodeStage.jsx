@@ -3,18 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useHandoverCode } from '../../hooks/useHandoverCode';
 import { CODE_PROBLEMS } from '../../services/outbox';
 import { toast } from '../../services/toast';
-import { fonts } from '../../styles/theme';
-import { Button, Callout, Card, Screen, TextField } from '../ui';
+import { CodeField } from '../account/CodeField';
+import { Button, Callout, Card, Column, Screen, Text } from '../ui';
 import { Doorstep, ResidentRow, StageHeader, SyncNote } from './JobParts';
 import { problemTitle } from './problemText';
-
-const LARGE_DIGITS = {
-  fontFamily: fonts.bold,
-  fontSize: 30,
-  letterSpacing: 6,
-  textAlign: 'center',
-  writingDirection: 'ltr',
-};
 
 function CodeNote({ job, entry }) {
   const { t } = useTranslation();
@@ -53,7 +45,6 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
     code.submitScanned(value);
   }
 
-  const busy = code.isBusy || isFinishing;
   const footer = camera ? (
     <Button
       title={t('collector.code.typeInstead')}
@@ -61,19 +52,18 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
       icon="dialpad"
       onPress={() => setCamera(null)}
     />
-  ) : code.typed || code.isRepeating ? (
-    <Button
-      title={t(code.isRepeating ? 'collector.code.confirm' : 'collector.code.check')}
-      busy={busy}
-      onPress={code.submit}
-    />
   ) : (
-    <Button title={t('collector.code.scan')} icon="qrcode-scan" busy={busy} onPress={openCamera} />
+    <Button
+      title={t('collector.code.scan')}
+      icon="qrcode-scan"
+      busy={code.isBusy || isFinishing}
+      onPress={openCamera}
+    />
   );
 
   return (
     <Screen
-      header={<StageHeader job={job} stage="code" title={t('collector.code.title')} />}
+      header={<StageHeader stage="code" title={t('collector.code.title')} />}
       footer={footer}
       onRefresh={query.refetch}
     >
@@ -82,18 +72,14 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
         <camera.Scanner jobId={job.id} onCode={takeScan} onUnavailable={giveUpCamera} />
       ) : (
         <Card>
-          <TextField
+          <CodeField
             label={t(code.isRepeating ? 'collector.code.again' : 'collector.code.label')}
             hint={t(code.isRepeating ? 'collector.code.againText' : 'collector.code.hint')}
             error={code.error}
             value={code.typed}
             onChangeText={code.type}
             onSubmitEditing={code.submit}
-            inputMode="numeric"
             autoComplete="off"
-            maxLength={12}
-            placeholder="––––––"
-            style={LARGE_DIGITS}
           />
         </Card>
       )}
@@ -101,7 +87,12 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
         <Doorstep job={job} />
         <ResidentRow job={job} />
       </Card>
-      <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />
+      <Column gap="none">
+        <Text variant="small" color="muted" align="center">
+          {t('collector.reject.when')}
+        </Text>
+        <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />
+      </Column>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { SECOND } from '@greenstoop/core/durations.js';
+import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,7 @@ function ActiveCard({ job, entry }) {
 function ActiveJobs() {
   const { t } = useTranslation();
   const query = useRecord(activeJobList, { pollMs: 15 * SECOND });
-  const entries = useOutbox() ?? {};
+  const entries = useOutbox(useIsFocused()) ?? {};
   const listed = query.data?.items ?? [];
   // Work in hand comes first, also where the server no longer lists its job.
   const inHand = Object.values(entries).map(({ job }) => listed.find(({ id }) => id === job.id) ?? job);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useOnline } from '../../hooks/useOnline';
 import { dial } from '../../services/reach';
 import { accessNotes } from '../addresses/addressText';
@@ -7,17 +7,13 @@ import { Avatar, Callout, Column, Fact, Header, IconButton, Photo, Row, Text } f
 import { problemTitle } from './problemText';
 
 const STEPS = ['travel', 'code', 'weigh'];
+// In title type, a longer street line would fill the screen.
+const LONGEST_TITLE = 50;
 
-export function StageHeader({ job, stage, title }) {
+export function StageHeader({ stage, ...header }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <Header
-      title={title}
-      subtitle={job.slotStart ? format.window(job.slotStart, job.slotEnd) : t('collector.wantedNow')}
-      steps={{ names: STEPS.map((step) => t(`collector.steps.${step}`)), current: STEPS.indexOf(stage) }}
-    />
-  );
+  const names = STEPS.map((step) => t(`collector.steps.${step}`));
+  return <Header steps={{ names, current: STEPS.indexOf(stage) }} {...header} />;
 }
 
 // What the phone has not been able to tell the server, or what the server said to it.
@@ -36,7 +32,7 @@ export function Doorstep({ job: { address } }) {
   const notes = accessNotes(address, t);
   return (
     <Column gap="xxs">
-      <Text variant="title" selectable>
+      <Text variant={address.line.length > LONGEST_TITLE ? 'strong' : 'title'} selectable>
         {address.line}
       </Text>
       {notes ? <Text color="muted">{notes}</Text> : null}
@@ -46,13 +42,14 @@ export function Doorstep({ job: { address } }) {
 
 export function ResidentRow({ job: { resident, note, photoUrl }, showsPhoto }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <>
       <Row>
-        <Avatar name={resident.name} />
+        {!isCramped && <Avatar name={resident.name} />}
         <Column gap="none" grow>
           <Text variant="strong">{resident.name}</Text>
-          <Text variant="small" color="muted" selectable>
+          <Text variant="small" color="muted" selectable maxFontSizeMultiplier={1.6}>
             {resident.phone ? `\u2066${resident.phone}\u2069` : t('collector.noPhone')}
           </Text>
         </Column>

@@ -1,13 +1,33 @@
 import { REJECT_REASONS } from '@greenstoop/core/pickup-states.js';
+import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { giveJobBack } from '../../services/api/jobs';
 import { refreshData } from '../../services/cache';
 import { forgetJob } from '../../services/outbox';
 import { toast } from '../../services/toast';
 import { goBack } from '../../utils/navigation';
-import { ConfirmSheet, ReasonSheet } from '../ui';
+import { Button, ConfirmSheet, ReasonSheet } from '../ui';
+
+export function LocationSheet({ onRetry, ...sheet }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      needsNetwork={false}
+      title={t('collector.travel.noLocation')}
+      text={t('collector.travel.locationNeeded')}
+      confirmTitle={t('common.retry')}
+      onConfirm={onRetry}
+      {...sheet}
+    >
+      {Platform.OS !== 'web' && (
+        <Button variant="outline" title={t('collector.openSettings')} onPress={openSettings} />
+      )}
+    </ConfirmSheet>
+  );
+}
 
 export function RejectSheet({ onReject, ...sheet }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { Column, IconDisc, Row, Text } from '../ui';
+import { useIsCramped } from '../../hooks/useIsCramped';
+import { Beside, Column, IconDisc, Row, Text } from '../ui';
 
 export const whenText = (job, { t, format }) =>
   job.slotStart ? format.window(job.slotStart, job.slotEnd) : t('collector.now');
@@ -13,9 +14,13 @@ export function JobHead({ job, title, detail }) {
     ? { icon: 'calendar-clock-outline', tone: 'info' }
     : { icon: 'flash-outline', tone: 'lime' };
   const isUnpaid = job.endedAt && !job.receipt;
+  const isCramped = useIsCramped();
+  const Pay = isCramped ? Row : Column;
   return (
-    <Row>
-      <IconDisc {...(job.endedAt ? { icon: 'recycle', tone: isUnpaid ? 'neutral' : 'brand' } : look)} />
+    <Beside gap={isCramped ? 'xs' : 'md'}>
+      {!isCramped && (
+        <IconDisc {...(job.endedAt ? { icon: 'recycle', tone: isUnpaid ? 'neutral' : 'brand' } : look)} />
+      )}
       <Column gap="none" grow>
         <Text variant="strong">{title ?? whenText(job, { t, format })}</Text>
         <Text variant="small" color="muted" numberOfLines={2}>
@@ -23,15 +28,15 @@ export function JobHead({ job, title, detail }) {
         </Text>
       </Column>
       {!isUnpaid && (
-        <Column gap="none" align="flex-end">
+        <Pay gap={isCramped ? 'sm' : 'none'} align={isCramped ? 'baseline' : 'flex-end'}>
           <Text variant="heading" color="brand">
             {format.money((job.receipt ?? job.estimate).feeMinor)}
           </Text>
           <Text variant="caption" color="muted">
             {t(job.receipt ? 'collector.earned' : 'collector.estimatedFee')}
           </Text>
-        </Column>
+        </Pay>
       )}
-    </Row>
+    </Beside>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsRtl } from '../../hooks/useIsRtl';
@@ -14,7 +15,7 @@ const ROWS = [
 const SHARE_OF_WINDOW = 0.066;
 
 // The phone's own keyboard may lack a decimal point, and would cover the totals.
-export function Keypad({ onKey }) {
+export const Keypad = memo(function Keypad({ onKey }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRtl = useIsRtl();
@@ -52,7 +53,7 @@ export function Keypad({ onKey }) {
       ))}
     </Directed>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   // Digits run left to right in Arabic too, so erasing still goes leftward.

@@ -11,9 +11,11 @@ import {
   Button,
   Callout,
   Card,
+  Column,
   Divider,
   EmptyState,
   Header,
+  IconDisc,
   Row,
   Screen,
   Stars,
@@ -21,7 +23,7 @@ import {
   ValueRow,
 } from '../ui';
 import { problemTitle } from './problemText';
-import { Totals } from './WeighStage';
+import { Totals } from './Totals';
 
 const doneButton = (t, onPress = goBack) => <Button title={t('common.done')} onPress={onPress} />;
 
@@ -70,15 +72,19 @@ function Completed({ job }) {
   const format = useFormat();
   return (
     <>
-      <Callout
-        tone="brand"
-        title={t('collector.ended.earned', { fee: format.money(job.receipt.feeMinor) })}
-        text={t('collector.ended.residentGot', { points: format.points(job.receipt.points) })}
-      />
+      <Column gap="xs" align="center" role="status">
+        <IconDisc icon="check-bold" tone="lime" size={64} />
+        <Text variant="display" color="brand" align="center">
+          {t('collector.ended.earned', { fee: format.money(job.receipt.feeMinor) })}
+        </Text>
+        <Text color="muted" align="center">
+          {t('collector.ended.residentGot', { points: format.points(job.receipt.points) })}
+        </Text>
+      </Column>
       {job.contestStatus === 'open' && <Callout tone="warning" text={t('collector.ended.contested')} />}
       {job.stars && (
         <Card>
-          <Row justify="space-between">
+          <Row justify="space-between" wrap>
             <Text color="muted">{t('collector.ended.rating')}</Text>
             <Stars value={job.stars} size={20} />
           </Row>
@@ -106,12 +112,20 @@ export function EndedStage({ job, entry, query }) {
       {job.receipt ? (
         <Completed job={job} />
       ) : (
-        <EmptyState
-          icon="close-circle-outline"
-          tone="neutral"
-          title={t(`collector.reasons.${job.cancelReason}`)}
-          hint={job.reasonNote ?? t('collector.ended.residentTold')}
-        />
+        <>
+          <EmptyState
+            icon="close-circle-outline"
+            tone="neutral"
+            title={t('collector.ended.notCollected')}
+            hint={t('collector.ended.residentTold')}
+          />
+          <Callout
+            tone="neutral"
+            icon="message-text-outline"
+            title={t(`collector.reasons.${job.cancelReason}`)}
+            text={job.reasonNote}
+          />
+        </>
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { QUEUE_RADIUS_KM } from '@greenstoop/core/pickup-states.js';
+import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
@@ -97,7 +98,7 @@ function OpenQueue() {
   const { t } = useTranslation();
   const radius = useFormat().distance(QUEUE_RADIUS_KM);
   const { query, origin, fallback, choose } = useQueue();
-  const entries = useOutbox() ?? {};
+  const entries = useOutbox(useIsFocused()) ?? {};
   const unsent = Object.values(entries).filter(({ steps, problem }) => steps.length || problem);
   // CollectorWork keeps this list fresh.
   const inHand = jobInHand(useRecord(activeJobList, { enabled: false }).data?.items ?? [], entries);

@@ -1,6 +1,5 @@
-import { openSettings } from 'expo-linking';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { useLocation } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
@@ -10,50 +9,35 @@ import { queueStep } from '../../services/outboxSender';
 import { openDirections } from '../../services/reach';
 import { PinMap } from '../map/PinMap';
 import { MaterialMix } from '../pickup/MaterialMix';
-import { Button, Callout, Card, Divider, Fact, Screen, ValueRow } from '../ui';
+import { Button, Card, Divider, Fact, Screen, ValueRow } from '../ui';
 import { Doorstep, ResidentRow, StageHeader, SyncNote } from './JobParts';
+import { LocationSheet } from './JobSheets';
 
 function takeStep(job, action, body) {
   haptics.success();
   queueStep(job, action, { ...body, at: new Date(serverNow()).toISOString() });
 }
 
-function SetOff({ job, location: { status, locate } }) {
+// Pinned above the button, so it grows less than text that scrolls.
+const FootNote = (props) => <Fact maxFontSizeMultiplier={1.3} {...props} />;
+
+function SetOff({ job, busy, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isTooEarly = useNow() < Date.parse(job.setOffFrom);
-
-  async function setOff() {
-    const position = await locate();
-    if (position) takeStep(job, 'set_off', position);
-  }
-
   const when = (iso) => (iso.startsWith(format.today()) ? format.time(iso) : format.dateTime(iso));
   const timing = isTooEarly
     ? t('collector.travel.notBefore', { time: when(job.setOffFrom) })
     : job.deadline && t('collector.travel.startBy', { time: when(job.deadline.at) });
   return (
     <>
-      {['denied', 'unavailable'].includes(status) ? (
-        <Callout
-          tone="danger"
-          icon="crosshairs-off"
-          title={t(`collector.travel.${status}`)}
-          text={t('collector.travel.locationNeeded')}
-        >
-          {Platform.OS !== 'web' && (
-            <Button small variant="outline" title={t('collector.openSettings')} onPress={openSettings} />
-          )}
-        </Callout>
-      ) : (
-        timing && <Fact icon="clock-outline" text={timing} />
-      )}
+      {timing && <FootNote icon="clock-outline" text={timing} />}
       <Button
         title={t('collector.travel.setOff')}
         icon="truck-fast-outline"
-        busy={status === 'locating'}
+        busy={busy}
         disabled={isTooEarly}
-        onPress={setOff}
+        onPress={onPress}
       />
     </>
   );
@@ -63,6 +47,8 @@ export function TravelStage({ job, entry, status, query, onGiveBack }) {
   const { t } = useTranslation();
   const format = useFormat();
   const location = useLocation();
+  const [isAskingForLocation, setAskingForLocation] = useState(false);
+  const isLocating = location.status === 'locating';
   const isOnTheWay = status === 'en_route';
   const { address, estimate } = job;
   const markers = [
@@ -72,9 +58,15 @@ export function TravelStage({ job, entry, status, query, onGiveBack }) {
       : []),
   ];
 
+  async function setOff() {
+    const position = await location.locate();
+    setAskingForLocation(!position);
+    if (position) takeStep(job, 'set_off', position);
+  }
+
   const footer = isOnTheWay ? (
     <>
-      <Fact icon="crosshairs-gps" text={t('collector.travel.sharing')} />
+      <FootNote icon="crosshairs-gps" text={t('collector.travel.sharing')} />
       <Button
         title={t('collector.travel.arrive')}
         icon="map-marker-check-outline"
@@ -82,26 +74,27 @@ export function TravelStage({ job, entry, status, query, onGiveBack }) {
       />
     </>
   ) : (
-    <SetOff job={job} location={location} />
+    <SetOff job={job} busy={isLocating} onPress={setOff} />
   );
   const title = t(isOnTheWay ? 'collector.travel.onTheWay' : 'collector.travel.accepted');
+  const subtitle = job.slotStart ? format.window(job.slotStart, job.slotEnd) : t('collector.wantedNow');
 
   return (
     <Screen
-      header={<StageHeader job={job} stage="travel" title={title} />}
+      header={<StageHeader stage="travel" title={title} subtitle={subtitle} />}
       footer={footer}
       onRefresh={query.refetch}
     >
       <SyncNote job={job} entry={entry} />
       <Card>
         <Doorstep job={job} />
-        <PinMap markers={markers} height={150} />
         <Button
           title={t('collector.travel.navigate')}
           icon="navigation-variant-outline"
           variant="tinted"
           onPress={() => openDirections(address)}
         />
+        <PinMap markers={markers} height={150} />
       </Card>
       <Card>
         <ResidentRow job={job} showsPhoto />
@@ -118,6 +111,12 @@ export function TravelStage({ job, entry, status, query, onGiveBack }) {
         variant="dangerPlain"
         needsNetwork
         onPress={onGiveBack}
+      />
+      <LocationSheet
+        visible={isAskingForLocation}
+        busy={isLocating}
+        onRetry={setOff}
+        onClose={() => setAskingForLocation(false)}
       />
     </Screen>
   );

@@ -1,16 +1,19 @@
 import { toKg } from '@greenstoop/core/weights.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useConfig, useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useKeptInView } from '../../hooks/useKeptInView';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { serverNow } from '../../services/api/config';
 import { changeDoor } from '../../services/outbox';
 import { space } from '../../styles/theme';
 import { afterKey, itemsOf, readWeights } from '../../utils/weighing';
-import { Button, Header, Row, Screen, Stat } from '../ui';
+import { Button, Header, Screen } from '../ui';
 import { SyncNote } from './JobParts';
 import { Keypad } from './Keypad';
+import { Totals } from './Totals';
 import { AddMaterialSheet, DoubtSheet, LeaveOutSheet } from './WeighSheets';
 import { WeightRow } from './WeightRow';
 
@@ -23,21 +26,30 @@ const changeWeight = (job, materialCode, change) =>
     return { weights: Object.fromEntries(Object.entries(changed).filter(([, typed]) => typed)) };
   });
 
-export function Totals({ kg, points, feeMinor }) {
+// What is beneath the materials. Each shows if it has a handler.
+const OtherActions = memo(function OtherActions({ onAdd, onChangeCode, onReject }) {
   const { t } = useTranslation();
-  const format = useFormat();
   return (
-    <Row align="flex-start" gap="xs">
-      <Stat value={format.kg(kg)} label={t('collector.weigh.total')} />
-      <Stat value={format.number(points)} label={t('collector.weigh.points')} />
-      <Stat value={format.money(feeMinor)} label={t('collector.weigh.fee')} />
-    </Row>
+    <>
+      {onAdd && <Button title={t('collector.weigh.add')} icon="plus" variant="outline" onPress={onAdd} />}
+      {onChangeCode && (
+        <Button title={t('collector.weigh.changeCode')} variant="plain" onPress={onChangeCode} />
+      )}
+      {onReject && <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />}
+    </>
   );
-}
+});
+
+const WeighHeader = memo(function WeighHeader({ isCodeChecked }) {
+  const { t } = useTranslation();
+  const subtitle = t(isCodeChecked ? 'collector.weigh.codeChecked' : 'collector.weigh.codeSaved');
+  return <Header title={t('collector.weigh.title')} subtitle={subtitle} />;
+});
 
 export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const { door } = entry;
   const { lines, ...totals } = readWeights(job, door.weights, useConfig().minorDigits);
   const [selectedCode, setSelectedCode] = useState(
@@ -49,13 +61,29 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
   const selected = lines.find(({ materialCode }) => materialCode === selectedCode) ?? lines[0];
   const next = lines.find((line) => !line.isDone && line !== selected);
   const addable = job.rates.filter(({ code }) => !lines.some(({ materialCode }) => materialCode === code));
+  const isAllLeftOut = !loss && lines.every((line) => line.leftOutReason);
   const sheetProps = (name) => ({
     visible: sheet.name === name,
     line: sheet.line,
     onClose: () => setSheet({ line: sheet.line }),
   });
 
-  const { scrollProps, onLayoutOf } = useKeptInView(selected.materialCode);
+  const { scrollProps, onChildLayout } = useKeptInView(selected.materialCode);
+  const rowHandlers = {
+    onSelect: setSelectedCode,
+    onLayout: useStableHandler(onChildLayout),
+    onType: useStableHandler((code, text) => changeWeight(job, code, () => ({ text }))),
+    onLeaveOut: useStableHandler((line) =>
+      line.estimate ? setSheet({ name: 'leaveOut', line }) : changeWeight(job, line.materialCode, () => null),
+    ),
+  };
+  const pressKey = useStableHandler((key) => {
+    if (!isFinishing)
+      changeWeight(job, selected.materialCode, ({ text = '' }) => ({ text: afterKey(text, key) }));
+  });
+  const add = useStableHandler(() => setSheet({ ...sheet, name: 'add' }));
+  const changeCode = useStableHandler(() => changeDoor(job, () => ({ code: null })));
+  const reject = useStableHandler(onReject);
 
   function answerSheet(materialCode, typed, thenSelect) {
     changeWeight(job, materialCode, () => typed);
@@ -78,35 +106,29 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
 
   const footer = (
     <>
-      <Totals {...totals} />
-      <Keypad
-        onKey={(key) =>
-          isFinishing ||
-          changeWeight(job, selected.materialCode, ({ text = '' }) => ({ text: afterKey(text, key) }))
-        }
-      />
-      <Button
-        title={
-          next
-            ? t('collector.weigh.next', { material: format.material(next.materialCode) })
-            : t('collector.weigh.complete')
-        }
-        variant={next ? 'tinted' : 'primary'}
-        icon={next ? 'arrow-down' : 'check'}
-        busy={isFinishing}
-        disabled={!selected.isDone || (!next && totals.kg === 0)}
-        onPress={proceed}
-      />
+      {!isCramped && <Totals {...totals} />}
+      <Keypad onKey={pressKey} />
+      {isAllLeftOut ? (
+        <Button title={t('collector.reject.action')} variant="danger" busy={isFinishing} onPress={onReject} />
+      ) : (
+        <Button
+          title={
+            next
+              ? t('collector.weigh.next', { material: format.material(next.materialCode) })
+              : t('collector.weigh.complete')
+          }
+          variant={next ? 'tinted' : 'primary'}
+          icon={next ? 'arrow-down' : 'check'}
+          busy={isFinishing}
+          disabled={!selected.isDone || (!next && totals.kg === 0)}
+          onPress={proceed}
+        />
+      )}
     </>
   );
-  const subtitle = t(door.isCodeChecked ? 'collector.weigh.codeChecked' : 'collector.weigh.codeSaved');
 
   return (
-    <Screen
-      header={<Header title={t('collector.weigh.title')} subtitle={subtitle} />}
-      footer={footer}
-      scroll={false}
-    >
+    <Screen header={<WeighHeader isCodeChecked={door.isCodeChecked} />} footer={footer} scroll={false}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -117,35 +139,18 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
         {lines.map((line) => (
           <WeightRow
             key={line.materialCode}
-            line={line}
+            {...line}
             maxKg={job.maxKg}
             isSelected={line === selected}
-            onSelect={() => setSelectedCode(line.materialCode)}
-            onType={(text) => changeWeight(job, line.materialCode, () => ({ text }))}
-            onLeaveOut={() =>
-              line.estimate
-                ? setSheet({ name: 'leaveOut', line })
-                : changeWeight(job, line.materialCode, () => null)
-            }
-            onLayout={onLayoutOf(line.materialCode)}
+            {...rowHandlers}
           />
         ))}
-        {addable.length > 0 && (
-          <Button
-            title={t('collector.weigh.add')}
-            icon="plus"
-            variant="outline"
-            onPress={() => setSheet({ ...sheet, name: 'add' })}
-          />
-        )}
-        {!door.isCodeChecked && !loss && (
-          <Button
-            title={t('collector.weigh.changeCode')}
-            variant="plain"
-            onPress={() => changeDoor(job, () => ({ code: null }))}
-          />
-        )}
-        {!loss && <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />}
+        {isCramped && <Totals {...totals} />}
+        <OtherActions
+          onAdd={addable.length > 0 && add}
+          onChangeCode={!door.isCodeChecked && !loss && changeCode}
+          onReject={!loss && !isAllLeftOut && reject}
+        />
       </ScrollView>
 
       <AddMaterialSheet

@@ -1,13 +1,16 @@
 import { toKg } from '@greenstoop/core/weights.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, TextInput, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../context/AppContext';
-import { fonts, radius, space, themedStyles, useTheme } from '../../styles/theme';
+import { fonts, radius, space, themedStyles, TOUCH_SIZE, useTheme } from '../../styles/theme';
 import { materialLook } from '../../utils/catalogue';
-import { Button, Card, Column, IconDisc, Row, Text } from '../ui';
+import { Card, Column, IconDisc, Row, Text, Touchable } from '../ui';
 
 // Narrower than this, the material's name needs the icon's room.
 const WIDTH_FOR_ICON = 360;
+// A whole row must fit above the keypad, whatever the text size.
+const MOST_GROWTH = 1.3;
 
 // What the line is worth, or why not: { text, color }.
 function remarkOn(line, maxKg, { t, format }) {
@@ -29,24 +32,41 @@ function remarkOn(line, maxKg, { t, format }) {
 }
 
 // The field takes a real keyboard and pasting too, but leaves the phone's keyboard closed.
-export function WeightRow({ line, maxKg, isSelected, onSelect, onType, onLeaveOut, onLayout }) {
+// It takes a line's fields one by one, so that a key redraws only the row that it changes.
+export const WeightRow = memo(function WeightRow({
+  maxKg,
+  isSelected,
+  onSelect,
+  onType,
+  onLeaveOut,
+  onLayout,
+  ...line
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const name = format.material(line.materialCode);
+  const code = line.materialCode;
+  const name = format.material(code);
   const remark = remarkOn(line, maxKg, { t, format });
   const removal = line.estimate ? t('collector.weigh.leaveOut') : t('common.remove');
 
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={onSelect} onLayout={onLayout}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onSelect(code)}
+      onLayout={(event) => onLayout(code, event)}
+    >
       <Card selected={isSelected} gap="none" style={styles.card}>
         <Row>
-          {width / fontScale >= WIDTH_FOR_ICON && <IconDisc {...materialLook(line.materialCode)} size={40} />}
+          {width / fontScale >= WIDTH_FOR_ICON && <IconDisc {...materialLook(code)} size={40} />}
           <Column gap="none" grow>
-            <Text variant="strong">{name}</Text>
-            <Text variant="small" color="muted">
+            <Text variant="strong" maxFontSizeMultiplier={MOST_GROWTH}>
+              {name}
+            </Text>
+            <Text variant="small" color="muted" maxFontSizeMultiplier={MOST_GROWTH}>
               {line.estimate
                 ? t('collector.weigh.estimate', { kg: format.kg(toKg(line.estimate)) })
                 : t('collector.weigh.added')}
@@ -64,8 +84,8 @@ export function WeightRow({ line, maxKg, isSelected, onSelect, onType, onLeaveOu
               caretHidden={Platform.OS !== 'web'}
               maxLength={12}
               maxFontSizeMultiplier={1.2}
-              onFocus={onSelect}
-              onChangeText={onType}
+              onFocus={() => onSelect(code)}
+              onChangeText={(text) => onType(code, text)}
               style={styles.input}
             />
             <Text variant="label" color="muted" maxFontSizeMultiplier={1.2} style={styles.unit}>
@@ -74,24 +94,26 @@ export function WeightRow({ line, maxKg, isSelected, onSelect, onType, onLeaveOu
           </Row>
         </Row>
         <Row justify="space-between" style={styles.foot}>
-          <Text variant="label" color={remark.color} role={line.error ? 'alert' : undefined}>
+          <Text
+            variant="label"
+            color={remark.color}
+            maxFontSizeMultiplier={MOST_GROWTH}
+            role={line.error ? 'alert' : undefined}
+          >
             {remark.text}
           </Text>
           {!line.leftOutReason && (
-            <Button
-              small
-              variant="plain"
-              title={removal}
-              label={`${removal}: ${name}`}
-              style={styles.removal}
-              onPress={onLeaveOut}
-            />
+            <Touchable label={`${removal}: ${name}`} style={styles.removal} onPress={() => onLeaveOut(line)}>
+              <Text variant="label" color="primary" maxFontSizeMultiplier={MOST_GROWTH}>
+                {removal}
+              </Text>
+            </Touchable>
           )}
         </Row>
       </Card>
     </Pressable>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, tones }) => ({
   card: { padding: space.md, paddingBottom: 0 },
@@ -110,6 +132,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     ...Platform.select({ web: { outlineStyle: 'none' } }),
   },
   unit: { flexShrink: 0 },
-  foot: { minHeight: 44, paddingStart: space.xs },
-  removal: { marginEnd: -space.sm },
+  foot: { minHeight: TOUCH_SIZE, paddingStart: space.xs },
+  removal: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingStart: space.md, paddingEnd: space.xs },
 }));

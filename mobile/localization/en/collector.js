@@ -1,7 +1,7 @@
 export default {
   job: 'Job',
   now: 'Now',
-  wantedNow: 'Wanted as soon as possible',
+  wantedNow: 'Wanted now',
   open: 'Open',
   earned: 'earned',
   estimatedFee: 'est. fee',
@@ -47,10 +47,9 @@ export default {
     setOff: 'Set off',
     notBefore: 'You can set off from {{time}}.',
     startBy: 'Set off by {{time}} to keep this job.',
-    denied: 'Turn on location to set off',
-    unavailable: 'Your position could not be found',
+    noLocation: 'Turn on location to set off',
     locationNeeded:
-      'The resident sees you coming until you arrive. Allow location for Greenstoop, then try again.',
+      'The resident sees you coming until you arrive. Allow location for Greenstoop. If it is allowed, try again outdoors.',
     sharing: 'The resident sees your position while this app is open.',
     arrive: 'Mark arrived',
   },
@@ -67,8 +66,6 @@ export default {
     label: 'Handover code',
     hint: 'Scan the QR on the resident’s phone, or type its six digits.',
     scan: 'Scan QR code',
-    check: 'Check code',
-    confirm: 'Confirm code',
     typeInstead: 'Type the code',
     again: 'Type the code once more',
     againText: 'It cannot be checked without a signal, so a second entry catches a slip.',
@@ -117,6 +114,7 @@ export default {
     keep: '{{typed}} is right',
   },
   reject: {
+    when: 'Nobody home, or nothing that you can take?',
     action: 'Reject items',
     title: 'Reject this pickup?',
     text: 'It ends with no points and no fee. To refuse just one material, leave it out when you weigh.',
@@ -167,7 +165,9 @@ export default {
     rejected: 'Rejected',
     earned: 'You earned {{fee}}',
     residentGot: 'The resident got {{points}}.',
+    notCollected: 'Nothing was collected',
     residentTold: 'The resident has been told.',
+
     contested: 'The resident has contested these weights. The operator will decide.',
     rating: 'The resident’s rating',
   },
