@@ -40,8 +40,8 @@ export function Section({ title, hint, action, children }) {
   const styles = useStyles();
   return (
     <Column>
-      <Row style={styles.sectionHead}>
-        <Column gap="none" grow>
+      <Row wrap style={styles.sectionHead}>
+        <Column gap="none" style={styles.sectionTitle}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
@@ -71,5 +71,6 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   rows: { paddingVertical: space.xs },
   sectionHead: { marginTop: space.xs, paddingHorizontal: space.xs },
-  sectionAction: { marginVertical: -TOUCH_SIZE / 4, marginEnd: -space.md },
+  sectionTitle: { flexGrow: 1, flexShrink: 1 },
+  sectionAction: { minWidth: TOUCH_SIZE, marginVertical: -TOUCH_SIZE / 4, paddingHorizontal: 0 },
 }));

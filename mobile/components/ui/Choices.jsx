@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Icon } from './Icon';
@@ -71,6 +72,7 @@ export function Chips({ label, options, value, onChange, scroll, grid }) {
 
 export function Segmented({ label, options, value, onChange, onHeader }) {
   const styles = useStyles();
+  const hasRoom = !useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, onHeader && styles.trackOnHeader]}>
       {options.map((option) => {
@@ -85,7 +87,7 @@ export function Segmented({ label, options, value, onChange, onHeader }) {
             onPress={choose(onChange, option.value)}
             style={[styles.segment, isOn && styles.segmentOn]}
           >
-            {option.icon && <Icon name={option.icon} size={18} color={ink} />}
+            {option.icon && hasRoom && <Icon name={option.icon} size={18} color={ink} />}
             <Text variant="label" color={ink} align="center" maxFontSizeMultiplier={1.5}>
               {option.label}
             </Text>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useIsRtl } from '../../hooks/useIsRtl';
 import { fonts, radius, space, themedStyles, useTheme } from '../../styles/theme';
 import { Icon } from './Icon';
@@ -15,7 +16,7 @@ export function Field({ label, optional, hint, error, grow, children }) {
   const { t } = useTranslation();
   return (
     <Column gap="sm" grow={grow}>
-      <Row justify="space-between">
+      <Row gap="xxs" justify="space-between" wrap>
         <Text variant="label">{label}</Text>
         {optional && (
           <Text variant="small" color="muted">
@@ -70,6 +71,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const textAlign = useIsRtl() ? 'right' : 'left';
+  const isCramped = useIsCramped();
   const [isFocused, setFocused] = useState(false);
   const tracking = (focused, listener) => (event) => {
     setFocused(focused);
@@ -90,7 +92,13 @@ export function TextField({
               keyboardAppearance={isDark ? 'dark' : 'light'}
               onFocus={tracking(true, onFocus)}
               onBlur={tracking(false, onBlur)}
-              style={[styles.input, { textAlign }, multiline && styles.multiline, style]}
+              style={[
+                styles.input,
+                { textAlign },
+                multiline && styles.multiline,
+                multiline && isCramped && styles.taller,
+                style,
+              ]}
               {...props}
             />
             {unit && (
@@ -130,4 +138,5 @@ const useStyles = themedStyles(({ colors }) => ({
     ...Platform.select({ web: { outlineStyle: 'none' } }),
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
+  taller: { minHeight: 150 },
 }));

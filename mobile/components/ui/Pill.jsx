@@ -6,7 +6,7 @@ import { Text } from './Text';
 const SHAPE = {
   paddingHorizontal: space.sm + 2,
   paddingVertical: space.xs,
-  borderRadius: radius.full,
+  borderRadius: radius.lg,
   flexShrink: 1,
 };
 

@@ -7,16 +7,33 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // `start` replaces the icon's disc. `end` replaces the chevron of a row that can be pressed.
-export function ListRow({ icon, tone, start, title, subtitle, value, end, onPress, style, ...props }) {
+// `flush` makes it the head of a card, and `lines` cuts long words short.
+export function ListRow({
+  icon,
+  tone,
+  start,
+  title,
+  subtitle,
+  value,
+  end,
+  variant = 'strong',
+  flush,
+  lines,
+  onPress,
+  style,
+  ...props
+}) {
   const Frame = onPress ? Touchable : View;
   const hasRoom = !useIsCramped();
   return (
-    <Frame style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
+    <Frame style={[styles.row, !flush && styles.padded, style]} {...(onPress && { onPress })} {...props}>
       {start ?? (icon && hasRoom && <IconDisc icon={icon} tone={tone} size={40} />)}
       <Column gap="none" grow>
-        <Text variant="strong">{title}</Text>
+        <Text variant={variant} numberOfLines={lines}>
+          {title}
+        </Text>
         {subtitle ? (
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" numberOfLines={lines}>
             {subtitle}
           </Text>
         ) : null}
@@ -31,13 +48,16 @@ export function ListRow({ icon, tone, start, title, subtitle, value, end, onPres
   );
 }
 
+const TIGHT_LINES = { rowGap: 0 };
+
+// A value that does not fit beside its label goes beneath it, whole.
 export function ValueRow({ label, value, strong, color }) {
   return (
-    <Row align="baseline" justify="space-between">
+    <Row align="baseline" wrap style={TIGHT_LINES}>
       <Text variant={strong ? 'strong' : 'body'} color={strong ? 'text' : 'muted'}>
         {label}
       </Text>
-      <Text variant={strong ? 'heading' : 'strong'} color={color} align="end">
+      <Text variant={strong ? 'heading' : 'strong'} color={color} align="end" style={styles.figure}>
         {value}
       </Text>
     </Row>
@@ -86,13 +106,9 @@ export function Stat({ value, label, icon, tone, onHeader }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.md - 2,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  padded: { minHeight: 56, paddingVertical: space.md - 2 },
+  figure: { flexGrow: 1 },
   value: { maxWidth: '45%' },
   fact: { flexShrink: 1 },
   statIcon: { marginBottom: space.sm },

@@ -49,7 +49,7 @@ export function Sheet({ visible, onClose, onHidden, title, text, footer, childre
         style={[styles.sheet, { marginTop: top + space.xxl, paddingBottom: Math.max(bottom, space.lg) }]}
       >
         <Row style={styles.head}>
-          <Text variant="title" role="heading" aria-level={2} grow>
+          <Text variant="title" role="heading" aria-level={2} numberOfLines={3} grow>
             {title}
           </Text>
           <IconButton icon="close" variant="outline" label={t('common.close')} onPress={onClose} />

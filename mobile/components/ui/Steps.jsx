@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 export function Steps({ names, current }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasRoom = !useIsCramped();
   const label = t('common.step', { current: current + 1, total: names.length, name: names[current] });
 
   return (
@@ -30,8 +32,13 @@ export function Steps({ names, current }) {
               </Text>
             )}
           </View>
-          {(index === current || names.length < 4) && (
-            <Text variant="label" color={index === current ? 'onHeader' : 'onHeaderMuted'} numberOfLines={1}>
+          {(index === current || hasRoom) && (
+            <Text
+              variant="label"
+              color={index === current ? 'onHeader' : 'onHeaderMuted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {name}
             </Text>
           )}
