@@ -1,5 +1,5 @@
 import { i18n, switchLanguage } from '../localization';
-import { createFormat } from '../utils/format';
+import { createFormat, dotted } from '../utils/format';
 import { noticePath, noticeText } from '../utils/notices';
 
 // Monday 18:00 in Los Angeles, when it is already Tuesday in UTC.
@@ -36,7 +36,7 @@ test('days and times are the city’s, wherever the phone is', async () => {
   const format = await formatFor('en');
   expect(format.today()).toBe('2027-03-08');
   expect(format.window('2027-03-09T08:00:00-08:00', '2027-03-09T10:00:00-08:00')).toBe(
-    'Tomorrow, 08:00–10:00',
+    'Tomorrow, 08:00–\u206010:00',
   );
   expect(format.dateTime('2027-03-14T08:00:00-07:00')).toBe('Sun 14 Mar, 08:00');
   expect(format.date('2026-12-31T23:50:00-08:00')).toBe('31 Dec 2026');
@@ -55,6 +55,14 @@ test('Arabic counts in its own forms', async () => {
     '25 نقطة',
   ]);
   expect(visible(format.points(-2))).toBe('−2 نقطة');
+});
+
+test('typed parts are joined, and in Arabic each keeps its own direction', async () => {
+  await switchLanguage('en');
+  expect(dotted('3B', '', 'Green door')).toBe('3B · Green door');
+  await switchLanguage('ar');
+  expect(dotted('3B', undefined, '12')).toBe('\u200f\u20683B\u2069 · \u206812\u2069');
+  expect(dotted('', null)).toBe('');
 });
 
 test('a notice is worded from its payload and opens its role’s screen', async () => {

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@greenstoop/core/durations.js';
 import { formatDecimal } from '@greenstoop/core/typed-numbers.js';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isRightToLeft } from '../localization';
 
 const NEAR_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -17,6 +18,13 @@ const timeText = (iso) => iso.slice(11, 16);
 
 // Noon of that calendar day on this device: safe to count days with and to hand to a date picker.
 export const calendarDay = (iso) => new Date(`${dateText(iso)}T12:00:00`);
+
+// Joins what people typed. In Arabic each part keeps its own direction, so that "3B" cannot jump its neighbour.
+export function dotted(...parts) {
+  const given = parts.filter(Boolean);
+  if (given.length === 0 || !isRightToLeft()) return given.join(' · ');
+  return `\u200f${given.map((part) => `\u2068${part}\u2069`).join(' · ')}`;
+}
 
 export function createFormat({ t, language, config, now }) {
   const isRtl = language === 'ar';
@@ -46,6 +54,8 @@ export function createFormat({ t, language, config, now }) {
   const dayAnd = (iso, time) => t('common.time.dayAndTime', { day: day(iso), time });
   const dateTime = (iso) => dayAnd(iso, timeText(iso));
   const hours = (start, end) => leftToRight(`${timeText(start)}–${timeText(end)}`);
+  // The word joiner keeps a line from ending at the dash.
+  const unbroken = (start, end) => hours(start, end).replace('–', '–\u2060');
 
   function duration(ms) {
     const minutes = Math.max(1, Math.round(ms / MINUTE));
@@ -62,6 +72,7 @@ export function createFormat({ t, language, config, now }) {
 
   return {
     number,
+    rating: (stars) => stars.toFixed(1),
     currencySign: sign.trim(),
     money: (minor, { signed } = {}) =>
       leftToRight(signOf(minor, signed) + sign + grouped(formatDecimal(Math.abs(minor), config.minorDigits))),
@@ -88,7 +99,7 @@ export function createFormat({ t, language, config, now }) {
     hours,
     window: (start, end) =>
       dateText(start) === dateText(end)
-        ? dayAnd(start, hours(start, end))
+        ? dayAnd(start, unbroken(start, end))
         : `${dateTime(start)} – ${dateTime(end)}`,
     duration,
     relative,

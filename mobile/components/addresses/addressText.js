@@ -1,3 +1,5 @@
+import { dotted } from '../../utils/format';
+
 export const NAMED_PLACES = {
   home: 'home-variant-outline',
   work: 'office-building-outline',
@@ -12,7 +14,4 @@ export function addressIcon({ label }, t) {
 }
 
 export const accessNotes = ({ floor, gate, landmark }, t) =>
-  [floor && t('addresses.onFloor', { floor }), gate, landmark]
-    .filter(Boolean)
-    .map((note) => t('addresses.accessNote', { note }))
-    .join(' · ');
+  dotted(floor && t('addresses.onFloor', { floor }), gate, landmark);

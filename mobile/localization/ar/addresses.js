@@ -19,7 +19,6 @@ export default {
   privacy: 'لا يرى هذه التفاصيل إلا من يتولى طلبك، وأثناء تنفيذه فقط.',
   floor: 'الطابق',
   // A filled-in value is isolated, so a gate code such as 4471# keeps its order.
-  accessNote: '{{note}}',
   onFloor: 'الطابق {{floor}}',
   gate: 'البوابة أو الجرس',
   landmark: 'علامة مميزة',

@@ -18,7 +18,6 @@ export default {
   finding: 'Finding your door (optional)',
   privacy: 'Only the person who takes your job sees these details, and only during it.',
   floor: 'Floor',
-  accessNote: '{{note}}',
   onFloor: 'Floor {{floor}}',
   gate: 'Gate or buzzer',
   landmark: 'Landmark',
