@@ -27,6 +27,7 @@ test('an address is added with location denied, moved on the map and removed', a
   expect(moved.lng).toBeGreaterThan(-73.94);
 
   await button(page, 'Remove address').click();
+  await expectAccessible(page);
   await button(sheet(page), 'Remove').click();
   await expect(button(page, /1 Test Street/)).toBeVisible();
   await expect(button(page, /4 Sample Lane/)).toBeHidden();

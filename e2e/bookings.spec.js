@@ -72,7 +72,7 @@ test('a job goes from Start to its review', async ({ open, people }) => {
   await field(page, 'Your review').fill(HOSTILE);
   await expectAccessible(page);
   await button(page, 'Post review').click();
-  await expect(text(page, 'Rated 4 by 1 customer')).toBeVisible();
+  await expect(text(page, 'Rated 4.0 by 1 customer')).toBeVisible();
   await expect(button(page, 'Post review')).toBeHidden();
   await expect(text(page, HOSTILE)).toBeVisible();
   await work.reload();
@@ -88,6 +88,7 @@ test('an issue freezes the money until the operator splits it', async ({ open, p
   await expectAccessible(page);
   await button(sheet(page), 'Raise issue').click();
   await expect(text(page, /^\$118\.80 is frozen$/)).toBeVisible();
+  await expectAccessible(page);
 
   await people.advance(72 * 60);
   const theirs = await open(provider, path);
@@ -104,7 +105,9 @@ test('a booking is cancelled with a full refund and posted again in one tap', as
   const { resident, request, path } = await bookedJob(people);
   const page = await open(resident, path);
   await expect(text(page, '$118.80 is held safely')).toBeVisible();
-  await confirm(page, 'Cancel booking', 'Cancel and refund $118.80');
+  await button(page, 'Cancel booking').click();
+  await expectAccessible(page);
+  await button(sheet(page), 'Cancel and refund $118.80').click();
   await expect(text(page, '$118.80 goes back to you')).toBeVisible();
   await expect.poll(() => statementOf(resident)).toContain('refund 11880 done');
   await expectAccessible(page);

@@ -22,6 +22,7 @@ test('check 11: own posts', async ({ open, people }) => {
   await expect(button(seen, 'Delete')).toBeHidden();
 
   await button(post, 'Delete').click();
+  await expectAccessible(page);
   await button(sheet(page), 'Delete post').click();
   await expect(post).toBeHidden();
   await neighbour.reload();
@@ -62,6 +63,7 @@ test('a challenge is joined and won, and the impact behind it is shared', async 
   await collect(resident, collector, { plastic_pet: 6 });
   await page.getByRole('radio', { name: 'Badges' }).click();
   await expect(text(page, 'Badge earned')).toBeVisible();
+  await expectAccessible(page);
 
   await page.goto('/impact');
   await expect(page.getByRole('img', { name: /6\.9 kg/ })).toBeVisible();

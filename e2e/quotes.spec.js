@@ -89,6 +89,7 @@ test('new, revised and withdrawn quotes move nothing until they are asked for', 
   await expect(button(card(page, 'Sample First'), 'Changed')).toBeDisabled();
   await expect(button(card(page, 'Sample provider'), 'Withdrawn')).toBeDisabled();
   expect(await boxes()).toEqual(before);
+  await expectAccessible(page);
 
   await button(page, 'Show 3 updates').click();
   await expect(cards(page)).toContainText(['Sample Latecomer', '$237.60']);
@@ -108,8 +109,10 @@ test('a request waits for quotes, is cancelled and posted again', async ({ open,
 
   await button(page, 'Your request').click();
   await button(sheet(page), 'Cancel request').click();
+  await expectAccessible(page);
   await button(sheet(page), 'Yes, cancel it').click();
   await expect(text(page, 'This request was cancelled')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Post again').click();
   await expect(text(page, 'No quotes yet')).toBeVisible();
   expect(page.url()).not.toContain(id);
@@ -140,12 +143,33 @@ test('a failed payment books nothing, and a pending one books after a reload', a
   expect((await resident.get('/bookings')).items).toHaveLength(1);
 });
 
+test('a long note opens in place, and checkout repeats that the arrival is late', async ({
+  open,
+  people,
+}) => {
+  const { resident, request, provider, offer, window } = await quotedRequest(people, {
+    providerOptions: { name: 'Sample First' },
+  });
+  await offer(provider, { note: 'We bring ladders and cloths. '.repeat(15), ...window(47, 49) });
+  const page = await open(resident, `/requests/${request.id}`);
+  const note = button(page, /We bring ladders/);
+  const { height } = await note.boundingBox();
+  await note.click();
+  await expect(note).toContainText('Show less');
+  expect((await note.boundingBox()).height).toBeGreaterThan(2 * height);
+
+  await button(page, 'Accept Sample First').click();
+  await expect(heading(page, 'Checkout')).toBeVisible();
+  await expect(text(page, '20 h late')).toBeVisible();
+});
+
 test('checkout never pays a price that was not agreed to', async ({ open, people }) => {
   const { page, provider, quote, offer } = await twoQuotes({ open, people });
   await button(page, 'Accept Sample First').click();
   await expect(button(page, 'Pay $118.80')).toBeVisible();
   await offer(provider, { priceMinor: 20_000 });
   await expect(text(page, 'It is now $237.60 all in')).toBeVisible();
+  await expectAccessible(page);
   await expect(button(page, /^Pay \$/)).toBeHidden();
   await button(page, 'Continue with the new quote').click();
   await expect(button(page, 'Pay $237.60')).toBeVisible();

@@ -66,6 +66,7 @@ test('a voucher is bought, found again and copied, and the rest is donated', asy
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await button(page, 'Redeem: A free loaf with any order').click();
+  await expectAccessible(page);
   await button(sheet(page), 'Get voucher').click();
   await expect(text(sheet(page), 'Your voucher')).toBeVisible();
   const [{ code }] = (await resident.get('/rewards/vouchers')).items;

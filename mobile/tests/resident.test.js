@@ -54,6 +54,7 @@ test('a slot is booked from Home with the date picker, but not while offline', a
   await see('About 24 points');
   await press('Continue');
   await press('Scheduled', 'radio');
+  await press('Other day', 'radio');
   await press('Day: Tomorrow');
   const day = new Date(`${slot.start.slice(0, 10)}T12:00:00`);
   fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'change', { type: 'set' }, day);

@@ -31,6 +31,7 @@ export function AddressChooser({ value, onChange, renderPinNote }) {
                     icon={addressIcon(address, t)}
                     title={address.label}
                     subtitle={address.line}
+                    lines={2}
                     selected={address.id === value}
                     onPress={() => onChange(address)}
                   />

@@ -1,7 +1,8 @@
 import { limits } from '@greenstoop/core/limits.js';
 import { useTranslation } from 'react-i18next';
+import { SampleAreaNote } from '../demo/SampleAreaNote';
 import { PinField } from '../map/PinField';
-import { Chips, Column, Row, Section, TextField } from '../ui';
+import { Beside, Chips, Column, Section, TextField } from '../ui';
 import { NAMED_PLACES } from './addressText';
 
 // `form` comes from useAddressForm. `renderPinNote(pin)` draws a line beneath the map.
@@ -34,6 +35,7 @@ export function AddressFields({ form: { draft, update, errors, isReady }, render
         value={draft.pin}
         onChange={(pin) => update({ pin })}
       >
+        <SampleAreaNote pin={draft.pin} onMove={(pin) => update({ pin })} />
         {draft.pin && renderPinNote?.(draft.pin)}
       </PinField>
       <Column gap="sm">
@@ -46,10 +48,10 @@ export function AddressFields({ form: { draft, update, errors, isReady }, render
         />
       </Column>
       <Section title={t('addresses.finding')} hint={t('addresses.privacy')}>
-        <Row align="flex-start">
+        <Beside align="flex-start">
           <TextField {...bound('floor')} grow />
           <TextField {...bound('gate')} grow />
-        </Row>
+        </Beside>
         <TextField {...bound('landmark')} />
       </Section>
     </>

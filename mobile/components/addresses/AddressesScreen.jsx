@@ -29,6 +29,7 @@ export default function AddressesScreen() {
                 <ListRow
                   key={address.id}
                   icon={addressIcon(address, t)}
+                  lines={3}
                   title={address.label}
                   subtitle={[address.line, accessNotes(address, t)].filter(Boolean).join('\n')}
                   onPress={() => router.push(`/addresses/${address.id}`)}

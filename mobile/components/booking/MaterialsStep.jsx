@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { haptics } from '../../services/haptics';
+import { space } from '../../styles/theme';
 import { materialLook } from '../../utils/catalogue';
 import { firstEstimate } from '../../utils/estimates';
 import { Card, Column, Icon, IconDisc, Row, Section, Text, Touchable } from '../ui';
 import { WeightEditor } from './WeightEditor';
 
+const APART = { columnGap: space.sm };
+
 function MaterialCard({ material, estimate, onChange, ...editor }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasRoom = !useIsCramped();
   const isChosen = Boolean(estimate);
   const accepts = t(`booking.accepts.${material.code}`, { defaultValue: '' });
 
@@ -21,9 +26,9 @@ function MaterialCard({ material, estimate, onChange, ...editor }) {
     <Card selected={isChosen}>
       <Touchable role="checkbox" aria-checked={isChosen} hitSlop={12} onPress={toggle}>
         <Row>
-          <IconDisc {...materialLook(material.code)} />
+          {hasRoom && <IconDisc {...materialLook(material.code)} />}
           <Column gap="none" grow>
-            <Row gap="none" wrap justify="space-between" align="baseline">
+            <Row gap="none" wrap justify="space-between" align="baseline" style={APART}>
               <Text variant="strong">{format.material(material.code)}</Text>
               <Text variant="caption" color="brand">
                 {t('booking.rate', { points: format.points(material.pointsPerKg) })}

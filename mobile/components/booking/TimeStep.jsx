@@ -1,6 +1,7 @@
 import { limits } from '@greenstoop/core/limits.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { addressIcon } from '../addresses/addressText';
 import { mixText } from '../pickup/pickupWords';
 import { Card, Fact, ListRow, RowGroup, Section, Segmented, Text, TextField } from '../ui';
@@ -15,7 +16,8 @@ export function TimeStep({ form: { draft, update, address, estItems, slots }, sh
     { value: 'now', label: t('booking.now'), icon: 'lightning-bolt-outline' },
     { value: 'scheduled', label: t('booking.scheduled'), icon: 'calendar-blank-outline' },
   ];
-  const change = (
+  // Under large text the row's own chevron says it in less room.
+  const change = useIsCramped() ? undefined : (
     <Text variant="label" color="primary">
       {t('booking.change')}
     </Text>
@@ -54,6 +56,7 @@ export function TimeStep({ form: { draft, update, address, estItems, slots }, sh
           tone="info"
           title={address.label}
           subtitle={address.line}
+          lines={2}
           end={change}
           onPress={() => update({ step: 'address' })}
         />

@@ -12,6 +12,7 @@ const CONTAINER_ICONS = { bag: 'shopping-outline', sack: 'sack-outline', box: 'a
 // Typing "0.5" passes through these, so they wait for Continue.
 const UNFINISHED = ['empty', 'zero'];
 const MAX_TYPED = 12;
+const FITTED = { align: 'center', maxFontSizeMultiplier: 1.5 };
 
 function Preset({ container, centiKg, count, onPress }) {
   const { t } = useTranslation();
@@ -28,15 +29,15 @@ function Preset({ container, centiKg, count, onPress }) {
       <Row gap="xxs">
         <Icon name={CONTAINER_ICONS[container]} size={24} color={color} />
         {count > 1 && (
-          <Text variant="label" color={color}>
+          <Text variant="label" color={color} {...FITTED}>
             ×{count}
           </Text>
         )}
       </Row>
-      <Text variant="label" color={count ? 'brand' : 'text'} align="center">
+      <Text variant="label" color={count ? 'brand' : 'text'} {...FITTED}>
         {name}
       </Text>
-      <Text variant="caption" color={color} align="center">
+      <Text variant="caption" color={color} {...FITTED}>
         {useFormat().kg(toKg(centiKg))}
       </Text>
     </Touchable>

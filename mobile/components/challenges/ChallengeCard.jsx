@@ -3,7 +3,7 @@ import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { joinChallenge } from '../../services/api/challenges';
 import { materialLook } from '../../utils/catalogue';
-import { Button, Card, Column, Fact, IconDisc, Pill, ProgressBar, Row, Text } from '../ui';
+import { Button, Card, Fact, ListRow, Pill, ProgressBar, Row, Text } from '../ui';
 
 const LOOKS = {
   kg_total: { icon: 'weight-kilogram', tone: 'brand' },
@@ -24,7 +24,7 @@ function Standing({ challenge: { id, title, joined, endsAt, completedAt }, progr
     );
   }
   return (
-    <Row justify="space-between">
+    <Row gap="sm" justify="space-between" wrap>
       <Fact icon="clock-outline" text={t('challenges.ends', { when: format.relative(endsAt) })} />
       {joined ? (
         <Text variant="label">{progressText}</Text>
@@ -53,18 +53,15 @@ export function ChallengeCard({ challenge }) {
 
   return (
     <Card>
-      <Row>
-        <IconDisc {...(completedAt ? BADGE : (LOOKS[metric] ?? materialLook(materialCode)))} />
-        <Column gap="none" grow>
-          <Text variant="strong">{title}</Text>
-          <Text variant="small" color="muted">
-            {t(`challenges.goals.${metric}`, {
-              goal: goalText,
-              material: materialCode && format.material(materialCode),
-            })}
-          </Text>
-        </Column>
-      </Row>
+      <ListRow
+        flush
+        {...(completedAt ? BADGE : (LOOKS[metric] ?? materialLook(materialCode)))}
+        title={title}
+        subtitle={t(`challenges.goals.${metric}`, {
+          goal: goalText,
+          material: materialCode && format.material(materialCode),
+        })}
+      />
       {joined && <ProgressBar value={progress / goal} label={`${title}: ${progressText}`} />}
       <Standing challenge={challenge} progressText={progressText} />
     </Card>

@@ -1,57 +1,40 @@
 import { RELEASE_AFTER } from '@greenstoop/core/booking-states.js';
 import { HOUR } from '@greenstoop/core/durations.js';
+import { windowFit } from '@greenstoop/core/windows.js';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
 import { useCheckout } from '../../hooks/useCheckout';
-import { Materials, ProviderLine } from '../quotes/ProviderLine';
+import { ProviderLine } from '../quotes/ProviderLine';
+import { Arrival, Materials, Note } from '../quotes/QuoteFacts';
 import { PriceBreakdown } from '../services/PriceBreakdown';
-import {
-  Button,
-  Callout,
-  Card,
-  Column,
-  Divider,
-  Fact,
-  Header,
-  RadioRow,
-  RecordScreen,
-  Row,
-  RowGroup,
-} from '../ui';
+import { Button, Callout, Card, Column, Divider, Fact, Header, ListRow, RecordScreen, RowGroup } from '../ui';
 
 function Order({ quote }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { demo } = useConfig();
   return (
     <>
       <Card>
-        <Row>
-          <ProviderLine quote={quote} />
-        </Row>
+        <ProviderLine quote={quote} />
         <Column gap="xs">
-          <Fact icon="clock-outline" color="text" text={format.window(quote.windowStart, quote.windowEnd)} />
-          <Fact icon="map-marker-outline" text={quote.request.address.line} />
+          <Arrival quote={quote} fit={windowFit(quote, quote.request)} />
+          <Fact icon="map-marker-outline" text={quote.request.address.line} numberOfLines={2} />
           <Materials isIncluded={quote.includesMaterials} />
-          {quote.note ? <Fact icon="message-text-outline" text={quote.note} /> : null}
+          <Note text={quote.note} />
         </Column>
         <Divider />
         <PriceBreakdown price={quote} />
       </Card>
-      <Column role="radiogroup" aria-label={t('quotes.checkout.method')}>
-        <RowGroup>
-          <RadioRow
-            selected
-            icon="credit-card-outline"
-            tone="info"
-            title={t('quotes.checkout.card')}
-            subtitle={t(demo ? 'quotes.checkout.cardDemo' : 'quotes.checkout.cardHint')}
-            onPress={() => {}}
-          />
-        </RowGroup>
-      </Column>
+      <RowGroup>
+        <ListRow
+          icon="credit-card-outline"
+          tone="info"
+          title={t('quotes.checkout.card')}
+          subtitle={t(demo ? 'quotes.checkout.cardDemo' : 'quotes.checkout.cardHint')}
+        />
+      </RowGroup>
       <Callout
         tone="brand"
         icon="shield-lock-outline"
@@ -71,7 +54,6 @@ function NextStep({ quote, checkout }) {
     title: t('quotes.checkout.toQuotes'),
     onPress: () => router.dismissTo(`/requests/${quote.requestId}`),
   };
-  const failed = failure ? <Callout tone="danger" text={failure} /> : null;
 
   if (obstacle) {
     const refundNote = pending && t('quotes.checkout.refundNote');
@@ -118,7 +100,7 @@ function NextStep({ quote, checkout }) {
   }
   return (
     <>
-      {failed}
+      {failure ? <Callout tone="danger" text={failure} /> : null}
       <Button
         icon="lock-outline"
         needsNetwork

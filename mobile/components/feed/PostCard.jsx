@@ -5,13 +5,18 @@ import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
 import { setLike } from '../../services/api/posts';
 import { space, TOUCH_SIZE } from '../../styles/theme';
-import { Avatar, Card, Column, Icon, Photo, Row, Text, Touchable } from '../ui';
+import { Avatar, Card, Icon, ListRow, Photo, Row, Text, Touchable } from '../ui';
 import { ImpactCard } from './ImpactCard';
 
 function PostAction({ icon, text, color = 'muted', ...props }) {
   const isOnline = useOnline();
   return (
-    <Touchable disabled={!isOnline} style={[styles.action, !isOnline && styles.faded]} {...props}>
+    <Touchable
+      label={text}
+      disabled={!isOnline}
+      style={[styles.action, !isOnline && styles.faded]}
+      {...props}
+    >
       <Icon name={icon} size={22} color={color} />
       <Text variant="label" color={color}>
         {text}
@@ -46,15 +51,13 @@ export function PostCard({ post, onDelete, onReport }) {
 
   return (
     <Card role="article" style={styles.card}>
-      <Row>
-        <Avatar name={author.name} url={author.avatarUrl} />
-        <Column gap="none" grow>
-          <Text variant="strong">{author.name}</Text>
-          <Text variant="small" color="muted">
-            {format.relative(createdAt)}
-          </Text>
-        </Column>
-      </Row>
+      <ListRow
+        flush
+        lines={2}
+        start={<Avatar name={author.name} url={author.avatarUrl} />}
+        title={author.name}
+        subtitle={format.relative(createdAt)}
+      />
       {text ? <Text selectable>{text}</Text> : null}
       {photoUrl && (
         <Photo url={photoUrl} label={t('feed.photoBy', { name: author.name })} style={styles.photo} />
@@ -66,16 +69,10 @@ export function PostCard({ post, onDelete, onReport }) {
           <PostAction
             icon="trash-can-outline"
             text={t('feed.delete.action')}
-            label={t('feed.delete.action')}
             onPress={() => onDelete(post)}
           />
         ) : (
-          <PostAction
-            icon="flag-outline"
-            text={t('feed.report.action')}
-            label={t('feed.report.action')}
-            onPress={() => onReport(post)}
-          />
+          <PostAction icon="flag-outline" text={t('feed.report.action')} onPress={() => onReport(post)} />
         )}
       </Row>
     </Card>

@@ -4,20 +4,7 @@ import { useFormat } from '../../context/AppContext';
 import { PickupCard } from '../pickup/PickupCard';
 import { repeatPickup } from '../pickup/pickupLinks';
 import { mixText, situationWords } from '../pickup/pickupWords';
-import {
-  Beside,
-  Button,
-  Card,
-  Column,
-  Divider,
-  Fact,
-  Icon,
-  IconDisc,
-  ListRow,
-  Row,
-  RowGroup,
-  Text,
-} from '../ui';
+import { Beside, Button, Card, Column, Divider, Fact, Icon, ListRow, RowGroup, Text } from '../ui';
 
 const book = () => router.push('/book-pickup');
 
@@ -47,15 +34,13 @@ function Invitation({ isFirst }) {
   const { t } = useTranslation();
   return (
     <Card gap="lg">
-      <Row>
-        <IconDisc icon="recycle" size={52} />
-        <Column gap="xxs" grow>
-          <Text variant="heading">{t(isFirst ? 'home.activity.empty' : 'home.nothingBooked')}</Text>
-          <Text variant="small" color="muted">
-            {t('home.activity.emptyHint')}
-          </Text>
-        </Column>
-      </Row>
+      <ListRow
+        flush
+        variant="heading"
+        icon="recycle"
+        title={t(isFirst ? 'home.activity.empty' : 'home.nothingBooked')}
+        subtitle={t('home.activity.emptyHint')}
+      />
       <Button title={t('home.book')} icon="plus" onPress={book} />
     </Card>
   );

@@ -78,8 +78,8 @@ export default function HomeScreen() {
       {(home) => (
         <>
           <HomePickups next={home.nextPickup} last={home.lastPickup} />
-          <Impact impact={home.impact} />
           <OpenServices requests={home.requests} bookings={home.bookings} />
+          <Impact impact={home.impact} />
           <ServiceCategories />
           <Community challenges={home.challenges} />
         </>

@@ -56,7 +56,7 @@ function MaterialShare({ material: { materialCode, kg, co2Kg }, heaviestKg }) {
     <Row>
       <IconDisc {...materialLook(materialCode)} size={40} />
       <Column gap="xs" grow>
-        <Row justify="space-between">
+        <Row gap="xxs" justify="space-between" wrap>
           <Text variant="strong">{name}</Text>
           <Text variant="strong">{format.kg(kg)}</Text>
         </Row>
@@ -76,7 +76,7 @@ function Breakdown({ impact: { materials, months } }) {
       <Card>
         <EmptyState
           icon="sprout-outline"
-          title={t('impact.empty')}
+          title={t('home.activity.empty')}
           hint={t('impact.emptyHint')}
           action={{ title: t('common.tabs.bookPickup'), onPress: () => router.push('/book-pickup') }}
         />

@@ -13,7 +13,7 @@ function Rating({ pickup }) {
 
   if (pickup.stars) {
     return (
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text color="muted">{t('pickup.rating.yours')}</Text>
         <Stars value={pickup.stars} size={20} />
       </Row>
@@ -54,7 +54,7 @@ export function CollectorCard({ pickup }) {
             />
             <Text variant="small" color="muted">
               {reviewCount
-                ? `${format.number(ratingAvg, 1)} · ${t('pickup.rating.count', { count: reviewCount })}`
+                ? `${format.rating(ratingAvg)} · ${t('pickup.rating.count', { count: reviewCount })}`
                 : t('pickup.rating.none')}
             </Text>
           </Row>

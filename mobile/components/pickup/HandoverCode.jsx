@@ -48,7 +48,7 @@ export function HandoverCode({ pickup }) {
               backgroundColor={light.colors.card}
             />
           </View>
-          <Text variant="figure" align="center" selectable style={styles.digits}>
+          <Text variant="figure" align="center" maxFontSizeMultiplier={1.2} selectable style={styles.digits}>
             {handoverCode}
           </Text>
         </Column>

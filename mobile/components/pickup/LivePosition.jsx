@@ -9,6 +9,7 @@ import { PinMap } from '../map/PinMap';
 import { Column, Fact, Pill, Row, Skeleton, Text } from '../ui';
 
 const MAP_HEIGHT = 180;
+const FITTED = { flexShrink: 1 };
 
 // Keeps counting between answers, so the last point turns stale also when this phone is the one cut off.
 function Freshness({ position: { at, ageSeconds, distanceKm } }) {
@@ -20,8 +21,8 @@ function Freshness({ position: { at, ageSeconds, distanceKm } }) {
     age < MINUTE ? t('pickup.position.seconds', { value: Math.floor(age / SECOND) }) : format.duration(age);
 
   return (
-    <Row>
-      <Column gap="none" grow>
+    <Row gap="sm" justify="space-between" wrap>
+      <Column gap="none" style={FITTED}>
         <Text variant="strong">{t('pickup.position.away', { distance: format.distance(distanceKm) })}</Text>
         <Text variant="small" color="muted">
           {t(isStale ? 'pickup.position.lastSeen' : 'pickup.position.updated', { span })}

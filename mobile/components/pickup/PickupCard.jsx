@@ -1,6 +1,7 @@
 import { isActive } from '@greenstoop/core/pickup-states.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { Card, Column, Fact, Row, Text } from '../ui';
 import { MaterialMix } from './MaterialMix';
 import { openPickup } from './pickupLinks';
@@ -17,13 +18,14 @@ export function PickupCard({ pickup, caption = pickup.address?.line, children })
   const { t } = useTranslation();
   const format = useFormat();
   const { status, mode, receipt, isOverdue } = pickup;
+  const isCramped = useIsCramped();
   const isNow = mode === 'now' && isActive(status);
 
   return (
     <Card gap={isActive(status) ? 'md' : 'sm'} onPress={() => openPickup(pickup)}>
       <Column gap="none">
-        <Row justify="space-between">
-          <Text variant="small" color="muted" numberOfLines={1} grow>
+        <Row gap="sm" justify="space-between" wrap={isCramped}>
+          <Text variant="small" color="muted" numberOfLines={1} grow={!isCramped}>
             {caption}
           </Text>
           <PickupStatusPill status={status} />

@@ -1,6 +1,7 @@
 import { isActive } from '@greenstoop/core/pickup-states.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { dotted } from '../../utils/format';
 import { accessNotes } from '../addresses/addressText';
 import { Card, Fact, Photo, Section, Timeline } from '../ui';
 import { MaterialMix } from './MaterialMix';
@@ -57,7 +58,7 @@ export function PickupFacts({ pickup: { status, estItems, estimate, address, not
           />
         )}
         {address && (
-          <Fact icon="map-marker-outline" color="text" text={`${address.label} · ${address.line}`} />
+          <Fact icon="map-marker-outline" color="text" text={dotted(address.label, address.line)} />
         )}
         {access ? <Fact icon="door" text={access} /> : null}
         {note ? <Fact icon="message-text-outline" text={note} /> : null}

@@ -1,39 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { printDocument, shareDocument } from '../../services/documents';
 import { materialLook } from '../../utils/catalogue';
-import { Button, Card, Column, Divider, Fact, IconDisc, Row, Text, ValueRow } from '../ui';
+import { Beside, Button, Card, Column, Divider, Fact, IconDisc, Row, Text, ValueRow } from '../ui';
 import { receiptDocument } from './receiptDocument';
 import { receiptWords } from './receiptWords';
-
-function Line({ materialCode, name, points, figures, zeroReason }) {
-  return (
-    <Column gap="sm">
-      <Row>
-        <IconDisc {...materialLook(materialCode)} size={36} />
-        <Text variant="strong" grow>
-          {name}
-        </Text>
-        <Text variant="strong" color={zeroReason ? 'muted' : 'brand'} align="end">
-          {points}
-        </Text>
-      </Row>
-      <Row gap="sm" align="flex-start">
-        {figures.map(({ label, value }) => (
-          <Column key={label} gap="none" grow accessible>
-            <Text variant="caption" color="muted">
-              {label}
-            </Text>
-            <Text>{value}</Text>
-          </Column>
-        ))}
-      </Row>
-      {zeroReason && <Fact icon="information-outline" color="warning" text={zeroReason} />}
-      <Divider />
-    </Column>
-  );
-}
 
 const Rows = ({ rows }) => (
   <Column gap="xs">
@@ -42,6 +15,39 @@ const Rows = ({ rows }) => (
     ))}
   </Column>
 );
+
+const Figures = ({ figures }) => (
+  <Row gap="sm" align="flex-start">
+    {figures.map(({ label, value }) => (
+      <Column key={label} gap="none" grow accessible>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <Text>{value}</Text>
+      </Column>
+    ))}
+  </Row>
+);
+
+function Line({ materialCode, name, points, figures, zeroReason }) {
+  const hasRoom = !useIsCramped();
+  return (
+    <Column gap="sm">
+      <Beside gap="sm">
+        {hasRoom && <IconDisc {...materialLook(materialCode)} size={36} />}
+        <Text variant="strong" grow>
+          {name}
+        </Text>
+        <Text variant="strong" color={zeroReason ? 'muted' : 'brand'}>
+          {points}
+        </Text>
+      </Beside>
+      {hasRoom ? <Figures figures={figures} /> : <Rows rows={figures} />}
+      {zeroReason && <Fact icon="information-outline" color="warning" text={zeroReason} />}
+      <Divider />
+    </Column>
+  );
+}
 
 // The same for both sides. Only the collector's answer carries the fee.
 export function PickupReceipt({ pickup }) {
@@ -52,7 +58,7 @@ export function PickupReceipt({ pickup }) {
 
   return (
     <Card>
-      <Row justify="space-between" align="baseline">
+      <Row gap="xs" justify="space-between" align="baseline" wrap>
         <Text variant="heading" role="heading" aria-level={2}>
           {words.title}
         </Text>
@@ -66,7 +72,7 @@ export function PickupReceipt({ pickup }) {
       <Rows rows={words.totals} />
       <Divider />
       <Rows rows={words.facts} />
-      <Row gap="sm">
+      <Beside gap="sm">
         <Button
           variant="tinted"
           small
@@ -74,7 +80,7 @@ export function PickupReceipt({ pickup }) {
           icon="printer-outline"
           title={t('pickup.receipt.print')}
           busy={print.isBusy}
-          onPress={() => print.run()}
+          onPress={print.run}
         />
         <Button
           variant="tinted"
@@ -83,9 +89,9 @@ export function PickupReceipt({ pickup }) {
           icon="share-variant-outline"
           title={t('pickup.receipt.share')}
           busy={share.isBusy}
-          onPress={() => share.run()}
+          onPress={share.run}
         />
-      </Row>
+      </Beside>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { pickupRecord } from '../../services/api/pickups';
 import { NotFound } from '../shell/Failures';
 import { Button, Header, RecordScreen } from '../ui';
@@ -24,12 +25,15 @@ const whileActive = (pickup) => Boolean(pickup) && isActive(pickup.status) && 5 
 function Pickup({ pickup }) {
   const { status, collector, receipt } = pickup;
   const code = isActive(status) && <HandoverCode pickup={pickup} />;
+  // At the door the code is in sight without scrolling, however large the text.
+  const isCodeFirst = useIsCramped() && status === 'arrived';
   return (
     <>
+      {isCodeFirst && code}
       <SituationCard pickup={pickup}>
         {status === 'en_route' && <LivePosition pickup={pickup} />}
       </SituationCard>
-      {status === 'arrived' && code}
+      {status === 'arrived' && !isCodeFirst && code}
       {collector && <CollectorCard pickup={pickup} />}
       {status !== 'arrived' && code}
       {receipt && <PickupReceipt pickup={pickup} />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { homeRecord } from '../../services/api/home';
 import { reschedulePickup } from '../../services/api/pickups';
 import { Button, Callout, Card, Column, Fact, IconDisc, Row, Text } from '../ui';
@@ -30,12 +31,13 @@ function ReviewNote() {
 export function SituationCard({ pickup, children }) {
   const { t } = useTranslation();
   const { title, text } = situationWords(pickup, { t, format: useFormat() });
+  const hasRoom = !useIsCramped();
   const { status, isOverdue, reasonNote, cancelReason, enRouteAt } = pickup;
 
   return (
     <Card>
       <Row align="flex-start" aria-live="polite">
-        <IconDisc {...(isOverdue ? OVERDUE_LOOK : STATUS_LOOKS[status])} />
+        {hasRoom && <IconDisc {...(isOverdue ? OVERDUE_LOOK : STATUS_LOOKS[status])} />}
         <Column gap="xxs" grow>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}

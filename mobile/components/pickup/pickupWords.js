@@ -17,12 +17,17 @@ function situationOf({ status, mode, isOverdue, cancelReason }) {
   return isOverdue ? 'stuck' : (cancelReason ?? status);
 }
 
+const LONGEST_NAME = 24;
+
+// The headline must leave the code in sight. The collector's card has the whole name.
+const shortened = (name) => (name.length > LONGEST_NAME ? name.split(/\s/)[0] : name);
+
 // `title` says where the pickup stands and `text` what happens next.
 export function situationWords(pickup, { t, format }) {
   const key = `pickup.situation.${situationOf(pickup)}`;
   const due = pickup.deadline?.at;
   const values = {
-    name: pickup.collector?.name ?? t('pickup.yourCollector'),
+    name: shortened(pickup.collector?.name ?? t('pickup.yourCollector')),
     points: pickup.receipt && format.points(pickup.receipt.points),
     time:
       due && (due.startsWith(format.today()) ? format.time(due) : `${format.time(due)} (${format.day(due)})`),

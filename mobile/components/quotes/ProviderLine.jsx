@@ -7,12 +7,13 @@ import { Avatar, Column, Fact, Icon, Row, Text, Touchable } from '../ui';
 
 function Rating({ ratingAvg, reviewCount }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const isNew = reviewCount === 0;
   return (
     <Row gap="xs">
       <Icon name={isNew ? 'sprout' : 'star'} size={16} color={isNew ? 'info' : 'star'} />
       <Text variant="label" color={isNew ? 'info' : 'text'}>
-        {isNew ? t('quotes.new') : ratingAvg.toFixed(1)}
+        {isNew ? t('quotes.new') : format.rating(ratingAvg)}
         {!isNew && (
           <Text variant="small" color="muted">
             {` · ${t('quotes.reviews', { count: reviewCount })}`}
@@ -24,13 +25,13 @@ function Rating({ ratingAvg, reviewCount }) {
 }
 
 // Who sent a quote. It opens their profile.
-export function ProviderLine({ quote }) {
+export function ProviderLine({ quote, grow }) {
   const { t } = useTranslation();
   return (
     <Touchable
       role="link"
       accessibilityHint={t('quotes.openProfile')}
-      style={styles.line}
+      style={[styles.line, grow && styles.grow]}
       onPress={() => router.push(`/providers/${quote.providerId}`)}
     >
       <Avatar name={quote.providerName} url={quote.providerAvatarUrl} />
@@ -50,15 +51,8 @@ export function Verified({ checkedAt, color }) {
   return <Fact icon="shield-check" color={color} text={t('quotes.verified', { date })} />;
 }
 
-export function Materials({ isIncluded }) {
-  const { t } = useTranslation();
-  return isIncluded ? (
-    <Fact icon="package-variant-closed-check" text={t('quotes.materials.included')} />
-  ) : (
-    <Fact icon="package-variant-closed-remove" color="warning" text={t('quotes.materials.excluded')} />
-  );
-}
-
 const styles = StyleSheet.create({
-  line: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm + 2 },
+  line: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm + 2 },
+  // Any narrower and what stands beside it moves to the next line.
+  grow: { flex: 1, minWidth: 160 },
 });

@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { usePagedList, useRecord } from '../../hooks/useData';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { providerRecord, reviewList } from '../../services/api/comparison';
 import {
   Avatar,
+  Beside,
   Callout,
   Card,
   Column,
+  Divider,
   Fact,
   Header,
-  HeaderPanel,
+  ListRow,
   PagedList,
   ProgressBar,
   Row,
@@ -20,6 +23,7 @@ import {
   Stars,
   Stat,
   Text,
+  ValueRow,
 } from '../ui';
 import { Verified } from './ProviderLine';
 
@@ -27,11 +31,12 @@ const RECORD = ['jobsDone', 'cancellations', 'noShows'];
 
 function Histogram({ provider: { ratingAvg, reviewCount, histogram } }) {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <Card>
-      <Row gap="xl">
+      <Beside gap="xl">
         <Column gap="none" align="center">
-          <Text variant="figure">{ratingAvg.toFixed(1)}</Text>
+          <Text variant="figure">{format.rating(ratingAvg)}</Text>
           <Stars value={ratingAvg} />
           <Text variant="small" color="muted">
             {t('quotes.reviews', { count: reviewCount })}
@@ -56,8 +61,25 @@ function Histogram({ provider: { ratingAvg, reviewCount, histogram } }) {
             </Row>
           ))}
         </Column>
-      </Row>
+      </Beside>
     </Card>
+  );
+}
+
+function Record({ provider }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const figures = RECORD.map((name) => ({
+    value: format.number(provider[name]),
+    label: t(`quotes.provider.${name}`),
+  }));
+  if (useIsCramped()) return figures.map((figure) => <ValueRow key={figure.label} {...figure} />);
+  return (
+    <Row gap="none" align="flex-start">
+      {figures.map((figure) => (
+        <Stat key={figure.label} {...figure} />
+      ))}
+    </Row>
   );
 }
 
@@ -68,17 +90,17 @@ function Overview({ provider }) {
     <>
       {!provider.isActive && <Callout tone="warning" text={t('quotes.provider.inactive')} />}
       <Card gap="sm">
-        <Row>
-          <Avatar name={provider.name} url={provider.avatarUrl} size={56} />
-          <Column gap="none" grow>
-            <Text variant="strong">{provider.name}</Text>
-            <Text variant="small" color="muted">
-              {t('quotes.provider.since', { date: format.date(provider.joinedAt) })}
-            </Text>
-          </Column>
-        </Row>
+        <ListRow
+          flush
+          variant="heading"
+          start={<Avatar name={provider.name} url={provider.avatarUrl} size={56} />}
+          title={provider.name}
+          subtitle={t('quotes.provider.since', { date: format.date(provider.joinedAt) })}
+        />
         <Verified checkedAt={provider.backgroundCheckedAt} color="brand" />
         <Fact icon="toolbox-outline" text={provider.categories.map(format.category).join(' · ')} />
+        <Divider />
+        <Record provider={provider} />
       </Card>
       <Section title={t('quotes.provider.reviews')} hint={t('quotes.provider.paidOnly')}>
         {provider.reviewCount > 0 && <Histogram provider={provider} />}
@@ -92,7 +114,7 @@ function Review({ review }) {
   const format = useFormat();
   return (
     <Card gap="sm" role="article">
-      <Row align="flex-start">
+      <Beside gap="sm" align="flex-start">
         <Column gap="none" grow>
           <Text variant="strong">{review.authorName ?? t('services.formerUser')}</Text>
           <Text variant="small" color="muted">
@@ -100,7 +122,7 @@ function Review({ review }) {
           </Text>
         </Column>
         <Stars value={review.stars} />
-      </Row>
+      </Beside>
       {review.text ? <Text>{review.text}</Text> : null}
     </Card>
   );
@@ -108,28 +130,12 @@ function Review({ review }) {
 
 export default function ProviderScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   const { id } = useLocalSearchParams();
   const { data: provider } = useRecord(providerRecord(id));
   const reviews = usePagedList(reviewList(id));
 
-  const header = (
-    <Header title={provider?.name ?? t('common.roles.provider')}>
-      <HeaderPanel>
-        {RECORD.map((name) => (
-          <Stat
-            key={name}
-            onHeader
-            value={provider ? format.number(provider[name]) : '–'}
-            label={t(`quotes.provider.${name}`)}
-          />
-        ))}
-      </HeaderPanel>
-    </Header>
-  );
-
   return (
-    <Screen scroll={false} header={header}>
+    <Screen scroll={false} header={<Header title={t('common.roles.provider')} />}>
       <PagedList
         query={reviews}
         header={provider && <Overview provider={provider} />}

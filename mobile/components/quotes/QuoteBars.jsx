@@ -11,8 +11,8 @@ export function ListIntro({ count }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row gap="xs" style={styles.intro}>
-      <Text variant="small" color="muted" grow>
+    <Row gap="none" wrap justify="space-between" style={styles.intro}>
+      <Text variant="small" color="muted">
         {t('quotes.count', { count })}
       </Text>
       <Button

@@ -2,9 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
-import { Button, Card, Column, Fact, Icon, Pill, Row, Text, Touchable } from '../ui';
-import { Materials, ProviderLine, Verified } from './ProviderLine';
-import { fitText, fitTone, TAG_LOOKS, tradeOffText } from './wording';
+import { Beside, Button, Card, Column, Icon, Pill, Row, Text, Touchable } from '../ui';
+import { ProviderLine, Verified } from './ProviderLine';
+import { Arrival, Materials, Note } from './QuoteFacts';
+import { TAG_LOOKS, tradeOffText } from './wording';
 
 const OUTCOME_LOOKS = { accepted: { tone: 'brand', icon: 'check-circle' } };
 
@@ -26,7 +27,7 @@ function Labels({ quote, outcome }) {
   );
 }
 
-function CompareBox({ name, isPicked, onPress }) {
+function CompareBox({ name, isPicked, grow, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -34,7 +35,7 @@ function CompareBox({ name, isPicked, onPress }) {
       role="checkbox"
       aria-checked={isPicked}
       label={t('quotes.compare.pickNamed', { name })}
-      style={styles.pick}
+      style={[styles.pick, grow && styles.grow]}
       onPress={onPress}
     >
       <Icon
@@ -60,12 +61,12 @@ export const QuoteCard = memo(function QuoteCard({ quote, isAlone, isPicked, sta
   return (
     <Card role="article" aria-label={name} selected={isLeading} style={styles.card}>
       <Labels quote={quote} outcome={outcome} />
-      <Row gap="sm">
-        <ProviderLine quote={quote} />
-        <Text variant="title" color={outcome && !isLeading ? 'muted' : 'text'} style={styles.total}>
+      <Beside gap="sm" wrap>
+        <ProviderLine quote={quote} grow />
+        <Text variant="title" color={outcome && !isLeading ? 'muted' : 'text'}>
           {format.money(quote.totalMinor)}
         </Text>
-      </Row>
+      </Beside>
 
       {!outcome && (
         <Text
@@ -78,26 +79,15 @@ export const QuoteCard = memo(function QuoteCard({ quote, isAlone, isPicked, sta
       )}
 
       <Column gap="xs">
-        <Row gap="none" justify="space-between" wrap style={styles.arrival}>
-          <Fact icon="clock-outline" color="text" text={format.window(quote.windowStart, quote.windowEnd)} />
-          <Text variant="caption" color={fitTone(quote.fit)}>
-            {fitText(quote.fit, { t, format })}
-          </Text>
-        </Row>
+        <Arrival quote={quote} fit={quote.fit} />
         <Materials isIncluded={quote.includesMaterials} />
         <Verified checkedAt={quote.backgroundCheckedAt} />
-        {quote.note ? (
-          <Fact
-            icon="message-text-outline"
-            text={quote.note}
-            numberOfLines={quote.isPriceLow ? undefined : 3}
-          />
-        ) : null}
+        <Note text={quote.note} isWhole={quote.isPriceLow} />
       </Column>
 
       {!outcome && (
-        <Row>
-          {!isAlone && <CompareBox name={name} isPicked={isPicked} onPress={() => onPick(quote.id)} />}
+        <Beside gap="sm">
+          {!isAlone && <CompareBox grow name={name} isPicked={isPicked} onPress={() => onPick(quote.id)} />}
           <Button
             small
             grow
@@ -108,7 +98,7 @@ export const QuoteCard = memo(function QuoteCard({ quote, isAlone, isPicked, sta
             label={stale ? undefined : t('quotes.acceptNamed', { name })}
             onPress={() => onAccept(quote)}
           />
-        </Row>
+        </Beside>
       )}
     </Card>
   );
@@ -116,7 +106,6 @@ export const QuoteCard = memo(function QuoteCard({ quote, isAlone, isPicked, sta
 
 const useStyles = themedStyles(({ colors, tones }) => ({
   card: { gap: space.md - 2, paddingVertical: space.md + 2 },
-  total: { flexShrink: 0 },
   why: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -125,6 +114,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     backgroundColor: colors.sunken,
   },
   whyBest: { backgroundColor: tones.brand.tint },
-  arrival: { columnGap: space.sm },
-  pick: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  grow: { flex: 1 },
+  pick: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

@@ -4,6 +4,7 @@ import { percentOffForHours, percentWorthOfStars, RANKING, shrunkRating } from '
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import {
+  Beside,
   Callout,
   Card,
   Column,
@@ -41,12 +42,12 @@ function Factor({ icon, tone, title, text, examples = [] }) {
       {examples.length > 0 && (
         <Column gap="sm">
           {examples.map(([situation, worth]) => (
-            <Row key={situation} justify="space-between">
+            <Beside key={situation} gap="xxs" justify="space-between">
               <Text variant="small">{situation}</Text>
-              <Text variant="label" color={tone} align="end">
+              <Text variant="label" color={tone}>
                 {worth}
               </Text>
-            </Row>
+            </Beside>
           ))}
         </Column>
       )}
@@ -65,11 +66,11 @@ export default function RankingScreen() {
   const ratingExamples = SAMPLE_RATINGS.map((rating) => [
     rating.reviewCount
       ? t('quotes.ranking.rated', {
-          stars: rating.ratingAvg.toFixed(1),
+          stars: format.rating(rating.ratingAvg),
           reviews: t('quotes.reviews', { count: rating.reviewCount }),
         })
       : t('quotes.ranking.newcomer'),
-    t('quotes.ranking.countsAs', { stars: shrunkRating(rating).toFixed(1) }),
+    t('quotes.ranking.countsAs', { stars: format.rating(shrunkRating(rating)) }),
   ]);
 
   return (

@@ -1,8 +1,7 @@
 // What the quotes screen shows when there is nothing to choose between: yet, or any more.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { repostRequest } from '../../services/api/serviceRequests';
+import { RepostButton } from '../services/RepostButton';
 import { Button, Callout, Card, Column, Divider, EmptyState } from '../ui';
 import { RequestFacts, RequestReach } from './RequestDetails';
 
@@ -18,7 +17,7 @@ export function ClosedNotice({ request: { status } }) {
     <Callout
       {...CLOSED_LOOKS[status]}
       title={t(`quotes.closed.${status}`)}
-      text={t(`quotes.closed.${status}Hint`)}
+      text={t(status === 'booked' ? 'quotes.closed.bookedHint' : 'quotes.closed.repostHint')}
     />
   );
 }
@@ -46,26 +45,9 @@ export function NoQuotes({ request }) {
 
 export function NextStep({ request: { id, status, bookingId, repostId } }) {
   const { t } = useTranslation();
-  const open = (requestId) => router.replace(`/requests/${requestId}`);
-  const repost = useAction(() => repostRequest(id), {
-    success: t('quotes.closed.reposted'),
-    onSuccess: (posted) => open(posted.id),
-  });
-
-  if (status === 'booked') {
-    return (
-      <Button title={t('quotes.closed.seeBooking')} onPress={() => router.push(`/bookings/${bookingId}`)} />
-    );
-  }
-  return repostId ? (
-    <Button title={t('quotes.closed.seeRepost')} onPress={() => open(repostId)} />
+  return status === 'booked' ? (
+    <Button title={t('quotes.closed.seeBooking')} onPress={() => router.push(`/bookings/${bookingId}`)} />
   ) : (
-    <Button
-      icon="refresh"
-      needsNetwork
-      title={t('quotes.closed.repost')}
-      busy={repost.isBusy}
-      onPress={repost.run}
-    />
+    <RepostButton title={t('quotes.closed.repost')} requestId={id} repostId={repostId} go={router.replace} />
   );
 }

@@ -4,8 +4,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { fonts, radius, space, themedStyles } from '../../styles/theme';
-import { Avatar, Button, Column, Icon, Pill, Row, Sheet, Text } from '../ui';
+import { Avatar, Beside, Button, Column, Icon, Pill, Row, Sheet, Text } from '../ui';
 import { fitText } from './wording';
 
 // Each gives a cell's [figure, small print, warning]. The lowest `measure` is marked as the best.
@@ -25,7 +26,7 @@ const criteria = ({ t, format }) => ({
     measure: (quote) => -shrunkRating(quote),
     canLead: (quote) => quote.reviewCount > 0,
     cell: ({ ratingAvg, reviewCount: count }) => [
-      count ? ratingAvg.toFixed(1) : t('quotes.new'),
+      count ? format.rating(ratingAvg) : t('quotes.new'),
       t('quotes.reviews', { count }),
     ],
   },
@@ -40,16 +41,23 @@ const criteria = ({ t, format }) => ({
   tax: { cell: (quote) => [format.money(quote.taxMinor)] },
 });
 
+const Name = ({ quote }) => (
+  <Text variant="caption" color="muted" align="center" numberOfLines={1}>
+    {quote.providerName}
+  </Text>
+);
+
 function Criterion({ title, quotes, cell, measure = () => 0, canLead = () => true }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsCramped();
   const best = leaders(quotes, measure).filter(canLead);
   return (
     <Column gap="xxs">
       <Text variant="caption" color="muted">
         {title}
       </Text>
-      <Row gap="xs" align="stretch">
+      <Beside gap="xs" align="stretch">
         {quotes.map((quote) => {
           const [figure, detail, warning] = cell(quote);
           const isBest = best.includes(quote);
@@ -67,8 +75,9 @@ function Criterion({ title, quotes, cell, measure = () => 0, canLead = () => tru
               accessible
               role="group"
               aria-label={spoken.filter(Boolean).join(', ')}
-              style={[styles.cell, isBest && styles.best]}
+              style={[styles.cell, !isStacked && styles.share, isBest && styles.best]}
             >
+              {isStacked && <Name quote={quote} />}
               {isBest && (
                 <View style={styles.mark}>
                   <Icon name="check-circle" size={16} color="lime" />
@@ -95,15 +104,35 @@ function Criterion({ title, quotes, cell, measure = () => 0, canLead = () => tru
             </View>
           );
         })}
-      </Row>
+      </Beside>
     </Column>
   );
 }
 
+function Heads({ quotes }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row gap="xs" align="flex-start">
+      {quotes.map((quote) => (
+        <Column key={quote.id} gap="xs" align="center" grow>
+          <Avatar name={quote.providerName} url={quote.providerAvatarUrl} size={36} />
+          <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
+            {quote.providerName}
+          </Text>
+          {quote.tags.includes('best') && <Pill tone="lime" text={t('quotes.sorts.best')} />}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+// Under large text the columns would break their words, so each criterion lists the providers instead.
 export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const isStacked = useIsCramped();
   const chosen = useRef(null);
 
   function choose(quote) {
@@ -115,13 +144,11 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
     chosen.current = null;
   }
 
-  const footer = (
-    <Row gap="xs" align="flex-end">
+  const accepts = (
+    <Beside gap="xs" align="flex-end">
       {quotes.map((quote) => (
         <Column key={quote.id} gap="xs" grow>
-          <Text variant="caption" color="muted" align="center" numberOfLines={1}>
-            {quote.providerName}
-          </Text>
+          <Name quote={quote} />
           <Button
             small
             needsNetwork
@@ -134,7 +161,7 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
           />
         </Column>
       ))}
-    </Row>
+    </Beside>
   );
 
   return (
@@ -143,32 +170,22 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
       visible={visible}
       onClose={onClose}
       onHidden={leave}
-      footer={footer}
+      footer={!isStacked && accepts}
     >
       <Column gap="sm">
-        <Row gap="xs" align="flex-start">
-          {quotes.map((quote) => (
-            <Column key={quote.id} gap="xs" align="center" grow>
-              <Avatar name={quote.providerName} url={quote.providerAvatarUrl} size={36} />
-              <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
-                {quote.providerName}
-              </Text>
-              {quote.tags.includes('best') && <Pill tone="lime" text={t('quotes.sorts.best')} />}
-            </Column>
-          ))}
-        </Row>
+        {!isStacked && <Heads quotes={quotes} />}
         {Object.entries(criteria({ t, format })).map(([name, criterion]) => (
           <Criterion key={name} title={t(`quotes.compare.${name}`)} quotes={quotes} {...criterion} />
         ))}
       </Column>
+      {isStacked && accepts}
     </Sheet>
   );
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
+  share: { flex: 1, minWidth: 0 },
   cell: {
-    flex: 1,
-    minWidth: 0,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: space.xs + 2,
@@ -176,7 +193,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     backgroundColor: colors.sunken,
   },
   best: { backgroundColor: tones.lime.tint },
-  mark: { position: 'absolute', top: -4, end: -2, borderRadius: radius.full, backgroundColor: colors.card },
+  mark: { position: 'absolute', top: -7, end: -2, borderRadius: radius.full, backgroundColor: colors.card },
   name: { paddingHorizontal: space.xs },
   detail: { fontFamily: fonts.regular },
   accept: { paddingHorizontal: space.xs },

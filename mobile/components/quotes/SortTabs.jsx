@@ -1,21 +1,28 @@
 import { QUOTE_SORTS, sortQuotes } from '@greenstoop/core/quote-comparison.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { Text, Touchable } from '../ui';
 
 // Each sort shows what its first quote costs, so the price of each priority is known before any scrolling.
+// Tabs too wide for the screen scroll sideways, since a price must never break.
 export function SortTabs({ quotes, value, onChange }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
   const totals = useMemo(() => QUOTE_SORTS.map((sort) => sortQuotes(quotes, sort)[0].totalMinor), [quotes]);
-  const isLong = totals.some((total) => money(total).length > 9);
 
   return (
-    <View role="radiogroup" aria-label={t('quotes.sortBy')} style={styles.track}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t('quotes.sortBy')}
+      style={styles.track}
+      contentContainerStyle={styles.tabs}
+    >
       {QUOTE_SORTS.map((sort, index) => {
         const isOn = sort === value;
         return (
@@ -29,29 +36,25 @@ export function SortTabs({ quotes, value, onChange }) {
             <Text variant="caption" color={isOn ? 'onHighlight' : 'onHeaderMuted'} {...FITTED}>
               {t(`quotes.sorts.${sort}`)}
             </Text>
-            <Text
-              variant={isLong ? 'caption' : 'strong'}
-              color={isOn ? 'onHighlight' : 'onHeader'}
-              {...FITTED}
-            >
+            <Text variant="strong" color={isOn ? 'onHighlight' : 'onHeader'} {...FITTED}>
               {money(totals[index])}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const FITTED = { align: 'center', maxFontSizeMultiplier: 1.3 };
 
 const useStyles = themedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radius.md, backgroundColor: colors.headerGlass },
+  track: { flexGrow: 0, borderRadius: radius.md, backgroundColor: colors.headerGlass },
+  tabs: { flexGrow: 1, padding: 3 },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xxs,
+    paddingHorizontal: space.xs,
     paddingVertical: space.xs + 2,
     borderRadius: radius.md - 3,
   },

@@ -19,7 +19,7 @@ export function tradeOffText(quote, isAlone, { t, format }) {
   const figures = {
     amount: format.money(quote.extraMinor),
     span: spanOf(quote.fit, format),
-    stars: quote.ratingAvg.toFixed(1),
+    stars: format.rating(quote.ratingAvg),
     customers: t('quotes.customers', { count: quote.reviewCount }),
   };
   const term = (kind) => t(`quotes.terms.${isAlone && kind === 'same_price' ? 'alone' : kind}`, figures);

@@ -12,12 +12,10 @@ import {
   ConfirmSheet,
   Divider,
   Fact,
-  IconDisc,
+  ListRow,
   ProgressBar,
-  Row,
   RowGroup,
   Screen,
-  Text,
   ValueRow,
 } from '../ui';
 import { openPayoutAccount, PayoutAccountRow } from '../wallet/PayoutAccountRow';
@@ -32,17 +30,13 @@ function BelowMinimum({ balance }) {
   const toGo = t('rewards.toGo', { points: format.points(MIN_CASH_POINTS - balance) });
   return (
     <Card>
-      <Row>
-        <IconDisc icon="cash-lock" tone="warning" />
-        <Column gap="none" grow>
-          <Text variant="strong">
-            {t('rewards.problems.below_cash_minimum', { limit: format.points(MIN_CASH_POINTS) })}
-          </Text>
-          <Text variant="small" color="muted">
-            {toGo}
-          </Text>
-        </Column>
-      </Row>
+      <ListRow
+        flush
+        icon="cash-lock"
+        tone="warning"
+        title={t('rewards.problems.below_cash_minimum', { limit: format.points(MIN_CASH_POINTS) })}
+        subtitle={toGo}
+      />
       <ProgressBar value={balance / MIN_CASH_POINTS} label={toGo} />
     </Card>
   );

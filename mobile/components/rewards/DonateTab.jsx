@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useChosen } from '../../hooks/useChosen';
 import { usePagedList } from '../../hooks/useData';
 import { charityList, donate } from '../../services/api/rewards';
-import { Avatar, Button, Callout, Card, ConfirmSheet, IconDisc, PagedList, Row, Screen, Text } from '../ui';
+import { Avatar, Button, Callout, Card, ConfirmSheet, ListRow, PagedList, Screen, Text } from '../ui';
 import { ReviewNotice } from '../wallet/ReviewNotice';
 import { PointsField, readPoints } from './PointsField';
 
@@ -17,12 +17,13 @@ function CharityCard({ charity: { name, description, logoUrl }, disabled, onDona
   const { t } = useTranslation();
   return (
     <Card>
-      <Row>
-        {logoUrl ? <Avatar url={logoUrl} /> : <IconDisc icon="hand-heart-outline" tone="info" />}
-        <Text variant="strong" grow>
-          {name}
-        </Text>
-      </Row>
+      <ListRow
+        flush
+        icon="hand-heart-outline"
+        tone="info"
+        start={logoUrl ? <Avatar url={logoUrl} size={40} /> : undefined}
+        title={name}
+      />
       <Text color="muted">{description}</Text>
       <Button
         small

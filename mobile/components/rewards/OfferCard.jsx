@@ -1,23 +1,13 @@
 import { offerProblem } from '@greenstoop/core/rewards.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { Button, Card, Column, IconDisc, Pill, Row, Text } from '../ui';
+import { Beside, Button, Card, Column, ListRow, Pill, Row, Text } from '../ui';
 
 const LOW_STOCK = 10;
 
-export function OfferTitle({ offer, tone = 'lime' }) {
-  return (
-    <Row align="flex-start">
-      <IconDisc icon="ticket-percent-outline" tone={tone} />
-      <Column gap="none" grow>
-        <Text variant="small" color="muted">
-          {offer.partnerName}
-        </Text>
-        <Text variant="strong">{offer.title}</Text>
-      </Column>
-    </Row>
-  );
-}
+export const OfferTitle = ({ offer, tone = 'lime' }) => (
+  <ListRow flush icon="ticket-percent-outline" tone={tone} title={offer.title} subtitle={offer.partnerName} />
+);
 
 export function OfferCard({ offer, wallet, onRedeem }) {
   const { t } = useTranslation();
@@ -41,7 +31,7 @@ export function OfferCard({ offer, wallet, onRedeem }) {
           <Pill tone="warning" text={t('rewards.offers.left', { stock: offer.stock })} />
         )}
       </Row>
-      <Row>
+      <Beside gap="sm">
         <Column gap="none" grow>
           <Text variant="heading" color={problem ? 'muted' : 'primary'}>
             {format.points(offer.pointsCost)}
@@ -60,7 +50,7 @@ export function OfferCard({ offer, wallet, onRedeem }) {
           needsNetwork
           onPress={() => onRedeem(offer)}
         />
-      </Row>
+      </Beside>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useChosen } from '../../hooks/useChosen';

@@ -4,7 +4,9 @@ import { limits } from '@greenstoop/core/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useServiceForm } from '../../hooks/useServiceForm';
+import { toast } from '../../services/toast';
 import { categoryLook } from '../../utils/catalogue';
 import { AddressChooser } from '../addresses/AddressChooser';
 import { Button, Callout, Fact, Field, Header, IconDisc, Screen, Text, TextField } from '../ui';
@@ -94,9 +96,14 @@ export default function BookServiceScreen() {
   const missing = required.filter((name) => !values[name]?.trim());
   const errors = Object.fromEntries(missing.map((name) => [name, t(`services.book.missing.${name}`)]));
 
+  const stepBack = current > 0 ? () => setProgress({ current: current - 1 }) : undefined;
+  useHardwareBack(stepBack);
+
   function advance() {
-    if (missing.length > 0) setProgress({ current, wasTried: true });
-    else if (isLast) post.run();
+    if (missing.length > 0) {
+      setProgress({ current, wasTried: true });
+      toast.error(t('common.checkFields'));
+    } else if (isLast) post.run();
     else setProgress({ current: current + 1 });
   }
 
@@ -104,13 +111,13 @@ export default function BookServiceScreen() {
     <Header
       title={t('services.book.title')}
       steps={{ names: STEPS.map(({ name }) => t(`services.book.steps.${name}`)), current }}
-      back={current > 0 ? () => setProgress({ current: current - 1 }) : undefined}
+      back={stepBack}
     />
   );
   const footer = isLast ? (
     <>
       {post.error && <Callout tone="danger" text={post.errorText} />}
-      <Text variant="label" align="center">
+      <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
         {format.category(values.category)} ·{' '}
         {format.window(values.window.windowStart, values.window.windowEnd)}
       </Text>

@@ -48,9 +48,9 @@ export function BookingCard({ booking, controls }) {
       amount={amount && format.money(amount)}
       onPress={open}
     >
-      <Fact icon="account-outline" text={name ?? t('services.formerUser')} />
+      <Fact icon="account-outline" text={name ?? t('services.formerUser')} numberOfLines={1} />
       {role === 'provider' && booking.address && (
-        <Fact icon="map-marker-outline" text={booking.address.line} />
+        <Fact icon="map-marker-outline" text={booking.address.line} numberOfLines={2} />
       )}
       {booking.releaseAt && (
         <Fact icon="timer-sand" text={t('services.releases', { when: format.relative(booking.releaseAt) })} />

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { dial, openDirections } from '../../services/reach';
+import { space } from '../../styles/theme';
 import { accessNotes } from '../addresses/addressText';
-import { Avatar, Button, ListRow, Row, RowGroup } from '../ui';
+import { Avatar, Button, Column, Fact, ListRow, Row, RowGroup } from '../ui';
 
-const BUTTONS = { paddingVertical: 12 };
+const PADDED = { paddingVertical: space.md };
 
 // The other side of a booking, and while the visit lasts the ways to reach them.
 export function BookingParty({ booking: { provider, resident, address } }) {
@@ -14,8 +15,9 @@ export function BookingParty({ booking: { provider, resident, address } }) {
   const isResident = useUser().role === 'resident';
   const { name, phone, avatarUrl, ratingAvg, reviewCount } = isResident ? provider : resident;
   const canNavigate = !isResident && Boolean(address);
+  const access = address && accessNotes(address, t);
   const standing = reviewCount
-    ? t('services.party.rated', { rating: format.number(ratingAvg, 1), count: reviewCount })
+    ? t('services.party.rated', { rating: format.rating(ratingAvg), count: reviewCount })
     : t('services.party.new');
 
   return (
@@ -27,15 +29,13 @@ export function BookingParty({ booking: { provider, resident, address } }) {
         onPress={isResident && name ? () => router.push(`/providers/${provider.id}`) : undefined}
       />
       {address?.line && (
-        <ListRow
-          icon="map-marker-outline"
-          tone="neutral"
-          title={address.line}
-          subtitle={accessNotes(address, t)}
-        />
+        <Column gap="xs" style={PADDED}>
+          <Fact icon="map-marker-outline" color="text" variant="body" text={address.line} selectable />
+          {access ? <Fact icon="door" text={access} /> : null}
+        </Column>
       )}
       {(phone || canNavigate) && (
-        <Row gap="sm" style={BUTTONS}>
+        <Row gap="sm" style={PADDED}>
           {canNavigate && (
             <Button
               title={t('services.party.navigate')}

@@ -4,11 +4,9 @@ import { toMs } from '@greenstoop/core/windows.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
 import { useNow } from '../../hooks/useNow';
 import { bookingRecord } from '../../services/api/bookings';
-import { repostRequest } from '../../services/api/serviceRequests';
 import { NotFound } from '../shell/Failures';
 import {
   Button,
@@ -30,6 +28,7 @@ import { moneyStory, timelineOf } from './bookingStory';
 import { JobDescription } from './JobDescription';
 import { PriceBreakdown } from './PriceBreakdown';
 import { QuoteTerms } from './QuoteTerms';
+import { RepostButton } from './RepostButton';
 import { useBookingSteps } from './useBookingSteps';
 import { WorkButton } from './WorkButton';
 
@@ -48,17 +47,12 @@ function StepButton({ step, booking, ask, ...button }) {
 
 function Repost({ booking: { requestId, repostId } }) {
   const { t } = useTranslation();
-  const show = (id) => router.push(`/requests/${id}`);
-  const repost = useAction(() => repostRequest(requestId), { onSuccess: ({ id }) => show(id) });
-  return repostId ? (
-    <Button title={t('services.booking.seeRepost')} variant="tinted" onPress={() => show(repostId)} />
-  ) : (
-    <Button
+  return (
+    <RepostButton
       title={t('services.booking.repost')}
-      icon="refresh"
-      busy={repost.isBusy}
-      needsNetwork
-      onPress={repost.run}
+      requestId={requestId}
+      repostId={repostId}
+      go={router.push}
     />
   );
 }

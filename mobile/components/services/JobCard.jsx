@@ -1,7 +1,7 @@
 import { useFormat } from '../../context/AppContext';
 import { space } from '../../styles/theme';
 import { categoryLook } from '../../utils/catalogue';
-import { Card, Column, Divider, IconDisc, Row, Text, Touchable } from '../ui';
+import { Card, Divider, ListRow, Row, Text, Touchable } from '../ui';
 
 // Reaches out to the card's edges.
 const BODY = { gap: space.md, margin: -space.lg, padding: space.lg };
@@ -13,15 +13,13 @@ export function JobCard({ job, status, amount, onPress, controls, children }) {
   return (
     <Card>
       <Touchable onPress={onPress} style={BODY}>
-        <Row>
-          <IconDisc {...categoryLook(job.category)} size={44} />
-          <Column gap="none" grow>
-            <Text variant="heading">{format.category(job.category)}</Text>
-            <Text variant="small" color="muted">
-              {format.window(job.windowStart, job.windowEnd)}
-            </Text>
-          </Column>
-        </Row>
+        <ListRow
+          flush
+          variant="heading"
+          {...categoryLook(job.category)}
+          title={format.category(job.category)}
+          subtitle={format.window(job.windowStart, job.windowEnd)}
+        />
         <Text numberOfLines={2}>{job.description}</Text>
         {children}
         <Divider />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { Materials } from '../quotes/QuoteFacts';
 import { Column, Fact } from '../ui';
 
 // What a quote, or the booking made from it, promises besides its price.
@@ -12,10 +13,7 @@ export function QuoteTerms({ terms: { windowStart, windowEnd, includesMaterials,
         icon="clock-outline"
         text={t('services.terms.arrival', { window: format.window(windowStart, windowEnd) })}
       />
-      <Fact
-        icon="package-variant-closed"
-        text={t(includesMaterials ? 'services.terms.withMaterials' : 'services.terms.withoutMaterials')}
-      />
+      <Materials isIncluded={includesMaterials} />
       {note ? <Fact icon="message-text-outline" color="text" text={note} selectable /> : null}
     </Column>
   );

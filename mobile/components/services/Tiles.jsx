@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Row, Text, Touchable } from '../ui';
@@ -5,8 +6,9 @@ import { Row, Text, Touchable } from '../ui';
 // One choice of a grid. Options are `{ value, title, detail, picture, disabled }`.
 export function Tiles({ label, options, value, onChange, columns }) {
   const styles = useStyles();
+  const fitting = Math.max(2, Math.round(columns / Math.max(1, useWindowDimensions().fontScale)));
   // A share that is too wide for one more to fit; the tiles then grow to fill their line.
-  const flexBasis = `${100 / (columns + 1)}%`;
+  const flexBasis = `${100 / (fitting + 1)}%`;
 
   return (
     <Row gap="sm" align="stretch" wrap role="radiogroup" aria-label={label}>
@@ -26,11 +28,16 @@ export function Tiles({ label, options, value, onChange, columns }) {
             }}
           >
             {option.picture}
-            <Text variant="label" align="center" color={isOn ? 'brand' : 'text'}>
+            <Text variant="label" align="center" color={isOn ? 'brand' : 'text'} maxFontSizeMultiplier={1.7}>
               {option.title}
             </Text>
             {option.detail ? (
-              <Text variant="small" align="center" color={isOn ? 'brand' : 'muted'}>
+              <Text
+                variant="small"
+                align="center"
+                color={isOn ? 'brand' : 'muted'}
+                maxFontSizeMultiplier={1.7}
+              >
                 {option.detail}
               </Text>
             ) : null}
@@ -44,6 +51,8 @@ export function Tiles({ label, options, value, onChange, columns }) {
 const useStyles = themedStyles(({ colors, tones }) => ({
   tile: {
     flexGrow: 1,
+    // Room for "Tomorrow".
+    minWidth: 66,
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

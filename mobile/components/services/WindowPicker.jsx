@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useNow } from '../../hooks/useNow';
 import { dayOf, daysAfter, minutesOf, windowOn } from '../../utils/wallClock';
-import { Column, Field, Icon, IconButton, Row, Text } from '../ui';
-import { DateField } from '../ui/DateField';
+import { Column, Field, IconButton, Row, Text } from '../ui';
+import { DayPicker } from './DayPicker';
 import { Tiles } from './Tiles';
 
 const STEP = 30;
@@ -20,8 +20,8 @@ function TimeStepper({ name, time, min, max, onChange }) {
   const earlier = (Math.ceil(minutes / STEP) - 1) * STEP;
   const later = (Math.floor(minutes / STEP) + 1) * STEP;
   return (
-    <Row>
-      <Text color="muted" grow>
+    <Row gap="sm">
+      <Text color="muted" maxFontSizeMultiplier={1.4} grow>
         {name}
       </Text>
       <IconButton
@@ -30,7 +30,13 @@ function TimeStepper({ name, time, min, max, onChange }) {
         disabled={earlier < min}
         onPress={() => onChange(earlier)}
       />
-      <Text variant="heading" align="center" aria-live="polite" style={{ minWidth: 56 }}>
+      <Text
+        variant="heading"
+        align="center"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.4}
+        style={{ minWidth: 56 }}
+      >
         {format.time(time)}
       </Text>
       <IconButton
@@ -49,7 +55,7 @@ export function WindowPicker({ value, onChange, presets, noteOn, dayCount, first
   const { t } = useTranslation();
   const format = useFormat();
   const now = format.iso(useNow());
-  const [opened, setOpened] = useState({});
+  const [wantsOther, setWantsOther] = useState(false);
 
   const today = dayOf(now);
   const day = dayOf(value.windowStart);
@@ -63,15 +69,8 @@ export function WindowPicker({ value, onChange, presets, noteOn, dayCount, first
 
   const earliest = [firstDay, stillAhead(today) ? today : daysAfter(today, 1)].sort()[1];
   const days = Array.from({ length: dayCount }, (_, index) => daysAfter(earliest, index));
-  const chosenDay = opened.day || !days.includes(day) ? OTHER : day;
   const match = spans.findIndex((span) => span.from === from && span.until === until);
-  const chosenHours = opened.hours || match < 0 ? OTHER : match;
-
-  const dayTile = (one) => ({
-    value: one,
-    title: one <= daysAfter(today, 1) ? format.day(one) : format.weekday(one),
-    detail: format.date(one),
-  });
+  const chosenHours = wantsOther || match < 0 ? OTHER : match;
 
   function hoursTile(span, index) {
     const window = windowOn(day, span.from, span.until);
@@ -82,40 +81,23 @@ export function WindowPicker({ value, onChange, presets, noteOn, dayCount, first
     return { value: index, disabled: hasPassed(day, span), ...words };
   }
 
-  const calendar = <Icon name="calendar-blank-outline" color="muted" />;
-
   return (
     <Field {...field}>
       <Column>
-        <Tiles
-          label={t('services.window.day')}
-          columns={4}
-          options={[
-            ...days.map(dayTile),
-            { value: OTHER, title: t('services.window.otherDay'), picture: calendar },
-          ]}
-          value={chosenDay}
-          onChange={(one) => {
-            setOpened({ ...opened, day: one === OTHER });
-            if (one !== OTHER) pickDay(one);
-          }}
+        <DayPicker
+          days={days}
+          min={today}
+          max={daysAfter(today, FURTHEST_WINDOW / DAY - 1)}
+          value={day}
+          onChange={pickDay}
         />
-        {chosenDay === OTHER && (
-          <DateField
-            label={t('services.window.day')}
-            value={day}
-            min={today}
-            max={daysAfter(today, FURTHEST_WINDOW / DAY - 1)}
-            onChange={pickDay}
-          />
-        )}
         <Tiles
           label={t('services.window.hours')}
           columns={3}
           options={[...spans.map(hoursTile), { value: OTHER, title: t('services.window.otherHours') }]}
           value={chosenHours}
           onChange={(index) => {
-            setOpened({ ...opened, hours: index === OTHER });
+            setWantsOther(index === OTHER);
             if (index !== OTHER) pick(day, spans[index]);
           }}
         />

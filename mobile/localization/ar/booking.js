@@ -32,8 +32,6 @@ export default {
   now: 'الآن',
   scheduled: 'بموعد',
   nowHint: 'يأتيك أول جامع متاح بالقرب منك. جهّز المواد عند الباب.',
-  day: 'اليوم المطلوب',
-  nearDays: 'الأيام القادمة',
   slot: 'الفترة',
   slotMissing: 'اختر فترة.',
   change: 'تغيير',

@@ -26,7 +26,7 @@ export default {
   customers_other: '{{count}} عميل',
   verified: 'موثّق · فُحص سجلّه في {{date}}',
   lowPrice: 'تحقق مما يشمله السعر',
-  materials: { included: 'يشمل المواد', excluded: 'لا يشمل المواد' },
+  note: { more: 'اقرأ الكل', less: 'اعرض أقل' },
   fit: {
     inside: 'ضمن فترتك',
     partly: 'ضمن فترتك جزئيًا',
@@ -119,9 +119,8 @@ export default {
     booked: 'تم الحجز',
     bookedHint: 'قبلت عرضًا، ورُفض ما سواه.',
     expired: 'انتهت صلاحية هذا الطلب',
-    expiredHint: 'أعد نشره لتصلك عروض جديدة. يحتفظ بساعاتك في أقرب يوم ممكن.',
     cancelled: 'أُلغي هذا الطلب',
-    cancelledHint: 'أعد نشره لتصلك عروض جديدة. يحتفظ بساعاتك في أقرب يوم ممكن.',
+    repostHint: 'أعد نشره لتصلك عروض جديدة. يحتفظ بساعاتك في أقرب يوم ممكن.',
     seeBooking: 'عرض الحجز',
     seeRepost: 'عرض الطلب الجديد',
     repost: 'أعد النشر',
@@ -166,7 +165,6 @@ export default {
   },
   checkout: {
     title: 'الدفع',
-    method: 'طريقة الدفع',
     card: 'الدفع بالبطاقة',
     cardHint: 'لا يصل رقم بطاقتك إلينا أبدًا.',
     cardDemo: 'دفع تجريبي. لا تُحوَّل أي أموال.',

@@ -32,8 +32,6 @@ export default {
   now: 'Now',
   scheduled: 'Scheduled',
   nowHint: 'The first free collector nearby comes to you. Have everything ready by the door.',
-  day: 'Day',
-  nearDays: 'The next days',
   slot: 'Time slot',
   slotMissing: 'Choose a time slot.',
   change: 'Change',

@@ -26,9 +26,9 @@ export default {
   report: {
     action: 'Report',
     question: 'Report this post?',
-    text: 'The operator will look at it, and you will not see it again. Its author is not told who reported it.',
+    text: 'Our team will look at it, and you will not see it again. Its author is not told who reported it.',
     confirm: 'Send report',
     done: 'Thank you. The post was reported.',
   },
-  notices: { post_removed: 'The operator removed one of your posts after it was reported.' },
+  notices: { post_removed: 'Our team removed one of your posts after it was reported.' },
 };

@@ -11,6 +11,5 @@ export default {
   source:
     'CO₂ figures are estimates: your verified weights times a factor for each material, based on the US EPA’s WARM model.',
   share: 'Share with the community',
-  empty: 'No pickups yet — book your first',
   emptyHint: 'Every kilo weighed at your door is counted here.',
 };

@@ -14,7 +14,7 @@ export default {
   customers_other: '{{count}} customers',
   verified: 'Verified · background check {{date}}',
   lowPrice: 'Check what is included',
-  materials: { included: 'Materials included', excluded: 'Materials not included' },
+  note: { more: 'Read all', less: 'Show less' },
   fit: {
     inside: 'In your window',
     partly: 'Partly in your window',
@@ -95,10 +95,8 @@ export default {
     booked: 'Booked',
     bookedHint: 'You accepted a quote, and any others were declined.',
     expired: 'This request has expired',
-    expiredHint:
-      'Post it again for fresh quotes. It keeps your hours, on the next day that they are possible.',
     cancelled: 'This request was cancelled',
-    cancelledHint:
+    repostHint:
       'Post it again for fresh quotes. It keeps your hours, on the next day that they are possible.',
     seeBooking: 'See the booking',
     seeRepost: 'See the new request',
@@ -145,7 +143,6 @@ export default {
   },
   checkout: {
     title: 'Checkout',
-    method: 'Payment method',
     card: 'Pay by card',
     cardHint: 'Your card number never reaches Greenstoop.',
     cardDemo: 'A demo payment. No money moves.',
