@@ -1,5 +1,6 @@
 // A deadline is { table, fire(ctx, row) }: the table has id and dueAt, and fire runs in a transaction
 // once dueAt has passed. dueAt is cleared first, so fire sets the next one if there is one.
+// One that waits for another service says how many rows to take `atOnce`.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#core/durations.js';
 import { lockIfFound, setColumns } from '../db/rows.js';
@@ -36,17 +37,22 @@ const dueIds = (ctx, table) =>
 async function fireBatch(ctx, deadline, lock, skipped = 0) {
   const due = await dueIds(ctx, deadline.table).offset(skipped).execute();
   let [fired, broken] = [0, 0];
-  for (const { id } of due) {
-    try {
-      fired += await transact(ctx, async (ctx) =>
-        fireIfDue(ctx, deadline, await selectRow(ctx, deadline, id).$call(lock).executeTakeFirst()),
-      );
-    } catch (err) {
-      // One broken row must not hold up the rest; it stays due.
-      ctx.log.error({ err, table: deadline.table, id }, 'deadline failed');
-      broken++;
+  const waiting = due.values();
+  async function fireInTurn() {
+    for (const { id } of waiting) {
+      try {
+        const hasFired = await transact(ctx, async (ctx) =>
+          fireIfDue(ctx, deadline, await selectRow(ctx, deadline, id).$call(lock).executeTakeFirst()),
+        );
+        if (hasFired) fired++;
+      } catch (err) {
+        // One broken row must not hold up the rest; it stays due.
+        ctx.log.error({ err, table: deadline.table, id }, 'deadline failed');
+        broken++;
+      }
     }
   }
+  await Promise.all(Array.from({ length: deadline.atOnce ?? 1 }, fireInTurn));
   // Broken rows keep their place at the front, so it reads on past them.
   const isCrowded = broken > 0 && due.length === BATCH_SIZE;
   return isCrowded ? fired + (await fireBatch(ctx, deadline, lock, skipped + broken)) : fired;

@@ -11,6 +11,7 @@ import { readAnswer } from './answers.js';
 const GATEWAY_TIMEOUT = 10 * SECOND;
 const SHORTEST_WAIT = 3 * SECOND;
 const LONGEST_WAIT = HOUR;
+const ASKED_AT_ONCE = 8;
 const STUCK_AFTER = 7 * DAY;
 
 export const STUCK_CASE = 'transfer_stuck';
@@ -114,6 +115,7 @@ export async function askedTransfer(ctx, id) {
 
 export const unsettledTransfers = {
   table: 'transfers',
+  atOnce: ASKED_AT_ONCE,
   async fire(ctx, row) {
     await updateUnsettled(ctx, { dueAt: nextAsk(ctx, row) })
       .where('id', '=', row.id)

@@ -51,3 +51,21 @@ test.each([
   expect(await statementOf(collector)).toContain(`withdrawal -500 ${status}`);
   expect(await cashOf(collector)).toBe(cash);
 });
+
+test('a gateway call that hangs does not hold up the sweep of other transfers', async () => {
+  const city = await testCity();
+  await city.setGateway({ payouts: 'pending' });
+  const [slow, quick] = [await collectorWith(city, 500), await collectorWith(city, 500)];
+  await slow.post('/wallet/withdraw', { amountMinor: 500 });
+  city.ctx.clock.lead += 1000;
+  await quick.post('/wallet/withdraw', { amountMinor: 500 });
+
+  let endSlowCall;
+  const slowCall = new Promise((resolve) => (endSlowCall = resolve));
+  city.ctx.gateway.payout = ({ userId }) => (userId === slow.id ? slowCall : { status: 'succeeded' });
+  const sweep = city.advance(1);
+  await expect.poll(() => statementOf(quick), { timeout: 8000 }).toContain('withdrawal -500 done');
+  endSlowCall({ status: 'succeeded' });
+  await sweep;
+  expect(await statementOf(slow)).toContain('withdrawal -500 done');
+});
