@@ -2,13 +2,13 @@
 import { snapPin } from '#core/geo.js';
 import { CONTEST_WINDOW, isActive } from '#core/pickup-states.js';
 import { findAddress } from '../accounts/addresses.js';
+import { lockActiveUser } from '../accounts/suspension.js';
 import { addRating } from '../accounts/worker-profiles.js';
 import { openCase } from '../cases/cases.js';
 import { presentMaterial, readMaterials } from '../city/catalog.js';
 import { readSettings } from '../city/settings.js';
 import { newId } from '../db/ids.js';
 import { attachPhoto } from '../photos/photos.js';
-import { lockWorkload } from './capacity.js';
 import { CONTEST_CASE } from './corrections.js';
 import { lockOwnPickup } from './deadlines.js';
 import { newCode, triesLeftOf } from './handover.js';
@@ -16,7 +16,7 @@ import { showPickup } from './reading.js';
 import { refuse, refuseStatus } from './refusals.js';
 import { cancel, returnToQueue, tellCollector } from './release.js';
 import { requireBookable } from './slots.js';
-import { insertPickup, requireAllowed, savePickup } from './store.js';
+import { countActive, insertPickup, requireAllowed, savePickup } from './store.js';
 import { checkLoad } from './weights.js';
 
 const MAX_OPEN_PICKUPS = 200;
@@ -31,7 +31,9 @@ export async function currentTerms(ctx) {
 }
 
 export async function bookPickup(ctx, user, { addressId, mode, slotStart, estItems, note, photoId }) {
-  if ((await lockWorkload(ctx, user)) >= MAX_OPEN_PICKUPS)
+  // The lock also keeps a twin request from slipping past the count.
+  await lockActiveUser(ctx, user);
+  if ((await countActive(ctx, user)) >= MAX_OPEN_PICKUPS)
     throw refuse.too_many_pickups({ max: MAX_OPEN_PICKUPS });
   const { label, line, floor, gate, landmark, lat, lng } = await findAddress(ctx, user, addressId);
   if (mode === 'scheduled') await requireBookable(ctx, slotStart);

@@ -85,6 +85,18 @@ test("the first collector's queued steps still complete a job that nobody else t
   expect(await balances()).toEqual([50, 226]);
 });
 
+test('a collector with no room cannot take a lapsed job back, but can still complete it', async () => {
+  const { city, collector, operator, at } = await pickupScene(await testCity());
+  await operator.patch('/admin/settings', { maxActiveJobs: 1 });
+  const lapsed = await at('accepted');
+  await city.advance(90);
+  await at('accepted');
+
+  const retaken = await collector.attempt.post(`/pickups/${lapsed.id}/en-route`, TEST_PIN);
+  expect(outcomeOf(retaken)).toBe('422 too_many_jobs');
+  expect((await collector.post('/collections', collectionOf(lapsed))).status).toBe('completed');
+});
+
 test('24 hours under way opens a case, which the operator or the collector ends', async () => {
   const { city, collector, at, show, cases, settle, balances } = await pickupScene(await testCity());
   const [first, second, third] = [await at('en_route'), await at('arrived'), await at('arrived')];

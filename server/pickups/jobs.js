@@ -1,14 +1,14 @@
 // A collector's steps from the queue to the door. A step may come late, with the time `at` which it was taken.
 import { earliestSetOff } from '#core/pickup-states.js';
+import { lockActiveUser } from '../accounts/suspension.js';
 import { readSettings } from '../city/settings.js';
 import { orNotFound } from '../refusals.js';
-import { lockWorkload } from './capacity.js';
 import { lockOwnPickup, lockPickup } from './deadlines.js';
 import { tryCode } from './handover.js';
 import { showPickup } from './reading.js';
 import { refuse, refuseStatus } from './refusals.js';
 import { othersThan, returnToQueue, tellResident } from './release.js';
-import { act, requireAllowed, savePickup } from './store.js';
+import { act, countActive, requireAllowed, savePickup } from './store.js';
 
 // Phones have wrong clocks, so their time counts only between an earlier step and now.
 export const clampTime = ({ clock }, at, earliest) =>
@@ -35,22 +35,24 @@ async function lockUnlostJob(ctx, user, id) {
   return job;
 }
 
-const assign = (ctx, pickup, user, acceptedAt) =>
-  act(ctx, pickup, 'accept', {
+// The user must be locked, so that neither a twin request nor a suspension slips past the count.
+async function assign(ctx, pickup, user, acceptedAt) {
+  const { maxActiveJobs } = await readSettings(ctx);
+  if ((await countActive(ctx, user)) >= maxActiveJobs) throw refuse.too_many_jobs({ max: maxActiveJobs });
+  return act(ctx, pickup, 'accept', {
     collectorId: user.id,
     formerCollectors: othersThan(pickup, user.id),
     acceptedAt,
     flaggedAt: null,
   });
+}
 
 export async function acceptPickup(ctx, user, id) {
-  const activeJobs = await lockWorkload(ctx, user);
+  await lockActiveUser(ctx, user);
   const pickup = await lockPickup(ctx, id);
   if (pickup.status === 'cancelled') throw refuseStatus(pickup);
   if (pickup.collectorId !== user.id) {
     if (pickup.collectorId) throw refuse.already_taken();
-    const { maxActiveJobs } = await readSettings(ctx);
-    if (activeJobs >= maxActiveJobs) throw refuse.too_many_jobs({ max: maxActiveJobs });
     await assign(ctx, pickup, user, ctx.clock.now());
     await tellResident(ctx, pickup, 'accepted');
   }
@@ -59,6 +61,7 @@ export async function acceptPickup(ctx, user, id) {
 
 // Setting off also takes back a job that returned to the queue while the collector had no signal.
 export async function setOff(ctx, user, id, { lat, lng, at }) {
+  await lockActiveUser(ctx, user);
   const { pickup: found, acceptedAt } = await lockUnlostJob(ctx, user, id);
   const pickup = found.collectorId ? found : await assign(ctx, found, user, acceptedAt);
   requireAllowed(pickup, 'set_off');
