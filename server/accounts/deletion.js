@@ -37,6 +37,12 @@ async function flagIfBlocked(ctx, user) {
   return isBlocked;
 }
 
+// For a credit that may reach someone who has left. The lock makes an erasure come wholly before or after it.
+export async function flagIfErased(ctx, userId) {
+  const user = await lockUser(ctx, userId);
+  if (user.erasedAt !== null) await flagIfBlocked(ctx, user);
+}
+
 const closeDeletionCase = (ctx, user, resolution) =>
   closeCases(ctx, { refId: user.id, kinds: [CASE_KIND], resolution });
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
 import { TEST_PIN, uploadPhoto } from '../testing/people.js';
-import { book, collectionOf, pickupAt } from '../testing/pickups.js';
+import { book, collect, collectionOf, pickupAt, pickupScene, weighed } from '../testing/pickups.js';
 import { settleCaseOf } from '../testing/services.js';
 import { collectorWith } from '../testing/wallets.js';
 
@@ -113,6 +113,23 @@ test('a payout made by hand keeps no contact after erasure, not even in its refe
 
   await city.advance(30 * DAYS);
   expect(await tablesHolding(city.ctx, [leaver.contact])).toEqual([]);
+});
+
+test('cash that a correction credits after erasure opens a case, which can pay it out', async () => {
+  const { city, resident, collector, operator, cases, settle } = await pickupScene(await testCity());
+  const { id, receipt } = await collect(resident, collector, { paper: 2 });
+  await collector.put('/wallet/payout-account', ACCOUNT);
+  await collector.post('/wallet/withdraw', { amountMinor: receipt.feeMinor });
+  await collector.post('/me/deletion');
+  await city.advance(30 * DAYS);
+  expect([await cases(), await tablesHolding(city.ctx, [collector.contact])]).toEqual([[], []]);
+
+  await operator.post(`/admin/pickups/${id}/correct`, { items: weighed({ paper: 12 }), note: 'Misread' });
+  expect(await cases()).toMatchObject([{ kind: 'deletion_blocked', userId: collector.id }]);
+  await settle('deletion_blocked', 'pay_out');
+  expect((await operator.get('/admin/payouts')).items).toMatchObject([
+    { amountMinor: 50, account: 'To be agreed with the erased user' },
+  ]);
 });
 
 test("a charity's logo outlasts the operator who uploaded it", async () => {

@@ -1,3 +1,4 @@
+import { flagIfErased } from '../accounts/deletion.js';
 import { logAction } from '../cases/action-log.js';
 import { closeCases, openCases } from '../cases/cases.js';
 import { callBackHeldPayouts } from '../gateways/transfers.js';
@@ -79,6 +80,7 @@ export async function correctWeights(ctx, id, items, closingCase) {
     contestStatus: pickup.contestStatus && 'corrected',
   });
   await payParties(ctx, pickup, { points, feeMinor, isCorrection: true });
+  if (feeMinor > 0) await flagIfErased(ctx, collectorId);
   await announceCollected(ctx, pickup, 0, differences(before, after));
   await closeCases(ctx, { refId: id, kinds: [CONTEST_CASE], resolution: 'correct' });
   await tellResident(ctx, pickup, 'corrected', { points });

@@ -41,7 +41,10 @@ async function payOutBalance(ctx, user) {
   if (wallet.payoutAccount && !(await lastIfFailed(ctx, user, owed.type))) {
     await startPayout(ctx, owed, payoutDetails(wallet));
   } else {
-    const details = { holder: user.name, account: `To be agreed with ${user.email ?? user.phone}` };
+    const details = {
+      holder: user.name,
+      account: `To be agreed with ${user.email ?? user.phone ?? 'the erased user'}`,
+    };
     await startPayout({ ...ctx, gateway: null }, owed, details);
   }
 }
