@@ -1,5 +1,6 @@
 // What the resident is told about each quote beside its place: tags, window fit, a warning and the trade-off.
 import { RANKING, rankQuotes, shrunkRating } from './ranking.js';
+import { extend } from './records.js';
 import { toMs, windowFit } from './windows.js';
 
 // A total under this share of the other quotes' median is labelled. The label never touches the score.
@@ -49,14 +50,15 @@ export function compareQuotes(quotes, request) {
   const totals = contenders.map(MEASURES.price);
   const [winners, cheapest, lowLine] = [tagWinners(contenders), Math.min(...totals), lowPriceLine(totals)];
 
-  return [...contenders, ...ranked.filter((quote) => quote.isLapsed)].map((quote, index) => ({
-    ...quote,
-    rank: index + 1,
-    tags: QUOTE_SORTS.filter((tag) => winners[tag].includes(quote)),
-    fit: windowFit(quote, request),
-    extraMinor: quote.isLapsed ? 0 : quote.totalMinor - cheapest,
-    isPriceLow: !quote.isLapsed && quote.totalMinor < lowLine,
-  }));
+  return [...contenders, ...ranked.filter((quote) => quote.isLapsed)].map((quote, index) =>
+    extend(quote, {
+      rank: index + 1,
+      tags: QUOTE_SORTS.filter((tag) => winners[tag].includes(quote)),
+      fit: windowFit(quote, request),
+      extraMinor: quote.isLapsed ? 0 : quote.totalMinor - cheapest,
+      isPriceLow: !quote.isLapsed && quote.totalMinor < lowLine,
+    }),
+  );
 }
 
 // Takes what compareQuotes gave. Level quotes keep their best-match order.

@@ -1,7 +1,8 @@
 import { newId } from '../db/ids.js';
-import { lockRow } from '../db/rows.js';
+import { lockRow, setColumns } from '../db/rows.js';
 import { attachPhoto, deletePhoto, photoUrl } from '../photos/photos.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
+import { indexName } from './name-search.js';
 import { findWorkerProfile, presentWorkerProfile } from './worker-profiles.js';
 
 const refuse = defineRefusals({
@@ -12,8 +13,9 @@ export const selectUser = ({ db }, id) => db.selectFrom('users').selectAll().whe
 
 export const lockUser = (ctx, id) => lockRow(ctx, 'users', id);
 
-export async function updateUser({ db }, id, changes) {
-  await db.updateTable('users').set(changes).where('id', '=', id).execute();
+export async function updateUser(ctx, id, changes) {
+  await setColumns(ctx, 'users', id, changes);
+  if (changes.name !== undefined) await indexName(ctx, id, changes.name);
 }
 
 export async function findOrCreateUser({ db, clock }, { kind, value }) {

@@ -6,6 +6,12 @@ import { orNotFound } from '../refusals.js';
 export const findWorkerProfile = ({ db }, userId) =>
   db.selectFrom('workerProfiles').selectAll().where('userId', '=', userId).executeTakeFirst();
 
+// A condition on workerProfiles. Given a join, PostgreSQL would read through all the residents first.
+export const isWorkingAs = (role) => (eb) => {
+  const user = eb.selectFrom('users').whereRef('users.id', '=', 'workerProfiles.userId');
+  return eb(user.select('status').where('role', '=', role), '=', 'active');
+};
+
 // Zero while there are no reviews.
 export const ratingOf = ({ starsSum, reviewCount }) => ({
   ratingAvg: reviewCount ? starsSum / reviewCount : 0,

@@ -1,4 +1,5 @@
 import { HUNDREDTHS, challengeGain } from '#core/challenges.js';
+import { extend } from '#core/records.js';
 import { compileFirst, compileOnce } from '../db/compiled.js';
 import { compilePage, presentPage, readPage } from '../db/page.js';
 import { lockRow } from '../db/rows.js';
@@ -19,12 +20,12 @@ export const presentTerms = (ctx, { id, title, metric, materialCode, goal, start
   endsAt: ctx.iso(endsAt),
 });
 
-const presentChallenge = (ctx, row) => ({
-  ...presentTerms(ctx, row),
-  joined: row.joinedAt !== null,
-  progress: (row.progress ?? 0) / HUNDREDTHS,
-  completedAt: ctx.iso(row.completedAt),
-});
+const presentChallenge = (ctx, row) =>
+  extend(presentTerms(ctx, row), {
+    joined: row.joinedAt !== null,
+    progress: (row.progress ?? 0) / HUNDREDTHS,
+    completedAt: ctx.iso(row.completedAt),
+  });
 
 const withEntries = ({ db }, userId) =>
   db
@@ -63,8 +64,9 @@ export async function joinChallenge(ctx, user, id) {
   return presentChallenge(ctx, await withEntries(ctx, user.id).where('id', '=', id).executeTakeFirst());
 }
 
-const selectEntered = compileOnce((ctx, { userId, collectedAt }) =>
-  runningAt(ctx, userId, collectedAt).where('joinedAt', '<=', collectedAt).orderBy('id'),
+// With a condition on the entry, SQLite would start from every challenge that the user ever joined.
+const selectRunning = compileOnce((ctx, { userId, collectedAt }) =>
+  runningAt(ctx, userId, collectedAt).orderBy('endsAt').orderBy('id'),
 );
 
 const updateEntry = ({ db }, { challengeId, userId }) =>
@@ -80,8 +82,9 @@ const addProgress = compileFirst((ctx, entry) =>
 // same challenges. A correction that drops below the goal takes the badge back.
 export async function advanceChallenges(ctx, collection) {
   const { userId, collectedAt } = collection;
-  for (const challenge of await selectEntered(ctx, collection)) {
-    const gain = challengeGain(challenge, collection);
+  for (const challenge of await selectRunning(ctx, collection)) {
+    const hadJoined = challenge.joinedAt !== null && challenge.joinedAt <= collectedAt;
+    const gain = hadJoined && challengeGain(challenge, collection);
     if (!gain) continue;
     const entry = { challengeId: challenge.id, userId, gain };
     const { progress, completedAt } = await addProgress(ctx, entry);

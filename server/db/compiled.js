@@ -23,7 +23,7 @@ export function compileOnce(build) {
     const [known, key] = [byDialect.get(dialect), variant.join('|')];
     if (!known.has(key)) {
       known.set(key, build({ db, dialect }, SLOTS, ...variant).compile());
-      dialect.keepPrepared(known.get(key).sql);
+      dialect.keepPrepared(known.get(key));
     }
     return known.get(key);
   }

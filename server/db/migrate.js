@@ -17,6 +17,7 @@ function schemaBuilder(db, dialect) {
 
   return {
     db,
+    dialect,
     index,
     async table(name, columns, { primaryKey } = {}) {
       const parts = Object.entries(columns).map(column);

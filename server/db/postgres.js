@@ -1,34 +1,15 @@
-import { PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { PipelinedClient, keepPrepared } from './postgres-client.js';
 
 const DEADLOCK = '40P01';
-// The classes of error after which PostgreSQL hangs up.
-const CONNECTION_ENDED = /^(57P|08)/;
-// A newer release has changed the columns of a statement that this process had prepared.
-const STALE_STATEMENT = '0A000';
+// A commit holds its connection while it waits for the disk, and those that wait together share one flush.
+const MOST_CONNECTIONS = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
 
 // pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
-// A statement with a name is parsed and planned once on each connection.
-const statementNames = new Map();
-
-function keepPrepared(text) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-}
-
-class Client extends pg.Client {
-  query(text, values) {
-    return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
-      // The error arrives before the socket closes, and in between the pool would lend the connection again.
-      // A stale statement would fail for as long as its connection lived.
-      if (CONNECTION_ENDED.test(error.code) || error.code === STALE_STATEMENT) this.end();
-      throw error;
-    });
-  }
-}
 
 // A cursor, so it must run in a transaction.
 async function* streamRows(db, table, batchSize) {
@@ -41,8 +22,26 @@ async function* streamRows(db, table, batchSize) {
   await sql`close streamed`.execute(db);
 }
 
+// Kysely's own db.connection() would send each statement only after the last was answered.
+async function shareConnection(pool, work) {
+  const client = await pool.connect();
+  let shared = { query: (text, values) => client.query(text, values), release() {} };
+  try {
+    return await work(new Kysely({ dialect: new PostgresDialect({ pool: { connect: () => shared } }) }));
+  } finally {
+    // A read that outlives a failed one must not reach the connection's next borrower.
+    shared = undefined;
+    client.release();
+  }
+}
+
 export function postgres(connectionString, log) {
-  const pool = new pg.Pool({ Client, connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    Client: PipelinedClient,
+    connectionString,
+    max: MOST_CONNECTIONS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
   // An unheard error event would end the process when the database restarts.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => {});
@@ -51,6 +50,8 @@ export function postgres(connectionString, log) {
     name: 'postgres',
     kysely: new PostgresDialect({ pool }),
     keepPrepared,
+    shareConnection: (db, work) => shareConnection(pool, work),
+    readAtLength: (db, work) => work(db),
     columnTypes: { id: 'text collate "C"', bytes: 'bytea' },
     // NO KEY lets other transactions keep inserting rows that refer to the locked one.
     lock: (query) => query.forNoKeyUpdate(),

@@ -1,7 +1,7 @@
 import { orNotFound } from '../refusals.js';
 import { compileFirst, compileOnce } from './compiled.js';
 
-// A longer list is rare, and each length would be one more statement to keep.
+// Each length is one more statement to keep, so a longer list goes in parts.
 const MOST_ROWS_COMPILED = 8;
 
 const selectLocked = compileFirst(({ db, dialect }, { id }, table) =>
@@ -14,20 +14,20 @@ export const lockRow = async (ctx, table, id) => orNotFound(await lockIfFound(ct
 
 // Gives insert(ctx, rows), for rows that all have the fields of the first. `finish` can add a conflict clause.
 export function compileInsert(table, finish = (insert) => insert) {
-  const build = ({ db }, rows) => finish(db.insertInto(table).values(rows));
-  const run = compileOnce((ctx, values, count, columns) => {
+  const run = compileOnce(({ db }, values, count, columns) => {
     const rowAt = (row) => columns.map((column, place) => [column, values[row * columns.length + place]]);
-    return build(
-      ctx,
-      Array.from({ length: count }, (_, row) => Object.fromEntries(rowAt(row))),
-    );
+    const rows = Array.from({ length: count }, (_, row) => Object.fromEntries(rowAt(row)));
+    return finish(db.insertInto(table).values(rows));
   });
-  return (ctx, rows) => {
-    if (rows.length > MOST_ROWS_COMPILED) return build(ctx, rows).execute();
-    const columns = Object.keys(rows[0]);
-    const values = [];
-    for (const row of rows) for (const column of columns) values.push(row[column]);
-    return run(ctx, values, rows.length, columns);
+  return async (ctx, rows) => {
+    const returned = [];
+    for (let first = 0; first < rows.length; first += MOST_ROWS_COMPILED) {
+      const [part, columns] = [rows.slice(first, first + MOST_ROWS_COMPILED), Object.keys(rows[0])];
+      const values = [];
+      for (const row of part) for (const column of columns) values.push(row[column]);
+      returned.push(...(await run(ctx, values, part.length, columns)));
+    }
+    return returned;
   };
 }
 
@@ -41,7 +41,7 @@ const updateColumns = compileOnce(({ db }, values, table, columns) =>
 // For a row that is known to be there. Fields that are undefined stay as they are.
 export async function setColumns(ctx, table, id, changes) {
   const columns = Object.keys(changes).filter((column) => changes[column] !== undefined);
-  await updateColumns(ctx, { ...changes, id }, table, columns);
+  await updateColumns(ctx, { id, ...changes }, table, columns);
 }
 
 export const insertRow = ({ db }, table, row) =>

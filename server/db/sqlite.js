@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from 'kysely';
+import { readInThread } from './sqlite-thread.js';
 
 const BUSY_TIMEOUT_MS = 10_000;
 
@@ -49,7 +50,7 @@ function keepStatements(database) {
   const kept = new Map();
   const prepare = database.prepare.bind(database);
   database.prepare = (text) => kept.get(text) ?? prepare(text);
-  return (text) => kept.set(text, withFastRows(prepare(text)));
+  return ({ sql: text }) => kept.set(text, withFastRows(prepare(text)));
 }
 
 export function sqlite(file, { readonly = false } = {}) {
@@ -68,6 +69,8 @@ export function sqlite(file, { readonly = false } = {}) {
       createAdapter: () => new AtomicMigrationAdapter(),
     }),
     keepPrepared: keepStatements(database),
+    shareConnection: (db, work) => work(db),
+    readAtLength: (db, work) => readInThread(file, work),
     columnTypes: { id: 'text', bytes: 'blob' },
     // One writer at a time: a transaction already holds every row.
     lock: (query) => query,

@@ -1,3 +1,5 @@
+import { extend } from '#core/records.js';
+
 const MAX_TRIES = 4;
 
 // Runs work(ctx) with a ctx whose db is a transaction, or joins the one that is already open.
@@ -11,7 +13,7 @@ export async function transact(ctx, work) {
     try {
       result = await ctx.db
         .transaction()
-        .execute((db) => work({ ...ctx, db, afterCommit: (task) => tasks.push(task) }));
+        .execute((db) => work(extend(ctx, { db, afterCommit: (task) => tasks.push(task) })));
     } catch (error) {
       if (tries < MAX_TRIES && ctx.dialect.isLostRace(error)) continue;
       throw error;

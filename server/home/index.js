@@ -1,16 +1,20 @@
 import { z } from 'zod';
 import { challengeAnswer } from '../community/answers.js';
 import { listActiveChallenges } from '../community/challenges.js';
+import { readTogether } from '../db/together.js';
 import { impactSummaryAnswer } from '../impact/answers.js';
 import { impactSummary } from '../impact/totals.js';
 import { countUnread } from '../notices/inbox.js';
 import { pickupAnswer } from '../pickups/answers.js';
-import { nextAndLastPickup } from '../pickups/reading.js';
-import { servicesBriefAnswer, servicesInBrief } from '../services/brief.js';
+import { listPickups } from '../pickups/reading.js';
+import { bookingAnswer, ownRequestAnswer } from '../services/answers.js';
+import { listBookings } from '../services/booking-views.js';
+import { listOwnRequests } from '../services/resident-views.js';
 import { walletAnswer } from '../wallet/answers.js';
 import { showWallet } from '../wallet/statement.js';
 
 const CHALLENGES_SHOWN = 2;
+const SERVICES_SHOWN = { scope: 'active', limit: 3 };
 
 const homeAnswer = z.object({
   ...walletAnswer.pick({ pointsBalance: true, isUnderReview: true }).shape,
@@ -18,28 +22,34 @@ const homeAnswer = z.object({
   lastPickup: pickupAnswer.nullable().describe('The one booked last'),
   impact: impactSummaryAnswer,
   challenges: z.array(challengeAnswer),
-  ...servicesBriefAnswer.shape,
+  requests: z.array(ownRequestAnswer).describe('The newest that are open'),
+  bookings: z.array(bookingAnswer).describe('The soonest that are active'),
   unread: z.int(),
 });
 
 async function showHome(ctx, user) {
-  const [{ pointsBalance, isUnderReview }, pickups, impact, challenges, services, unread] = await Promise.all(
+  const [wallet, nextPickup, lastPickup, impact, challenges, requests, bookings, unread] = await readTogether(
+    ctx,
     [
-      showWallet(ctx, user),
-      nextAndLastPickup(ctx, user),
-      impactSummary(ctx, user),
-      listActiveChallenges(ctx, user, { limit: CHALLENGES_SHOWN }),
-      servicesInBrief(ctx, user),
-      countUnread(ctx, user),
+      (ctx) => showWallet(ctx, user),
+      (ctx) => listPickups(ctx, user, { scope: 'active', limit: 1 }),
+      (ctx) => listPickups(ctx, user, { scope: 'all', limit: 1 }),
+      (ctx) => impactSummary(ctx, user),
+      (ctx) => listActiveChallenges(ctx, user, { limit: CHALLENGES_SHOWN }),
+      (ctx) => listOwnRequests(ctx, user, SERVICES_SHOWN),
+      (ctx) => listBookings(ctx, user, SERVICES_SHOWN),
+      (ctx) => countUnread(ctx, user),
     ],
   );
   return {
-    pointsBalance,
-    isUnderReview,
-    ...pickups,
+    pointsBalance: wallet.pointsBalance,
+    isUnderReview: wallet.isUnderReview,
+    nextPickup: nextPickup.items[0] ?? null,
+    lastPickup: lastPickup.items[0] ?? null,
     impact,
     challenges: challenges.items,
-    ...services,
+    requests: requests.items,
+    bookings: bookings.items,
     unread,
   };
 }

@@ -21,7 +21,7 @@ export async function performWrite(ctx, route, call, idempotencyKey) {
     });
 
   const prepared = await route.prepare?.(ctx, call);
-  let outcome = await once((ctx) => route.handle(ctx, { ...call, prepared })).catch((error) => {
+  let outcome = await once((ctx) => route.handle(ctx, { prepared, ...call })).catch((error) => {
     if (!(error instanceof Refusal) || error.status === TOO_MANY_REQUESTS) throw error;
     return once(() => error);
   });

@@ -1,5 +1,6 @@
 // Impact is read from running totals, so it costs the same however many pickups lie behind it.
 import { sql } from 'kysely';
+import { extend } from '#core/records.js';
 import { toCo2Kg, toKg } from '#core/weights.js';
 import { cityDate } from '../city/time.js';
 import { compileFirst } from '../db/compiled.js';
@@ -28,8 +29,8 @@ export async function addToImpact(ctx, { userId, collectedAt, pickups, items }) 
   const whole = { userId, centiKg: sumOf('centiKg'), co2Centigrams: sumOf('co2Centigrams'), pickups };
   await addToTotals(ctx, [
     // First, so that two collections for one resident queue here and cannot deadlock further on.
-    { ...whole, kind: 'lifetime', key: '' },
-    { ...whole, kind: 'month', key: cityMonth(ctx, collectedAt) },
+    { kind: 'lifetime', key: '', ...whole },
+    { kind: 'month', key: cityMonth(ctx, collectedAt), ...whole },
     ...items.map(({ materialCode: key, centiKg, co2Centigrams }) => ({
       userId,
       kind: 'material',
@@ -48,7 +49,7 @@ const weights = ({ centiKg, co2Centigrams } = NOTHING) => ({
   co2Kg: toCo2Kg(co2Centigrams),
 });
 
-const summary = (lifetime = NOTHING) => ({ ...weights(lifetime), pickups: lifetime.pickups });
+const summary = (lifetime = NOTHING) => extend(weights(lifetime), { pickups: lifetime.pickups });
 
 const selectLifetime = compileFirst((ctx, user) => totalsOf(ctx, user).where('kind', '=', 'lifetime'));
 

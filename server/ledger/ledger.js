@@ -1,4 +1,4 @@
-import { compileFirst } from '../db/compiled.js';
+import { compileFirst, compileOnce } from '../db/compiled.js';
 import { newId } from '../db/ids.js';
 import { compileInsert } from '../db/rows.js';
 import { defineRefusals } from '../refusals.js';
@@ -22,17 +22,21 @@ export const moveCash = move('cash');
 
 const insertEntries = compileInsert('ledgerEntries');
 
-const addIfCovered = compileFirst(({ db }, { userId, change, least }, column) =>
+const addToBalance = ({ db }, { userId, change }, column) =>
   db
     .updateTable('wallets')
     .set((eb) => ({ [column]: eb(column, '+', change) }))
-    .where('userId', '=', userId)
-    .where(column, '>=', least)
-    .returning('userId'),
+    .where('userId', '=', userId);
+
+const credit = compileOnce(addToBalance);
+const debitIfCovered = compileFirst((ctx, values, column) =>
+  addToBalance(ctx, values, column).where(column, '>=', values.least).returning('userId'),
 );
 
 async function changeBalance(ctx, { userId, unit, change }) {
-  if (!(await addIfCovered(ctx, { userId, change, least: -change }, BALANCE_COLUMNS[unit])))
+  const column = BALANCE_COLUMNS[unit];
+  if (change > 0) await credit(ctx, { userId, change }, column);
+  else if (!(await debitIfCovered(ctx, { userId, change, least: -change }, column)))
     throw unit === 'points' ? balanceRefusals.insufficient_points() : balanceRefusals.insufficient_funds();
 }
 

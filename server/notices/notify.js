@@ -7,7 +7,6 @@ const insertNotices = compileInsert('notices');
 // Stores a notice for the app to show. The app words it, so a payload holds ids, codes, numbers and times,
 // and never anyone's name or text.
 export async function notifyAll(ctx, userIds, type, payload = {}) {
-  if (!userIds.length) return;
   const notice = { type, payload: JSON.stringify(payload), createdAt: ctx.clock.now() };
   await insertNotices(
     ctx,

@@ -119,6 +119,6 @@ export const deskRoutes = [
     url: '/admin/audit',
     summary: 'Recompute every balance from the ledger',
     answer: z.object({ ok: z.boolean(), problems: z.array(z.string()) }),
-    handle: (ctx) => auditLedger(ctx),
+    handle: (ctx) => ctx.dialect.readAtLength(ctx.db, (db) => auditLedger({ ...ctx, db })),
   },
 ];

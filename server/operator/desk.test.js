@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
+import { findOrCreateUser, updateUser } from '../accounts/users.js';
 import { MINUTE } from '#core/durations.js';
 import { openCase } from '../cases/cases.js';
 import { testCity } from '../testing/city.js';
 import { outcomeOf } from '../testing/client.js';
 import { liveCity } from '../testing/live-city.js';
 import { PAYOUT_ACCOUNT, residentWith } from '../testing/wallets.js';
+import { deskRoutes } from './desk-routes.js';
 
 async function cityWithPayout() {
   const city = await liveCity();
@@ -99,4 +101,41 @@ test('users are found by a contact as typed, or by part of a name taken literall
     isFrozen: false,
     outstanding: { pointsBalance: 0 },
   });
+});
+
+test('a name is found in any case and without its accents, and only while it is the name', async () => {
+  const city = await testCity();
+  const [operator, resident] = [await city.operator(), await city.resident({ name: 'Sample Élodie' })];
+  const finds = async (search) =>
+    (await operator.get(`/admin/users?${new URLSearchParams({ search })}`)).items.length === 1;
+
+  for (const search of ['élo', 'ELODIE', 'ple  é']) expect(await finds(search)).toBe(true);
+  await resident.patch('/me', { name: 'عيّنة أحمد' });
+  expect([await finds('élo'), await finds('عينة احم')]).toEqual([false, true]);
+  await resident.post('/me/deletion');
+  await city.advance(30 * 24 * 60);
+  expect(await finds('احمد')).toBe(false);
+});
+
+test('a name that hundreds bear is read in pages, newest first', async () => {
+  const city = await testCity();
+  const ids = await city.inTransaction(async (ctx) => {
+    const made = [];
+    for (let number = 0; number < 510; number++) {
+      const { id } = await findOrCreateUser(ctx, { kind: 'email', value: `n${number}@example.com` });
+      await updateUser(ctx, id, { name: number === 508 ? 'Sample Bo' : 'Sample Anna' });
+      made.unshift(id);
+    }
+    return made;
+  });
+  const operator = await city.operator();
+  const first = await operator.get('/admin/users?search=ann&limit=2');
+  const second = await operator.get(`/admin/users?search=ann&limit=1&cursor=${first.nextCursor}`);
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual([ids[0], ids[2], ids[3]]);
+});
+
+test('the audit does not need the connection that other requests use', async () => {
+  const city = await testCity();
+  const audit = deskRoutes.find(({ url }) => url === '/admin/audit');
+  expect(await city.inTransaction(() => audit.handle(city.ctx))).toEqual({ ok: true, problems: [] });
 });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { parseContact } from '../accounts/contacts.js';
 import { outstandingFor } from '../accounts/deletion.js';
+import { hasInName } from '../accounts/name-search.js';
 import { showUser } from '../accounts/users.js';
 import { isFrozen } from '../cases/cases.js';
 import { presentPage, readPage } from '../db/page.js';
@@ -8,21 +9,19 @@ import { presentPage, readPage } from '../db/page.js';
 // What has an @, or no letter at all, is meant as a contact.
 const isContact = (search) => search.includes('@') || !/\p{L}/u.test(search);
 
-function matching(ctx, query, search) {
-  if (isContact(search)) {
-    const { kind, value } = parseContact(search, ctx.config.phoneCountry);
-    return query.where(kind, '=', value);
-  }
-  const pattern = `%${search.replace(/[!%_]/g, '!$&')}%`;
-  return query.where(sql`lower(name) like lower(${pattern}) escape '!'`);
+async function matching(ctx, search) {
+  if (!isContact(search)) return hasInName(ctx, search);
+  const { kind, value } = parseContact(search, ctx.config.phoneCountry);
+  return (eb) => eb(kind, '=', value);
 }
 
 export async function listUsers(ctx, { search, role, ...paging }) {
+  const isMatch = search && (await matching(ctx, search));
   const users = ctx.db
     .selectFrom('users')
     .select(['id', 'role', 'status', 'name', 'phone', 'email', 'createdAt'])
     .$if(Boolean(role), (query) => query.where('role', '=', sql.lit(role)))
-    .$if(Boolean(search), (query) => matching(ctx, query, search));
+    .$if(Boolean(search), (query) => query.where(isMatch));
   return presentPage(await readPage(users, paging), (user) => ({
     ...user,
     createdAt: ctx.iso(user.createdAt),

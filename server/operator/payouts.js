@@ -1,4 +1,5 @@
 // Without a gateway, money leaves by the operator's hand. Those transfers have the status "manual".
+import { sql } from 'kysely';
 import { logAction } from '../cases/action-log.js';
 import { freezesOf } from '../cases/cases.js';
 import { presentPage, readPage } from '../db/page.js';
@@ -47,7 +48,7 @@ function presentPayout(ctx, { id, kind, status, isFrozen, amountMinor, userId, n
 }
 
 export async function listPayouts(ctx, paging) {
-  const waiting = outgoing(ctx).where('settledAt', 'is', null).where('transfers.status', '=', 'manual');
+  const waiting = outgoing(ctx).where('transfers.status', '=', sql.lit('manual'));
   const order = { by: 'transfers.createdAt', id: 'transfers.id', direction: 'asc' };
   return presentPage(await readPage(waiting, paging, order), (row) => presentPayout(ctx, row));
 }

@@ -4,7 +4,6 @@ import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { changeSettings } from '../city/settings.js';
 import { TEST_PIN, uploadPhoto } from '../testing/people.js';
 import { PET_3_KG, book, collect, collectionOf, pickupScene } from '../testing/pickups.js';
-import { nextAndLastPickup } from './reading.js';
 
 const slotsOf = async (resident) => (await resident.get('/pickups/slots')).items;
 const slotsAt = async (now, TIME_ZONE) =>
@@ -105,7 +104,7 @@ test('rescheduling returns an accepted pickup to the queue, and stops once the c
 });
 
 test('lists split into active and past, and Home gets the next and the last', async () => {
-  const { city, resident, collector, at } = await pickupScene(await testCity());
+  const { resident, collector, at } = await pickupScene(await testCity());
   const done = await collect(resident, collector);
   const soon = await at('accepted');
   const later = await at('requested', { mode: 'scheduled', slotStart: (await slotsOf(resident))[0].start });
@@ -116,7 +115,7 @@ test('lists split into active and past, and Home gets the next and the last', as
   expect(await ids(collector, 'scope=past')).toEqual([done.id]);
   const { nextCursor } = await resident.get('/pickups?limit=1');
   expect(await ids(resident, `cursor=${nextCursor}`)).toEqual([soon.id, done.id]);
-  expect(await nextAndLastPickup(city.ctx, { id: resident.id, role: 'resident' })).toMatchObject({
+  expect(await resident.get('/home')).toMatchObject({
     nextPickup: { id: soon.id },
     lastPickup: { id: later.id },
   });

@@ -27,7 +27,7 @@ export async function payParties(ctx, { id, residentId, collectorId }, { points,
     { userId: residentId, type: 'points_earned', points, refId: id, isCorrection },
     { userId: collectorId, type: 'collector_fee', amountMinor: feeMinor, refId: id, isCorrection },
   ].filter((txn) => txn.points || txn.amountMinor);
-  if (txns.length) await recordTxns(ctx, txns);
+  await recordTxns(ctx, txns);
 }
 
 export const announceCollected = (ctx, pickup, pickups, lines) =>
@@ -70,11 +70,11 @@ async function flagHeavyDays(ctx, pickup) {
 export async function creditCollection(ctx, pickup, action, { verified, ...changes }) {
   const { lines, centiKg, points, feeMinor } = worthOf(ctx, verified, pickup.terms);
   const completed = await act(ctx, pickup, action, {
-    ...changes,
     verified,
     centiKg,
     pointsPaid: points,
     feePaidMinor: feeMinor,
+    ...changes,
   });
   await tellResident(ctx, pickup, 'completed', { points });
   await payParties(ctx, completed, { points, feeMinor });

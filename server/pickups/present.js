@@ -1,6 +1,7 @@
 // What each party may know of a pickup. A field that is not theirs is left out.
 import { receiptOf } from '#core/pickup-points.js';
 import { CONTEST_WINDOW, SLOT_LENGTH, earliestSetOff, isActive, nextDeadline } from '#core/pickup-states.js';
+import { extend } from '#core/records.js';
 import { toCo2Kg, toKg } from '#core/weights.js';
 import { ratingOf } from '../accounts/worker-profiles.js';
 import { photoUrl } from '../photos/photos.js';
@@ -34,12 +35,12 @@ function weighedOf({ id: pickupId, estimated, verified, terms }) {
   };
 }
 
-const presentReceipt = (ctx, pickup, { showsFee }) => ({
-  ...weighedOf(pickup),
-  ...(showsFee && { feeMinor: worthOf(ctx, pickup.verified, pickup.terms).feeMinor }),
-  collectedAt: ctx.iso(pickup.collectedAt),
-  correctedAt: ctx.iso(pickup.correctedAt),
-});
+const presentReceipt = (ctx, pickup, { showsFee }) =>
+  extend(weighedOf(pickup), {
+    ...(showsFee && { feeMinor: worthOf(ctx, pickup.verified, pickup.terms).feeMinor }),
+    collectedAt: ctx.iso(pickup.collectedAt),
+    correctedAt: ctx.iso(pickup.correctedAt),
+  });
 
 const presentCollector = (pickup) => ({
   id: pickup.collectorId,
@@ -50,8 +51,7 @@ const presentCollector = (pickup) => ({
 
 function presentShared(ctx, pickup, options) {
   const deadline = nextDeadline(pickup);
-  return {
-    ...presentRequest(ctx, pickup, options),
+  return extend(presentRequest(ctx, pickup, options), {
     residentId: pickup.residentId,
     collectorId: pickup.collectorId,
     collector: pickup.collectorId && presentCollector(pickup),
@@ -69,7 +69,7 @@ function presentShared(ctx, pickup, options) {
     receipt: pickup.verified && presentReceipt(ctx, pickup, options),
     stars: pickup.stars,
     contestStatus: pickup.contestStatus,
-  };
+  });
 }
 
 const presentDoor = ({ address, note, photoId, residentName, residentPhone }) => ({
@@ -84,27 +84,24 @@ export const needsSlotOffer = ({ status, flaggedAt }) => status === 'requested' 
 function forResident(ctx, pickup, slotStarts) {
   const offered = needsSlotOffer(pickup) && slotStarts.find((start) => start > pickup.wantedAt);
   const canContest = pickup.status === 'completed' && !pickup.contestStatus;
-  return {
-    ...presentShared(ctx, pickup, { showsFee: false }),
+  return extend(presentShared(ctx, pickup, { showsFee: false }), {
     ...presentDoor(pickup),
     addressId: pickup.addressId,
     handoverCode: pickup.handoverCode,
     wasReturned: pickup.status === 'requested' && Boolean(pickup.returnedAt),
     slotOffer: offered ? presentSlot(ctx, offered) : null,
     contestUntil: canContest ? ctx.iso(pickup.endedAt + CONTEST_WINDOW) : null,
-  };
+  });
 }
 
-const forCollector = (ctx, pickup) => ({
-  ...presentShared(ctx, pickup, { showsFee: true }),
-  ...(isActive(pickup.status) && presentDoor(pickup)),
-  feeTerms: pickup.terms.fee,
-  setOffFrom: ctx.iso(pickup.slotStart && earliestSetOff(pickup.slotStart)),
-});
+const forCollector = (ctx, pickup) =>
+  extend(presentShared(ctx, pickup, { showsFee: true }), {
+    ...(isActive(pickup.status) && presentDoor(pickup)),
+    feeTerms: pickup.terms.fee,
+    setOffFrom: ctx.iso(pickup.slotStart && earliestSetOff(pickup.slotStart)),
+  });
 
-const forOperator = (ctx, pickup) => ({
-  ...presentShared(ctx, pickup, { showsFee: true }),
-  ...presentDoor(pickup),
-});
+const forOperator = (ctx, pickup) =>
+  extend(presentShared(ctx, pickup, { showsFee: true }), presentDoor(pickup));
 
 export const presentFor = { resident: forResident, collector: forCollector, admin: forOperator };

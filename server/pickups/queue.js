@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { boxAround, pinOffset, snapPin } from '#core/geo.js';
 import { QUEUE_RADIUS_KM } from '#core/pickup-states.js';
+import { isWorkingAs } from '../accounts/worker-profiles.js';
+import { crossesMeridian, isInBox } from '../db/nearby.js';
 import { compilePage, presentPage } from '../db/page.js';
 import { presentRequest } from './present.js';
 import { fromRow } from './store.js';
@@ -18,8 +20,6 @@ function circleAround({ lat, lng }, radiusKm) {
   return { lat, lng, south, north, west, east, metresNorth, metresEast, mostReach: toReach(radiusKm) };
 }
 
-const crossesMeridian = ({ west, east }) => west > east;
-
 // Narrows a query to rows whose pin is in the circle, and selects `reach`: the squared distance in
 // metres on a flat map, which is a whole number that both databases can sort and page by.
 function within(query, [latColumn, lngColumn], circle, isAcrossMeridian) {
@@ -29,10 +29,7 @@ function within(query, [latColumn, lngColumn], circle, isAcrossMeridian) {
   const reach = sql`cast(${north} * ${north} + ${east} * ${east} as bigint)`;
   return query
     .select(reach.as('reach'))
-    .where(sql`${lat} between ${circle.south} and ${circle.north}`)
-    .where(
-      sql`(${lng} >= ${circle.west} ${sql.raw(isAcrossMeridian ? 'or' : 'and')} ${lng} <= ${circle.east})`,
-    )
+    .where(isInBox([latColumn, lngColumn], circle, isAcrossMeridian))
     .where(reach, '<=', circle.mostReach);
 }
 
@@ -62,7 +59,7 @@ async function nearestPage(ctx, { lat, lng, cursor, limit }) {
   for (let stepKm = FIRST_STEP_KM; ;) {
     const radiusKm = Math.min(passedKm + stepKm, QUEUE_RADIUS_KM);
     const circle = circleAround({ lat, lng }, radiusKm);
-    const page = await pageInCircle(ctx, { ...circle, cursor, limit }, crossesMeridian(circle));
+    const page = await pageInCircle(ctx, { cursor, limit, ...circle }, crossesMeridian(circle));
     if (page.nextCursor || radiusKm === QUEUE_RADIUS_KM) return page;
     // Wide enough for about three pages, if the rest is as busy as this circle was.
     stepKm *= Math.sqrt((3 * (limit + 1)) / (page.rows.length + 1));
@@ -78,14 +75,8 @@ export const listQueue = async (ctx, query) =>
 
 // Asked of the snapped pin, as the queue is, so that it also gives away no collector's exact base.
 export async function showCoverage({ db }, pin) {
-  const collectors = db
-    .selectFrom('workerProfiles')
-    .innerJoin('users', 'users.id', 'userId')
-    .where('role', '=', 'collector')
-    .where('status', '=', 'active');
+  const collectors = db.selectFrom('workerProfiles').where(isWorkingAs('collector'));
   const circle = circleAround(snapPin(pin), QUEUE_RADIUS_KM);
-  const found = await within(collectors, ['lat', 'lng'], circle, crossesMeridian(circle))
-    .limit(1)
-    .executeTakeFirst();
+  const found = await within(collectors, ['lat', 'lng'], circle).limit(1).executeTakeFirst();
   return { isCovered: Boolean(found) };
 }

@@ -60,13 +60,6 @@ export async function listPickups(ctx, user, { scope, ...paging }) {
   return { items: await presentAll(ctx, user, rows), nextCursor };
 }
 
-// For Home: the soonest pickup still to come, and the one booked last, to book again. Either may be null.
-export async function nextAndLastPickup(ctx, user) {
-  const firstOf = async (scope) => (await listPickups(ctx, user, { scope, limit: 1 })).items[0] ?? null;
-  const [nextPickup, lastPickup] = await Promise.all([firstOf('active'), firstOf('all')]);
-  return { nextPickup, lastPickup };
-}
-
 export async function showPosition(ctx, user, id) {
   const row = await visibleTo(ctx, user)
     .select(['position', 'address'])

@@ -6,6 +6,14 @@ import { refuseStatus } from './refusals.js';
 
 export const STUCK_CASE = 'pickup_stuck';
 
+// Nearly all pickups were booked on the same terms, which are their longest column. They are only read.
+let latestTerms = {};
+
+function parseTerms(text) {
+  if (latestTerms.text !== text) latestTerms = { text, terms: JSON.parse(text) };
+  return latestTerms.terms;
+}
+
 const JSON_COLUMNS = [
   'address',
   'estimated',
@@ -18,28 +26,28 @@ const JSON_COLUMNS = [
 
 function convertJson(record, convert) {
   const converted = { ...record };
-  for (const column of JSON_COLUMNS) if (record[column]) converted[column] = convert(record[column]);
+  for (const column of JSON_COLUMNS) if (record[column]) converted[column] = convert(record[column], column);
   return converted;
 }
 
-export const fromRow = (row) => convertJson(row, JSON.parse);
+export const fromRow = (row) =>
+  convertJson(row, (text, column) => (column === 'terms' ? parseTerms(text) : JSON.parse(text)));
+
+const toRow = (pickup) => convertJson(pickup, (value) => JSON.stringify(value));
 
 const withDeadline = (pickup) => ({ ...pickup, dueAt: nextDeadline(pickup)?.at ?? null });
 
 export async function insertPickup({ db }, pickup) {
   await db
     .insertInto('pickups')
-    .values(convertJson(withDeadline(pickup), JSON.stringify))
+    .values(toRow(withDeadline(pickup)))
     .execute();
 }
 
 // The row must be locked. Gives the changed pickup.
 export async function savePickup(ctx, pickup, changes) {
   const saved = withDeadline({ ...pickup, ...changes });
-  await setColumns(ctx, 'pickups', pickup.id, {
-    ...convertJson(changes, JSON.stringify),
-    dueAt: saved.dueAt,
-  });
+  await setColumns(ctx, 'pickups', pickup.id, { dueAt: saved.dueAt, ...toRow(changes) });
   return saved;
 }
 

@@ -1,4 +1,5 @@
 import { collectorFee, mergeLines, valueLines } from '#core/pickup-points.js';
+import { extend } from '#core/records.js';
 import { toCentiKg } from '#core/weights.js';
 import { refuse } from './refusals.js';
 
@@ -20,5 +21,5 @@ export function checkLoad(given, terms) {
 
 export function worthOf(ctx, lines, terms) {
   const worth = valueLines(lines, terms.rates);
-  return { ...worth, feeMinor: collectorFee(worth.centiKg, terms.fee, ctx.city.minorDigits) };
+  return extend(worth, { feeMinor: collectorFee(worth.centiKg, terms.fee, ctx.city.minorDigits) });
 }

@@ -32,7 +32,11 @@ export const ownRequestAnswer = request.extend({
   residentId: z.string(),
   addressId: z.string(),
   address,
-  providerCount: z.int().describe('How many providers can see it'),
+  providerCount: z
+    .int()
+    .describe(
+      'How many providers could see it when it was posted. Under 10, it is recounted until a quote comes',
+    ),
   quoteCount: z.int().describe('Quotes that can be accepted now'),
   lowestTotalMinor: z.int().nullable(),
   bookingId: maybeText,

@@ -2,32 +2,37 @@
 import { sql } from 'kysely';
 import { boxAround, distanceKm } from '#core/geo.js';
 import { limits } from '#core/limits.js';
+import { isWorkingAs } from '../accounts/worker-profiles.js';
+import { compileOnce } from '../db/compiled.js';
+import { crossesMeridian, isInBox } from '../db/nearby.js';
+
+const PIN = ['lat', 'lng'];
 
 export const isOpen = (eb) => eb('serviceRequests.status', '=', sql.lit('open'));
 
-export const nearPin = (pin, radiusKm) => (eb) => {
-  const { south, north, west, east } = boxAround(pin, radiusKm);
-  const sides = [eb('lng', '>=', west), eb('lng', '<=', east)];
-  return eb.and([eb.between('lat', south, north), west <= east ? eb.and(sides) : eb.or(sides)]);
-};
+export const nearPin = (pin, radiusKm) => isInBox(PIN, boxAround(pin, radiusKm));
 
 export const reaches = (profile, request) =>
   profile?.vetStatus === 'approved' &&
   distanceKm(profile, request) <= profile.radiusKm &&
   JSON.parse(profile.categories).includes(request.category);
 
-// The working providers who can see a request, nearest first.
-export async function audienceOf({ db }, request) {
-  const candidates = await db
+const selectCandidates = compileOnce(({ db }, values, isAcrossMeridian) =>
+  db
     .selectFrom('workerProfiles')
-    .innerJoin('users', 'users.id', 'workerProfiles.userId')
-    .select(['userId', 'email', 'vetStatus', 'lat', 'lng', 'radiusKm', 'categories'])
-    .where('status', '=', 'active')
-    .where('categories', 'like', `%"${request.category}"%`)
-    .where(nearPin(request, limits.radiusKm))
-    .execute();
-  return candidates
+    .select(['userId', 'vetStatus', 'lat', 'lng', 'radiusKm', 'categories'])
+    .where('categories', 'like', values.pattern)
+    .where(isInBox(PIN, values, isAcrossMeridian))
+    .where(isWorkingAs('provider')),
+);
+
+// The ids of the working providers who can see a request, nearest first.
+export async function audienceOf(ctx, request) {
+  const box = boxAround(request, limits.radiusKm);
+  const pattern = `%"${request.category}"%`;
+  return (await selectCandidates(ctx, { pattern, ...box }, crossesMeridian(box)))
     .filter((profile) => reaches(profile, request))
-    .map((profile) => ({ ...profile, distanceKm: distanceKm(profile, request) }))
-    .sort((a, b) => a.distanceKm - b.distanceKm);
+    .map((profile) => ({ userId: profile.userId, km: distanceKm(profile, request) }))
+    .sort((a, b) => a.km - b.km)
+    .map(({ userId }) => userId);
 }

@@ -95,8 +95,7 @@ async function publish(ctx, user, { category, description, photoIds, addressId, 
   };
   await ctx.db.insertInto('serviceRequests').values(request).execute();
 
-  const nearest = audience.slice(0, MAX_PROVIDERS_TOLD).map((provider) => provider.userId);
-  await notifyAll(ctx, nearest, 'request_nearby', { requestId: id, category });
+  await notifyAll(ctx, audience.slice(0, MAX_PROVIDERS_TOLD), 'request_nearby', { requestId: id, category });
   await runHooks(ctx, 'requestPosted', request, audience);
   return id;
 }

@@ -31,6 +31,14 @@ test('check 7: only approved providers in the category and radius see a request 
   }
 });
 
+test('a resident who waits for few providers sees one join', async () => {
+  const city = await testCity();
+  const { resident, ask } = await quotedRequest(city);
+  const { id, providerCount } = await ask();
+  await city.provider();
+  expect((await resident.get(`/service-requests/${id}`)).providerCount).toBe(providerCount + 1);
+});
+
 test('inbox pages are full although requests beyond the radius lie between', async () => {
   const city = await testCity();
   const { provider, resident, request, ask } = await quotedRequest(city);

@@ -1,13 +1,17 @@
 // Requests and quotes as the resident who asked sees them.
 import { sql } from 'kysely';
 import { compareQuotes, sortQuotes } from '#core/quote-comparison.js';
+import { extend } from '#core/records.js';
 import { ratingOf } from '../accounts/worker-profiles.js';
 import { compileFirst, compileOnce } from '../db/compiled.js';
 import { compilePage, presentPage, wholeList } from '../db/page.js';
+import { readTogether } from '../db/together.js';
 import { photoUrl } from '../photos/photos.js';
 import { orNotFound } from '../refusals.js';
 import { presentQuote, presentRequest } from './present.js';
 import { audienceOf, isOpen } from './reach.js';
+
+const FEW_PROVIDERS = 10;
 
 function ownRequests({ db }, { userId, now }) {
   const onOffer = (eb, figure) =>
@@ -27,17 +31,17 @@ function ownRequests({ db }, { userId, now }) {
     .where('residentId', '=', userId);
 }
 
-const presentOwnRequest = (ctx, row) => ({
-  ...presentRequest(ctx, row),
-  residentId: row.residentId,
-  addressId: row.addressId,
-  address: JSON.parse(row.address),
-  providerCount: row.providerCount,
-  quoteCount: row.quoteCount,
-  lowestTotalMinor: row.lowestTotalMinor,
-  bookingId: row.bookingId,
-  repostId: row.repostId,
-});
+const presentOwnRequest = (ctx, row) =>
+  extend(presentRequest(ctx, row), {
+    residentId: row.residentId,
+    addressId: row.addressId,
+    address: JSON.parse(row.address),
+    providerCount: row.providerCount,
+    quoteCount: row.quoteCount,
+    lowestTotalMinor: row.lowestTotalMinor,
+    bookingId: row.bookingId,
+    repostId: row.repostId,
+  });
 
 const requestPage = compilePage((ctx, values, scope) =>
   ownRequests(ctx, values)
@@ -54,8 +58,9 @@ const selectRequest = compileFirst((ctx, values) => ownRequests(ctx, values).whe
 
 export async function showOwnRequest(ctx, user, id) {
   const row = orNotFound(await selectRequest(ctx, { id, userId: user.id, now: ctx.clock.now() }));
-  // The count matters while the resident waits, and providers may have joined or left since the posting.
-  if (row.status === 'open' && row.quoteCount === 0) row.providerCount = (await audienceOf(ctx, row)).length;
+  // While the resident waits for so few, it matters that one has joined or left since the posting.
+  const waitsForFew = row.status === 'open' && row.quoteCount === 0 && row.providerCount < FEW_PROVIDERS;
+  if (waitsForFew) row.providerCount = (await audienceOf(ctx, row)).length;
   return presentOwnRequest(ctx, row);
 }
 
@@ -69,11 +74,12 @@ const quotesWithProviders = ({ db }) =>
     .select(['name', 'avatarPhotoId', 'starsSum', 'reviewCount', 'backgroundCheckedAt', 'jobsDone']);
 
 const presentOffer = (ctx, row) =>
-  Object.assign(presentQuote(ctx, row), ratingOf(row), {
+  extend(presentQuote(ctx, row), {
     providerName: row.name,
     providerAvatarUrl: photoUrl(row.avatarPhotoId),
     backgroundCheckedAt: row.backgroundCheckedAt,
     jobsDone: row.jobsDone ?? 0,
+    ...ratingOf(row),
   });
 
 const selectQuotes = compileOnce((ctx, { requestId }) =>
@@ -84,10 +90,12 @@ const selectQuotes = compileOnce((ctx, { requestId }) =>
 
 // All of a request's quotes in one list, since a ranking cannot be read in pages.
 export async function listQuotes(ctx, user, requestId, { sort }) {
-  const request = await showOwnRequest(ctx, user, requestId);
-  const rows = await selectQuotes(ctx, { requestId });
+  const [request, rows] = await readTogether(ctx, [
+    (ctx) => showOwnRequest(ctx, user, requestId),
+    (ctx) => selectQuotes(ctx, { requestId }),
+  ]);
   const offers = rows.map((row) => presentOffer(ctx, row));
-  return { ...wholeList(sortQuotes(compareQuotes(offers, request), sort)), request };
+  return extend(wholeList(sortQuotes(compareQuotes(offers, request), sort)), { request });
 }
 
 export async function showQuote(ctx, user, id) {

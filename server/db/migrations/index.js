@@ -6,6 +6,7 @@ import { up as services } from './005-services.js';
 import { up as rewards } from './006-rewards.js';
 import { up as community } from './007-community.js';
 import { up as signInCodes } from './008-sign-in-codes.js';
+import { up as lookUps } from './009-look-ups.js';
 
 // A released migration never changes: add the next one.
 export const migrations = {
@@ -17,4 +18,5 @@ export const migrations = {
   '006-rewards': rewards,
   '007-community': community,
   '008-sign-in-codes': signInCodes,
+  '009-look-ups': lookUps,
 };

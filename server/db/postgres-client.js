@@ -1,0 +1,62 @@
+// A round trip costs more than most of our statements, so this connection makes as few as it can.
+// PostgreSQL still runs the same statements, in the order in which they were given.
+import pg from 'pg';
+
+// After 57P and 08 PostgreSQL hangs up, but until the socket closes the pool would lend the connection again.
+// 0A000 is a prepared statement whose columns a newer release has changed, which fails from then on.
+const LASTING_ERRORS = /^(57P|08|0A000)/;
+
+// After an error of its own, the driver can be wrong about which statements are prepared.
+const spoilsConnection = (error) => !(error instanceof pg.DatabaseError) || LASTING_ERRORS.test(error.code);
+
+const prepared = new Map();
+
+// A statement with a name is parsed and planned once on each connection.
+export function keepPrepared({ sql, query }) {
+  const givesNothing = ['InsertQueryNode', 'UpdateQueryNode'].includes(query.kind) && !query.returning;
+  if (!prepared.has(sql)) prepared.set(sql, { name: `s${prepared.size}`, givesNothing });
+}
+
+export class PipelinedClient extends pg.Client {
+  // The error of a write that nobody waited for. It stands until the transaction is rolled back.
+  #failure;
+  #hungUp;
+
+  constructor(config) {
+    super({ ...config, pipeline: true });
+  }
+
+  // All that is sent in one turn of the event loop leaves in one packet.
+  #send(text, values, name, done) {
+    const { stream } = this.connection;
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    const query = new pg.Query(text, values, (error, result) => {
+      if (error && spoilsConnection(error)) this.#hungUp ??= this.end();
+      done(error, result);
+    });
+    super.query(Object.assign(query, { name }));
+  }
+
+  // In a transaction, a prepared write that gives nothing back is not waited for. If it fails, PostgreSQL
+  // refuses all that follows, and the next statement or the commit throws its error.
+  query(text, values) {
+    const { name, givesNothing } = prepared.get(text) ?? {};
+    return new Promise((resolve, reject) => {
+      // Hanging up has rolled back already, and a second error would hide the first.
+      if (this.#hungUp && text === 'rollback') return resolve({ rows: [] });
+      if (this.#failure && text !== 'rollback') return reject(this.#failure);
+      if (givesNothing && this.getTransactionStatus() === 'T') {
+        this.#send(text, values, name, (error) => (this.#failure ??= error));
+        return resolve({ rows: [] });
+      }
+      this.#send(text, values, name, (error, result) => {
+        if (text === 'rollback') this.#failure = undefined;
+        if (this.#failure ?? error) reject(this.#failure ?? error);
+        else resolve(result);
+      });
+    });
+  }
+}
