@@ -21,12 +21,12 @@ async function weighAndComplete() {
   for (const key of ['2', 'Decimal point', '5', 'Complete']) await press(key);
 }
 
-async function bookedPickup({ contact, isAccepted } = {}) {
+async function bookedPickup({ contact, isAccepted, kg = 3 } = {}) {
   const [resident, collector] = [await people.resident({ contact }), await people.collector()];
   const { id, handoverCode: code } = await resident.post('/pickups', {
     addressId: resident.address.id,
     mode: 'now',
-    estItems: [{ materialCode: 'plastic_pet', kg: 3 }],
+    estItems: [{ materialCode: 'plastic_pet', kg }],
   });
   if (isAccepted) await collector.post(`/pickups/${id}/accept`);
   return { resident, collector, id, code };
@@ -88,6 +88,16 @@ test('a job done offline is stored, and sent when the connection returns', async
   await see('You earned $1.13');
   expect(await pointsOf(resident)).toBe(25);
   await waitFor(async () => expect((await readOutbox(collector.id)).entries).toEqual({}));
+});
+
+test('a doubted weight is not offered a correction that is over the limit', async () => {
+  const { collector, id, code } = await bookedPickup({ isAccepted: true, kg: 190 });
+  await openApp(collector, `/job/${id}`);
+  await press('Set off');
+  await press('Mark arrived');
+  await enterCode(code);
+  for (const key of ['2', '5', 'Complete']) await press(key);
+  await see('Is 25 kg right?');
 });
 
 describe('an outbox entry stored by release 1', () => {

@@ -1,6 +1,6 @@
 import { likelyWeight } from '@greenstoop/core/pickup-estimates.js';
 import { LEFT_OUT_REASONS } from '@greenstoop/core/pickup-points.js';
-import { toKg } from '@greenstoop/core/weights.js';
+import { toCentiKg, toKg } from '@greenstoop/core/weights.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { materialLook } from '../../utils/catalogue';
@@ -45,10 +45,11 @@ export function LeaveOutSheet({ line, onReason, ...sheet }) {
 }
 
 // `onAnswer` gets the weight that the collector stands by, in centiKg.
-export function DoubtSheet({ line: { materialCode, centiKg, estimate }, onAnswer, ...sheet }) {
+export function DoubtSheet({ line: { materialCode, centiKg, estimate }, maxKg, onAnswer, ...sheet }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const likely = likelyWeight(centiKg, estimate);
+  const moved = likelyWeight(centiKg, estimate);
+  const likely = moved <= toCentiKg(maxKg) && moved;
   const words = {
     material: format.material(materialCode),
     typed: format.kg(toKg(centiKg)),

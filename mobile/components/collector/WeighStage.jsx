@@ -164,6 +164,7 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
       />
       <DoubtSheet
         {...sheetProps('doubt')}
+        maxKg={job.maxKg}
         onAnswer={(centiKg) =>
           answerSheet(sheet.line.materialCode, { text: String(toKg(centiKg)), confirmed: centiKg })
         }
