@@ -1,123 +1,19 @@
-import { leaders } from '@greenstoop/core/quote-comparison.js';
-import { shrunkRating } from '@greenstoop/core/ranking.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useFormat } from '../../context/AppContext';
+import { StyleSheet } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { fonts, radius, space, themedStyles } from '../../styles/theme';
-import { Avatar, Beside, Button, Column, Icon, Pill, Row, Sheet, Text } from '../ui';
-import { fitText } from './wording';
-
-// Each gives a cell's [figure, small print, warning]. The lowest `measure` is marked as the best.
-const criteria = ({ t, format }) => ({
-  total: {
-    measure: (quote) => quote.totalMinor,
-    cell: (quote) => [format.money(quote.totalMinor), null, quote.isPriceLow && t('quotes.lowPrice')],
-  },
-  arrival: {
-    measure: (quote) => quote.fit.hours,
-    cell: (quote) => [
-      fitText(quote.fit, { t, format }),
-      format.window(quote.windowStart, quote.windowEnd).replace(/[,،] /, '\n'),
-    ],
-  },
-  rating: {
-    measure: (quote) => -shrunkRating(quote),
-    canLead: (quote) => quote.reviewCount > 0,
-    cell: ({ ratingAvg, reviewCount: count }) => [
-      count ? format.rating(ratingAvg) : t('quotes.new'),
-      t('quotes.reviews', { count }),
-    ],
-  },
-  materials: {
-    measure: (quote) => -quote.includesMaterials,
-    cell: (quote) => [t(quote.includesMaterials ? 'quotes.compare.included' : 'quotes.compare.excluded')],
-  },
-  jobs: { measure: (quote) => -quote.jobsDone, cell: (quote) => [format.number(quote.jobsDone)] },
-  checked: { cell: (quote) => [format.date(quote.backgroundCheckedAt)] },
-  quote: { cell: (quote) => [format.money(quote.priceMinor)] },
-  fee: { cell: (quote) => [format.money(quote.feeMinor)] },
-  tax: { cell: (quote) => [format.money(quote.taxMinor)] },
-});
-
-const Name = ({ quote }) => (
-  <Text variant="caption" color="muted" align="center" numberOfLines={1}>
-    {quote.providerName}
-  </Text>
-);
-
-function Criterion({ title, quotes, cell, measure = () => 0, canLead = () => true }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const isStacked = useIsCramped();
-  const best = leaders(quotes, measure).filter(canLead);
-  return (
-    <Column gap="xxs">
-      <Text variant="caption" color="muted">
-        {title}
-      </Text>
-      <Beside gap="xs" align="stretch">
-        {quotes.map((quote) => {
-          const [figure, detail, warning] = cell(quote);
-          const isBest = best.includes(quote);
-          const spoken = [
-            quote.providerName,
-            title,
-            figure,
-            detail,
-            warning,
-            isBest && t('quotes.compare.best'),
-          ];
-          return (
-            <View
-              key={quote.id}
-              accessible
-              role="group"
-              aria-label={spoken.filter(Boolean).join(', ')}
-              style={[styles.cell, !isStacked && styles.share, isBest && styles.best]}
-            >
-              {isStacked && <Name quote={quote} />}
-              {isBest && (
-                <View style={styles.mark}>
-                  <Icon name="check-circle" size={16} color="lime" />
-                </View>
-              )}
-              <Text variant="label" align="center" color={isBest ? 'lime' : 'text'}>
-                {figure}
-              </Text>
-              {warning ? (
-                <Text variant="caption" align="center" color="danger">
-                  {warning}
-                </Text>
-              ) : null}
-              {detail ? (
-                <Text
-                  variant="caption"
-                  align="center"
-                  color={isBest ? 'lime' : 'muted'}
-                  style={styles.detail}
-                >
-                  {detail}
-                </Text>
-              ) : null}
-            </View>
-          );
-        })}
-      </Beside>
-    </Column>
-  );
-}
+import { space } from '../../styles/theme';
+import { Avatar, Beside, Button, Column, Pill, Row, Sheet, Text } from '../ui';
+import { Criteria, Name } from './Criteria';
 
 function Heads({ quotes }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Row gap="xs" align="flex-start">
       {quotes.map((quote) => (
         <Column key={quote.id} gap="xs" align="center" grow>
           <Avatar name={quote.providerName} url={quote.providerAvatarUrl} size={36} />
-          <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
+          <Text variant="label" align="center" numberOfLines={2} style={styles.narrow}>
             {quote.providerName}
           </Text>
           {quote.tags.includes('best') && <Pill tone="lime" text={t('quotes.sorts.best')} />}
@@ -130,8 +26,6 @@ function Heads({ quotes }) {
 // Under large text the columns would break their words, so each criterion lists the providers instead.
 export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const styles = useStyles();
   const isStacked = useIsCramped();
   const chosen = useRef(null);
 
@@ -156,7 +50,7 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
             disabled={stale.has(quote.id)}
             title={stale.has(quote.id) ? t(`quotes.outcome.${stale.get(quote.id)}`) : t('quotes.accept')}
             label={t('quotes.acceptNamed', { name: quote.providerName })}
-            style={styles.accept}
+            style={styles.narrow}
             onPress={() => choose(quote)}
           />
         </Column>
@@ -174,27 +68,11 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
     >
       <Column gap="sm">
         {!isStacked && <Heads quotes={quotes} />}
-        {Object.entries(criteria({ t, format })).map(([name, criterion]) => (
-          <Criterion key={name} title={t(`quotes.compare.${name}`)} quotes={quotes} {...criterion} />
-        ))}
+        <Criteria quotes={quotes} />
       </Column>
       {isStacked && accepts}
     </Sheet>
   );
 }
 
-const useStyles = themedStyles(({ colors, tones }) => ({
-  share: { flex: 1, minWidth: 0 },
-  cell: {
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    paddingVertical: space.xs + 2,
-    borderRadius: radius.sm - 2,
-    backgroundColor: colors.sunken,
-  },
-  best: { backgroundColor: tones.lime.tint },
-  mark: { position: 'absolute', top: -7, end: -2, borderRadius: radius.full, backgroundColor: colors.card },
-  name: { paddingHorizontal: space.xs },
-  detail: { fontFamily: fonts.regular },
-  accept: { paddingHorizontal: space.xs },
-}));
+const styles = StyleSheet.create({ narrow: { paddingHorizontal: space.xs } });
