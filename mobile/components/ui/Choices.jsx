@@ -13,7 +13,7 @@ const choose = (onChange, value) => () => {
   onChange(value);
 };
 
-export function Chip({ title, icon, selected, disabled, style, ...props }) {
+function Chip({ title, icon, selected, disabled, style, ...props }) {
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'text';
   return (
@@ -109,26 +109,6 @@ export function RadioRow({ selected, onPress, ...props }) {
   );
   return (
     <ListRow role="radio" aria-checked={Boolean(selected)} end={mark} onPress={choose(onPress)} {...props} />
-  );
-}
-
-export function Checkbox({ value, onChange, ...props }) {
-  const mark = (
-    <Icon
-      name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-      color={value ? 'primary' : 'outline'}
-      size={26}
-    />
-  );
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={Boolean(value)}
-      start={mark}
-      end={false}
-      onPress={choose(onChange, !value)}
-      {...props}
-    />
   );
 }
 

@@ -2,7 +2,7 @@
 export { Button, IconButton } from './Button';
 export { Callout } from './Callout';
 export { Card, RowGroup, Section } from './Card';
-export { Checkbox, Chip, Chips, RadioRow, Segmented, SwitchRow } from './Choices';
+export { Chips, RadioRow, Segmented, SwitchRow } from './Choices';
 export { ConfirmSheet, ReasonSheet } from './ConfirmSheet';
 export { Directed } from './Directed';
 export { Field, TextField } from './Field';
