@@ -19,6 +19,8 @@ test('check 4: cash minimum', async ({ open, people }) => {
   await expect(text(page, 'The minimum for cash is 1,000 points.')).toBeVisible();
   await expect(button(page, 'Redeem to cash')).toBeDisabled();
   await expectAccessible(page);
+  await button(page, 'Book a pickup').click();
+  await expect(text(page, 'What are you recycling?')).toBeVisible();
 });
 
 test('check 5: failed payout', async ({ open, people }) => {

@@ -1,7 +1,8 @@
 import { openApp, people, setOnline } from './support/app';
 import { HOUR } from '@greenstoop/core/durations.js';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { BackHandler, Platform } from 'react-native';
 import { suggestedArrival } from '../utils/arrivalSlots';
 import { press, type } from './support/gestures';
 
@@ -34,6 +35,19 @@ async function bookedJob(who) {
   const booking = await resident.post('/checkout', { quoteId: id, version, paymentMethod: 'card' });
   return { resident, provider, path: `/bookings/${booking.id}` };
 }
+
+(Platform.OS === 'android' ? test : test.skip)(
+  'Android’s Back button returns to the job’s description',
+  async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await openApp(await people.resident(), '/book-service?category=repairs');
+    await type('Describe the job', 'A dripping tap');
+    await press('Continue');
+    await shown('1 Test Street');
+    act(() => listen.mock.lastCall[1]());
+    expect(await screen.findByDisplayValue('A dripping tap')).toBeOnTheScreen();
+  },
+);
 
 test('a resident asks for quotes for tomorrow evening', async () => {
   const resident = await people.resident();

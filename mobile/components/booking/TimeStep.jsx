@@ -4,7 +4,7 @@ import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { addressIcon } from '../addresses/addressText';
 import { mixText } from '../pickup/pickupWords';
-import { Card, Fact, ListRow, RowGroup, Section, Segmented, Text, TextField } from '../ui';
+import { Column, Fact, ListRow, RowGroup, Section, Segmented, Text, TextField } from '../ui';
 import { PhotoPicker } from '../ui/PhotoPicker';
 import { CoverageNote } from './CoverageNote';
 import { SlotPicker } from './SlotPicker';
@@ -26,7 +26,7 @@ export function TimeStep({ form: { draft, update, address, estItems, slots }, sh
   return (
     <>
       <CoverageNote pin={address} />
-      <Card>
+      <Column>
         <Segmented
           label={t('booking.when')}
           options={modes}
@@ -42,7 +42,7 @@ export function TimeStep({ form: { draft, update, address, estItems, slots }, sh
             error={showsProblems && !slots.slot && t('booking.slotMissing')}
           />
         )}
-      </Card>
+      </Column>
       <RowGroup>
         <ListRow
           icon="recycle"

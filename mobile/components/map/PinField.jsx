@@ -31,6 +31,17 @@ export function PinField({ value, onChange, radiusKm, icon, label, error, childr
   return (
     <Column>
       <Field label={label} error={error} hint={t(value ? 'common.map.hint' : 'common.map.unset')}>
+        <Button
+          title={t('common.map.myLocation')}
+          icon="crosshairs-gps"
+          variant="tinted"
+          small
+          busy={status === 'locating'}
+          onPress={async () => place(await locate())}
+        />
+        {['denied', 'unavailable'].includes(status) && (
+          <Callout tone="warning" icon="map-marker-off-outline" text={t(`common.map.${status}`)} />
+        )}
         {(value || centre) && (
           <PinMap
             markers={value ? [{ ...value, icon }] : []}
@@ -42,17 +53,6 @@ export function PinField({ value, onChange, radiusKm, icon, label, error, childr
         )}
       </Field>
       {children}
-      <Button
-        title={t('common.map.myLocation')}
-        icon="crosshairs-gps"
-        variant="tinted"
-        small
-        busy={status === 'locating'}
-        onPress={async () => place(await locate())}
-      />
-      {['denied', 'unavailable'].includes(status) && (
-        <Callout tone="warning" icon="map-marker-off-outline" text={t(`common.map.${status}`)} />
-      )}
       <TextField
         label={t('common.map.coordinates')}
         hint={t('common.map.coordinatesHint')}

@@ -1,4 +1,5 @@
 import { isActive } from '@greenstoop/core/pickup-states.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
@@ -14,7 +15,7 @@ const weighedItems = ({ items }) =>
     .map(({ materialCode, verifiedKg }) => ({ materialCode, kg: verifiedKg }));
 
 // Children replace the last line.
-export function PickupCard({ pickup, caption = pickup.address?.line, children }) {
+export const PickupCard = memo(function PickupCard({ pickup, caption = pickup.address?.line, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, mode, receipt, isOverdue } = pickup;
@@ -49,4 +50,4 @@ export function PickupCard({ pickup, caption = pickup.address?.line, children })
       )}
     </Card>
   );
-}
+});

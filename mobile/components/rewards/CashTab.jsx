@@ -1,5 +1,6 @@
 import { POINTS_PER_MAJOR_UNIT, pointsToMinor } from '@greenstoop/core/money.js';
 import { cashProblem, MIN_CASH_POINTS, mostCashPoints } from '@greenstoop/core/rewards.js';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
@@ -38,6 +39,13 @@ function BelowMinimum({ balance }) {
         subtitle={toGo}
       />
       <ProgressBar value={balance / MIN_CASH_POINTS} label={toGo} />
+      <Button
+        small
+        variant="tinted"
+        icon="plus"
+        title={t('home.book')}
+        onPress={() => router.push('/book-pickup')}
+      />
     </Card>
   );
 }
