@@ -14,15 +14,21 @@ const guarded = ({ route, children }) => (
   </Try>
 );
 
-export default function RootLayout() {
+function Screens() {
   const { colors } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
+    <Stack
+      screenLayout={guarded}
+      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.page } }}
+    />
+  );
+}
+
+export default function RootLayout() {
+  return (
     <AppRoot>
-      <Stack
-        screenLayout={guarded}
-        screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.page } }}
-      />
+      <Screens />
     </AppRoot>
   );
 }

@@ -1,12 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { listQuery, recordQuery } from '../services/api/queries';
+import { useIsShown } from './useIsShown';
+
+// What screens draw from. A reload that brings nothing new then draws nothing.
+const DRAWN = ['data', 'error', 'isPaused', 'isFetchedAfterMount', 'isFetchingNextPage'];
 
 // A hidden screen neither polls nor refetches; it catches up when it is shown again.
 function useWhileShown({ pollMs, ...options } = {}) {
   const refetchInterval = typeof pollMs === 'function' ? ({ state }) => pollMs(state.data) : pollMs;
-  return { subscribed: useIsFocused(), refetchInterval, ...options };
+  return { subscribed: useIsShown(), notifyOnChangeProps: DRAWN, refetchInterval, ...options };
 }
 
 // Options are TanStack's, plus `pollMs`: a number, or a function of the data.

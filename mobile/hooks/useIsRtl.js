@@ -1,7 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { isRightToLeft } from '../localization';
+import { LocaleDirContext } from '@react-navigation/native';
+import { use } from 'react';
 
-export function useIsRtl() {
-  useTranslation();
-  return isRightToLeft();
-}
+export const useIsRtl = () => use(LocaleDirContext) === 'rtl';

@@ -2,11 +2,13 @@ import { DAY, SECOND } from '@greenstoop/core/durations.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { version } from '../package.json';
 import { userKey } from './storage';
 
 export const CONFIG_PATH = '/config';
+// The start asks for some answers before their screens exist, which need not ask again.
+export const JUST_FETCHED = 3 * SECOND;
 
 const KEPT_FOR = 14 * DAY;
 // Android cannot read back a value over 2 MB, and a character can take three bytes.
@@ -59,6 +61,17 @@ export function serializeBounded({ clientState, ...stamp }) {
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }
 
+// Calls `save` now, and whenever a kept answer changes or goes. Most polls bring the same answer again.
+function onNewAnswer(save) {
+  const saved = new WeakMap();
+  save();
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!query.meta?.persist || (type !== 'removed' && saved.get(query) === query.state.data)) return;
+    saved.set(query, query.state.data);
+    save();
+  });
+}
+
 // Restores one user's answers and keeps them stored. Resolves to the function that forgets them.
 export async function openCache(userId) {
   let isOpen = true;
@@ -69,7 +82,7 @@ export async function openCache(userId) {
     serialize: serializeBounded,
     throttleTime: SECOND / 4,
   });
-  const [stop, restored] = persistQueryClient({
+  const options = {
     queryClient,
     persister,
     maxAge: KEPT_FOR,
@@ -77,9 +90,10 @@ export async function openCache(userId) {
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persist) && state.data !== undefined,
     },
-  });
+  };
   // The library discards a cache that it cannot read; the app then starts from the server.
-  await Promise.allSettled([restored]);
+  await Promise.allSettled([persistQueryClientRestore(options)]);
+  const stop = onNewAnswer(() => persistQueryClientSave(options));
 
   return function closeCache() {
     isOpen = false;

@@ -1,11 +1,11 @@
-import { randomUUID } from 'expo-crypto';
+import { newRequestKey } from './api/requestKey';
 import { readStored, writeStored } from './storage';
 
 const KEY = 'deviceToken';
 
 // Local notices need no vendor, so the token is this installation's own.
 export async function deviceToken() {
-  const token = (await readStored(KEY)) ?? randomUUID();
+  const token = (await readStored(KEY)) ?? newRequestKey();
   await writeStored(KEY, token);
   return token;
 }

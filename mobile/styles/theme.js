@@ -1,7 +1,6 @@
-import { Dimensions, StyleSheet, useColorScheme } from 'react-native';
-import { preferences } from '../services/preferences';
-import { useStore } from '../utils/store';
-import { dark, light } from './palettes';
+import { createContext, use } from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
+import { light } from './palettes';
 
 // Drawn for a 375 pt phone: a little tighter on smaller ones, never larger.
 const fit = Math.max(0.92, Math.min(1, Dimensions.get('window').width / 375));
@@ -20,8 +19,14 @@ export const space = {
 export const radius = { xs: 6, sm: 12, md: 16, lg: 20, xl: 28, full: 999 };
 export const TOUCH_SIZE = 44;
 export const MAX_WIDTH = 560;
+export const PULSE = { opacity: 0.55, ms: 700 };
 
-export const fonts = { regular: 'ReadexRegular', medium: 'ReadexMedium', bold: 'ReadexSemiBold' };
+export const fonts = {
+  regular: 'ReadexRegular',
+  medium: 'ReadexMedium',
+  bold: 'ReadexSemiBold',
+  icons: 'MaterialDesignIcons',
+};
 
 const face = (fontFamily, size, line) => ({ fontFamily, fontSize: scaled(size), lineHeight: scaled(line) });
 
@@ -37,18 +42,28 @@ export const type = {
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 17 },
 };
 
-export function useTheme() {
-  const system = useColorScheme();
-  const { theme } = useStore(preferences);
-  return (theme === 'system' ? system : theme) === 'dark' ? dark : light;
-}
+export const ThemeContext = createContext(light);
+
+export const useTheme = () => use(ThemeContext);
 
 // Turns `(theme) => styles` into a hook.
 export function themedStyles(describe) {
-  const onLight = StyleSheet.create(describe(light));
-  const onDark = StyleSheet.create(describe(dark));
+  const sheets = new Map();
   return function useStyles() {
-    return useTheme().isDark ? onDark : onLight;
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
+    return sheets.get(theme);
+  };
+}
+
+// Turns `(...choices) => style` into a function that makes each style once. For a small set of plain values:
+// a browser gives a created style its classes once, but translates an inline one at every draw.
+export function styleByChoices(describe) {
+  const made = new Map();
+  return (...choices) => {
+    const key = choices.join();
+    if (!made.has(key)) made.set(key, StyleSheet.create({ style: describe(...choices) }).style);
+    return made.get(key);
   };
 }
 

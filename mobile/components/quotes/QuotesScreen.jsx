@@ -1,7 +1,7 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { sortQuotes } from '@greenstoop/core/quote-comparison.js';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useMemo, useOptimistic, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
@@ -35,6 +35,19 @@ function usePicks(quotes) {
   };
 }
 
+// The tab lights up at once, and the list follows.
+function PromptSortTabs({ quotes, value, onChange }) {
+  const [lit, light] = useOptimistic(value);
+  function choose(sort) {
+    haptics.select();
+    startTransition(() => {
+      light(sort);
+      onChange(sort);
+    });
+  }
+  return <SortTabs quotes={quotes} value={lit} onChange={choose} />;
+}
+
 export default function QuotesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -56,9 +69,9 @@ export default function QuotesScreen() {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
   function sortBy(chosen) {
-    haptics.select();
+    if (chosen === sort) return showLatest();
     setSort(chosen);
-    showLatest();
+    catchUp();
   }
 
   function renderQuote(quote) {
@@ -90,7 +103,7 @@ export default function QuotesScreen() {
         )
       }
     >
-      {isOpen && onOffer > 1 && <SortTabs quotes={quotes} value={sort} onChange={sortBy} />}
+      {isOpen && onOffer > 1 && <PromptSortTabs quotes={quotes} value={sort} onChange={sortBy} />}
     </Header>
   );
   const footer = isOpen
@@ -114,7 +127,9 @@ export default function QuotesScreen() {
         header={intro}
         {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
         initialNumToRender={2}
-        maxToRenderPerBatch={3}
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={16}
+        windowSize={5}
         onTouchStart={hold}
       />
       <NewsBar news={news} onPress={showLatest} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppContext } from '../../context/AppContext';
 import { userQuery } from '../../services/api/account';
 import { configQuery, serverNow } from '../../services/api/config';
+import { JUST_FETCHED } from '../../services/cache';
 import { session } from '../../services/session';
 import { createFormat } from '../../utils/format';
 import { useStore } from '../../utils/store';
@@ -19,11 +20,12 @@ export function AppProvider({ children }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const signIn = useStore(session);
-  const configState = useQuery({ ...configQuery, refetchInterval: configPoll });
+  const configState = useQuery({ ...configQuery, refetchInterval: configPoll, staleTime: JUST_FETCHED });
   const userState = useQuery({
     ...userQuery(signIn?.userId),
     enabled: Boolean(signIn),
     refetchInterval: userPoll,
+    staleTime: JUST_FETCHED,
   });
 
   const config = configState.data;

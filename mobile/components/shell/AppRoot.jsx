@@ -1,16 +1,18 @@
 import { LocaleDirContext } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { loadAsync } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { useIsRtl } from '../../hooks/useIsRtl';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { isRightToLeft } from '../../localization';
 import { queryClient } from '../../services/cache';
 import { watchConnection } from '../../services/connection';
-import { restorePreferences } from '../../services/preferences';
-import { restoreSession } from '../../services/session';
-import { fontFiles } from '../../styles/fontFiles';
-import { MAX_WIDTH, themedStyles } from '../../styles/theme';
+import { preferences } from '../../services/preferences';
+import { started } from '../../services/startup';
+import { dark, light } from '../../styles/palettes';
+import { MAX_WIDTH, ThemeContext, themedStyles } from '../../styles/theme';
+import { useStore } from '../../utils/store';
 import { Directed } from '../ui';
 import { ToastHost } from '../ui/ToastHost';
 import { AppProvider } from './AppProvider';
@@ -18,33 +20,44 @@ import { Surface } from './Surface';
 
 SplashScreen.preventAutoHideAsync();
 
-// Whatever cannot be restored, the app still opens: in English, signed out or in the system's font.
-const restore = () => Promise.allSettled([restorePreferences(), restoreSession(), loadAsync(fontFiles)]);
+// Every word and icon reads these two, so they are contexts: a subscription each would cost far more.
+function ChosenLook({ children }) {
+  const system = useColorScheme();
+  const { theme } = useStore(preferences);
+  useTranslation();
+  return (
+    <ThemeContext value={(theme === 'system' ? system : theme) === 'dark' ? dark : light}>
+      <LocaleDirContext value={isRightToLeft() ? 'rtl' : 'ltr'}>{children}</LocaleDirContext>
+    </ThemeContext>
+  );
+}
+
+function Frame({ children }) {
+  const styles = useStyles();
+  return (
+    <Surface style={styles.backdrop}>
+      <StatusBar style="light" />
+      <Directed role="main" style={styles.column}>
+        {children}
+        <ToastHost />
+      </Directed>
+    </Surface>
+  );
+}
 
 export function AppRoot({ children }) {
-  const styles = useStyles();
-  const isRtl = useIsRtl();
-  const [isRestored, setRestored] = useState(false);
+  const isReady = Boolean(useStore(started));
 
+  useEffect(watchConnection, []);
   useEffect(() => {
-    restore().then(() => {
-      setRestored(true);
-      SplashScreen.hideAsync();
-    });
-    return watchConnection();
-  }, []);
+    if (isReady) SplashScreen.hideAsync();
+  }, [isReady]);
 
   return (
     <QueryClientProvider client={queryClient}>
-      <LocaleDirContext value={isRtl ? 'rtl' : 'ltr'}>
-        <Surface style={styles.backdrop}>
-          <StatusBar style="light" />
-          <Directed role="main" style={styles.column}>
-            {isRestored && <AppProvider>{children}</AppProvider>}
-            <ToastHost />
-          </Directed>
-        </Surface>
-      </LocaleDirContext>
+      <ChosenLook>
+        <Frame>{isReady && <AppProvider>{children}</AppProvider>}</Frame>
+      </ChosenLook>
     </QueryClientProvider>
   );
 }

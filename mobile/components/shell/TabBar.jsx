@@ -1,10 +1,12 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { router } from 'expo-router';
-import { use } from 'react';
+import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/AppContext';
+import { useIsCramped } from '../../hooks/useIsCramped';
+import { useTabPreload } from '../../hooks/useTabPreload';
 import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles, useTheme } from '../../styles/theme';
 import { TABS_BY_ROLE } from '../../utils/navigation';
@@ -28,7 +30,7 @@ function Caption({ isOn, children }) {
       color={isOn ? 'brand' : 'muted'}
       align="center"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={useIsCramped() ? 1 : 1.15}
       style={{ fontSize: 11 }}
     >
       {children}
@@ -36,7 +38,7 @@ function Caption({ isOn, children }) {
   );
 }
 
-function Tab({ name, isOn, onPress }) {
+const Tab = memo(function Tab({ name, isOn, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -45,7 +47,10 @@ function Tab({ name, isOn, onPress }) {
       label={t(`common.tabs.${name}`)}
       aria-current={isOn ? 'page' : undefined}
       accessibilityState={{ selected: isOn }}
-      onPress={onPress}
+      onPress={() => {
+        haptics.select();
+        navigation.navigate(name);
+      }}
       style={styles.tab}
     >
       <View style={[styles.icon, isOn && styles.iconOn]}>
@@ -54,9 +59,9 @@ function Tab({ name, isOn, onPress }) {
       <Caption isOn={isOn}>{t(`common.tabs.${name}`)}</Caption>
     </Touchable>
   );
-}
+});
 
-function BookPickup() {
+const BookPickup = memo(function BookPickup() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -71,24 +76,17 @@ function BookPickup() {
       <Caption isOn>{t('common.tabs.bookPickup')}</Caption>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }) {
   const { isDark } = useTheme();
   const { role } = useUser();
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  useTabPreload(navigation);
 
   const items = TABS_BY_ROLE[role].map((name) => (
-    <Tab
-      key={name}
-      name={name}
-      isOn={state.routes[state.index].name === name}
-      onPress={() => {
-        haptics.select();
-        navigation.navigate(name);
-      }}
-    />
+    <Tab key={name} name={name} isOn={state.routes[state.index].name === name} navigation={navigation} />
   ));
   if (role === 'resident') items.splice(2, 0, <BookPickup key="book" />);
 

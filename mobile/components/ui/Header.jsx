@@ -4,6 +4,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useIsRtl } from '../../hooks/useIsRtl';
 import { radius, space, themedStyles, TOUCH_SIZE, useTheme } from '../../styles/theme';
 import { goBack } from '../../utils/navigation';
@@ -39,6 +40,7 @@ export function Header({ title, subtitle, back, start, actions, steps, overlap, 
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const onBack = back ?? (!isTab && goBack);
 
@@ -48,7 +50,14 @@ export function Header({ title, subtitle, back, start, actions, steps, overlap, 
         {onBack && <IconButton icon="arrow-left" variant="glass" label={t('common.back')} onPress={onBack} />}
         {start}
         <Column gap="none" grow style={!onBack && !start && styles.indent}>
-          <Text variant="title" color="onHeader" role="heading" aria-level={1} numberOfLines={2}>
+          <Text
+            variant="title"
+            color="onHeader"
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={isCramped ? 1 : 1.4}
+          >
             {title}
           </Text>
           {subtitle ? (

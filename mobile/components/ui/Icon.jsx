@@ -1,39 +1,42 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { View } from 'react-native';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import { memo } from 'react';
+import { Text, View } from 'react-native';
 import { useIsRtl } from '../../hooks/useIsRtl';
-import { inkOf, useTheme } from '../../styles/theme';
+import { fonts, inkOf, styleByChoices, useTheme } from '../../styles/theme';
 
 const POINTS_SIDEWAYS = /-(left|right)$|^(logout|send|backspace|star-half)/;
-const MIRRORED = { transform: [{ scaleX: -1 }] };
+const MISSING = '?'.codePointAt(0);
+
+const glyphStyle = styleByChoices((fontSize, color, isMirrored) => ({
+  fontFamily: fonts.icons,
+  fontSize,
+  color,
+  ...(isMirrored && { transform: [{ scaleX: -1 }] }),
+}));
 
 // Decorative: the words beside it, or its control's label, carry the meaning.
-export function Icon({ name, size = 20, color = 'text' }) {
-  const theme = useTheme();
-  const isMirrored = useIsRtl() && POINTS_SIDEWAYS.test(name);
+// The icon library's own component searches the page's fonts again for every icon that it draws.
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }) {
+  const style = glyphStyle(size, inkOf(useTheme(), color), useIsRtl() && POINTS_SIDEWAYS.test(name));
   return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={inkOf(theme, color)}
-      style={isMirrored && MIRRORED}
-    />
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(glyphs[name] ?? MISSING)}
+    </Text>
   );
-}
+});
+
+const discStyle = styleByChoices((size, backgroundColor) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor,
+}));
 
 export function IconDisc({ icon, tone = 'brand', size = 44 }) {
-  const backgroundColor = useTheme().tones[tone].tint;
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor,
-      }}
-    >
+    <View style={discStyle(size, useTheme().tones[tone].tint)}>
       <Icon name={icon} color={tone} size={Math.round(size / 2)} />
     </View>
   );

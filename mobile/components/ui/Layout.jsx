@@ -1,22 +1,23 @@
 import { Children, cloneElement } from 'react';
 import { View } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { space, useTheme } from '../../styles/theme';
+import { space, styleByChoices, themedStyles } from '../../styles/theme';
 
-const GROW = { flex: 1, minWidth: 0 };
+const flow = styleByChoices((flexDirection, gap, alignItems, grow, justifyContent, wrap) => ({
+  flexDirection,
+  gap: space[gap],
+  ...(alignItems && { alignItems }),
+  ...(grow && { flex: 1, minWidth: 0 }),
+  ...(justifyContent && { justifyContent }),
+  ...(wrap && { flexWrap: 'wrap' }),
+}));
 
 export function Column({ gap = 'md', align, grow, style, ...props }) {
-  return <View style={[{ gap: space[gap], alignItems: align }, grow && GROW, style]} {...props} />;
+  return <View style={[flow('column', gap, align, grow), style]} {...props} />;
 }
 
 export function Row({ gap = 'md', align = 'center', justify, wrap, grow, style, ...props }) {
-  const flow = {
-    flexDirection: 'row',
-    alignItems: align,
-    justifyContent: justify,
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  };
-  return <View style={[flow, { gap: space[gap] }, grow && GROW, style]} {...props} />;
+  return <View style={[flow('row', gap, align, grow, justify, wrap), style]} {...props} />;
 }
 
 // A Row that turns into a Column under large text.
@@ -35,5 +36,7 @@ export function Beside({ gap, children, ...row }) {
 }
 
 export function Divider() {
-  return <View style={{ height: 1, backgroundColor: useTheme().colors.line }} />;
+  return <View style={useStyles().divider} />;
 }
+
+const useStyles = themedStyles(({ colors }) => ({ divider: { height: 1, backgroundColor: colors.line } }));

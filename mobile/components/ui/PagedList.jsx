@@ -26,7 +26,7 @@ export function PagedList({
   ...props
 }) {
   const paddingBottom = use(BottomClearance);
-  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  const canLoadMore = query.hasNextPage && !query.isFetchNextPageError;
 
   return (
     <FlatList
@@ -37,7 +37,7 @@ export function PagedList({
       ListFooterComponent={
         query.hasNextPage ? <NextPage query={query} /> : footer ? <Column>{footer}</Column> : null
       }
-      onEndReached={() => canLoadMore && query.fetchNextPage()}
+      onEndReached={() => canLoadMore && query.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       windowSize={7}
       refreshControl={usePullToRefresh(query.refetch)}

@@ -34,7 +34,7 @@ export function EmptyState({ icon, tone, title, hint, action, children }) {
   );
 }
 
-export function ErrorState({ error, onRetry, busy }) {
+export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -42,7 +42,7 @@ export function ErrorState({ error, onRetry, busy }) {
       tone="warning"
       title={t('common.errors.title')}
       hint={messageOf(error)}
-      action={{ title: t('common.retry'), icon: 'refresh', variant: 'tinted', busy, onPress: onRetry }}
+      action={{ title: t('common.retry'), icon: 'refresh', variant: 'tinted', onPress: onRetry }}
     />
   );
 }
@@ -61,11 +61,7 @@ export function Loaded({ query, skeleton = <SkeletonCards />, children }) {
       />
     );
   }
-  return query.isError ? (
-    <ErrorState error={query.error} busy={query.isFetching} onRetry={query.refetch} />
-  ) : (
-    skeleton
-  );
+  return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 }
 
 export function OfflineBanner() {
@@ -74,7 +70,12 @@ export function OfflineBanner() {
   if (useOnline()) return null;
   return (
     <View role="status" style={styles.banner}>
-      <Fact icon="cloud-off-outline" color="warning" text={t('common.offline.banner')} />
+      <Fact
+        icon="cloud-off-outline"
+        color="warning"
+        text={t('common.offline.banner')}
+        maxFontSizeMultiplier={1.2}
+      />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Text as NativeText, Platform } from 'react-native';
 import { useIsRtl } from '../../hooks/useIsRtl';
-import { inkOf, type, useTheme } from '../../styles/theme';
+import { inkOf, styleByChoices, type, useTheme } from '../../styles/theme';
 
 const LARGE = ['figure', 'display', 'title'];
 // The dots beneath Arabic letters would be clipped in a Latin line.
@@ -13,20 +13,21 @@ function sideOf(align, isRtl) {
   return (align === 'end') === isMirrored ? 'left' : 'right';
 }
 
+const textStyle = styleByChoices((variant, color, align, isRtl, grow) => ({
+  ...type[variant],
+  color,
+  textAlign: sideOf(align, isRtl),
+  lineHeight: Math.round(type[variant].lineHeight * (isRtl ? ARABIC_LEADING : 1)),
+  flexShrink: 1,
+  minWidth: 0,
+  ...(grow && { flex: 1 }),
+}));
+
 export function Text({ variant = 'body', color = 'text', align = 'start', grow, style, ...props }) {
-  const theme = useTheme();
-  const isRtl = useIsRtl();
-  const textAlign = sideOf(align, isRtl);
-  const lineHeight = Math.round(type[variant].lineHeight * (isRtl ? ARABIC_LEADING : 1));
   return (
     <NativeText
       maxFontSizeMultiplier={LARGE.includes(variant) ? 1.4 : 2}
-      style={[
-        type[variant],
-        { color: inkOf(theme, color), textAlign, lineHeight, flexShrink: 1 },
-        grow && { flex: 1 },
-        style,
-      ]}
+      style={[textStyle(variant, inkOf(useTheme(), color), align, useIsRtl(), grow), style]}
       {...props}
     />
   );

@@ -15,6 +15,8 @@ async function fetchConfig() {
   return {
     ...config,
     clockOffset: Math.abs(measured - known) < CLOCK_TOLERANCE ? known : measured,
+    // Changes at midnight, which redraws every "Today" and "Tomorrow".
+    day: now.slice(0, 10),
     utcOffset: now.match(/[+-]\d\d:\d\d$/)?.[0] ?? '+00:00',
   };
 }

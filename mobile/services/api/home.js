@@ -1,1 +1,3 @@
-export const homeRecord = { path: '/home', persist: true };
+import { JUST_FETCHED } from '../cache';
+
+export const homeRecord = { path: '/home', persist: true, staleTime: JUST_FETCHED };

@@ -3,7 +3,8 @@ import { api } from './client';
 
 // A source is `{ path, params, persist }`: what to GET, and whether to keep the answer on the device.
 
-export const recordQuery = ({ path, params, persist }) => ({
+export const recordQuery = ({ path, params, persist, staleTime = 0 }) => ({
+  staleTime,
   queryKey: [path, params ?? {}],
   queryFn: () => api.get(path, params),
   meta: { persist },

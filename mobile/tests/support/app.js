@@ -8,6 +8,7 @@ import path from 'node:path';
 import { queryClient } from '../../services/cache';
 import { writeSecret } from '../../services/secrets';
 import { endSession } from '../../services/session';
+import { startApp } from '../../services/startup';
 import { writeStored } from '../../services/storage';
 import { dismissToast } from '../../services/toast';
 
@@ -38,6 +39,7 @@ afterEach(async () => {
 export async function openApp(person, route = '/', preferences = {}) {
   if (person) await writeSecret('session', JSON.stringify({ token: person.token, userId: person.id }));
   await writeStored('preferences', preferences);
+  await startApp();
   render(<ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location={route} />);
 }
 

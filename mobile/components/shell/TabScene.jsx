@@ -1,0 +1,1 @@
+export const TabScene = ({ children }) => children;
