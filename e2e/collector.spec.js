@@ -150,6 +150,14 @@ test('weights survive a restart, a slip is asked about once, and materials come 
   await expect(text(page, 'Left out: contaminated.')).toBeVisible();
 });
 
+test('on a low screen the weight stays in view above the keypad', async ({ open, people }) => {
+  const collector = await people.collector();
+  const { id, handoverCode } = await pickupAt('arrived', await people.resident(), collector);
+  const page = await open(collector, `/job/${id}`, { viewport: { width: 320, height: 454 } });
+  await typeCode(page, handoverCode);
+  await expect(field(page, 'Plastic (PET) in kg')).toBeInViewport({ ratio: 1 });
+});
+
 test('with every material left out, the main action is to reject', async ({ open, people }) => {
   const collector = await people.collector();
   const { id, handoverCode } = await pickupAt('arrived', await people.resident(), collector);

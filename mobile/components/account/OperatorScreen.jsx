@@ -31,8 +31,9 @@ function Application({ application, onReject }) {
   });
 
   return (
-    <Card gap="sm">
+    <Card>
       <ListRow
+        flush
         {...ROLE_LOOKS[role]}
         title={name}
         subtitle={`${t(`common.roles.${role}`)} · ${format.relative(submittedAt)}`}

@@ -13,21 +13,7 @@ import { changeEntry, isFinal, statusOnPhone } from '../../services/outbox';
 import { VettingNotice } from '../account/VettingNotice';
 import { WorkAreaHelp } from '../account/WorkAreaHelp';
 import { MaterialMix } from '../pickup/MaterialMix';
-import {
-  Button,
-  Card,
-  Column,
-  Fact,
-  Header,
-  Icon,
-  ListRow,
-  PagedList,
-  Row,
-  RowGroup,
-  Screen,
-  Segmented,
-  Text,
-} from '../ui';
+import { Button, Card, Fact, Header, Icon, ListRow, PagedList, RowGroup, Screen, Segmented } from '../ui';
 import { JobHead, whenText } from './JobSummary';
 
 function RequestCard({ request, accept }) {
@@ -69,18 +55,15 @@ function JobInHand({ job }) {
   const { t } = useTranslation();
   return (
     <Card tone="info" onPress={() => router.push(`/job/${job.id}`)}>
-      <Row>
-        <Icon name="truck-fast-outline" color="info" size={24} />
-        <Column gap="none" grow>
-          <Text variant="strong" color="info">
-            {t('collector.queue.carryOn')}
-          </Text>
-          <Text variant="small" numberOfLines={1}>
-            {job.address.line}
-          </Text>
-        </Column>
-        <Icon name="chevron-right" color="info" size={22} />
-      </Row>
+      <ListRow
+        flush
+        lines={2}
+        icon="truck-fast-outline"
+        tone="info"
+        title={t('collector.queue.carryOn')}
+        subtitle={job.address.line}
+        end={<Icon name="chevron-right" color="info" size={22} />}
+      />
     </Card>
   );
 }

@@ -1,9 +1,8 @@
 import { toKg } from '@greenstoop/core/weights.js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useConfig, useFormat } from '../../context/AppContext';
-import { useIsCramped } from '../../hooks/useIsCramped';
 import { useKeptInView } from '../../hooks/useKeptInView';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { serverNow } from '../../services/api/config';
@@ -18,6 +17,8 @@ import { AddMaterialSheet, DoubtSheet, LeaveOutSheet } from './WeighSheets';
 import { WeightRow } from './WeightRow';
 
 const LIST = { gap: space.md, padding: space.lg };
+// Lower than this, totals above the keypad would hide the weight that is being typed, so they scroll.
+const HEIGHT_FOR_TOTALS = 560;
 
 // `change` gets the material's typed state; giving nothing removes the material.
 const changeWeight = (job, materialCode, change) =>
@@ -49,7 +50,8 @@ const WeighHeader = memo(function WeighHeader({ isCodeChecked }) {
 export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isCramped = useIsCramped();
+  const { height, fontScale } = useWindowDimensions();
+  const pinsTotals = height / fontScale >= HEIGHT_FOR_TOTALS;
   const { door } = entry;
   const { lines, ...totals } = readWeights(job, door.weights, useConfig().minorDigits);
   const [selectedCode, setSelectedCode] = useState(
@@ -106,7 +108,7 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
 
   const footer = (
     <>
-      {!isCramped && <Totals {...totals} />}
+      {pinsTotals && <Totals {...totals} />}
       <Keypad onKey={pressKey} />
       {isAllLeftOut ? (
         <Button title={t('collector.reject.action')} variant="danger" busy={isFinishing} onPress={onReject} />
@@ -145,7 +147,7 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
             {...rowHandlers}
           />
         ))}
-        {isCramped && <Totals {...totals} />}
+        {!pinsTotals && <Totals {...totals} />}
         <OtherActions
           onAdd={addable.length > 0 && add}
           onChangeCode={!door.isCodeChecked && !loss && changeCode}

@@ -36,7 +36,7 @@ function WorkerFigures({ wallet, profile: { ratingAvg, reviewCount } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const balance = wallet ? format.money(wallet.cashBalanceMinor) : UNKNOWN;
-  const rating = reviewCount ? ratingAvg.toFixed(1) : UNKNOWN;
+  const rating = reviewCount ? format.rating(ratingAvg) : UNKNOWN;
   const reviews = format.number(reviewCount);
   return (
     <Figures

@@ -10,7 +10,7 @@ export function LeadFacts({ lead: { distanceKm, status, expiresAt } }) {
   return (
     <>
       <Fact
-        icon="map-marker-distance"
+        icon="map-marker-radius-outline"
         text={distanceKm < 0.5 ? t('provider.nearby') : t('provider.away', { distance })}
       />
       {status === 'open' && (

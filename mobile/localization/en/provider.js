@@ -53,7 +53,7 @@ export default {
   form: {
     price: 'Your price',
     priceHint: 'A fixed price for the whole job. You keep all of it.',
-    extras: 'Their total includes a {{fee}} platform fee and {{tax}} tax.',
+    extras: 'Includes a {{fee}} platform fee and {{tax}} tax.',
     priceMissing: 'Enter your price for the whole job.',
     arrival: 'When will you arrive?',
     suits: 'Suits them',
