@@ -92,6 +92,15 @@ export async function addPhoto(page, trigger = button(page, 'Add photo')) {
   await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
 }
 
+// Runs in the page. A browser draws text that is in no Text, such as the 0 of `count && …`; a phone does not.
+function wordsOutsideText() {
+  return [...document.querySelectorAll('div, button, a, main, nav')]
+    .filter((node) => !node.closest('[dir=auto]'))
+    .flatMap((node) => [...node.childNodes])
+    .filter((node) => node.nodeType === Node.TEXT_NODE && node.data)
+    .map((node) => node.data);
+}
+
 // Tries again for a moment, because a colour caught in a fade fails the contrast rule.
 export async function expectAccessible(page) {
   await expect(async () => {
@@ -103,4 +112,5 @@ export async function expectAccessible(page) {
       );
     expect(serious).toEqual([]);
   }).toPass({ timeout: 10_000 });
+  expect(await page.evaluate(wordsOutsideText)).toEqual([]);
 }

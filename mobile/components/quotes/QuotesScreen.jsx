@@ -128,8 +128,6 @@ export default function QuotesScreen() {
         {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
         initialNumToRender={2}
         maxToRenderPerBatch={1}
-        updateCellsBatchingPeriod={16}
-        windowSize={5}
         onTouchStart={hold}
       />
       <NewsBar news={news} onPress={showLatest} />

@@ -1,10 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // In a browser the other tabs only lie beneath this one, where they would still be painted and take the
 // keyboard's focus.
 export function TabScene({ children }) {
-  return <View style={[styles.scene, !useIsFocused() && styles.hidden]}>{children}</View>;
+  // Hidden content keeps its layout but gets no new one, so a tab that is drawn ahead is laid out first.
+  const [isLaidOut, setLaidOut] = useState(false);
+  const isHidden = !useIsFocused() && isLaidOut;
+  return (
+    <View onLayout={() => setLaidOut(true)} style={[styles.scene, isHidden && styles.hidden]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

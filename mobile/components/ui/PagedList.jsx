@@ -39,7 +39,11 @@ export function PagedList({
       }
       onEndReached={() => canLoadMore && query.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
-      windowSize={7}
+      // Small batches, because a tap waits for the one that is being drawn.
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={5}
       refreshControl={usePullToRefresh(query.refetch)}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

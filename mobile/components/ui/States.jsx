@@ -34,7 +34,7 @@ export function EmptyState({ icon, tone, title, hint, action, children }) {
   );
 }
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   return (
     <EmptyState

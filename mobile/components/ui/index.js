@@ -19,7 +19,7 @@ export { SectionedList } from './SectionedList';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonCards } from './Skeleton';
 export { StarPicker, Stars } from './Stars';
-export { EmptyState, ErrorState, Loaded } from './States';
+export { EmptyState, Loaded } from './States';
 export { Text } from './Text';
 export { Timeline } from './Timeline';
 export { Touchable } from './Touchable';

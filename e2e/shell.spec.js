@@ -1,0 +1,48 @@
+import { button, expect, heading, tab, test, text } from './support/fixtures.js';
+
+test('the keyboard reaches only the tab that is on show', async ({ open, people }) => {
+  const page = await open(await people.resident());
+  await expect(heading(page, 'Your impact')).toBeVisible();
+  await tab(page, 'Profile').click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+
+  const reached = [];
+  for (let press = 0; press < 30; press++) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Sign out');
+  expect(reached).not.toContain('Rewards');
+});
+
+test('a start asks for Home once, and a slow server gets a loading state', async ({ open, people }) => {
+  const page = await open(await people.resident(), '/ranking');
+  await expect(heading(page, 'How ranking works')).toBeVisible();
+  let answer;
+  const mayAnswer = new Promise((resolve) => (answer = resolve));
+  let asked = 0;
+  await page.route('**/api/home', (route) => {
+    asked++;
+    return mayAnswer.then(() => route.continue());
+  });
+  await page.addInitScript(() => localStorage.clear());
+
+  await page.goto('/');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  answer();
+  await expect(heading(page, 'Your impact')).toBeVisible();
+  await expect(page).toHaveURL('/home');
+  expect(asked).toBe(1);
+});
+
+test('a screen whose code is slow to come shows that it is loading', async ({ open, people }) => {
+  const page = await open(await people.resident());
+  let send;
+  const maySend = new Promise((resolve) => (send = resolve));
+  await page.route('**/wallet-*.js', (route) => maySend.then(() => route.continue()));
+
+  await page.goto('/wallet', { waitUntil: 'commit' });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  send();
+  await expect(text(page, 'Transactions').first()).toBeVisible();
+});
