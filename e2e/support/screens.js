@@ -55,6 +55,7 @@ const OWN_SCREENS = {
       ...['/book-pickup', '/book-service', '/rewards', '/feed/new', '/addresses/new', '/ranking', '/nowhere'],
       ...(await oneOfEach(person, '/pickups', '/pickups')),
       ...(await oneOfEach(person, '/bookings', '/bookings')),
+      `/addresses/${request.addressId}`,
       `/requests/${request.id}`,
       `/checkout/${quote.id}?version=${quote.version}`,
       `/providers/${quote.providerId}`,
