@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
 import { useCheckout } from '../../hooks/useCheckout';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { ProviderLine } from '../quotes/ProviderLine';
 import { Arrival, Materials, Note } from '../quotes/QuoteFacts';
 import { PriceBreakdown } from '../services/PriceBreakdown';
@@ -48,6 +49,7 @@ function Order({ quote }) {
 function NextStep({ quote, checkout }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasRoom = !useIsCramped();
   const { pending, obstacle, failure } = checkout;
   const amount = format.money(quote.totalMinor);
   const toQuotes = {
@@ -64,20 +66,21 @@ function NextStep({ quote, checkout }) {
       </>
     );
   }
+  // Under large text this says less, so that the new terms stay in sight above it.
   if (checkout.isRevised) {
     return (
       <>
         <Callout
           tone="warning"
           title={t('quotes.checkout.revised')}
-          text={t('quotes.checkout.revisedHint', { amount })}
+          text={hasRoom && t('quotes.checkout.revisedHint', { amount })}
         />
         <Button
           variant="tinted"
           title={t('quotes.checkout.useRevision')}
           onPress={checkout.agreeToRevision}
         />
-        <Button variant="plain" {...toQuotes} />
+        {hasRoom && <Button variant="plain" {...toQuotes} />}
       </>
     );
   }

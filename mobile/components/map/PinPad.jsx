@@ -113,9 +113,15 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
           />
         ))}
       </Surface>
-      <Pill icon="navigation" text={t('common.map.north')} style={[styles.legend, styles.north]} />
+      <Pill
+        icon="navigation"
+        text={t('common.map.north')}
+        allowFontScaling={false}
+        style={[styles.legend, styles.north]}
+      />
       <Pill
         text={t('common.map.rings', { distance: format.distance(ringKm) })}
+        maxFontSizeMultiplier={1.2}
         style={[styles.legend, styles.scale]}
       />
       {onPick && (

@@ -58,7 +58,7 @@ export function PickupReceipt({ pickup }) {
 
   return (
     <Card>
-      <Row gap="xs" justify="space-between" align="baseline" wrap>
+      <Row justify="space-between" align="baseline" wrap>
         <Text variant="heading" role="heading" aria-level={2}>
           {words.title}
         </Text>

@@ -15,7 +15,7 @@ export function VoucherCode({ code }) {
 
   return (
     <Row style={styles.ticket}>
-      <Text variant="heading" color="brand" selectable grow style={styles.code}>
+      <Text variant="heading" color="brand" selectable grow maxFontSizeMultiplier={1.3} style={styles.code}>
         {code}
       </Text>
       <IconButton
