@@ -34,10 +34,14 @@ const discStyle = styleByChoices((size, backgroundColor) => ({
   backgroundColor,
 }));
 
+export function Disc({ tone, size, ...props }) {
+  return <View style={discStyle(size, useTheme().tones[tone].tint)} {...props} />;
+}
+
 export function IconDisc({ icon, tone = 'brand', size = 44 }) {
   return (
-    <View style={discStyle(size, useTheme().tones[tone].tint)}>
+    <Disc tone={tone} size={size}>
       <Icon name={icon} color={tone} size={Math.round(size / 2)} />
-    </View>
+    </Disc>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { photoSource } from '../../services/api/photos';
-import { fonts, radius, useTheme } from '../../styles/theme';
+import { fonts, radius, styleByChoices, useTheme } from '../../styles/theme';
+import { Disc } from './Icon';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 
@@ -31,26 +31,24 @@ const initialsOf = (name) =>
     .join('\u200c')
     .toUpperCase();
 
+const roundPhoto = styleByChoices((size) => ({ width: size, height: size, borderRadius: size / 2 }));
+const initialsStyle = styleByChoices((size) => ({
+  fontFamily: fonts.bold,
+  fontSize: size * 0.36,
+  lineHeight: size * 0.56,
+}));
+
 export function Avatar({ name, url, size = 44 }) {
-  const { tones } = useTheme();
-  const shape = { width: size, height: size, borderRadius: size / 2 };
-  if (url) return <Photo url={url} thumb style={shape} />;
+  if (url) return <Photo url={url} thumb style={roundPhoto(size)} />;
 
   const shown = name ?? '';
   const tone =
     AVATAR_TONES[[...shown].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % AVATAR_TONES.length];
   return (
-    <View
-      aria-hidden
-      style={[shape, { alignItems: 'center', justifyContent: 'center', backgroundColor: tones[tone].tint }]}
-    >
-      <Text
-        color={tone}
-        allowFontScaling={false}
-        style={{ fontFamily: fonts.bold, fontSize: size * 0.36, lineHeight: size * 0.56 }}
-      >
+    <Disc aria-hidden tone={tone} size={size}>
+      <Text color={tone} allowFontScaling={false} style={initialsStyle(size)}>
         {initialsOf(shown)}
       </Text>
-    </View>
+    </Disc>
   );
 }
