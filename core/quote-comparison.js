@@ -45,7 +45,8 @@ function lowPriceLine(totals) {
 // Gives the quotes best first, each with `rank`, `tags`, `fit`, `extraMinor` (over the cheapest) and
 // `isPriceLow`. A lapsed quote can no longer be had, so it comes last and is measured against nothing.
 export function compareQuotes(quotes, request) {
-  const ranked = rankQuotes(quotes, request);
+  const wanted = { windowStart: toMs(request.windowStart), windowEnd: toMs(request.windowEnd) };
+  const ranked = rankQuotes(quotes, wanted);
   const contenders = ranked.filter((quote) => !quote.isLapsed);
   const totals = contenders.map(MEASURES.price);
   const [winners, cheapest, lowLine] = [tagWinners(contenders), Math.min(...totals), lowPriceLine(totals)];
@@ -54,7 +55,7 @@ export function compareQuotes(quotes, request) {
     extend(quote, {
       rank: index + 1,
       tags: QUOTE_SORTS.filter((tag) => winners[tag].includes(quote)),
-      fit: windowFit(quote, request),
+      fit: windowFit(quote, wanted),
       extraMinor: quote.isLapsed ? 0 : quote.totalMinor - cheapest,
       isPriceLow: !quote.isLapsed && quote.totalMinor < lowLine,
     }),

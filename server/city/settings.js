@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { SLOT_HOURS } from '#core/pickup-states.js';
 import { toCentiKg } from '#core/weights.js';
+import { compileFirst } from '../db/compiled.js';
 import { defineRefusals } from '../refusals.js';
-import { readStored, store } from './stored-values.js';
+import { store, storedValue } from './stored-values.js';
 
 const whole = (min, max, preset, description) =>
   z.int().min(min).max(max).default(preset).describe(description);
@@ -23,15 +25,20 @@ export const settingsSchema = z.object({
 
 const defaults = settingsSchema.parse({});
 
-export const readSettings = async (ctx) => ({ ...defaults, ...(await readStored(ctx, 'settings')) });
+// A query can select this as a column, and give that to settingsFrom.
+export const storedSettings = (ctx) => storedValue(ctx, 'settings');
+
+export const settingsFrom = (text) => ({ ...defaults, ...JSON.parse(text ?? '{}') });
+
+const selectSettings = compileFirst(storedSettings);
+
+export const readSettings = async (ctx) => settingsFrom((await selectSettings(ctx))?.value);
 
 export async function changeSettings(ctx, changes) {
   const settings = { ...(await readSettings(ctx)), ...changes };
   await store(ctx, 'settings', settings);
   return settings;
 }
-
-const SLOT_HOURS = 2;
 
 const refuse = defineRefusals({
   slots_do_not_fit: [

@@ -1,9 +1,10 @@
 // Named JSON values in the settings table.
 import { compileFirst } from '../db/compiled.js';
 
-const selectValue = compileFirst(({ db }, { name }) =>
-  db.selectFrom('settings').select('value').where('name', '=', name),
-);
+export const storedValue = ({ db }, name) =>
+  db.selectFrom('settings').select('value').where('name', '=', name);
+
+const selectValue = compileFirst((database, { name }) => storedValue(database, name));
 
 export async function readStored(database, name) {
   const row = await selectValue(database, { name });

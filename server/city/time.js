@@ -5,7 +5,17 @@ import { MINUTE } from '#core/durations.js';
 const OFFSET_SPAN = 15 * MINUTE;
 const MAX_REMEMBERED_SPANS = 50_000;
 
-const twoDigits = (number) => String(number).padStart(2, '0');
+const twoDigits = (number) => (number < 10 ? '0' : '') + number;
+
+// Several times quicker than toISOString, which a list would call for every time in every row.
+function wallClockOf(date) {
+  const [year, ms] = [String(date.getUTCFullYear()).padStart(4, '0'), date.getUTCMilliseconds()];
+  return (
+    `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}T` +
+    `${twoDigits(date.getUTCHours())}:${twoDigits(date.getUTCMinutes())}:${twoDigits(date.getUTCSeconds())}` +
+    (ms ? `.${String(ms).padStart(3, '0')}` : '')
+  );
+}
 
 // Gives iso(ms): ISO 8601 with the city's offset, or null for null.
 export function isoWriter(timeZone) {
@@ -23,9 +33,9 @@ export function isoWriter(timeZone) {
   return (ms) => {
     if (ms == null) return null;
     const minutes = offsetAt(ms);
-    const wallClock = new Date(ms + minutes * MINUTE).toISOString().replace(/(\.000)?Z$/, '');
     const size = Math.abs(minutes);
-    return `${wallClock}${minutes < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+    const offset = `${minutes < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+    return wallClockOf(new Date(ms + minutes * MINUTE)) + offset;
   };
 }
 

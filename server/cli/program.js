@@ -7,7 +7,6 @@ import { addGatewayCommand } from './gateway-command.js';
 import { addPayoutCommands } from './payout-commands.js';
 import { addPeopleCommands } from './people-commands.js';
 import { routeCommand } from './route-command.js';
-import { startDemo, startLive } from './start.js';
 
 const SETTINGS_FILE = '.env';
 
@@ -34,14 +33,15 @@ export function buildProgram() {
 
   program.commandsGroup('Servers:');
   for (const [name, description, start] of [
-    ['serve', 'Run the live city, creating its database on the first start', startLive],
-    ['demo', 'Run a sample neighbourhood with stand-in money', startDemo],
+    ['serve', 'Run the live city, creating its database on the first start', 'startLive'],
+    ['demo', 'Run a sample neighbourhood with stand-in money', 'startDemo'],
   ]) {
     program
       .command(name)
       .description(description)
       .option('--api-only', 'Leave out the web app')
-      .action(start);
+      // Loaded here, so that no other command waits for the web server and the mailer.
+      .action(async (options) => (await import('./start.js'))[start](options));
   }
 
   program.commandsGroup('Day to day:');

@@ -9,6 +9,9 @@ const LASTING_ERRORS = /^(57P|08|0A000)/;
 // After an error of its own, the driver can be wrong about which statements are prepared.
 const spoilsConnection = (error) => !(error instanceof pg.DatabaseError) || LASTING_ERRORS.test(error.code);
 
+// A long run of writes waits now and then, or all of it would pile up in memory.
+const MOST_WRITES_AHEAD = 200;
+
 const prepared = new Map();
 
 // A statement with a name is parsed and planned once on each connection.
@@ -21,6 +24,7 @@ export class PipelinedClient extends pg.Client {
   // The error of a write that nobody waited for. It stands until the transaction is rolled back.
   #failure;
   #hungUp;
+  #writesAhead = 0;
 
   constructor(config) {
     super({ ...config, pipeline: true });
@@ -48,10 +52,12 @@ export class PipelinedClient extends pg.Client {
       // Hanging up has rolled back already, and a second error would hide the first.
       if (this.#hungUp && text === 'rollback') return resolve({ rows: [] });
       if (this.#failure && text !== 'rollback') return reject(this.#failure);
-      if (givesNothing && this.getTransactionStatus() === 'T') {
+      if (givesNothing && this.getTransactionStatus() === 'T' && this.#writesAhead < MOST_WRITES_AHEAD) {
+        this.#writesAhead++;
         this.#send(text, values, name, (error) => (this.#failure ??= error));
         return resolve({ rows: [] });
       }
+      this.#writesAhead = 0;
       this.#send(text, values, name, (error, result) => {
         if (text === 'rollback') this.#failure = undefined;
         if (this.#failure ?? error) reject(this.#failure ?? error);

@@ -5,6 +5,8 @@ import { PipelinedClient, keepPrepared } from './postgres-client.js';
 const DEADLOCK = '40P01';
 // A commit holds its connection while it waits for the disk, and those that wait together share one flush.
 const MOST_CONNECTIONS = 20;
+// A new connection plans each prepared statement five times before it keeps a plan.
+const IDLE_TIMEOUT_MS = 300_000;
 const CONNECT_TIMEOUT_MS = 10_000;
 
 // pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
@@ -40,6 +42,7 @@ export function postgres(connectionString, log) {
     Client: PipelinedClient,
     connectionString,
     max: MOST_CONNECTIONS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
   // An unheard error event would end the process when the database restarts.

@@ -51,7 +51,9 @@ const weights = ({ centiKg, co2Centigrams } = NOTHING) => ({
 
 const summary = (lifetime = NOTHING) => extend(weights(lifetime), { pickups: lifetime.pickups });
 
-const selectLifetime = compileFirst((ctx, user) => totalsOf(ctx, user).where('kind', '=', 'lifetime'));
+const selectLifetime = compileFirst((ctx, user) =>
+  totalsOf(ctx, user).where('kind', '=', sql.lit('lifetime')),
+);
 
 export const impactSummary = async (ctx, user) => summary(await selectLifetime(ctx, user));
 

@@ -2,7 +2,7 @@
 import { DAY } from '#core/durations.js';
 import { toCentiKg } from '#core/weights.js';
 import { openCase } from '../cases/cases.js';
-import { readSettings } from '../city/settings.js';
+import { settingsFrom, storedSettings } from '../city/settings.js';
 import { compileFirst } from '../db/compiled.js';
 import { runHooks } from '../hooks.js';
 import { account } from '../ledger/accounts.js';
@@ -45,13 +45,14 @@ export const endedSince = ({ db }, party, userId, since) =>
   db.selectFrom('pickups').where(party, '=', userId).where('endedAt', '>', since);
 
 const selectDayTotals = compileFirst((ctx, values) =>
-  ctx.db.selectNoFrom(
-    Object.values(HEAVY_CASES).map(({ party }) =>
+  ctx.db.selectNoFrom([
+    storedSettings(ctx).as('settings'),
+    ...Object.values(HEAVY_CASES).map(({ party }) =>
       endedSince(ctx, party, values[party], values.since)
         .select(ctx.db.fn.sum('centiKg').as('total'))
         .as(party),
     ),
-  ),
+  ]),
 );
 
 // Counted by the server's time, which no phone can backdate. It runs while the wallets are locked,
@@ -59,7 +60,7 @@ const selectDayTotals = compileFirst((ctx, values) =>
 async function flagHeavyDays(ctx, pickup) {
   const { residentId, collectorId } = pickup;
   const totals = await selectDayTotals(ctx, { residentId, collectorId, since: ctx.clock.now() - DAY });
-  const settings = await readSettings(ctx);
+  const settings = settingsFrom(totals.settings);
   for (const [kind, { party, setting }] of Object.entries(HEAVY_CASES)) {
     if (totals[party] <= toCentiKg(settings[setting])) continue;
     const userId = pickup[party];
