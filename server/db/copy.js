@@ -1,22 +1,22 @@
 // Copies a whole city between two databases, of which at least one is SQLite. That end describes the tables.
 import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
 import { migrate } from './migrate.js';
+import { compileInsert } from './rows.js';
 
-// Both databases limit the values in one statement.
-const MAX_VALUES = 10_000;
+const BATCH_SIZE = 500;
 const ROWS_WITH_PHOTOS = 20;
 
 // In the order of their creation, in which a table comes after those that it refers to.
 async function describeTables(db) {
   const { rows } = await sql`
-    select tables.name, count(*) as width, max(lower(columns.type) = 'blob') as "hasBytes"
+    select tables.name, max(lower(columns.type) = 'blob') as "hasBytes"
     from sqlite_schema as tables, pragma_table_info(tables.name) as columns
     where tables.type = 'table' and tables.name not like 'sqlite%'
       and tables.name not in (${DEFAULT_MIGRATION_TABLE}, ${DEFAULT_MIGRATION_LOCK_TABLE})
     group by tables.name order by tables.rowid`.execute(db);
-  return rows.map(({ name, width, hasBytes }) => ({
+  return rows.map(({ name, hasBytes }) => ({
     name,
-    batchSize: hasBytes ? ROWS_WITH_PHOTOS : Math.floor(MAX_VALUES / width),
+    batchSize: hasBytes ? ROWS_WITH_PHOTOS : BATCH_SIZE,
   }));
 }
 
@@ -54,8 +54,9 @@ export async function copyDatabase(source, target, beforeCommit) {
 
       let rowCount = 0;
       for (const { name, batchSize } of tables) {
+        const insert = compileInsert(name);
         for await (const batch of inBatches(source.dialect.streamRows(from, name, batchSize), batchSize)) {
-          await to.insertInto(name).values(batch).execute();
+          await insert({ db: to, dialect: target.dialect }, batch);
           rowCount += batch.length;
         }
       }

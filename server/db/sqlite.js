@@ -42,7 +42,13 @@ function withFastRows(statement) {
     for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
     return row;
   }
-  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate() {
+      for (const values of statement.iterate()) yield toRow(values);
+    },
+  };
 }
 
 // Kysely prepares every statement anew. Those that it was asked to keep are handed back instead.
@@ -78,11 +84,7 @@ export function sqlite(file, { readonly = false } = {}) {
     isLostRace: () => false,
     beginSnapshot: 'begin deferred',
     streamRows: (db, table) =>
-      db
-        .selectFrom(table)
-        .selectAll()
-        .orderBy(sql`1`)
-        .stream(),
+      withFastRows(database.prepare(`select * from "${table}" order by 1`)).iterate(),
     appendOnly: (table) =>
       ['update', 'delete'].map(
         (change) => `create trigger "${table}_no_${change}" before ${change} on "${table}"
