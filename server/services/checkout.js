@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { PAYMENT_LIFETIME } from '#core/booking-states.js';
 import { SECOND } from '#core/durations.js';
 import { newId } from '../db/ids.js';
+import { setColumns } from '../db/rows.js';
 import { lockCurrent } from '../deadlines/deadlines.js';
 import { askedTransfer, findTransfer, openTransfer } from '../gateways/transfers.js';
 import { account } from '../ledger/accounts.js';
@@ -20,8 +21,8 @@ const PROMPT_ANSWER = 10 * SECOND;
 
 const payments = ({ db }) => db.selectFrom('payments').selectAll();
 
-const endPayment = ({ db }, { id }, status, reason = null) =>
-  db.updateTable('payments').set({ status, reason, dueAt: null }).where('id', '=', id).execute();
+const endPayment = (ctx, { id }, status, reason = null) =>
+  setColumns(ctx, 'payments', id, { status, reason, dueAt: null });
 
 const tellPayer = (ctx, type, { residentId, requestId, amountMinor }) =>
   notify(ctx, residentId, type, { requestId, amountMinor });

@@ -2,14 +2,14 @@
 import { sql } from 'kysely';
 import { shareOut } from '#core/quote-pricing.js';
 import { closeCases } from '../cases/cases.js';
+import { setColumns } from '../db/rows.js';
 import { account } from '../ledger/accounts.js';
 import { compareWithLedger } from '../ledger/audit.js';
 import { moveCash, postToLedger } from '../ledger/ledger.js';
 import { recordTxns } from '../ledger/wallet-txns.js';
 import { openRefund } from './refunds.js';
 
-export const updateBooking = ({ db }, id, changes) =>
-  db.updateTable('bookings').set(changes).where('id', '=', id).execute();
+export const updateBooking = (ctx, id, changes) => setColumns(ctx, 'bookings', id, changes);
 
 export const closeStuckCase = (ctx, { id }, resolution) =>
   closeCases(ctx, { refId: id, kinds: ['booking_stuck'], resolution });

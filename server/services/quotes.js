@@ -5,6 +5,7 @@ import { MINUTE } from '#core/durations.js';
 import { priceQuote } from '#core/quote-pricing.js';
 import { lockActiveUser } from '../accounts/suspension.js';
 import { readSettings } from '../city/settings.js';
+import { updateRow } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { orNotFound } from '../refusals.js';
 import { presentQuote } from './present.js';
@@ -15,8 +16,7 @@ import { lockRequest } from './requests.js';
 const MAX_QUOTES_PER_REQUEST = 500;
 const QUARTER_HOUR = 15 * MINUTE;
 
-export const updateQuote = ({ db }, id, changes) =>
-  db.updateTable('quotes').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+export const updateQuote = (ctx, id, changes) => updateRow(ctx, 'quotes', id, changes);
 
 const tellResident = (ctx, request, type, quote) =>
   notify(ctx, request.residentId, type, {

@@ -8,6 +8,7 @@ import { findAddress } from '../accounts/addresses.js';
 import { lockActiveUser } from '../accounts/suspension.js';
 import { requireCategories } from '../city/catalog.js';
 import { newId } from '../db/ids.js';
+import { setColumns } from '../db/rows.js';
 import { lockCurrent } from '../deadlines/deadlines.js';
 import { runHooks } from '../hooks.js';
 import { notify, notifyAll } from '../notices/notify.js';
@@ -22,8 +23,7 @@ const MAX_PROVIDERS_TOLD = 200;
 export const findRequest = ({ db }, id) =>
   db.selectFrom('serviceRequests').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const updateRequest = ({ db }, id, changes) =>
-  db.updateTable('serviceRequests').set(changes).where('id', '=', id).execute();
+export const updateRequest = (ctx, id, changes) => setColumns(ctx, 'serviceRequests', id, changes);
 
 export const openRequestsOf = ({ db }, user) =>
   db.selectFrom('serviceRequests').select('id').where('residentId', '=', user.id).where(isOpen).execute();
