@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { PipelinedClient, keepPrepared } from './postgres-client.js';
 
@@ -24,19 +24,6 @@ async function* streamRows(db, table, batchSize) {
   await sql`close streamed`.execute(db);
 }
 
-// Kysely's own db.connection() would send each statement only after the last was answered.
-async function shareConnection(pool, work) {
-  const client = await pool.connect();
-  let shared = { query: (text, values) => client.query(text, values), release() {} };
-  try {
-    return await work(new Kysely({ dialect: new PostgresDialect({ pool: { connect: () => shared } }) }));
-  } finally {
-    // A read that outlives a failed one must not reach the connection's next borrower.
-    shared = undefined;
-    client.release();
-  }
-}
-
 export function postgres(connectionString, log) {
   const pool = new pg.Pool({
     Client: PipelinedClient,
@@ -53,7 +40,6 @@ export function postgres(connectionString, log) {
     name: 'postgres',
     kysely: new PostgresDialect({ pool }),
     keepPrepared,
-    shareConnection: (db, work) => shareConnection(pool, work),
     readAtLength: (db, work) => work(db),
     columnTypes: { id: 'text collate "C"', bytes: 'bytea' },
     // NO KEY lets other transactions keep inserting rows that refer to the locked one.

@@ -1,7 +1,8 @@
 // SQLite answers on the thread that asks, so a long read gets a thread and a connection of its own.
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { DummyDriver, Kysely, SqliteDialect } from 'kysely';
+import { SqliteDialect } from 'kysely';
+import { handleOn } from './together.js';
 
 // work(db) must await each query before it sends the next.
 export async function readInThread(file, work) {
@@ -13,10 +14,8 @@ export async function readInThread(file, work) {
       return { rows };
     },
   };
-  const driver = Object.assign(new DummyDriver(), { acquireConnection: async () => connection });
-  const dialect = Object.assign(new SqliteDialect({}), { createDriver: () => driver });
   try {
-    return await work(new Kysely({ dialect }));
+    return await work(handleOn(connection, new SqliteDialect({})));
   } finally {
     await thread.terminate();
   }

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, sql } from 'kysely';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { readInThread } from './sqlite-thread.js';
 
 const BUSY_TIMEOUT_MS = 10_000;
@@ -75,7 +75,6 @@ export function sqlite(file, { readonly = false } = {}) {
       createAdapter: () => new AtomicMigrationAdapter(),
     }),
     keepPrepared: keepStatements(database),
-    shareConnection: (db, work) => work(db),
     readAtLength: (db, work) => readInThread(file, work),
     columnTypes: { id: 'text', bytes: 'blob' },
     // One writer at a time: a transaction already holds every row.

@@ -1,9 +1,27 @@
-// Gives the results of several reads that do not depend on each other. Each is read(ctx), and on PostgreSQL
-// their first statements share one round trip.
-export function readTogether(ctx, reads) {
-  const readAll = (db) => {
-    const shared = { ...ctx, db };
-    return Promise.all(reads.map((read) => read(shared)));
-  };
-  return ctx.db.isTransaction ? readAll(ctx.db) : ctx.dialect.shareConnection(ctx.db, readAll);
+import { Kysely } from 'kysely';
+
+// A handle that gives every query to `connection` at once. It cannot begin a transaction.
+export function handleOn(connection, kyselyDialect) {
+  const driver = { async init() {}, acquireConnection: () => connection, releaseConnection() {} };
+  return new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => kyselyDialect.createAdapter(),
+      createQueryCompiler: () => kyselyDialect.createQueryCompiler(),
+    },
+  });
 }
+
+// Gives the results of steps that do not depend on each other. Each is step(ctx), and all run on one
+// connection, the transaction's if there is one, so that on PostgreSQL they share their round trips.
+export const runTogether = (ctx, steps) =>
+  ctx.db.getExecutor().provideConnection(async (connection) => {
+    const shared = { ...ctx, db: handleOn(connection, ctx.dialect.kysely) };
+    const running = steps.map(async (step) => step(shared));
+    try {
+      return await Promise.all(running);
+    } finally {
+      // A step that outlives a failed one must not reach the connection's next borrower.
+      await Promise.allSettled(running);
+    }
+  });

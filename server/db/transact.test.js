@@ -5,6 +5,7 @@ import { testCity } from '../testing/city.js';
 import { onPostgres } from '../testing/database.js';
 import { compileOnce } from './compiled.js';
 import { compileInsert } from './rows.js';
+import { runTogether } from './together.js';
 
 const insertSettings = compileInsert('settings');
 const put = (ctx, name, value = '1') => insertSettings(ctx, [{ name, value }]);
@@ -35,6 +36,23 @@ test.each([
 
   await city.inTransaction((ctx) => put(ctx, 'second'));
   expect(await readStored(city.ctx, 'second')).toBe(1);
+});
+
+test('steps that run together see their transaction, and are undone with it when one fails', async () => {
+  const city = await testCity();
+  let seen;
+  const failing = city.inTransaction(async (ctx) => {
+    await put(ctx, 'first');
+    await runTogether(ctx, [
+      () => Promise.reject(new Error('Sample failure')),
+      async (ctx) => {
+        seen = await readStored(ctx, 'first');
+        await put(ctx, 'late');
+      },
+    ]);
+  });
+  await expect(failing).rejects.toThrow('Sample failure');
+  expect([seen, await readStored(city.ctx, 'late')]).toEqual([1, undefined]);
 });
 
 test('a write outside a transaction fails by itself', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { challengeAnswer } from '../community/answers.js';
 import { listActiveChallenges } from '../community/challenges.js';
-import { readTogether } from '../db/together.js';
+import { runTogether } from '../db/together.js';
 import { impactSummaryAnswer } from '../impact/answers.js';
 import { impactSummary } from '../impact/totals.js';
 import { countUnread } from '../notices/inbox.js';
@@ -28,7 +28,7 @@ const homeAnswer = z.object({
 });
 
 async function showHome(ctx, user) {
-  const [wallet, nextPickup, lastPickup, impact, challenges, requests, bookings, unread] = await readTogether(
+  const [wallet, nextPickup, lastPickup, impact, challenges, requests, bookings, unread] = await runTogether(
     ctx,
     [
       (ctx) => showWallet(ctx, user),

@@ -23,7 +23,7 @@ const describePickup = async (ctx, { refId }) => ({ pickup: await showToOperator
 
 async function creditBothSides(ctx, pickup, collection) {
   const completed = await creditCollection(ctx, pickup, 'credit', collection);
-  await tellCollector(ctx, completed, 'credited', { feeMinor: completed.feePaidMinor });
+  await tellCollector(ctx, completed, 'credited', { feeMinor: completed.receipt.feeMinor });
 }
 
 const stuck = {

@@ -41,9 +41,8 @@ export async function completePickup(ctx, user, { pickupId, code, items, collect
   const wrongCode = await tryCode(ctx, pickup, code);
   if (wrongCode) return wrongCode;
 
-  await creditCollection(ctx, pickup, isUnclaimed ? 'complete_late' : 'complete', {
+  return creditCollection(ctx, pickup, isUnclaimed ? 'complete_late' : 'complete', {
     ...collection,
     ...(isUnclaimed && { collectorId: user.id, acceptedAt, formerCollectors: othersThan(pickup, user.id) }),
   });
-  return showPickup(ctx, user, pickupId);
 }

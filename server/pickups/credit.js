@@ -4,10 +4,12 @@ import { toCentiKg } from '#core/weights.js';
 import { openCase } from '../cases/cases.js';
 import { settingsFrom, storedSettings } from '../city/settings.js';
 import { compileFirst } from '../db/compiled.js';
+import { runTogether } from '../db/together.js';
 import { runHooks } from '../hooks.js';
 import { account } from '../ledger/accounts.js';
 import { moveCash, movePoints, postToLedger } from '../ledger/ledger.js';
 import { recordTxns } from '../ledger/wallet-txns.js';
+import { showPickup } from './reading.js';
 import { tellResident } from './release.js';
 import { act } from './store.js';
 import { worthOf } from './weights.js';
@@ -68,6 +70,7 @@ async function flagHeavyDays(ctx, pickup) {
   }
 }
 
+// Gives the completed pickup as its collector sees it.
 export async function creditCollection(ctx, pickup, action, { verified, ...changes }) {
   const { lines, centiKg, points, feeMinor } = worthOf(ctx, verified, pickup.terms);
   const completed = await act(ctx, pickup, action, {
@@ -79,7 +82,10 @@ export async function creditCollection(ctx, pickup, action, { verified, ...chang
   });
   await tellResident(ctx, pickup, 'completed', { points });
   await payParties(ctx, completed, { points, feeMinor });
-  await announceCollected(ctx, completed, 1, lines);
-  await flagHeavyDays(ctx, completed);
-  return completed;
+  const [shown] = await runTogether(ctx, [
+    (ctx) => showPickup(ctx, { id: completed.collectorId, role: 'collector' }, pickup.id),
+    (ctx) => announceCollected(ctx, completed, 1, lines),
+    (ctx) => flagHeavyDays(ctx, completed),
+  ]);
+  return shown;
 }

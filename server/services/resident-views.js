@@ -5,7 +5,7 @@ import { extend } from '#core/records.js';
 import { ratingOf } from '../accounts/worker-profiles.js';
 import { compileFirst, compileOnce } from '../db/compiled.js';
 import { compilePage, presentPage, wholeList } from '../db/page.js';
-import { readTogether } from '../db/together.js';
+import { runTogether } from '../db/together.js';
 import { photoUrl } from '../photos/photos.js';
 import { orNotFound } from '../refusals.js';
 import { presentQuote, presentRequest } from './present.js';
@@ -90,7 +90,7 @@ const selectQuotes = compileOnce((ctx, { requestId }) =>
 
 // All of a request's quotes in one list, since a ranking cannot be read in pages.
 export async function listQuotes(ctx, user, requestId, { sort }) {
-  const [request, rows] = await readTogether(ctx, [
+  const [request, rows] = await runTogether(ctx, [
     (ctx) => showOwnRequest(ctx, user, requestId),
     (ctx) => selectQuotes(ctx, { requestId }),
   ]);
