@@ -1,3 +1,4 @@
+import { book } from '#server/testing/pickups.js';
 import { button, expect, heading, tab, test, text } from './support/fixtures.js';
 
 test('the keyboard reaches only the tab that is on show', async ({ open, people }) => {
@@ -45,4 +46,18 @@ test('a screen whose code is slow to come shows that it is loading', async ({ op
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   send();
   await expect(text(page, 'Transactions').first()).toBeVisible();
+});
+
+test('a notice is announced unless it is about the open screen', async ({ open, people }) => {
+  const [resident, collector] = [await people.resident(), await people.collector()];
+  const [shown, other] = [await book(resident), await book(resident)];
+  const page = await open(resident, '/ranking');
+  await Promise.all([page.waitForResponse('**/api/notices'), page.goto(`/pickups/${shown.id}`)]);
+  await expect(heading(page, 'Finding you a collector')).toBeVisible();
+
+  // One banner shows at a time, so the later notice would replace the earlier.
+  await collector.post(`/pickups/${other.id}/accept`);
+  await collector.post(`/pickups/${shown.id}/accept`);
+  await button(page.getByRole('status'), 'Open').click();
+  await expect(page).toHaveURL(`/pickups/${other.id}`);
 });
