@@ -96,7 +96,7 @@ test('new, revised and withdrawn quotes move nothing until they are asked for', 
 });
 
 test('a request waits for quotes, is cancelled and posted again', async ({ open, people }) => {
-  const { resident, provider, ask, offer } = await quotedRequest(people);
+  const { resident, provider, rival, ask, offer } = await quotedRequest(people);
   const { id } = await ask();
   const page = await open(resident, `/requests/${id}`);
   for (const words of ['No quotes yet', '2 vetted providers can see', 'Expires in 3 days']) {
@@ -106,6 +106,8 @@ test('a request waits for quotes, is cancelled and posted again', async ({ open,
   await offer(provider, { requestId: id });
   await expect(cards(page)).toContainText(['Your only quote so far']);
   await expect(text(page, 'Best match')).toBeHidden();
+  await offer(rival, { requestId: id });
+  await expect(cards(page)).toHaveCount(2);
 
   await button(page, 'Your request').click();
   await button(sheet(page), 'Cancel request').click();

@@ -17,13 +17,14 @@ function newsSince(shown, latest) {
 const NONE = [];
 
 // Keeps the list as the resident saw it until they ask for the news, so that nothing moves under a finger.
-// It follows the server only while there is nothing to accept, or until a saved copy is first replaced.
+// It follows the server only until a saved copy is first replaced, and while there is nothing to compare:
+// an untouched first quote must not pass for the only one.
 export function useSteadyQuotes({ data, isFetchedAfterMount }) {
   const [held, setHeld] = useState(null);
   const latest = data?.items ?? NONE;
   const isChoosing = data?.request.status === 'open';
   const canHold = isChoosing && latest.length > 0;
-  if (canHold && isFetchedAfterMount && !held) setHeld(latest);
+  if (canHold && latest.length > 1 && isFetchedAfterMount && !held) setHeld(latest);
 
   const quotes = (isChoosing && held) || latest;
   return {
