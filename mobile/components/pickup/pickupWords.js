@@ -2,9 +2,7 @@ const NO_BREAK = '\u00a0';
 
 export const mixText = (items, { t, format }) =>
   items
-    .map(({ materialCode, kg }) =>
-      `${format.material(materialCode)} ${format.kg(kg)}`.replaceAll(' ', NO_BREAK),
-    )
+    .map(({ materialCode, kg }) => `${format.material(materialCode)} ${format.kg(kg).replace(' ', NO_BREAK)}`)
     .join(t('pickup.comma'));
 
 export const whenText = ({ slotStart, slotEnd, createdAt, receipt }, format) =>
