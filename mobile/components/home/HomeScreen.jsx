@@ -1,5 +1,6 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
@@ -11,6 +12,9 @@ import { HomePickups } from './HomePickups';
 import { OpenServices, ServiceCategories } from './HomeServices';
 
 const goTo = (path) => () => router.push(path);
+
+// What lies below the first screenful is drawn just after it.
+const Afterwards = ({ children }) => useDeferredValue(true, false) && children;
 
 function Impact({ impact: { co2Kg, kg, pickups } }) {
   const { t } = useTranslation();
@@ -80,8 +84,10 @@ export default function HomeScreen() {
           <HomePickups next={home.nextPickup} last={home.lastPickup} />
           <OpenServices requests={home.requests} bookings={home.bookings} />
           <Impact impact={home.impact} />
-          <ServiceCategories />
-          <Community challenges={home.challenges} />
+          <Afterwards>
+            <ServiceCategories />
+            <Community challenges={home.challenges} />
+          </Afterwards>
         </>
       )}
     </RecordScreen>
