@@ -1,6 +1,7 @@
 // A round trip costs more than most of our statements, so this connection makes as few as it can.
 // PostgreSQL still runs the same statements, in the order in which they were given.
 import pg from 'pg';
+import { rowMaker } from './row-maker.js';
 
 // After 57P and 08 PostgreSQL hangs up, but until the socket closes the pool would lend the connection again.
 // 0A000 is a prepared statement whose columns a newer release has changed, which fails from then on.
@@ -20,11 +21,28 @@ export function keepPrepared({ sql, query }) {
   if (!prepared.has(sql)) prepared.set(sql, { name: `s${prepared.size}`, givesNothing });
 }
 
+function rowParser(columns) {
+  const parsers = columns.map(({ dataTypeID }) => pg.types.getTypeParser(dataTypeID));
+  const toRow = rowMaker(columns);
+  return (texts) => toRow(texts.map((text, index) => (text === null ? null : parsers[index](text))));
+}
+
+// pg works out how to read a row at every run. On one connection, a prepared statement's columns never change.
+function readRowsWith(rowParsers, query) {
+  const rows = [];
+  query.handleRowDescription = ({ fields }) => {
+    if (!rowParsers.has(query.name)) rowParsers.set(query.name, rowParser(fields));
+  };
+  query.handleDataRow = ({ fields }) => rows.push(rowParsers.get(query.name)(fields));
+  return rows;
+}
+
 export class PipelinedClient extends pg.Client {
   // The error of a write that nobody waited for. It stands until the transaction is rolled back.
   #failure;
   #hungUp;
   #writesAhead = 0;
+  #rowParsers = new Map();
 
   constructor(config) {
     super({ ...config, pipeline: true });
@@ -39,9 +57,12 @@ export class PipelinedClient extends pg.Client {
     }
     const query = new pg.Query(text, values, (error, result) => {
       if (error && spoilsConnection(error)) this.#hungUp ??= this.end();
+      if (result && rows) result.rows = rows;
       done(error, result);
     });
-    super.query(Object.assign(query, { name }));
+    query.name = name;
+    const rows = name && readRowsWith(this.#rowParsers, query);
+    super.query(query);
   }
 
   // In a transaction, a prepared write that gives nothing back is not waited for. If it fails, PostgreSQL

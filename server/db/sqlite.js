@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { rowMaker } from './row-maker.js';
 import { readInThread } from './sqlite-thread.js';
 
 const BUSY_TIMEOUT_MS = 10_000;
@@ -29,19 +30,9 @@ function useWriteAheadLog(database) {
   }
 }
 
-// The driver's own row objects are slow to make and slow to read. Copies of one blank row share a shape.
 function withFastRows(statement) {
   if (!statement.reader) return statement;
-  const names = statement
-    .raw()
-    .columns()
-    .map((column) => column.name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values) {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
-    return row;
-  }
+  const toRow = rowMaker(statement.raw().columns());
   return {
     reader: true,
     all: (parameters) => statement.all(parameters).map(toRow),
