@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useIsRtl } from '../../hooks/useIsRtl';
+import { useWindowDimensions } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Directed, Icon, Row, Text, Touchable } from '../ui';
@@ -18,7 +17,6 @@ const SHARE_OF_WINDOW = 0.066;
 export const Keypad = memo(function Keypad({ onKey }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isRtl = useIsRtl();
   const height = Math.max(TOUCH_SIZE, Math.min(62, useWindowDimensions().height * SHARE_OF_WINDOW));
   const labels = { '.': t('collector.weigh.point'), erase: t('collector.weigh.erase') };
 
@@ -39,9 +37,7 @@ export const Keypad = memo(function Keypad({ onKey }) {
               onPress={() => press(key)}
             >
               {key === 'erase' ? (
-                <View style={isRtl && styles.unmirrored}>
-                  <Icon name="backspace-outline" size={26} />
-                </View>
+                <Icon name="backspace-outline" size={26} />
               ) : (
                 <Text variant="display" maxFontSizeMultiplier={1.1}>
                   {key}
@@ -56,8 +52,6 @@ export const Keypad = memo(function Keypad({ onKey }) {
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  // Digits run left to right in Arabic too, so erasing still goes leftward.
-  unmirrored: { transform: [{ scaleX: -1 }] },
   pad: { gap: space.sm - 2 },
   key: {
     flex: 1,

@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { useIsRtl } from '../../hooks/useIsRtl';
 import { fonts, inkOf, styleByChoices, useTheme } from '../../styles/theme';
 
-const POINTS_SIDEWAYS = /-(left|right)$|^(logout|send|backspace|star-half)/;
+const POINTS_SIDEWAYS = /-(left|right)$|^(logout|send|star-half)/;
 const MISSING = '?'.codePointAt(0);
 
 const glyphStyle = styleByChoices((fontSize, color, isMirrored) => ({
