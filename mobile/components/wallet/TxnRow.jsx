@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/AppContext';
@@ -18,7 +19,9 @@ const ICONS = {
 };
 const STATUS_TONES = { pending: 'warning', failed: 'danger' };
 
-export function TxnRow({ txn: { type, points, amountMinor, status, isCorrection, createdAt } }) {
+export const TxnRow = memo(function TxnRow({
+  txn: { type, points, amountMinor, status, isCorrection, createdAt },
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const isIncoming = (points || amountMinor) > 0;
@@ -50,7 +53,7 @@ export function TxnRow({ txn: { type, points, amountMinor, status, isCorrection,
       {isCramped && figures}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xxs },
