@@ -57,18 +57,15 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
   const [selectedCode, setSelectedCode] = useState(
     (lines.find((line) => !line.isDone) ?? lines[0]).materialCode,
   );
-  // A sheet keeps its line while it slides away.
-  const [sheet, setSheet] = useState({ line: lines[0] });
+  // A sheet keeps its name and line while it slides away.
+  const [sheet, setSheet] = useState({});
 
   const selected = lines.find(({ materialCode }) => materialCode === selectedCode) ?? lines[0];
   const next = lines.find((line) => !line.isDone && line !== selected);
   const addable = job.rates.filter(({ code }) => !lines.some(({ materialCode }) => materialCode === code));
   const isAllLeftOut = !loss && lines.every((line) => line.leftOutReason);
-  const sheetProps = (name) => ({
-    visible: sheet.name === name,
-    line: sheet.line,
-    onClose: () => setSheet({ line: sheet.line }),
-  });
+  const closeSheet = () => setSheet({ ...sheet, isClosed: true });
+  const sheetProps = { visible: !sheet.isClosed, line: sheet.line, onClose: closeSheet };
 
   const { scrollProps, onChildLayout } = useKeptInView(selected.materialCode);
   const rowHandlers = {
@@ -83,13 +80,13 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
     if (!isFinishing)
       changeWeight(job, selected.materialCode, ({ text = '' }) => ({ text: afterKey(text, key) }));
   });
-  const add = useStableHandler(() => setSheet({ ...sheet, name: 'add' }));
+  const add = useStableHandler(() => setSheet({ name: 'add' }));
   const changeCode = useStableHandler(() => changeDoor(job, () => ({ code: null })));
   const reject = useStableHandler(onReject);
 
   function answerSheet(materialCode, typed, thenSelect) {
     changeWeight(job, materialCode, () => typed);
-    setSheet({ line: sheet.line });
+    closeSheet();
     setSelectedCode(
       thenSelect ??
         (lines.find((line) => !line.isDone && line.materialCode !== materialCode) ?? sheet.line).materialCode,
@@ -155,22 +152,28 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
         />
       </ScrollView>
 
-      <AddMaterialSheet
-        {...sheetProps('add')}
-        materials={addable}
-        onAdd={(code) => answerSheet(code, { text: '' }, code)}
-      />
-      <LeaveOutSheet
-        {...sheetProps('leaveOut')}
-        onReason={(leftOutReason) => answerSheet(sheet.line.materialCode, { leftOutReason })}
-      />
-      <DoubtSheet
-        {...sheetProps('doubt')}
-        maxKg={job.maxKg}
-        onAnswer={(centiKg) =>
-          answerSheet(sheet.line.materialCode, { text: String(toKg(centiKg)), confirmed: centiKg })
-        }
-      />
+      {sheet.name === 'add' && (
+        <AddMaterialSheet
+          {...sheetProps}
+          materials={addable}
+          onAdd={(code) => answerSheet(code, { text: '' }, code)}
+        />
+      )}
+      {sheet.name === 'leaveOut' && (
+        <LeaveOutSheet
+          {...sheetProps}
+          onReason={(leftOutReason) => answerSheet(sheet.line.materialCode, { leftOutReason })}
+        />
+      )}
+      {sheet.name === 'doubt' && (
+        <DoubtSheet
+          {...sheetProps}
+          maxKg={job.maxKg}
+          onAnswer={(centiKg) =>
+            answerSheet(sheet.line.materialCode, { text: String(toKg(centiKg)), confirmed: centiKg })
+          }
+        />
+      )}
     </Screen>
   );
 }
