@@ -95,6 +95,21 @@ test('new, revised and withdrawn quotes move nothing until they are asked for', 
   await expect(cards(page)).toContainText(['Sample Latecomer', '$237.60']);
 });
 
+test('the keyboard sorts, picks and accepts, and a sort brings the news', async ({ open, people }) => {
+  const { page, offer } = await twoQuotes({ open, people });
+  await offer(await people.provider({ name: 'Sample Latecomer' }), { priceMinor: 8000 });
+  await expect(button(page, 'Show 1 new quote')).toBeVisible();
+  await page.getByRole('radio', { name: 'Cheapest' }).press('Enter');
+  await expect(page.getByRole('radio', { name: 'Cheapest' })).toBeChecked();
+  await expectFirst(page, 'Sample Latecomer');
+
+  const pick = page.getByRole('checkbox', { name: 'Compare Sample Latecomer' });
+  await pick.press('Space');
+  await expect(pick).toBeChecked();
+  await button(page, 'Accept Sample Latecomer').press('Enter');
+  await expect(button(page, 'Pay $95.04')).toBeVisible();
+});
+
 test('a request waits for quotes, is cancelled and posted again', async ({ open, people }) => {
   const { resident, provider, rival, ask, offer } = await quotedRequest(people);
   const { id } = await ask();
@@ -203,5 +218,14 @@ test('200 quotes rank as one list that draws only what is near the screen', asyn
   }).toPass({ intervals: [50], timeout: 45_000 });
   expect(await cards(page).count()).toBeLessThan(40);
   await sortBy(page, 'Soonest');
-  await expect(card(page, (await quotes('?sort=soonest'))[0].providerName)).toBeInViewport();
+  const soonest = card(page, (await quotes('?sort=soonest'))[0].providerName);
+  await expect(soonest).toBeInViewport();
+
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 1000);
+  await expect(soonest).not.toBeInViewport();
+  await sortBy(page, 'Soonest');
+  await expect(soonest).toBeInViewport();
+  await sortBy(page, 'Cheapest');
+  await expect(card(page, byPrice[0].providerName)).toBeInViewport();
 });

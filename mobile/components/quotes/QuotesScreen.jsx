@@ -1,7 +1,7 @@
 import { SECOND } from '@greenstoop/core/durations.js';
-import { sortQuotes } from '@greenstoop/core/quote-comparison.js';
+import { QUOTE_SORTS, sortQuotes } from '@greenstoop/core/quote-comparison.js';
 import { router, useLocalSearchParams } from 'expo-router';
-import { startTransition, useCallback, useMemo, useOptimistic, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
@@ -15,6 +15,7 @@ import { QuoteCard } from './QuoteCard';
 import { RequestSheet } from './RequestDetails';
 import { ClosedNotice, NextStep, NoQuotes } from './RequestStates';
 import { SideBySide } from './SideBySide';
+import { chooseSort, SortedLists, useSorting } from './SortedLists';
 import { SortTabs } from './SortTabs';
 
 const MOST_SIDE_BY_SIDE = 3;
@@ -35,33 +36,24 @@ function usePicks(quotes) {
   };
 }
 
-// The tab lights up at once, and the list follows.
-function PromptSortTabs({ quotes, value, onChange }) {
-  const [lit, light] = useOptimistic(value);
-  function choose(sort) {
-    haptics.select();
-    startTransition(() => {
-      light(sort);
-      onChange(sort);
-    });
-  }
-  return <SortTabs quotes={quotes} value={lit} onChange={choose} />;
-}
-
 export default function QuotesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useRecord(quotesOnRequest(useLocalSearchParams().id), { pollMs });
   const { quotes, news, hold, catchUp } = useSteadyQuotes(query);
   const { picked, toggle, clear } = usePicks(quotes);
-  const [sort, setSort] = useState('best');
+  const sorting = useSorting();
   const [sheet, setSheet] = useState();
   const list = useRef(null);
 
   const request = query.data?.request;
   const isOpen = request?.status === 'open';
-  const sorted = useMemo(() => sortQuotes(quotes, sort).sort(acceptedFirst), [quotes, sort]);
+  const orders = useMemo(
+    () => QUOTE_SORTS.map((sort) => sortQuotes(quotes, sort).sort(acceptedFirst)),
+    [quotes],
+  );
   const onOffer = quotes.filter((quote) => !quote.isLapsed).length;
+  const canSort = isOpen && onOffer > 1;
 
   const refuseFourth = useCallback(() => toast.info(t('quotes.compare.full')), [t]);
   function showLatest() {
@@ -69,9 +61,10 @@ export default function QuotesScreen() {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
   function sortBy(chosen) {
-    if (chosen === sort) return showLatest();
-    setSort(chosen);
-    catchUp();
+    haptics.select();
+    if (chosen === sorting.get().sort) return showLatest();
+    chooseSort(sorting, chosen);
+    if (quotes !== query.data.items) catchUp();
   }
 
   function renderQuote(quote) {
@@ -103,7 +96,7 @@ export default function QuotesScreen() {
         )
       }
     >
-      {isOpen && onOffer > 1 && <PromptSortTabs quotes={quotes} value={sort} onChange={sortBy} />}
+      {canSort && <SortTabs orders={orders} sorting={sorting} onChange={sortBy} />}
     </Header>
   );
   const footer = isOpen
@@ -114,22 +107,23 @@ export default function QuotesScreen() {
   const intro = isOpen
     ? quotes.length > 0 && <ListIntro count={onOffer} />
     : request && <ClosedNotice request={request} />;
+  const listOf = (items) => (
+    <PagedList
+      ref={list}
+      query={{ ...query, refetch: () => query.refetch().then(catchUp) }}
+      items={items}
+      renderItem={renderQuote}
+      header={intro}
+      {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
+      initialNumToRender={2}
+      maxToRenderPerBatch={1}
+      onTouchStart={hold}
+    />
+  );
 
   return (
     <Screen scroll={false} header={header} footer={footer}>
-      <PagedList
-        // A new list for each sort draws one screenful, however far the last one was scrolled.
-        key={sort}
-        ref={list}
-        query={{ ...query, refetch: () => query.refetch().then(catchUp) }}
-        items={sorted}
-        renderItem={renderQuote}
-        header={intro}
-        {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
-        initialNumToRender={2}
-        maxToRenderPerBatch={1}
-        onTouchStart={hold}
-      />
+      <SortedLists sorting={sorting} lists={orders.map(listOf)} drawsAhead={canSort} />
       <NewsBar news={news} onPress={showLatest} />
       {request && <RequestSheet request={request} visible={sheet === 'request'} onClose={() => setSheet()} />}
       <SideBySide

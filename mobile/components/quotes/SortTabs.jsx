@@ -1,18 +1,18 @@
-import { QUOTE_SORTS, sortQuotes } from '@greenstoop/core/quote-comparison.js';
-import { useMemo } from 'react';
+import { QUOTE_SORTS } from '@greenstoop/core/quote-comparison.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { radius, space, themedStyles } from '../../styles/theme';
+import { useStore } from '../../utils/store';
 import { Text, Touchable } from '../ui';
 
 // Each sort shows what its first quote costs, so the price of each priority is known before any scrolling.
 // Tabs too wide for the screen scroll sideways, since a price must never break.
-export function SortTabs({ quotes, value, onChange }) {
+export function SortTabs({ orders, sorting, onChange }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
-  const totals = useMemo(() => QUOTE_SORTS.map((sort) => sortQuotes(quotes, sort)[0].totalMinor), [quotes]);
+  const chosen = useStore(sorting).sort;
 
   return (
     <ScrollView
@@ -24,7 +24,7 @@ export function SortTabs({ quotes, value, onChange }) {
       contentContainerStyle={styles.tabs}
     >
       {QUOTE_SORTS.map((sort, index) => {
-        const isOn = sort === value;
+        const isOn = sort === chosen;
         return (
           <Touchable
             key={sort}
@@ -37,7 +37,7 @@ export function SortTabs({ quotes, value, onChange }) {
               {t(`quotes.sorts.${sort}`)}
             </Text>
             <Text variant="strong" color={isOn ? 'onHighlight' : 'onHeader'} {...FITTED}>
-              {money(totals[index])}
+              {money(orders[index][0].totalMinor)}
             </Text>
           </Touchable>
         );
