@@ -12,13 +12,14 @@ test('an address is added with location denied, moved on the map and removed', a
   await button(page, 'Save address').click();
   await expect(text(page, 'Place the pin')).toBeVisible();
   await field(page, 'Coordinates').fill('40,68; -73,94');
-  await page.getByRole('radio', { name: 'Work' }).click();
+  await expect(page.getByRole('radio', { name: 'Work' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Family' }).click();
   await field(page, 'Floor').fill('2');
   await expectAccessible(page);
   await button(page, 'Save address').click();
 
   await button(page, /4 Sample Lane/).click();
-  expect((await saved(resident))[1]).toMatchObject({ label: 'Work', floor: '2', lat: 40.68, lng: -73.94 });
+  expect((await saved(resident))[1]).toMatchObject({ label: 'Family', floor: '2', lat: 40.68, lng: -73.94 });
   await button(page, 'Map').click({ position: { x: 250, y: 40 } });
   await button(page, 'Save address').click();
   await button(page, /4 Sample Lane/).click();

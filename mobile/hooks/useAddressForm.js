@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { addressList, saveAddress } from '../services/api/addresses';
 import { refreshData } from '../services/cache';
 import { toast } from '../services/toast';
+import { unusedLabel } from '../utils/places';
 import { useAction } from './useAction';
+import { useRecord } from './useData';
 import { useDraft } from './useDraft';
 
 // Edits `address`, or a new one without it. What is typed survives a restart.
 export function useAddressForm(address, onSaved) {
   const { t } = useTranslation();
   const [wasSubmitted, setSubmitted] = useState(false);
+  const others = useRecord(addressList).data?.items ?? [];
   const initial = {
-    label: address?.label ?? t('addresses.labels.home'),
+    label: address?.label ?? unusedLabel(others, t),
     line: address?.line ?? '',
     floor: address?.floor ?? '',
     gate: address?.gate ?? '',
@@ -40,8 +43,10 @@ export function useAddressForm(address, onSaved) {
 
   function submit() {
     setSubmitted(true);
-    if (isComplete) save.run(draft);
-    else toast.error(t('common.checkFields'));
+    if (!isComplete) return toast.error(t('common.checkFields'));
+    // Once it is saved another name is suggested, but a retry must send this one.
+    update({ label: draft.label });
+    save.run(draft);
   }
 
   const isChanged = JSON.stringify(draft) !== JSON.stringify(initial);

@@ -2,8 +2,8 @@ import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useData';
 import { addressList } from '../../services/api/addresses';
+import { addressIcon } from '../../utils/places';
 import { Button, Column, Loaded, RadioRow, RowGroup, SkeletonCards } from '../ui';
-import { addressIcon } from './addressText';
 
 const NewAddressSheet = lazy(() => import('./NewAddressSheet'));
 

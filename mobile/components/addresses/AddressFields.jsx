@@ -1,9 +1,9 @@
 import { limits } from '@greenstoop/core/limits.js';
 import { useTranslation } from 'react-i18next';
+import { NAMED_PLACES } from '../../utils/places';
 import { SampleAreaNote } from '../demo/SampleAreaNote';
 import { PinField } from '../map/PinField';
 import { Beside, Chips, Column, Section, TextField } from '../ui';
-import { NAMED_PLACES } from './addressText';
 
 // `form` comes from useAddressForm. `renderPinNote(pin)` draws a line beneath the map.
 export function AddressFields({ form: { draft, update, errors, isReady }, renderPinNote }) {

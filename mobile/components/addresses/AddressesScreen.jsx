@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useData';
 import { addressList } from '../../services/api/addresses';
+import { addressIcon } from '../../utils/places';
 import { Button, EmptyState, Fact, Header, ListRow, RecordScreen, RowGroup } from '../ui';
-import { accessNotes, addressIcon } from './addressText';
+import { accessNotes } from './addressText';
 
 export default function AddressesScreen() {
   const { t } = useTranslation();

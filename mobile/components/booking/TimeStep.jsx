@@ -2,7 +2,7 @@ import { limits } from '@greenstoop/core/limits.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { addressIcon } from '../addresses/addressText';
+import { addressIcon } from '../../utils/places';
 import { mixText } from '../pickup/pickupWords';
 import { Column, Fact, ListRow, RowGroup, Section, Segmented, Text, TextField } from '../ui';
 import { PhotoPicker } from '../ui/PhotoPicker';
