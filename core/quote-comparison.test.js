@@ -64,10 +64,11 @@ test('the trade-off names price, window and rating, each on its side of the "but
 
 test.each([
   [100, 104, 'inside', 0],
+  [100, 104.01, 'inside', 0],
   [103, 105, 'partly', 0.25],
   [104, 106, 'late', 1],
   [96, 98, 'early', 3],
-])('hours %i to %i are %s', (start, end, kind, hours) => {
+])('hours %d to %d are %s', (start, end, kind, hours) => {
   expect(windowFit(window(start, end), request)).toEqual({ kind, hours });
 });
 

@@ -1,5 +1,5 @@
 // A window is { windowStart, windowEnd }, each an ISO string or milliseconds.
-import { DAY, HOUR } from './durations.js';
+import { DAY, HOUR, MINUTE } from './durations.js';
 
 export const LONGEST_WINDOW = 14 * DAY;
 export const FURTHEST_WINDOW = 180 * DAY;
@@ -27,8 +27,14 @@ export function windowsOverlap(one, other) {
   return start < until && from < end;
 }
 
-// Gives { kind, hours }, where kind is inside, partly, early or late.
-export function windowFit(offered, wanted) {
+function toTheMinute(window) {
+  const [windowStart, windowEnd] = span(window).map((ms) => Math.floor(ms / MINUTE) * MINUTE);
+  return { windowStart, windowEnd };
+}
+
+// Gives { kind, hours }, where kind is inside, partly, early or late. Seconds are never shown, so they do not count.
+export function windowFit(offeredExactly, wantedExactly) {
+  const [offered, wanted] = [offeredExactly, wantedExactly].map(toTheMinute);
   const hours = hoursOutside(offered, wanted);
   if (hours === 0) return { kind: 'inside', hours };
   if (windowsOverlap(offered, wanted)) return { kind: 'partly', hours };
