@@ -161,6 +161,18 @@ test('a suspended account sees only that', async ({ open, people }) => {
   await expectAccessible(page);
 });
 
+test('a language that cannot be fetched says so, and comes once the connection does', async ({ open }) => {
+  const page = await open();
+  await expect(button(page, 'العربية')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'العربية').click();
+  await expect(page.getByRole('alert')).toContainText('Needs a connection');
+  await page.context().setOffline(false);
+  await button(page, 'Dismiss').click();
+  await button(page, 'العربية').click();
+  await expect(button(page, 'English')).toBeVisible();
+});
+
 test('Arabic runs right to left, and both it and the dark theme outlast a reload', async ({
   open,
   people,

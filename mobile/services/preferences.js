@@ -1,7 +1,8 @@
 import { getLocales } from 'expo-localization';
-import { languages, switchLanguage } from '../localization';
+import { i18n, languages, switchLanguage } from '../localization';
 import { createStore } from '../utils/store';
 import { readStored, writeStored } from './storage';
+import { toast } from './toast';
 
 const KEY = 'preferences';
 
@@ -21,7 +22,9 @@ export async function restorePreferences() {
 
 export const chooseTheme = (theme) => remember({ theme });
 
-export async function chooseLanguage(language) {
-  await switchLanguage(language);
-  await remember({ language });
-}
+// A browser fetches a language when it is first chosen.
+export const chooseLanguage = (language) =>
+  switchLanguage(language).then(
+    () => remember({ language }),
+    () => toast.error(i18n.t('common.offline.needed')),
+  );
