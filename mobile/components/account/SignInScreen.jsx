@@ -16,7 +16,7 @@ import { Logo, Street } from './Street';
 // Lower than this, the picture would push the form off the screen.
 const HEIGHT_FOR_STREET = 600;
 // Narrower than this, the top line has no room for the other language's name.
-const WIDTH_FOR_LANGUAGE = 320;
+const WIDTH_FOR_LANGUAGE = 340;
 const TITLE = { role: 'heading', 'aria-level': 1 };
 
 // `isBrief` leaves only the top line, so that the code and its error stay above the keyboard.

@@ -34,7 +34,6 @@ export function WorkAreaFields({ value, onChange, errors = {} }) {
           </Field>
           <Field label={t('account.application.radius')}>
             <Chips
-              scroll
               label={t('account.application.radius')}
               options={radii.map((km) => ({ value: km, label: format.distance(km) }))}
               value={value.radiusKm}

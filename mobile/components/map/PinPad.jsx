@@ -32,10 +32,12 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
   const { frame, pick, zoom } = useFrame({ markers, radiusKm, centre, onPick });
 
   const pointsPerKm = height / 2 / frame.reachKm;
+  // A pin stands above its place, so the northern one of several needs headroom.
+  const middleY = (height + (markers.length > 1 ? PIN_SIZE.height : 0)) / 2;
   const ringKm = RING_STEPS_KM.find((km) => km * pointsPerKm > 36) ?? RING_STEPS_KM.at(-1);
   const place = (pin) => {
     const { northKm, eastKm } = pinOffset(frame.centre, pin);
-    return { x: width / 2 + eastKm * pointsPerKm, y: height / 2 - northKm * pointsPerKm };
+    return { x: width / 2 + eastKm * pointsPerKm, y: middleY - northKm * pointsPerKm };
   };
   const spots = markers.map(place);
   const hub = spots[0] ?? place(frame.centre);
@@ -43,7 +45,7 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
   function tap({ nativeEvent: { pageX, pageY } }) {
     surface.current.measureInWindow((left, top) => {
       // A key press has no position, and means the middle.
-      const [x, y] = pageX ? [pageX - left - width / 2, pageY - top - height / 2] : [0, 0];
+      const [x, y] = pageX ? [pageX - left - width / 2, pageY - top - middleY] : [0, 0];
       pick(movePin(frame.centre, { northKm: -y / pointsPerKm, eastKm: x / pointsPerKm }));
     });
   }

@@ -4,7 +4,7 @@ import { useFormat, useUser } from '../../context/AppContext';
 import { dial, openDirections } from '../../services/reach';
 import { space } from '../../styles/theme';
 import { accessNotes } from '../addresses/addressText';
-import { Avatar, Button, Column, Fact, ListRow, Row, RowGroup } from '../ui';
+import { Avatar, Beside, Button, Column, Fact, ListRow, RowGroup } from '../ui';
 
 const PADDED = { paddingVertical: space.md };
 
@@ -35,28 +35,30 @@ export function BookingParty({ booking: { provider, resident, address } }) {
         </Column>
       )}
       {(phone || canNavigate) && (
-        <Row gap="sm" style={PADDED}>
-          {canNavigate && (
-            <Button
-              title={t('services.party.navigate')}
-              icon="navigation-variant-outline"
-              variant="tinted"
-              small
-              grow
-              onPress={() => openDirections(address)}
-            />
-          )}
-          {phone && (
-            <Button
-              title={t('services.party.call')}
-              icon="phone-outline"
-              variant="tinted"
-              small
-              grow
-              onPress={() => dial(phone)}
-            />
-          )}
-        </Row>
+        <Column style={PADDED}>
+          <Beside gap="sm">
+            {canNavigate && (
+              <Button
+                title={t('services.party.navigate')}
+                icon="navigation-variant-outline"
+                variant="tinted"
+                small
+                grow
+                onPress={() => openDirections(address)}
+              />
+            )}
+            {phone && (
+              <Button
+                title={t('services.party.call')}
+                icon="phone-outline"
+                variant="tinted"
+                small
+                grow
+                onPress={() => dial(phone)}
+              />
+            )}
+          </Beside>
+        </Column>
       )}
     </RowGroup>
   );

@@ -27,7 +27,7 @@ export function ListRow({
   const hasRoom = !useIsCramped();
   return (
     <Frame style={[styles.row, !flush && styles.padded, style]} {...(onPress && { onPress })} {...props}>
-      {start ?? (icon && hasRoom && <IconDisc icon={icon} tone={tone} size={40} />)}
+      {hasRoom && (start ?? (icon && <IconDisc icon={icon} tone={tone} size={40} />))}
       <Column gap="none" grow>
         <Text variant={variant} numberOfLines={lines}>
           {title}

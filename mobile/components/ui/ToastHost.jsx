@@ -1,12 +1,13 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { currentToast, dismissToast } from '../../services/toast';
 import { MAX_WIDTH, radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { createStore, useStore } from '../../utils/store';
 import { Directed } from './Directed';
 import { Icon, IconDisc } from './Icon';
-import { Row } from './Layout';
+import { Beside, Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,6 +25,7 @@ export function ToastHost() {
   const id = useId();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const hasRoom = !useIsCramped();
   const shown = useStore(currentToast);
   const isTopmost = useStore(hosts).at(-1) === id;
 
@@ -43,17 +45,21 @@ export function ToastHost() {
   return (
     <Directed style={[styles.place, { top: top + space.sm }]}>
       <Row gap="sm" role={kind === 'error' ? 'alert' : 'status'} style={styles.toast}>
-        <IconDisc {...LOOKS[kind]} size={32} />
-        <Text variant="label" color="onInverse" grow style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable onPress={act} style={styles.control}>
-            <Text variant="label" color="highlight">
-              {action.label}
+        {hasRoom && <IconDisc {...LOOKS[kind]} size={32} />}
+        <Column grow>
+          <Beside gap={hasRoom ? 'sm' : 'none'}>
+            <Text variant="label" color="onInverse" grow style={styles.message}>
+              {message}
             </Text>
-          </Touchable>
-        )}
+            {action && (
+              <Touchable onPress={act} style={styles.control}>
+                <Text variant="label" color="highlight">
+                  {action.label}
+                </Text>
+              </Touchable>
+            )}
+          </Beside>
+        </Column>
         <Touchable label={t('common.dismiss')} onPress={dismissToast} style={styles.control}>
           <Icon name="close" color="onInverse" size={18} />
         </Touchable>
