@@ -106,14 +106,6 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
             />
           ))}
         </Svg>
-        {spots.map(({ x, y }, index) => (
-          <Pin
-            key={index}
-            icon={markers[index].icon}
-            color={markers[index].color}
-            style={[styles.pin, { left: x - PIN_SIZE.width / 2, top: y - PIN_SIZE.height }]}
-          />
-        ))}
       </Surface>
       <Pill
         icon="navigation"
@@ -126,6 +118,14 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
         maxFontSizeMultiplier={1.2}
         style={[styles.legend, styles.scale]}
       />
+      {spots.map(({ x, y }, index) => (
+        <Pin
+          key={index}
+          icon={markers[index].icon}
+          color={markers[index].color}
+          style={[styles.pin, { left: x - PIN_SIZE.width / 2, top: y - PIN_SIZE.height }]}
+        />
+      ))}
       {onPick && (
         <Column gap="sm" style={styles.zoom}>
           <IconButton
