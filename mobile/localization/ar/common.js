@@ -108,7 +108,7 @@ export default {
     points_few: '{{value}} نقاط',
     points_many: '{{value}} نقطة',
     points_other: '{{value}} نقطة',
-    kg: '{{value}}\u00a0كغ',
+    kg: '{{value}} كغ',
     km: '{{value}}\u00a0كم',
     metres: '{{value}}\u00a0م',
     minutes: '{{count}}\u00a0د',
