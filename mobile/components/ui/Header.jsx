@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { use } from 'react';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,9 @@ import { Steps } from './Steps';
 import { Text } from './Text';
 
 export const HEADER_OVERLAP = 44;
+
+// What the shell adds to headers: `{ everywhere, onTabs }`.
+export const HeaderExtras = createContext({});
 
 export function Gradient({ style, children }) {
   const { gradient } = useTheme();
@@ -42,6 +45,7 @@ export function Header({ title, subtitle, back, start, actions, steps, overlap, 
   const { top } = useSafeAreaInsets();
   const isCramped = useIsCramped();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const extras = use(HeaderExtras);
   const onBack = back ?? (!isTab && goBack);
 
   return (
@@ -67,9 +71,9 @@ export function Header({ title, subtitle, back, start, actions, steps, overlap, 
           ) : null}
         </Column>
         <Row gap="sm">
-          <DemoMark />
+          {extras.everywhere ?? <DemoMark />}
           {actions}
-          {isTab && <Bell />}
+          {isTab && (extras.onTabs ?? <Bell />)}
         </Row>
       </Row>
       {steps && <Steps {...steps} />}

@@ -8,6 +8,7 @@ import { MAX_WIDTH, radius, space, themedStyles, useTheme } from '../../styles/t
 import { IconButton } from './Button';
 import { Directed } from './Directed';
 import { Column, Row } from './Layout';
+import { admitPress } from './tapGuard';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -30,7 +31,7 @@ export function Sheet({ visible, onClose, onHidden, title, text, footer, childre
       isVisible={Boolean(visible)}
       role="group"
       aria-label={title}
-      onBackdropPress={onClose}
+      onBackdropPress={(event) => admitPress(event) && onClose()}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       avoidKeyboard

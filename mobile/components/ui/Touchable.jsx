@@ -1,14 +1,28 @@
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
+import { admitPress } from './tapGuard';
 
 const PRESSED = { opacity: 0.7 };
+// The key of each role that a browser's Pressable does not answer.
+const MISSING_KEYS = { link: 'Enter', radio: ' ', checkbox: ' ', switch: ' ', tab: ' ' };
 
 // The base of every control. `onPress` gets no event, so an action's `run` can be passed as it is.
-export function Touchable({ label, role = 'button', onPress, style, ...props }) {
+// The second half of a double tap is dropped, unless the first was on a `repeatable` key or stepper.
+export function Touchable({ label, role = 'button', repeatable, onPress, style, ...props }) {
+  function press(event) {
+    if (admitPress(event, { repeatable })) onPress();
+  }
+  function pressByKey(event) {
+    if (event.key !== MISSING_KEYS[role] || props.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={press}
+      onKeyDown={Platform.OS === 'web' ? pressByKey : undefined}
       style={({ pressed }) => [style, pressed && PRESSED]}
       {...props}
     />
