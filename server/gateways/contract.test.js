@@ -19,7 +19,7 @@ async function causesWith(flaw) {
 }
 
 test('the stand-in passes, through the command', async () => {
-  expect(await commandWith({}).text('check-gateway', '--demo')).toContain('12 passed, 0 failed, 3 skipped');
+  expect(await commandWith({}).text('check-gateway', '--demo')).toContain('15 passed, 0 failed, 0 skipped');
 });
 
 test.each([
