@@ -2,6 +2,7 @@
 // is asked after the commit with the transfer's id as its key, and the sweep asks again until it has settled.
 // Its purpose names the feature's { succeeded(ctx, transfer), failed(ctx, transfer) }; exactly one runs, once.
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { DAY, HOUR, SECOND } from '#core/durations.js';
 import { closeCases, isFrozen, openCase } from '../cases/cases.js';
 import { newId } from '../db/ids.js';
@@ -9,6 +10,7 @@ import { transact } from '../db/transact.js';
 import { readAnswer } from './answers.js';
 
 const GATEWAY_TIMEOUT = 10 * SECOND;
+const LEAST_PATIENCE = SECOND;
 const SHORTEST_WAIT = 3 * SECOND;
 const LONGEST_WAIT = HOUR;
 const ASKED_AT_ONCE = 8;
@@ -32,15 +34,27 @@ function nextAsk(ctx, { createdAt }) {
   return now + Math.min(Math.max(Math.round((now - createdAt) / 10), SHORTEST_WAIT), LONGEST_WAIT);
 }
 
-// `details` goes to the gateway as it is. Without a gateway the transfer waits for the operator.
-export async function openTransfer(
-  ctx,
-  { id = newId(), kind, purpose, refId, userId, amountMinor, details = {} },
-) {
+// The ids of the transfers that each open transaction has stored.
+const openedIn = new WeakMap();
+
+// However many transfers a request opens, and whatever their answers open in turn, it waits for the gateway
+// once. Those that it has no time left for are the sweep's.
+function askAfterCommit(ctx, id) {
+  if (openedIn.has(ctx.db)) return openedIn.get(ctx.db).push(id);
+  const ids = [id];
+  openedIn.set(ctx.db, ids);
+  ctx.afterCommit((ctx) => {
+    const limited = { gatewayDeadline: performance.now() + GATEWAY_TIMEOUT, ...ctx };
+    return pLimit(ASKED_AT_ONCE).map(ids, (id) => askedTransfer(limited, id));
+  });
+}
+
+// `details` goes to the gateway as it is. Only a transfer with the status "created" goes there: a "manual"
+// one, as all are without a gateway, waits for the operator.
+export async function openTransfer(ctx, { id = newId(), details = {}, ...transfer }) {
+  const { kind, purpose, refId, userId, amountMinor, status = ctx.gateway ? 'created' : 'manual' } = transfer;
   const createdAt = ctx.clock.now();
-  const state = ctx.gateway
-    ? { status: 'created', dueAt: nextAsk(ctx, { createdAt }) }
-    : { status: 'manual' };
+  const dueAt = status === 'created' ? nextAsk(ctx, { createdAt }) : null;
   await ctx.db
     .insertInto('transfers')
     .values({
@@ -51,11 +65,12 @@ export async function openTransfer(
       userId,
       amountMinor,
       details: JSON.stringify(details),
+      status,
       createdAt,
-      ...state,
+      dueAt,
     })
     .execute();
-  ctx.afterCommit((ctx) => askedTransfer(ctx, id));
+  if (status === 'created') askAfterCommit(ctx, id);
   return id;
 }
 
@@ -75,18 +90,25 @@ export const settleTransfer = (ctx, id, { status, ref, reason }) =>
     return transfer;
   });
 
+const patienceOf = ({ gatewayDeadline }) =>
+  gatewayDeadline === undefined ? GATEWAY_TIMEOUT : gatewayDeadline - performance.now();
+
 // A gateway that throws or stalls may still have moved the money, so both count as pending.
+// The signal tells the module that nobody is waiting any longer.
 async function callGateway(ctx, { id, kind, userId, amountMinor, details }) {
-  const answered = new AbortController();
+  const over = new AbortController();
+  const { signal } = over;
   try {
     const request = { ...details, key: id, userId, amountMinor, currency: ctx.city.currency };
-    const stalled = sleep(GATEWAY_TIMEOUT, { status: 'pending' }, { signal: answered.signal });
-    return readAnswer(await Promise.race([stalled, ctx.gateway[kind](request)]));
+    const call = async () => ctx.gateway[kind](request, { signal });
+    return readAnswer(
+      await Promise.race([sleep(patienceOf(ctx), { status: 'pending' }, { signal }), call()]),
+    );
   } catch (err) {
     ctx.log.error({ err, transferId: id }, 'gateway call failed');
     return { status: 'pending' };
   } finally {
-    answered.abort();
+    over.abort();
   }
 }
 
@@ -97,6 +119,7 @@ async function ask(ctx, transfer) {
     if ((await isFrozen(ctx, userId)) || (await findTransfer(ctx, id)).settledAt !== null) return;
   }
 
+  if (patienceOf(ctx) < LEAST_PATIENCE) return;
   const answer = await callGateway(ctx, transfer);
   if (answer.status !== 'pending') await settleTransfer(ctx, id, answer);
   else {
