@@ -4,8 +4,9 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 const TESTS = ['**/*.test.js', 'server/testing/**', 'mobile/tests/**'];
-const SERVER_BASE = 'db,ledger,deadlines,gateways,cases,notices,photos,city';
-const SERVER_FEATURES = 'home|pickups|services|wallet|rewards|impact|community|operator|demo|live|cli';
+const SERVER_BASE = 'db,ledger,deadlines,gateways,cases,changes,notices,photos,city';
+const SERVER_FEATURES =
+  'home|pickups|quotes|bookings|messages|wallet|rewards|impact|community|operator|demo|live|cli';
 const SERVER_ROUTE_FILES = ['server/**/{index,*routes,answers,inputs}.js', 'server/{http,cli,bin}/**'];
 
 // Imports run one way. A later entry replaces an earlier one for the same file, so each lists all that it bans.
@@ -25,7 +26,15 @@ const noRouteFiles = {
 };
 
 const importDirections = [
-  ban(['core/**'], [{ regex: '^(?!\\./)', message: 'core is pure: it imports only itself.' }]),
+  ban(
+    ['core/**'],
+    [
+      {
+        regex: '^(?!\\./|(geo-coordinates-parser|ibantools)$)',
+        message: 'core is pure: it imports only itself and two parsers.',
+      },
+    ],
+  ),
   ban(['server/*/**'], [noRouteFiles], SERVER_ROUTE_FILES),
   ban(
     [`server/{${SERVER_BASE}}/**`],

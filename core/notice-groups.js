@@ -4,6 +4,7 @@ const GROUP_BY_SUBJECT = {
   quote: 'services',
   request: 'services',
   booking: 'services',
+  proposal: 'services',
   payment: 'money',
   payout: 'money',
   refund: 'money',

@@ -1,5 +1,7 @@
 import accounts from './accounts/index.js';
+import bookings from './bookings/index.js';
 import cases from './cases/index.js';
+import changes from './changes/index.js';
 import city from './city/index.js';
 import community from './community/index.js';
 import demo from './demo/index.js';
@@ -8,12 +10,13 @@ import home from './home/index.js';
 import { expiredKeys } from './http/idempotency.js';
 import impact from './impact/index.js';
 import live from './live/index.js';
+import messages from './messages/index.js';
 import notices from './notices/index.js';
 import operator from './operator/index.js';
 import photos from './photos/index.js';
 import pickups from './pickups/index.js';
+import quotes from './quotes/index.js';
 import rewards from './rewards/index.js';
-import services from './services/index.js';
 import wallet from './wallet/index.js';
 
 // Deadlines and hooks run in this order: work settles before an account is erased.
@@ -22,7 +25,9 @@ const everywhere = [
   home,
   gateways,
   pickups,
-  services,
+  quotes,
+  bookings,
+  messages,
   wallet,
   rewards,
   impact,
@@ -30,6 +35,7 @@ const everywhere = [
   operator,
   cases,
   notices,
+  changes,
   photos,
   accounts,
   { deadlines: [expiredKeys] },

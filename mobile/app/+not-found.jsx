@@ -1,1 +1,1 @@
-export { NotFound as default } from '../components/shell/Failures';
+export { NotFound as default } from '../components/ui/Failures';

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { Try } from 'expo-router/build/views/Try';
 import { AppRoot } from '../components/shell/AppRoot';
-import { Crashed } from '../components/shell/Failures';
+import { Crashed } from '../components/ui/Failures';
 import { Guard } from '../components/shell/Guard';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../styles/theme';

@@ -7,7 +7,7 @@ import { useIsShown } from './useIsShown';
 const DRAWN = ['data', 'error', 'isPaused', 'isFetchedAfterMount', 'isFetchingNextPage'];
 
 // A hidden screen neither polls nor refetches; it catches up when it is shown again.
-function useWhileShown({ pollMs, ...options } = {}) {
+function useWhileShown({ pollMs = 4000, ...options } = {}) {
   const refetchInterval = typeof pollMs === 'function' ? ({ state }) => pollMs(state.data) : pollMs;
   return { subscribed: useIsShown(), notifyOnChangeProps: DRAWN, refetchInterval, ...options };
 }

@@ -11,12 +11,6 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 const ISOLATE_START = '\u2068';
 const ISOLATE_END = '\u2069';
 
-// Each feature words its own notices; they are gathered under `notices.<type>`.
-const withNotices = (features) => ({
-  ...features,
-  notices: Object.assign({}, ...Object.values(features).map((feature) => feature.notices)),
-});
-
 export const i18n = createInstance();
 export const isRightToLeft = () => i18n.language === 'ar';
 
@@ -32,7 +26,7 @@ i18n
     lng: 'en',
     fallbackLng: 'en',
     initAsync: false,
-    resources: { en: { translation: withNotices(english) } },
+    resources: { en: { translation: english } },
     postProcess: 'direction',
     // React escapes text itself. This keeps a value's own direction from reordering an Arabic sentence.
     interpolation: { escape: (value) => (isRightToLeft() ? ISOLATE_START + value + ISOLATE_END : value) },
@@ -42,6 +36,6 @@ i18n
 i18n.getFixedT = (lng) => (key, options) => i18n.t(key, { lng, ...options });
 
 export async function switchLanguage(language) {
-  i18n.addResourceBundle(language, 'translation', withNotices(await languages[language].load()));
+  i18n.addResourceBundle(language, 'translation', await languages[language].load());
   await i18n.changeLanguage(language);
 }

@@ -16,7 +16,7 @@ const openMap = async (pin) =>
   Platform.OS === 'web' ? window.open(directionsUrl(pin), '_blank', 'noopener') : openURL(directionsUrl(pin));
 
 export const openDirections = (pin) =>
-  openMap(pin).catch(() => toast.error(i18n.t('services.party.noMapsApp')));
+  openMap(pin).catch(() => toast.error(i18n.t('bookings.party.noMapsApp')));
 
 export const dial = (phone) =>
-  openURL(`tel:${phone}`).catch(() => toast.error(i18n.t('services.party.cannotCall', { phone })));
+  openURL(`tel:${phone}`).catch(() => toast.error(i18n.t('bookings.party.cannotCall', { phone })));

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { instant } from '../http/answers.js';
 import { defineRefusals } from '../refusals.js';
 import { offeredCodes, presentMaterial, readCategories, readMaterials } from './catalog.js';
-import { readSettings, settingsSchema } from './settings.js';
+import { shownFields } from './setting-fields/all.js';
+import { readSettings } from './settings.js';
 import { windowRoute } from './wall-clock.js';
 
 const refuse = defineRefusals({
@@ -17,12 +18,7 @@ export const materialAnswer = z.object({
   co2KgPerKg: z.number(),
 });
 
-// The thresholds that open a case stay with the operator.
-const publicSettings = settingsSchema.omit({
-  heavyResidentKg: true,
-  heavyCollectorKg: true,
-  lowRatingStars: true,
-});
+const publicSettings = z.object(shownFields);
 
 const routes = [
   {
@@ -51,7 +47,8 @@ const routes = [
       timeZone: z.string(),
       demo: z.boolean(),
       centre: z.object({ lat: z.number(), lng: z.number() }).nullable(),
-      acceptsPayments: z.boolean(),
+      acceptsPayments: z.boolean().describe('By card or by transfer'),
+      acceptsCards: z.boolean(),
       categories: z.array(z.string()),
       categoryNames: z.record(z.string(), z.object({ en: z.string(), ar: z.string() })),
       materials: z.array(materialAnswer),
@@ -71,7 +68,8 @@ const routes = [
         timeZone,
         demo: isDemo,
         centre: ctx.centre ?? null,
-        acceptsPayments: Boolean(ctx.gateway),
+        acceptsPayments: Boolean(ctx.gateway || settings.transferInstructions),
+        acceptsCards: Boolean(ctx.gateway),
         categories: offeredCodes(categories),
         categoryNames: Object.fromEntries(
           categories.map((row) => [row.code, { en: row.nameEn, ar: row.nameAr }]),

@@ -3,25 +3,10 @@ import { SLOT_HOURS } from '#core/pickup-states.js';
 import { toCentiKg } from '#core/weights.js';
 import { compileFirst } from '../db/compiled.js';
 import { defineRefusals } from '../refusals.js';
+import { settingFields } from './setting-fields/all.js';
 import { store, storedValue } from './stored-values.js';
 
-const whole = (min, max, preset, description) =>
-  z.int().min(min).max(max).default(preset).describe(description);
-
-// 1,000 basis points are 10%. A Milli amount is in thousandths of a major unit.
-export const settingsSchema = z.object({
-  platformFeeBasisPoints: whole(0, 10_000, 1000, 'Platform fee on a quote'),
-  taxBasisPoints: whole(0, 10_000, 0, 'Tax on quote plus fee'),
-  collectorBaseFeeMilli: whole(0, 1e9, 1000, 'Collector fee per pickup'),
-  collectorFeePerKgMilli: whole(0, 1e8, 50, 'Collector fee per kg'),
-  maxKgPerMaterial: whole(1, 10_000, 200, 'Most kg of one material in a pickup'),
-  firstSlotHour: whole(0, 22, 8, 'Hour at which the first slot of a day starts'),
-  lastSlotHour: whole(0, 22, 18, 'Hour at which the last slot of a day starts'),
-  maxActiveJobs: whole(1, 100, 10, 'Most unfinished pickups that one collector can hold'),
-  heavyResidentKg: whole(1, 1e6, 100, 'More kg than this from one resident in 24 h opens a case'),
-  heavyCollectorKg: whole(1, 1e6, 1000, 'More kg than this by one collector in 24 h opens a case'),
-  lowRatingStars: z.number().min(1).max(5).default(3.5).describe('A lower provider average opens a case'),
-});
+export const settingsSchema = z.object(settingFields);
 
 const defaults = settingsSchema.parse({});
 

@@ -4,6 +4,7 @@ import { addCaseCommands } from './case-commands.js';
 import { addCatalogCommands } from './catalog-commands.js';
 import { addDataCommands } from './data-commands.js';
 import { addGatewayCommand } from './gateway-command.js';
+import { addPaymentCommands } from './payment-commands.js';
 import { addPayoutCommands } from './payout-commands.js';
 import { addPeopleCommands } from './people-commands.js';
 import { routeCommand } from './route-command.js';
@@ -47,6 +48,7 @@ export function buildProgram() {
   program.commandsGroup('Day to day:');
   routeCommand(program, 'waiting', 'GET /admin/waiting');
   addCaseCommands(program);
+  addPaymentCommands(program);
   addPayoutCommands(program);
   addPeopleCommands(program);
 

@@ -15,6 +15,9 @@ function schemaBuilder(db, dialect) {
         (where ? ` where ${where}` : ''),
     );
 
+  const indexDeadline = (table, { dueAt }) =>
+    dueAt && index(table, ['dueAt'], { where: '"dueAt" is not null' });
+
   return {
     db,
     dialect,
@@ -23,7 +26,12 @@ function schemaBuilder(db, dialect) {
       const parts = Object.entries(columns).map(column);
       if (primaryKey) parts.push(`primary key (${quoted(primaryKey)})`);
       await run(`create table "${name}" (${parts.join(', ')})`);
-      if (columns.dueAt) await index(name, ['dueAt'], { where: '"dueAt" is not null' });
+      await indexDeadline(name, columns);
+    },
+    async addColumns(table, columns) {
+      for (const added of Object.entries(columns))
+        await run(`alter table "${table}" add column ${column(added)}`);
+      await indexDeadline(table, columns);
     },
     async appendOnly(table) {
       for (const statement of dialect.appendOnly(table)) await run(statement);

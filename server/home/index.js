@@ -7,9 +7,9 @@ import { impactSummary } from '../impact/totals.js';
 import { countUnread } from '../notices/inbox.js';
 import { pickupAnswer } from '../pickups/answers.js';
 import { listPickups } from '../pickups/reading.js';
-import { bookingAnswer, ownRequestAnswer } from '../services/answers.js';
-import { listBookings } from '../services/booking-views.js';
-import { listOwnRequests } from '../services/resident-views.js';
+import { bookingAnswer, ownRequestAnswer } from '../bookings/answers.js';
+import { listBookings } from '../bookings/views.js';
+import { listOwnRequests } from '../quotes/resident-views.js';
 import { walletAnswer } from '../wallet/answers.js';
 import { showWallet } from '../wallet/statement.js';
 

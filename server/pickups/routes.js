@@ -11,7 +11,7 @@ import {
   issueNewCode,
   rateCollector,
   reschedulePickup,
-} from './booking.js';
+} from './resident-steps.js';
 import { completePickup } from './completion.js';
 import { correctPickup } from './corrections.js';
 import { booking, rejection, weighedItems } from './inputs.js';

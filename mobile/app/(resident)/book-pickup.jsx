@@ -1,1 +1,1 @@
-export { default } from '../../components/booking/BookPickupScreen';
+export { default } from '../../components/pickupForm/BookPickupScreen';

@@ -1,1 +1,1 @@
-export { default } from '../../components/services/BookServiceScreen';
+export { default } from '../../components/requests/NewRequestScreen';

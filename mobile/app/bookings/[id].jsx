@@ -1,1 +1,1 @@
-export { default } from '../../components/services/BookingScreen';
+export { default } from '../../components/bookings/BookingScreen';

@@ -1,1 +1,1 @@
-export { default } from '../../components/quotes/ProviderScreen';
+export { default } from '../../components/reputation/ProviderScreen';

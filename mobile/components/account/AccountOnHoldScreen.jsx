@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
 import { keepAccount } from '../../services/api/account';
 import { outstandingRecord } from '../../services/api/profile';
-import { DeletionButton } from '../profile/DeletionButton';
+import { DeletionButton } from './DeletionButton';
 import { Button, EmptyState, Header, Screen } from '../ui';
 import { SignOutButton } from './SignOutButton';
 

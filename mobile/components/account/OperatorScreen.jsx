@@ -1,4 +1,3 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
@@ -68,7 +67,7 @@ function Application({ application, onReject }) {
 // Lets one person try vetting from both sides.
 function DemoVetting({ intro }) {
   const { t } = useTranslation();
-  const applications = usePagedList(applicationList, { pollMs: 5 * SECOND });
+  const applications = usePagedList(applicationList);
   const [rejecting, setRejecting] = useState({});
   const close = () => setRejecting({ ...rejecting, isOpen: false });
   const reject = useAction(({ note }) => rejectApplication(rejecting.userId, note), { onSuccess: close });

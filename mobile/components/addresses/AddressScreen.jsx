@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useAddressForm } from '../../hooks/useAddressForm';
+import { useAddressForm } from '../../hooks/addresses/useAddressForm';
 import { useRecord } from '../../hooks/useData';
 import { addressList, removeAddress } from '../../services/api/addresses';
 import { goBack } from '../../utils/navigation';
-import { renderCoverage } from '../booking/CoverageNote';
-import { NotFound } from '../shell/Failures';
+import { renderCoverage } from './CoverageNote';
+import { NotFound } from '../ui/Failures';
 import { Button, ConfirmSheet, Header, RecordScreen, Screen, UnsavedGuard } from '../ui';
 import { AddressFields } from './AddressFields';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAddressForm } from '../../hooks/useAddressForm';
+import { useAddressForm } from '../../hooks/addresses/useAddressForm';
 import { Button, Sheet } from '../ui';
 import { AddressFields } from './AddressFields';
 

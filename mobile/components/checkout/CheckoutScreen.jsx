@@ -5,11 +5,11 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
-import { useCheckout } from '../../hooks/useCheckout';
+import { useCheckout } from '../../hooks/checkout/useCheckout';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { ProviderLine } from '../quotes/ProviderLine';
-import { Arrival, Materials, Note } from '../quotes/QuoteFacts';
-import { PriceBreakdown } from '../services/PriceBreakdown';
+import { Arrival, Materials, Note } from '../terms/QuoteFacts';
+import { PriceBreakdown } from '../terms/PriceBreakdown';
 import { Button, Callout, Card, Column, Divider, Fact, Header, ListRow, RecordScreen, RowGroup } from '../ui';
 
 function Order({ quote }) {
@@ -32,15 +32,15 @@ function Order({ quote }) {
         <ListRow
           icon="credit-card-outline"
           tone="info"
-          title={t('quotes.checkout.card')}
-          subtitle={t(demo ? 'quotes.checkout.cardDemo' : 'quotes.checkout.cardHint')}
+          title={t('checkout.card')}
+          subtitle={t(demo ? 'checkout.cardDemo' : 'checkout.cardHint')}
         />
       </RowGroup>
       <Callout
         tone="brand"
         icon="shield-lock-outline"
-        title={t('quotes.checkout.held')}
-        text={t('quotes.checkout.heldHint', { hours: RELEASE_AFTER / HOUR })}
+        title={t('checkout.held')}
+        text={t('checkout.heldHint', { hours: RELEASE_AFTER / HOUR })}
       />
     </>
   );
@@ -53,15 +53,15 @@ function NextStep({ quote, checkout }) {
   const { pending, obstacle, failure } = checkout;
   const amount = format.money(quote.totalMinor);
   const toQuotes = {
-    title: t('quotes.checkout.toQuotes'),
+    title: t('checkout.toQuotes'),
     onPress: () => router.dismissTo(`/requests/${quote.requestId}`),
   };
 
   if (obstacle) {
-    const refundNote = pending && t('quotes.checkout.refundNote');
+    const refundNote = pending && t('checkout.refundNote');
     return (
       <>
-        <Callout tone="warning" title={t(`quotes.checkout.gone.${obstacle}`)} text={refundNote} />
+        <Callout tone="warning" title={t(`checkout.gone.${obstacle}`)} text={refundNote} />
         <Button {...toQuotes} />
       </>
     );
@@ -72,28 +72,23 @@ function NextStep({ quote, checkout }) {
       <>
         <Callout
           tone="warning"
-          title={t('quotes.checkout.revised')}
-          text={hasRoom && t('quotes.checkout.revisedHint', { amount })}
+          title={t('checkout.revised')}
+          text={hasRoom && t('checkout.revisedHint', { amount })}
         />
-        <Button
-          variant="tinted"
-          title={t('quotes.checkout.useRevision')}
-          onPress={checkout.agreeToRevision}
-        />
+        <Button variant="tinted" title={t('checkout.useRevision')} onPress={checkout.agreeToRevision} />
         {hasRoom && <Button variant="plain" {...toQuotes} />}
       </>
     );
   }
   if (pending) {
-    const hint =
-      pending.expiresAt && t('quotes.checkout.pendingHint', { time: format.time(pending.expiresAt) });
+    const hint = pending.expiresAt && t('checkout.pendingHint', { time: format.time(pending.expiresAt) });
     return (
       <Column gap="sm" role="status">
-        <Callout icon="bank-outline" title={t('quotes.checkout.pending')} text={hint} />
+        <Callout icon="bank-outline" title={t('checkout.pending')} text={hint} />
         {pending.actionUrl ? (
           <Button
             icon="open-in-new"
-            title={t('quotes.checkout.approve')}
+            title={t('checkout.approve')}
             onPress={() => openURL(pending.actionUrl)}
           />
         ) : null}
@@ -107,7 +102,7 @@ function NextStep({ quote, checkout }) {
       <Button
         icon="lock-outline"
         needsNetwork
-        title={t('quotes.checkout.pay', { amount })}
+        title={t('checkout.pay', { amount })}
         busy={checkout.isPaying}
         onPress={checkout.pay}
       />
@@ -123,7 +118,7 @@ export default function CheckoutScreen() {
   return (
     <RecordScreen
       query={checkout.query}
-      header={<Header title={t('quotes.checkout.title')} subtitle={category && format.category(category)} />}
+      header={<Header title={t('checkout.title')} subtitle={category && format.category(category)} />}
       footer={(quote) => <NextStep quote={quote} checkout={checkout} />}
     >
       {(quote) => <Order quote={quote} />}

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHandoverCode } from '../../hooks/useHandoverCode';
+import { useHandoverCode } from '../../hooks/collector/useHandoverCode';
 import { CODE_PROBLEMS } from '../../services/outbox';
 import { toast } from '../../services/toast';
 import { CodeField } from '../account/CodeField';

@@ -1,11 +1,10 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { usePagedList, useRecord } from '../../hooks/useData';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutbox } from '../../hooks/collector/useOutbox';
 import { activeJobList } from '../../services/api/jobs';
 import { pastPickups, storePickup } from '../../services/api/pickups';
 import { isFinal, statusOnPhone } from '../../services/outbox';
@@ -42,7 +41,7 @@ function ActiveCard({ job, entry }) {
 
 function ActiveJobs() {
   const { t } = useTranslation();
-  const query = useRecord(activeJobList, { pollMs: 15 * SECOND });
+  const query = useRecord(activeJobList);
   const entries = useOutbox(useIsFocused()) ?? {};
   const listed = query.data?.items ?? [];
   // Work in hand comes first, also where the server no longer lists its job.

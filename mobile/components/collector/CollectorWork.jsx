@@ -7,9 +7,9 @@ import { Platform } from 'react-native';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
 import { useLocation } from '../../hooks/useLocation';
-import { useNotifier } from '../../hooks/useNotifier';
+import { useNotifier } from '../../hooks/notices/useNotifier';
 import { useOnline } from '../../hooks/useOnline';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutbox } from '../../hooks/collector/useOutbox';
 import { activeJobList, sharePosition } from '../../services/api/jobs';
 import { outbox, readOutbox, statusOnPhone } from '../../services/outbox';
 import { lastOutcome, sendOutbox } from '../../services/outboxSender';
@@ -104,7 +104,7 @@ function Reminder({ job: { id, slotStart } }) {
 
 // Runs for a collector whichever screen is open. It also keeps their active jobs on the phone.
 export default function CollectorWork() {
-  const jobs = useRecord(activeJobList, { pollMs: MINUTE }).data?.items ?? NO_JOBS;
+  const jobs = useRecord(activeJobList).data?.items ?? NO_JOBS;
   const entries = useOutbox();
   useOutboxSending(entries);
   useOutcomeToasts();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useJob } from '../../hooks/useJob';
+import { useJob } from '../../hooks/collector/useJob';
 import { queueStep } from '../../services/outboxSender';
 import { atMost } from '../../utils/atMost';
 import { Header, Loaded, Screen } from '../ui';

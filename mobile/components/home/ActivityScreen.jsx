@@ -1,18 +1,17 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/useData';
 import { activePickups, pastPickups } from '../../services/api/pickups';
 import { PickupCard } from '../pickup/PickupCard';
-import { ServiceActivity } from '../services/ServiceActivity';
+import { ServiceActivity } from './ServiceActivity';
 import { Header, Screen, SectionedList, Segmented } from '../ui';
 
 const renderItem = (pickup) => <PickupCard pickup={pickup} />;
 
 function PickupActivity() {
   const { t } = useTranslation();
-  const upcoming = usePagedList(activePickups, { pollMs: 15 * SECOND });
+  const upcoming = usePagedList(activePickups);
   const past = usePagedList(pastPickups);
   return (
     <SectionedList

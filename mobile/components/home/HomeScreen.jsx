@@ -1,4 +1,3 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +66,7 @@ function Community({ challenges }) {
 export default function HomeScreen() {
   const { t } = useTranslation();
   const [firstName] = useUser().name.split(/\s/);
-  const query = useRecord(homeRecord, { pollMs: 30 * SECOND });
+  const query = useRecord(homeRecord);
 
   return (
     <RecordScreen

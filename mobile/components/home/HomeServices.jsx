@@ -15,14 +15,14 @@ function RequestRow({ request: { id, category, quoteCount, lowestTotalMinor } })
   const quotes =
     quoteCount &&
     [
-      t('services.quotesToCompare', { count: quoteCount }),
-      t('services.from', { amount: format.money(lowestTotalMinor) }),
+      t('requests.quotesToCompare', { count: quoteCount }),
+      t('requests.from', { amount: format.money(lowestTotalMinor) }),
     ].join(t('pickup.comma'));
   return (
     <ListRow
       {...categoryLook(category)}
       title={format.category(category)}
-      subtitle={quoteCount ? quotes : t('services.requestStatus.open')}
+      subtitle={quoteCount ? quotes : t('requests.status.open')}
       end={
         quoteCount ? <Pill tone="lime" icon="scale-balance" text={format.number(quoteCount)} /> : undefined
       }
@@ -35,12 +35,12 @@ function BookingRow({ booking: { id, category, status, windowStart, windowEnd, r
   const { t } = useTranslation();
   const format = useFormat();
   const detail = releaseAt
-    ? t('services.releases', { when: format.relative(releaseAt) })
+    ? t('bookings.releases', { when: format.relative(releaseAt) })
     : format.window(windowStart, windowEnd);
   return (
     <ListRow
       {...categoryLook(category)}
-      title={`${format.category(category)} · ${t(`services.bookingStatus.${status}`)}`}
+      title={`${format.category(category)} · ${t(`bookings.status.${status}`)}`}
       subtitle={detail}
       onPress={() => router.push(`/bookings/${id}`)}
     />

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useSlots } from '../../hooks/useSlots';
+import { useSlots } from '../../hooks/pickup/useSlots';
 import { cancelPickup, reschedulePickup } from '../../services/api/pickups';
-import { SlotPicker } from '../booking/SlotPicker';
+import { SlotPicker } from './SlotPicker';
 import { Beside, Button, ConfirmSheet, ReasonSheet } from '../ui';
 
 function RescheduleSheet({ pickup, ...sheet }) {

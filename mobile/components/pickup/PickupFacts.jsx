@@ -54,7 +54,7 @@ export function PickupFacts({ pickup: { status, estItems, estimate, address, not
           <Fact
             icon="star-four-points-outline"
             color="brand"
-            text={t('booking.about', { points: format.points(estimate.points) })}
+            text={t('pickupForm.about', { points: format.points(estimate.points) })}
           />
         )}
         {address && (

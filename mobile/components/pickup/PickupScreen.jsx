@@ -1,4 +1,3 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { isActive } from '@greenstoop/core/pickup-states.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
@@ -7,7 +6,7 @@ import { useFormat } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { pickupRecord } from '../../services/api/pickups';
-import { NotFound } from '../shell/Failures';
+import { NotFound } from '../ui/Failures';
 import { Button, Header, RecordScreen } from '../ui';
 import { CollectorCard } from './CollectorCard';
 import { Contest } from './Contest';
@@ -19,8 +18,6 @@ import { repeatPickup } from './pickupLinks';
 import { PickupReceipt } from './PickupReceipt';
 import { whenText } from './pickupWords';
 import { SituationCard } from './SituationCard';
-
-const whileActive = (pickup) => Boolean(pickup) && isActive(pickup.status) && 5 * SECOND;
 
 function Pickup({ pickup }) {
   const { status, collector, receipt } = pickup;
@@ -49,7 +46,7 @@ export default function PickupScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const { id } = useLocalSearchParams();
-  const query = useRecord(pickupRecord(id), { pollMs: whileActive });
+  const query = useRecord(pickupRecord(id));
   const { data: shown } = query;
   const scroller = useRef(null);
 

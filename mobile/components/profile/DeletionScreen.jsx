@@ -3,7 +3,7 @@ import { useRecord } from '../../hooks/useData';
 import { outstandingRecord } from '../../services/api/profile';
 import { walletRecord } from '../../services/api/wallet';
 import { Header, ListRow, RecordScreen, RowGroup, Section } from '../ui';
-import { DeletionButton } from './DeletionButton';
+import { DeletionButton } from '../account/DeletionButton';
 import { Outstanding } from './Outstanding';
 
 const STAGES = { now: 'logout', meanwhile: 'undo-variant', later: 'eraser' };

@@ -1,4 +1,3 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
@@ -9,15 +8,13 @@ import { WorkAreaHelp } from '../account/WorkAreaHelp';
 import { EmptyState, Header, PagedList, Screen, SectionedList, Segmented } from '../ui';
 import { LeadCard } from './LeadCard';
 
-const LIVE = { pollMs: 15 * SECOND };
-
 const leadCard = (lead) => <LeadCard lead={lead} />;
 
 function OpenRequests() {
   const { t } = useTranslation();
   const format = useFormat();
   const { categories, radiusKm } = useUser().profile;
-  const query = usePagedList(inboxList, LIVE);
+  const query = usePagedList(inboxList);
   const reach = {
     categories: categories.map(format.category).join(' · '),
     radius: format.distance(radiusKm),
@@ -38,8 +35,8 @@ function OpenRequests() {
 
 function MyQuotes() {
   const { t } = useTranslation();
-  const waiting = usePagedList(quotedList('active'), LIVE);
-  const closed = usePagedList(quotedList('past'), LIVE);
+  const waiting = usePagedList(quotedList('active'));
+  const closed = usePagedList(quotedList('past'));
   return (
     <SectionedList
       sections={[

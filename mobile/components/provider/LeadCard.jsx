@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { JobCard } from '../services/JobCard';
+import { JobCard } from '../terms/JobCard';
 import { Fact, Pill, Row } from '../ui';
 import { LeadFacts } from './LeadFacts';
 import { standingOf } from './quoteStanding';

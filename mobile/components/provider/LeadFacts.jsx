@@ -14,7 +14,7 @@ export function LeadFacts({ lead: { distanceKm, status, expiresAt } }) {
         text={distanceKm < 0.5 ? t('provider.nearby') : t('provider.away', { distance })}
       />
       {status === 'open' && (
-        <Fact icon="timer-sand" text={t('services.closes', { when: format.relative(expiresAt) })} />
+        <Fact icon="timer-sand" text={t('requests.closes', { when: format.relative(expiresAt) })} />
       )}
     </>
   );

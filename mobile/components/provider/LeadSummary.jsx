@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { JobDescription } from '../services/JobDescription';
+import { JobDescription } from '../terms/JobDescription';
 import { Button, Card, Column, Divider, Fact, Header } from '../ui';
 import { LeadFacts } from './LeadFacts';
 

@@ -1,19 +1,18 @@
 import { VISIT_STATUSES } from '@greenstoop/core/booking-states.js';
-import { SECOND } from '@greenstoop/core/durations.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/useData';
 import { bookingList } from '../../services/api/bookings';
-import { BookingCard } from '../services/BookingCard';
-import { useBookingSteps } from '../services/useBookingSteps';
-import { WorkButton } from '../services/WorkButton';
+import { BookingCard } from '../bookings/BookingCard';
+import { useBookingSteps } from '../bookings/useBookingSteps';
+import { WorkButton } from '../bookings/WorkButton';
 import { Header, Screen, SectionedList } from '../ui';
 
 const isToDo = ({ status }) => VISIT_STATUSES.includes(status);
 
 export default function ProviderJobs() {
   const { t } = useTranslation();
-  const active = usePagedList(bookingList('active'), { pollMs: 15 * SECOND });
+  const active = usePagedList(bookingList('active'));
   const past = usePagedList(bookingList('past'));
   const { ask, sheet } = useBookingSteps();
   const renderItem = (booking) => (
@@ -34,7 +33,7 @@ export default function ProviderJobs() {
             items: active.items.filter((booking) => !isToDo(booking)),
             renderItem,
           },
-          { title: t('services.activity.past'), query: past, renderItem },
+          { title: t('requests.activity.past'), query: past, renderItem },
         ]}
         empty={{
           icon: 'toolbox-outline',

@@ -3,11 +3,11 @@ import { limits } from '@greenstoop/core/limits.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { useQuoteForm } from '../../hooks/useQuoteForm';
+import { useQuoteForm } from '../../hooks/provider/useQuoteForm';
 import { fonts } from '../../styles/theme';
 import { ARRIVAL_SLOTS, slotStanding } from '../../utils/arrivalSlots';
 import { dayOf } from '../../utils/wallClock';
-import { WindowPicker } from '../services/WindowPicker';
+import { WindowPicker } from '../calendar/WindowPicker';
 import {
   Button,
   Callout,
@@ -126,7 +126,7 @@ export function QuoteForm({ lead, onClose }) {
   const window = format.window(windowStart, windowEnd);
   const summary = priced
     ? t('provider.form.summary', { total: format.money(priced.totalMinor), window })
-    : t('services.terms.arrival', { window });
+    : t('terms.arrival', { window });
   const footNote = send.error
     ? { icon: 'alert-circle-outline', color: 'danger', role: 'alert', text: send.errorText }
     : {
@@ -162,7 +162,7 @@ export function QuoteForm({ lead, onClose }) {
           <ArrivalField lead={lead} form={form} />
           <RowGroup>
             <SwitchRow
-              title={t('services.terms.withMaterials')}
+              title={t('terms.withMaterials')}
               value={values.includesMaterials}
               onChange={(includesMaterials) => change({ includesMaterials })}
             />

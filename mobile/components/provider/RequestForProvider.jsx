@@ -1,4 +1,3 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +5,9 @@ import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
 import { withdrawQuote } from '../../services/api/leads';
 import { requestRecord } from '../../services/api/serviceRequests';
-import { PriceBreakdown } from '../services/PriceBreakdown';
-import { QuoteTerms } from '../services/QuoteTerms';
-import { NotFound } from '../shell/Failures';
+import { PriceBreakdown } from '../terms/PriceBreakdown';
+import { QuoteTerms } from '../terms/QuoteTerms';
+import { NotFound } from '../ui/Failures';
 import { Button, Callout, Card, ConfirmSheet, Divider, RecordScreen, Section } from '../ui';
 import { LeadHeader, LeadSummary, RankingLink } from './LeadSummary';
 import { QuoteForm } from './QuoteForm';
@@ -41,7 +40,7 @@ function Outcome({ lead }) {
 export default function RequestForProvider() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
-  const query = useRecord(requestRecord(id), { pollMs: (lead) => lead?.status === 'open' && 10 * SECOND });
+  const query = useRecord(requestRecord(id));
   const [asked, setAsked] = useState(null);
   const lead = query.data;
   const withdraw = useAction(() => withdrawQuote(lead.myQuote.id), {

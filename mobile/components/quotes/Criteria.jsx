@@ -7,7 +7,7 @@ import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { fonts, radius, space, themedStyles } from '../../styles/theme';
 import { Beside, Column, Icon, Text } from '../ui';
-import { fitText } from './wording';
+import { fitText } from '../terms/wording';
 
 // A longer total would not fit a third of a small phone in large type.
 const LONGEST_HEADLINE = 8;

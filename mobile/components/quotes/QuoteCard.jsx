@@ -4,8 +4,8 @@ import { useFormat } from '../../context/AppContext';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Beside, Button, Card, Column, Icon, Pill, Row, Text, Touchable } from '../ui';
 import { ProviderLine, Verified } from './ProviderLine';
-import { Arrival, Materials, Note } from './QuoteFacts';
-import { TAG_LOOKS, tradeOffText } from './wording';
+import { Arrival, Materials, Note } from '../terms/QuoteFacts';
+import { TAG_LOOKS, tradeOffText } from '../terms/wording';
 
 const OUTCOME_LOOKS = { accepted: { tone: 'brand', icon: 'check-circle' } };
 

@@ -1,11 +1,10 @@
-import { SECOND } from '@greenstoop/core/durations.js';
 import { QUOTE_SORTS, sortQuotes } from '@greenstoop/core/quote-comparison.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
-import { useSteadyQuotes } from '../../hooks/useSteadyQuotes';
+import { useSteadyQuotes } from '../../hooks/quotes/useSteadyQuotes';
 import { quotesOnRequest } from '../../services/api/comparison';
 import { haptics } from '../../services/haptics';
 import { toast } from '../../services/toast';
@@ -20,7 +19,6 @@ import { SortTabs } from './SortTabs';
 
 const MOST_SIDE_BY_SIDE = 3;
 
-const pollMs = (data) => data?.request.status === 'open' && 3 * SECOND;
 const accept = ({ id, version }) => router.push(`/checkout/${id}?version=${version}`);
 const acceptedFirst = (a, b) => (b.status === 'accepted') - (a.status === 'accepted');
 
@@ -39,7 +37,7 @@ function usePicks(quotes) {
 export default function QuotesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const query = useRecord(quotesOnRequest(useLocalSearchParams().id), { pollMs });
+  const query = useRecord(quotesOnRequest(useLocalSearchParams().id));
   const { quotes, news, hold, catchUp } = useSteadyQuotes(query);
   const { picked, toggle, clear } = usePicks(quotes);
   const sorting = useSorting();

@@ -4,7 +4,7 @@ import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { cancelRequest } from '../../services/api/serviceRequests';
-import { JobDescription } from '../services/JobDescription';
+import { JobDescription } from '../terms/JobDescription';
 import { Button, Callout, Column, Fact, Sheet } from '../ui';
 
 export function RequestFacts({ request }) {

@@ -1,7 +1,7 @@
 // What the quotes screen shows when there is nothing to choose between: yet, or any more.
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { RepostButton } from '../services/RepostButton';
+import { RepostButton } from '../requests/RepostButton';
 import { Button, Callout, Card, Column, Divider, EmptyState } from '../ui';
 import { RequestFacts, RequestReach } from './RequestDetails';
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
-import { usePayout } from '../../hooks/usePayout';
+import { usePayout } from '../../hooks/wallet/usePayout';
 import { redeemCash } from '../../services/api/rewards';
 import {
   Button,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { useTabPreload } from '../../hooks/useTabPreload';
+import { useTabPreload } from '../../hooks/shell/useTabPreload';
 import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles, useTheme } from '../../styles/theme';
 import { TABS_BY_ROLE } from '../../utils/navigation';

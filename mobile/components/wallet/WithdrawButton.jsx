@@ -3,7 +3,7 @@ import { formatDecimal } from '@greenstoop/core/typed-numbers.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
-import { usePayout } from '../../hooks/usePayout';
+import { usePayout } from '../../hooks/wallet/usePayout';
 import { withdraw } from '../../services/api/wallet';
 import { toast } from '../../services/toast';
 import { Button, ConfirmSheet, TextField } from '../ui';

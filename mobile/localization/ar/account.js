@@ -80,10 +80,4 @@ export default {
     reject: 'رفض',
     rejectName: 'رفض {{name}}',
   },
-  notices: {
-    application_approved: 'تمت الموافقة على طلبك ويمكنك بدء العمل.',
-    application_rejected: 'لم تتم الموافقة على طلبك. تجد السبب في حسابك.',
-    account_suspended: 'أُوقف حسابك.',
-    account_reinstated: 'عاد حسابك إلى العمل.',
-  },
 };

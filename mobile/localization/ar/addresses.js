@@ -26,4 +26,6 @@ export default {
   removeQuestion: 'إزالة {{label}}؟',
   removeText: 'الطلبات المحجوزة تحتفظ بهذا العنوان.',
   removed: 'أُزيل العنوان',
+  uncovered: 'لا يغطي أي جامع هذا المكان بعد',
+  uncoveredText: 'لا يوجد جامع ضمن {{distance}}. يمكنك الحجز، لكن قد لا يأتي أحد.',
 };

@@ -168,14 +168,4 @@ export default {
     contested: 'اعترض المقيم على هذه الأوزان. سيبتّ المشغّل في الأمر.',
     rating: 'تقييم المقيم',
   },
-  notices: {
-    pickup_job_reminder: 'يبدأ أحد طلباتك بعد 30 دقيقة.',
-    pickup_job_cancelled: 'أُلغي طلب كنت قد قبلته.',
-    pickup_job_lapsed: 'لم تبدأ إحدى المهام في وقتها فعادت إلى قائمة الطلبات.',
-    pickup_job_rescheduled: 'غيّر مقيم موعد طلب قبلته، فعاد إلى قائمة الطلبات.',
-    pickup_job_new_code: 'أصدر المقيم رمز تسليم جديدًا.',
-    pickup_job_credited: 'احتسب المشغّل ما جمعته. كسبت {{feeMinor}}.',
-    pickup_job_not_credited: 'لم يحتسب المشغّل استلامًا أرسلته متأخرًا.',
-    pickup_job_corrected: 'صحّح المشغّل أوزان إحدى المهام. التغيير في محفظتك: {{feeMinor}}.',
-  },
 };

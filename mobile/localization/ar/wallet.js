@@ -73,8 +73,4 @@ export default {
       not_an_account: 'أدخل رقم آيبان أو حساب مصرفي أو محفظة هاتف.',
     },
   },
-  notices: {
-    payout_succeeded: 'تم تحويل {{amountMinor}} إلى حسابك.',
-    payout_failed: 'فشل تحويل {{amountMinor}}، وعاد إلى محفظتك.',
-  },
 };

@@ -83,10 +83,4 @@ export default {
     reject: 'Reject',
     rejectName: 'Reject {{name}}',
   },
-  notices: {
-    application_approved: 'You are approved and can start taking work.',
-    application_rejected: 'Your application was not approved. Your profile says why.',
-    account_suspended: 'Your account was suspended.',
-    account_reinstated: 'Your account is active again.',
-  },
 };

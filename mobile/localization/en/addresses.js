@@ -25,4 +25,6 @@ export default {
   removeQuestion: 'Remove {{label}}?',
   removeText: 'Jobs that are already booked keep this address.',
   removed: 'Address removed',
+  uncovered: 'No collector covers this spot yet',
+  uncoveredText: 'None is based within {{distance}}. You can still book a pickup, but nobody may come.',
 };

@@ -20,5 +20,4 @@ export default {
   joined: 'You are in. Your next pickup counts.',
   earned: 'Badge earned {{date}}',
   rule: 'Pickups count from the moment you join, by the weights verified at your door.',
-  notices: { challenge_completed: 'You reached a challenge’s goal and earned its badge.' },
 };

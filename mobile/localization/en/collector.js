@@ -171,14 +171,4 @@ export default {
     contested: 'The resident has contested these weights. The operator will decide.',
     rating: 'The resident’s rating',
   },
-  notices: {
-    pickup_job_reminder: 'A pickup of yours starts in 30 minutes.',
-    pickup_job_cancelled: 'A pickup that you accepted was cancelled.',
-    pickup_job_lapsed: 'A job was not started in time and went back to the queue.',
-    pickup_job_rescheduled: 'A resident moved a pickup that you accepted. It is back in the queue.',
-    pickup_job_new_code: 'The resident has issued a new handover code.',
-    pickup_job_credited: 'The operator credited your collection. You earned {{feeMinor}}.',
-    pickup_job_not_credited: 'The operator did not credit a collection that you sent late.',
-    pickup_job_corrected: 'The operator corrected the weights of a job. Change to your wallet: {{feeMinor}}.',
-  },
 };

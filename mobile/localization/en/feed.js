@@ -30,5 +30,4 @@ export default {
     confirm: 'Send report',
     done: 'Thank you. The post was reported.',
   },
-  notices: { post_removed: 'Our team removed one of your posts after it was reported.' },
 };

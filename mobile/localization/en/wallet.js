@@ -77,8 +77,4 @@ export default {
       not_an_account: 'Enter an IBAN, a bank account or a mobile-money number.',
     },
   },
-  notices: {
-    payout_succeeded: '{{amountMinor}} was paid to your account.',
-    payout_failed: 'Your payout of {{amountMinor}} failed. It is back in your wallet.',
-  },
 };

@@ -7,6 +7,14 @@ import { up as rewards } from './006-rewards.js';
 import { up as community } from './007-community.js';
 import { up as signInCodes } from './008-sign-in-codes.js';
 import { up as lookUps } from './009-look-ups.js';
+import { up as changes } from './010-changes.js';
+import { up as limits } from './011-limits.js';
+import { up as payouts } from './012-payouts.js';
+import { up as quotes } from './013-quotes.js';
+import { up as bookings } from './014-bookings.js';
+import { up as messages } from './015-messages.js';
+import { up as rounds } from './016-rounds.js';
+import { up as contacts } from './017-contacts.js';
 
 // A released migration never changes: add the next one.
 export const migrations = {
@@ -19,4 +27,12 @@ export const migrations = {
   '007-community': community,
   '008-sign-in-codes': signInCodes,
   '009-look-ups': lookUps,
+  '010-changes': changes,
+  '011-limits': limits,
+  '012-payouts': payouts,
+  '013-quotes': quotes,
+  '014-bookings': bookings,
+  '015-messages': messages,
+  '016-rounds': rounds,
+  '017-contacts': contacts,
 };

@@ -1,0 +1,15 @@
+export default {
+  booking_confirmed: 'تم الحجز والدفع: {{category}}. الوصول ابتداءً من {{windowStart}}.',
+  booking_started: 'بدأ مقدّم الخدمة العمل.',
+  booking_completed: 'اكتمل العمل. حوّل المبلغ، أو أبلغ عن مشكلة قبل {{releaseAt}}.',
+  booking_released: 'تم تحويل {{earnedMinor}} مقابل أحد الأعمال.',
+  booking_disputed: 'أبلغ العميل عن مشكلة. المبلغ مجمّد حتى يقرر فريقنا.',
+  booking_cancelled: 'أُلغي أحد الحجوزات. يُرد مبلغه {{refundedMinor}} كاملًا.',
+  booking_settled: 'قرر فريقنا: {{earnedMinor}} لمقدّم الخدمة، ورد {{refundedMinor}}.',
+  booking_reviewed: 'قيّم أحد العملاء عملك بـ {{stars}} من 5.',
+  payment_failed: 'رُفض دفع {{amountMinor}}. لم يُخصم منك أي مبلغ.',
+  payment_lapsed: 'لم تتم الموافقة على دفع {{amountMinor}} في الوقت المحدد، فلم يتم الحجز.',
+  payment_returned: 'تعذّر حجز ذلك العرض بعد دفع {{amountMinor}}، وسيُرد المبلغ إليك.',
+  refund_sent: 'تم رد {{amountMinor}} بالطريقة التي دفعت بها.',
+  refund_failed: 'تعذّر رد {{amountMinor}}. سيتولى فريقنا معالجة الأمر.',
+};

@@ -1,0 +1,15 @@
+export default {
+  booking_confirmed: '{{category}} is booked and paid for. Arrival from: {{windowStart}}.',
+  booking_started: 'Your provider has started the job.',
+  booking_completed: 'The job is done. Release the payment, or raise an issue by {{releaseAt}}.',
+  booking_released: 'The payment of {{earnedMinor}} for a job has been released.',
+  booking_disputed: 'The customer raised an issue. The payment is frozen until our team decides.',
+  booking_cancelled: 'A booking was cancelled. Its payment of {{refundedMinor}} is refunded in full.',
+  booking_settled: 'Our team has decided: {{earnedMinor}} to the provider, {{refundedMinor}} refunded.',
+  booking_reviewed: 'A customer rated your work {{stars}} out of 5.',
+  payment_failed: 'Your payment of {{amountMinor}} was declined. You have not been charged.',
+  payment_lapsed: 'Your payment of {{amountMinor}} was not approved in time, so nothing was booked.',
+  payment_returned: 'Your payment of {{amountMinor}} could no longer book that quote and is being refunded.',
+  refund_sent: '{{amountMinor}} has been refunded the way that you paid.',
+  refund_failed: 'Your refund of {{amountMinor}} did not go through. Our team will put it right.',
+};

@@ -1,0 +1,37 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useUser } from '../../context/AppContext';
+import { noticeList } from '../../services/api/notices';
+import { refreshData } from '../../services/cache';
+import { listen } from '../../services/deviceNotices';
+import { deviceToken } from '../../services/deviceToken';
+import { noticePath } from '../../utils/notices';
+import { useRecord } from '../useData';
+import { useNotifier } from './useNotifier';
+
+const MAX_AT_ONCE = 3;
+
+// Announces the notices that arrive while the app is open. Older ones wait behind the bell.
+export function useNoticeAlerts() {
+  const { id: userId, role } = useUser();
+  const shownPath = usePathname();
+  const { notify, register } = useNotifier();
+  const { data, isFetchedAfterMount } = useRecord(noticeList);
+  const known = useRef(null);
+
+  useEffect(() => listen(), []);
+
+  // At sign-in, and again at each start, which makes up for a try that failed.
+  useEffect(() => void Promise.allSettled([deviceToken().then(register)]), [register]);
+
+  useEffect(() => {
+    if (!data || !isFetchedAfterMount) return;
+    const fresh = known.current ? data.items.filter(({ id }) => !known.current.has(id)) : [];
+    known.current = new Set(data.items.map(({ id }) => id));
+    // A notice means that something changed, perhaps on the screen that is open.
+    if (fresh.length > 0) refreshData();
+    // That screen tells its own news, and a banner would only cover its title.
+    const news = fresh.filter(({ readAt, payload }) => !readAt && noticePath(payload, role) !== shownPath);
+    for (const { type, payload } of news.slice(0, MAX_AT_ONCE).reverse()) notify(userId, type, payload);
+  }, [data, isFetchedAfterMount, notify, userId, role, shownPath]);
+}

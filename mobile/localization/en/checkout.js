@@ -1,0 +1,25 @@
+export default {
+  title: 'Checkout',
+  card: 'Pay by card',
+  cardHint: 'Your card number never reaches Greenstoop.',
+  cardDemo: 'A demo payment. No money moves.',
+  held: 'Held until the job is done',
+  heldHint:
+    'The provider is paid when you release it, or {{hours}} hours after the job unless you raise an issue. Cancel before it starts for a full refund.',
+  pay: 'Pay {{amount}}',
+  pending: 'Waiting for your bank',
+  pendingHint: 'You are booked as soon as it approves. If it has not by {{time}}, the payment lapses.',
+  approve: 'Approve the payment',
+  revised: 'The provider revised this quote',
+  revisedHint: 'It is now {{amount}} all in. Check the time and details above.',
+  useRevision: 'Continue with the new quote',
+  toQuotes: 'Back to quotes',
+  refundNote: 'If your payment still goes through, it is refunded in full.',
+  gone: {
+    booked: 'You have booked another quote',
+    expired: 'This request has expired',
+    cancelled: 'This request was cancelled',
+    withdrawn: 'This quote was withdrawn',
+    lapsed: 'The time of this quote has passed',
+  },
+};
