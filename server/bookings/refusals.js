@@ -1,8 +1,9 @@
 import { EARLIEST_START, PAYMENT_LIFETIME } from '#core/booking-states.js';
 import { HOUR, MINUTE } from '#core/durations.js';
+import { refuse as ofRequests } from '../quotes/refusals.js';
 import { defineRefusals } from '../refusals.js';
 
-export const refuse = defineRefusals({
+const own = defineRefusals({
   quote_changed: [
     409,
     'The provider has revised this quote. Check the new terms before you pay.',
@@ -60,3 +61,5 @@ export const refuse = defineRefusals({
   not_completed: [409, 'You can review a job once it is completed.', 'يمكنك تقييم العمل بعد اكتماله.'],
   already_reviewed: [409, 'You have already reviewed this job.', 'سبق أن قيّمت هذا العمل.'],
 });
+
+export const refuse = { ...ofRequests, ...own };
