@@ -1,4 +1,4 @@
-import { movePin, pinOffset } from '@greenstoop/core/geo.js';
+import { movePin, pinOffset } from '@greenstoop/core/distances.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';

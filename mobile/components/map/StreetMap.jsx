@@ -1,4 +1,4 @@
-import { boxAround } from '@greenstoop/core/geo.js';
+import { boxAround } from '@greenstoop/core/distances.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { distanceKm, movePin, pinOffset } from '@greenstoop/core/geo.js';
+import { distanceKm, movePin, pinOffset } from '@greenstoop/core/distances.js';
 
 const STREET_REACH_KM = 0.25;
 const NEIGHBOURHOOD_REACH_KM = 3;
