@@ -51,3 +51,7 @@ export async function endSession({ db }, user) {
 export async function endAllSessions({ db }, userId) {
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
+
+export async function endOtherSessions({ db }, user) {
+  await db.deleteFrom('sessions').where('userId', '=', user.id).where('id', '<>', user.sessionId).execute();
+}
