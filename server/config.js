@@ -32,6 +32,20 @@ export const urlSetting = (protocol, example) =>
 
 export const postgresUrl = urlSetting(/^postgres(ql)?:$/, 'postgres://user:password@host/database');
 
+const THIS_MACHINE = /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/i;
+
+export const isLoopback = (host) => THIS_MACHINE.test(host);
+
+// Nobody can listen in: it is encrypted, or it never leaves this machine.
+export const isPrivateHttp = ({ protocol, hostname, username, password }) =>
+  (protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname))) && !username && !password;
+
+function readPublicUrl(typed) {
+  const url = new URL(typed.includes('://') ? typed : `https://${typed}`);
+  // The address that phone builds use, which ends in /api, names the same place.
+  return isPrivateHttp(url) && /^\/(api\/?)?$/.test(url.pathname) ? url.origin : undefined;
+}
+
 export const countryCode = (typed) => getCountries().find((code) => code === typed.trim().toUpperCase());
 
 // Blank counts as not set. Every wrong setting is reported at once.
@@ -49,6 +63,10 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 const environment = z.object({
   PORT: wholeSetting(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: setting(
+    'must be the https:// address at which people open the app, such as https://city.example.org',
+    readPublicUrl,
+  ).optional(),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: postgresUrl.optional(),
   CURRENCY: setting(
@@ -72,6 +90,7 @@ export function readConfig(env, { isDemo }) {
     isDemo,
     port: data.PORT,
     host: data.HOST,
+    publicUrl: data.PUBLIC_URL,
     dataDir: resolve(data.DATA_DIR ?? (isDemo ? 'data/demo' : 'data/live')),
     databaseUrl: data.DATABASE_URL,
     currency: data.CURRENCY,

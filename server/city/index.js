@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { expiry } from '../deadlines/deadlines.js';
 import { instant } from '../http/answers.js';
 import { defineRefusals } from '../refusals.js';
 import { offeredCodes, presentMaterial, readCategories, readMaterials } from './catalog.js';
@@ -82,4 +83,4 @@ const routes = [
   windowRoute,
 ];
 
-export default { routes };
+export default { routes, deadlines: [expiry('allowances')] };

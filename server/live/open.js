@@ -13,7 +13,8 @@ export async function openLive(config, { clock } = {}) {
   await email?.check(createLog(config.logLevel));
 
   const city = await openCity(config, { clock });
-  const ctx = { ...city, centre: config.centre, gateway, signInCodes: randomCodes({ email, phone }) };
+  const couriers = { email, phone };
+  const ctx = { ...city, centre: config.centre, gateway, couriers, signInCodes: randomCodes(couriers) };
   await recordGatewayUse(ctx);
   return ctx;
 }
