@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 const TESTS = ['**/*.test.js', 'server/testing/**', 'mobile/tests/**'];
-const SERVER_BASE = 'db,ledger,deadlines,gateways,cases,changes,notices,photos,city';
+const SERVER_BASE = 'db,ledger,deadlines,gateways,cases,changes,threads,notices,photos,city';
 const SERVER_FEATURES =
   'home|pickups|quotes|bookings|messages|wallet|rewards|impact|community|operator|demo|live|cli';
 const SERVER_ROUTE_FILES = ['server/**/{index,*routes,answers,inputs}.js', 'server/{http,cli,bin}/**'];

@@ -1,6 +1,8 @@
 // A notice's type starts with its subject, which decides the switch in Settings that silences it.
 const GROUP_BY_SUBJECT = {
   pickup: 'pickups',
+  nearby: 'nearby',
+  message: 'messages',
   quote: 'services',
   request: 'services',
   booking: 'services',

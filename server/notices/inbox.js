@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { publishChange } from '../changes/publish.js';
 import { compileFirst } from '../db/compiled.js';
 import { compilePage, presentPage } from '../db/page.js';
 
@@ -33,14 +34,23 @@ export async function listNotices(ctx, user, paging) {
   };
 }
 
-export async function markAllRead(ctx, user) {
-  await ctx.db
+async function markWhere(ctx, user, narrow) {
+  const { numUpdatedRows } = await ctx.db
     .updateTable('notices')
     .set({ readAt: ctx.clock.now() })
     .where('userId', '=', user.id)
     .where('readAt', 'is', null)
-    .execute();
+    .$call(narrow)
+    .executeTakeFirst();
+  if (numUpdatedRows) await publishChange(ctx, [user.id], 'notice');
 }
+
+// Without ids, all of them.
+export const markRead = (ctx, user, ids) =>
+  markWhere(ctx, user, (all) => (ids ? all.where('id', 'in', ids) : all));
+
+export const markReadAbout = (ctx, user, type, refId) =>
+  markWhere(ctx, user, (all) => all.where('type', '=', type).where('payload', 'like', `%"${refId}"%`));
 
 // Kept with the sign-in, so that it goes when the user signs out.
 export async function registerDevice({ db }, user, deviceToken) {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { expiry } from '../deadlines/deadlines.js';
 import { instant, pageOf } from '../http/answers.js';
-import { paging, text } from '../http/fields.js';
-import { eraseNotices, listNotices, markAllRead, registerDevice } from './inbox.js';
+import { id, paging, text } from '../http/fields.js';
+import { eraseNotices, listNotices, markRead, registerDevice } from './inbox.js';
 
 const MAX_DEVICE_TOKEN = 512;
 
@@ -26,9 +27,10 @@ const routes = [
   {
     method: 'POST',
     url: '/notices/read',
-    summary: 'Mark all your notices read',
+    summary: 'Mark these notices read, or all of yours',
     access: 'account',
-    handle: (ctx, { user }) => markAllRead(ctx, user),
+    body: z.object({ ids: z.array(id).min(1).max(100).optional() }),
+    handle: (ctx, { user, body }) => markRead(ctx, user, body.ids),
   },
   {
     method: 'PUT',
@@ -40,4 +42,4 @@ const routes = [
   },
 ];
 
-export default { routes, hooks: { eraseAccount: eraseNotices } };
+export default { routes, deadlines: [expiry('notices')], hooks: { eraseAccount: eraseNotices } };

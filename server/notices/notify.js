@@ -1,17 +1,23 @@
 import { sql } from 'kysely';
+import { DAY } from '#core/durations.js';
+import { publishChange } from '../changes/publish.js';
 import { newId } from '../db/ids.js';
 import { compileInsert } from '../db/rows.js';
+
+const NOTICE_LIFETIME = 90 * DAY;
 
 const insertNotices = compileInsert('notices');
 
 // Stores a notice for the app to show. The app words it, so a payload holds ids, codes, numbers and times,
 // and never anyone's name or text.
 export async function notifyAll(ctx, userIds, type, payload = {}) {
-  const notice = { type, payload: JSON.stringify(payload), createdAt: ctx.clock.now() };
+  const createdAt = ctx.clock.now();
+  const notice = { type, payload: JSON.stringify(payload), createdAt, dueAt: createdAt + NOTICE_LIFETIME };
   await insertNotices(
     ctx,
     userIds.map((userId) => ({ id: newId(), userId, ...notice })),
   );
+  await publishChange(ctx, userIds, 'notice');
 }
 
 export const notify = (ctx, userId, type, payload) => notifyAll(ctx, [userId], type, payload);

@@ -1,8 +1,9 @@
 import account from './account.js';
 import bookings from './bookings.js';
 import community from './community.js';
+import messages from './messages.js';
 import pickups from './pickups.js';
 import quotes from './quotes.js';
 import wallet from './wallet.js';
 
-export default { ...account, ...bookings, ...community, ...pickups, ...quotes, ...wallet };
+export default { ...account, ...bookings, ...community, ...messages, ...pickups, ...quotes, ...wallet };

@@ -6,4 +6,12 @@ export default {
   update: 'لديك تحديث جديد.',
   empty: 'لا شيء بعد',
   emptyHint: 'تصلك هنا أخبار الجمع والعروض والمدفوعات.',
+  messages: 'الرسائل',
+  messageName: 'مراسلة {{name}}',
+  unreadMessages_zero: 'لا رسائل جديدة',
+  unreadMessages_one: 'رسالة جديدة',
+  unreadMessages_two: 'رسالتان جديدتان',
+  unreadMessages_few: '{{count}} رسائل جديدة',
+  unreadMessages_many: '{{count}} رسالة جديدة',
+  unreadMessages_other: '{{count}} رسالة جديدة',
 };

@@ -1,1 +1,4 @@
-export default {};
+export default {
+  asked: 'سأل عن هذا العمل',
+  moreQuestions: 'أسئلة أخرى ({{number}})',
+};

@@ -6,4 +6,8 @@ export default {
   update: 'You have an update.',
   empty: 'Nothing yet',
   emptyHint: 'News of your pickups, quotes and payments arrives here.',
+  messages: 'Messages',
+  messageName: 'Message {{name}}',
+  unreadMessages_one: '{{count}} new message',
+  unreadMessages_other: '{{count}} new messages',
 };

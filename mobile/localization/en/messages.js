@@ -1,1 +1,4 @@
-export default {};
+export default {
+  asked: 'Asked about this job',
+  moreQuestions: 'More questions ({{number}})',
+};

@@ -1,0 +1,4 @@
+export default {
+  message_received_request: 'رسالة جديدة بشأن طلب {{category}}.',
+  message_received_pickup: 'رسالة جديدة بشأن عملية الجمع ({{when}}).',
+};

@@ -1,0 +1,4 @@
+export default {
+  message_received_request: 'New message about the {{category}} job.',
+  message_received_pickup: 'New message about the pickup of {{when}}.',
+};

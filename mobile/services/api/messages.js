@@ -1,0 +1,21 @@
+import { api } from './client';
+
+// A thread is named by `{ pickupId }` or `{ requestId, providerId }`.
+const pathOf = ({ pickupId, requestId }) =>
+  pickupId ? `/pickups/${pickupId}/messages` : `/service-requests/${requestId}/messages`;
+
+export const messageList = (thread) => ({
+  path: pathOf(thread),
+  params: { providerId: thread.providerId },
+  persist: true,
+});
+export const unreadThreads = { path: '/threads/unread', persist: true };
+export const threadsOnRequest = (id) => ({ path: `/service-requests/${id}/threads`, persist: true });
+
+const write = (verb, ending) => (thread, body, options) =>
+  api[verb](pathOf(thread) + ending, { ...body, providerId: thread.providerId }, options);
+
+export const postMessage = write('post', '');
+export const markThreadRead = write('post', '/read');
+export const muteThread = write('put', '/mute');
+export const reportThread = write('post', '/report');
