@@ -32,9 +32,6 @@ i18n
     interpolation: { escape: (value) => (isRightToLeft() ? ISOLATE_START + value + ISOLATE_END : value) },
   });
 
-// useTranslation's own `t` copies all of i18next's settings at each call, for prefixes that we do not use.
-i18n.getFixedT = (lng) => (key, options) => i18n.t(key, { lng, ...options });
-
 export async function switchLanguage(language) {
   i18n.addResourceBundle(language, 'translation', await languages[language].load());
   await i18n.changeLanguage(language);

@@ -21,9 +21,6 @@
       #root {
         display: flex;
       }
-      [data-touchable]:active:not([aria-disabled]) {
-        opacity: 0.7;
-      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #131716;

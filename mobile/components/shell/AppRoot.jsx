@@ -16,6 +16,7 @@ import { useStore } from '../../utils/store';
 import { Directed } from '../ui';
 import { ToastHost } from '../ui/ToastHost';
 import { AppProvider } from './AppProvider';
+import { HeaderParts } from './HeaderParts';
 import { Surface } from './Surface';
 
 SplashScreen.preventAutoHideAsync();
@@ -56,7 +57,9 @@ export function AppRoot({ children }) {
   return (
     <QueryClientProvider client={queryClient}>
       <ChosenLook>
-        <Frame>{isReady && <AppProvider>{children}</AppProvider>}</Frame>
+        <HeaderParts>
+          <Frame>{isReady && <AppProvider>{children}</AppProvider>}</Frame>
+        </HeaderParts>
       </ChosenLook>
     </QueryClientProvider>
   );

@@ -8,8 +8,6 @@ import { useIsCramped } from '../../hooks/useIsCramped';
 import { useIsRtl } from '../../hooks/useIsRtl';
 import { radius, space, themedStyles, TOUCH_SIZE, useTheme } from '../../styles/theme';
 import { goBack } from '../../utils/navigation';
-import { DemoMark } from '../demo/DemoMark';
-import { Bell } from '../notices/Bell';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Steps } from './Steps';
@@ -71,9 +69,9 @@ export function Header({ title, subtitle, back, start, actions, steps, overlap, 
           ) : null}
         </Column>
         <Row gap="sm">
-          {extras.everywhere ?? <DemoMark />}
+          {extras.everywhere}
           {actions}
-          {isTab && (extras.onTabs ?? <Bell />)}
+          {isTab && extras.onTabs}
         </Row>
       </Row>
       {steps && <Steps {...steps} />}

@@ -2,12 +2,20 @@ import { Platform, Pressable } from 'react-native';
 import { admitPress } from './tapGuard';
 
 const PRESSED = { opacity: 0.7 };
+const TOGGLES = ['checkbox', 'switch'];
 // The key of each role that a browser's Pressable does not answer.
 const MISSING_KEYS = { link: 'Enter', radio: ' ', checkbox: ' ', switch: ' ', tab: ' ' };
 
 // The base of every control. `onPress` gets no event, so an action's `run` can be passed as it is.
-// The second half of a double tap is dropped, unless the first was on a `repeatable` key or stepper.
-export function Touchable({ label, role = 'button', repeatable, onPress, style, ...props }) {
+// The second half of a double tap is dropped, unless the first was on a `repeatable` key, stepper or toggle.
+export function Touchable({
+  label,
+  role = 'button',
+  repeatable = TOGGLES.includes(role),
+  onPress,
+  style,
+  ...props
+}) {
   function press(event) {
     if (admitPress(event, { repeatable })) onPress();
   }
