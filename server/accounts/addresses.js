@@ -1,5 +1,7 @@
 import { limits } from '#core/limits.js';
+import { publishChange } from '../changes/publish.js';
 import { newId } from '../db/ids.js';
+import { runHooks } from '../hooks.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
 import { lockUser } from './users.js';
 
@@ -19,31 +21,40 @@ const addressesOf = ({ db }, user) => db.selectFrom('addresses').select(FIELDS).
 export const listAddresses = (ctx, user) =>
   addressesOf(ctx, user).orderBy('createdAt').orderBy('id').execute();
 
-// A job keeps its own copy of the address, so editing or removing one never moves a job.
+// A job keeps its own copy of the address, so an edit moves only those that its hooks move.
 export const findAddress = async (ctx, user, id) =>
   orNotFound(await addressesOf(ctx, user).where('id', '=', id).executeTakeFirst());
 
 export async function addAddress(ctx, user, address) {
   await lockUser(ctx, user.id);
   if ((await listAddresses(ctx, user)).length >= limits.addressesPerUser) throw refuse.too_many_addresses();
+  const id = newId();
+  await publishChange(ctx, [user.id], 'address', id);
   return ctx.db
     .insertInto('addresses')
-    .values({ ...address, id: newId(), userId: user.id, createdAt: ctx.clock.now() })
+    .values({ ...address, id, userId: user.id, createdAt: ctx.clock.now() })
     .returning(FIELDS)
     .executeTakeFirst();
 }
 
-export async function replaceAddress(ctx, user, id, address) {
+export async function replaceAddress(ctx, user, id, { updatePickups, ...fields }) {
+  await lockUser(ctx, user.id);
   await findAddress(ctx, user, id);
   await ctx.db
     .updateTable('addresses')
-    .set({ ...NO_NOTES, ...address })
+    .set({ ...NO_NOTES, ...fields })
     .where('id', '=', id)
     .execute();
-  return findAddress(ctx, user, id);
+  const address = await findAddress(ctx, user, id);
+  await runHooks(ctx, 'addressChanged', address, { updatePickups });
+  await publishChange(ctx, [user.id], 'address', id);
+  return address;
 }
 
 export async function removeAddress(ctx, user, id) {
-  await findAddress(ctx, user, id);
+  await lockUser(ctx, user.id);
+  const address = await findAddress(ctx, user, id);
   await ctx.db.deleteFrom('addresses').where('id', '=', id).execute();
+  await runHooks(ctx, 'addressRemoved', address);
+  await publishChange(ctx, [user.id], 'address', id);
 }
