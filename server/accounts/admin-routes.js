@@ -3,6 +3,7 @@ import { limits } from '#core/limits.js';
 import { pageOf } from '../http/answers.js';
 import { optionalText, paging, text } from '../http/fields.js';
 import { userAnswer, workerProfileAnswer } from './answers.js';
+import { replaceContact, signUserOut } from './contact-changes.js';
 import { reinstateUser, suspendUser } from './suspension.js';
 import { approveApplication, listApplications, rejectApplication } from './vetting.js';
 
@@ -54,4 +55,11 @@ export const accountAdminRoutes = [
     suspendUser,
   ),
   decision('/admin/users/:userId/reinstate', 'Lift a suspension', { note: reason }, reinstateUser),
+  decision('/admin/users/:userId/sign-out', "End all of a user's sign-ins", { note: reason }, signUserOut),
+  decision(
+    '/admin/users/:userId/contact',
+    "Replace a user's phone number and e-mail address with one new contact, and end their sign-ins",
+    { contact: text(limits.contact), note: reason },
+    replaceContact,
+  ),
 ];

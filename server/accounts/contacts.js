@@ -1,14 +1,17 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+// Only the full metadata knows that an Egyptian mobile number with a digit missing is no number.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { plainDigits } from '#core/typed-numbers.js';
 import { defineRefusals } from '../refusals.js';
+
+export const CONTACT_KINDS = ['phone', 'email'];
 
 const refuse = defineRefusals({
   invalid_email: [400, 'That e-mail address is not complete.', 'عنوان البريد الإلكتروني غير مكتمل.'],
   invalid_contact: [
     400,
-    'Enter an e-mail address, or a phone number with its country code.',
-    'أدخل بريدًا إلكترونيًا أو رقم هاتف مع رمز الدولة.',
+    'Enter an e-mail address, or a whole phone number. Check that no digit is missing.',
+    'أدخل بريدًا إلكترونيًا أو رقم هاتف كاملًا. تأكد من عدم نقص أي رقم.',
   ],
 });
 
@@ -24,4 +27,16 @@ export function parseContact(typed, phoneCountry) {
   const phone = parsePhoneNumberFromString(international, { defaultCountry: phoneCountry, extract: false });
   if (!phone?.isPossible()) throw refuse.invalid_contact();
   return { kind: 'phone', value: phone.number };
+}
+
+export const findHolder = ({ db }, { kind, value }) =>
+  db.selectFrom('users').selectAll().where(kind, '=', value).executeTakeFirst();
+
+// A contact that a code may go to. A number must fit its country's plan, unless an account already has it:
+// plans change, and that must lock nobody out.
+export async function readContact(ctx, typed) {
+  const contact = parseContact(typed, ctx.config.phoneCountry);
+  const isUnplanned = contact.kind === 'phone' && !parsePhoneNumberFromString(contact.value).isValid();
+  if (isUnplanned && !(await findHolder(ctx, contact))) throw refuse.invalid_contact();
+  return contact;
 }

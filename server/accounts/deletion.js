@@ -6,7 +6,7 @@ import { runHooks } from '../hooks.js';
 import { eraseStoredAnswers } from '../http/idempotency.js';
 import { defineRefusals } from '../refusals.js';
 import { endAllSessions } from './sessions.js';
-import { lockUser, selectUser, showUser, updateUser } from './users.js';
+import { changeStatus, lockUser, selectUser, showUser, updateUser } from './users.js';
 
 const GRACE_PERIOD = 30 * DAY;
 const RETRY_WHILE_BLOCKED = DAY;
@@ -49,7 +49,7 @@ const closeDeletionCase = (ctx, user, resolution) =>
 export async function requestDeletion(ctx, { id }) {
   const user = await lockUser(ctx, id);
   if (user.status !== 'deletion_requested') {
-    await updateUser(ctx, id, {
+    await changeStatus(ctx, id, {
       status: 'deletion_requested',
       statusBeforeDeletion: user.status,
       dueAt: ctx.clock.now() + GRACE_PERIOD,
@@ -87,7 +87,7 @@ export const erasures = {
 export async function keepAccount(ctx, { id }) {
   const user = await lockCurrent(ctx, erasures, id);
   if (!user.statusBeforeDeletion) throw refuse.deletion_not_requested();
-  await updateUser(ctx, id, { status: user.statusBeforeDeletion, statusBeforeDeletion: null, dueAt: null });
+  await changeStatus(ctx, id, { status: user.statusBeforeDeletion, statusBeforeDeletion: null, dueAt: null });
   await closeDeletionCase(ctx, user, 'account_kept');
   return showUser(ctx, id);
 }

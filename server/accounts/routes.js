@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { limits } from '#core/limits.js';
 import { NOTICE_GROUPS } from '#core/notice-groups.js';
 import { MEMBERS } from '../http/access.js';
-import { code, id, pin, text } from '../http/fields.js';
+import { code, id, pin, sixDigits, text } from '../http/fields.js';
 import { userAnswer } from './answers.js';
+import { admitNewContact, changeOwnContact, checkContactCode } from './contact-changes.js';
 import { keepAccount, outstandingFor, requestDeletion } from './deletion.js';
-import { endSession } from './sessions.js';
+import { endOtherSessions, endSession } from './sessions.js';
 import { requestCode, verifyCode } from './sign-in.js';
 import { chooseRole, editUser, showUser } from './users.js';
 import { submitApplication } from './vetting.js';
@@ -45,6 +46,38 @@ export const accountRoutes = [
     summary: 'Sign out: this token stops working',
     access: 'account',
     handle: (ctx, { user }) => endSession(ctx, user),
+  },
+  {
+    method: 'DELETE',
+    url: '/me/other-sessions',
+    summary: 'End every sign-in of yours but this one',
+    access: 'account',
+    handle: (ctx, { user }) => endOtherSessions(ctx, user),
+  },
+  {
+    method: 'POST',
+    url: '/me/contact/request-code',
+    summary: 'Send a one-time code to a phone number or e-mail address that you want to sign in with',
+    access: [...MEMBERS, 'admin'],
+    allowsPending: true,
+    body: z.object({ contact }),
+    answer: z.object({ contact: z.string() }),
+    handle: (ctx, { user, body }) => admitNewContact(ctx, user, body.contact),
+    async finish(ctx, { ip, language }, admitted) {
+      await ctx.signInCodes.send(ctx, admitted, { ip, language });
+      return { contact: admitted.value };
+    },
+  },
+  {
+    method: 'PUT',
+    url: '/me/contact',
+    summary: 'Add that contact with its code, in place of any of its kind; your old contacts are told',
+    access: [...MEMBERS, 'admin'],
+    allowsPending: true,
+    body: z.object({ contact, code: sixDigits }),
+    answer: userAnswer,
+    prepare: (ctx, { body, ip }) => checkContactCode(ctx, body, { ip }),
+    handle: (ctx, { user, prepared }) => changeOwnContact(ctx, user, prepared),
   },
   {
     method: 'GET',

@@ -2,7 +2,7 @@ import { logAction } from '../cases/action-log.js';
 import { runHooks } from '../hooks.js';
 import { notify } from '../notices/notify.js';
 import { defineRefusals } from '../refusals.js';
-import { lockUser, showUser, updateUser } from './users.js';
+import { changeStatus, lockUser, showUser } from './users.js';
 import { findWorkerProfile } from './worker-profiles.js';
 
 const refuse = defineRefusals({
@@ -21,7 +21,7 @@ export async function lockActiveUser(ctx, { id }) {
 const standingColumn = (user) => (user.status === 'deletion_requested' ? 'statusBeforeDeletion' : 'status');
 
 async function changeStanding(ctx, operator, user, { standing, event, note }) {
-  await updateUser(ctx, user.id, { [standingColumn(user)]: standing });
+  await changeStatus(ctx, user.id, { [standingColumn(user)]: standing });
   await notify(ctx, user.id, `account_${event}`);
   await logAction(ctx, operator, { action: `account.${event}`, refId: user.id, note });
   return showUser(ctx, user.id);

@@ -1,7 +1,10 @@
+import { publishChange } from '../changes/publish.js';
 import { newId } from '../db/ids.js';
 import { lockRow, setColumns } from '../db/rows.js';
+import { runHooks } from '../hooks.js';
 import { attachPhoto, deletePhoto, photoUrl } from '../photos/photos.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
+import { findHolder } from './contacts.js';
 import { indexName } from './name-search.js';
 import { findWorkerProfile, presentWorkerProfile } from './worker-profiles.js';
 
@@ -16,17 +19,26 @@ export const lockUser = (ctx, id) => lockRow(ctx, 'users', id);
 export async function updateUser(ctx, id, changes) {
   await setColumns(ctx, 'users', id, changes);
   if (changes.name !== undefined) await indexName(ctx, id, changes.name);
+  await publishChange(ctx, [id], 'user', id);
 }
 
-export async function findOrCreateUser({ db, clock }, { kind, value }) {
+// A user's status also decides whether their posts are shown, and whether their application is listed.
+export async function changeStatus(ctx, id, changes) {
+  await updateUser(ctx, id, changes);
+  await publishChange(ctx, { role: 'admin' }, 'application', id);
+  await runHooks(ctx, 'statusChanged', id);
+}
+
+export async function findOrCreateUser(ctx, contact) {
+  const { db, clock } = ctx;
   const created = await db
     .insertInto('users')
-    .values({ id: newId(), [kind]: value, status: 'active', createdAt: clock.now() })
+    .values({ id: newId(), [contact.kind]: contact.value, status: 'active', createdAt: clock.now() })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   if (created) await db.insertInto('wallets').values({ userId: created.id }).execute();
-  return db.selectFrom('users').selectAll().where(kind, '=', value).executeTakeFirstOrThrow();
+  return findHolder(ctx, contact);
 }
 
 export async function showUser(ctx, id) {

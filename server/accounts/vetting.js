@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { logAction } from '../cases/action-log.js';
+import { publishChange } from '../changes/publish.js';
 import { cityDate } from '../city/time.js';
 import { presentPage, readPage } from '../db/page.js';
 import { notify, notifyOperators } from '../notices/notify.js';
@@ -27,6 +28,11 @@ const refuse = defineRefusals({
   ],
 });
 
+async function publishApplication(ctx, userId) {
+  await publishChange(ctx, [userId], 'user', userId);
+  await publishChange(ctx, { role: 'admin' }, 'application', userId);
+}
+
 export async function submitApplication(ctx, user, { idPhotoId: uploadedId, ...area }) {
   await lockUser(ctx, user.id);
   const earlier = await findWorkerProfile(ctx, user.id);
@@ -50,6 +56,7 @@ export async function submitApplication(ctx, user, { idPhotoId: uploadedId, ...a
     .execute();
   if (earlier?.vetStatus !== 'pending')
     await notifyOperators(ctx, 'application_submitted', { userId: user.id });
+  await publishApplication(ctx, user.id);
   return showUser(ctx, user.id);
 }
 
@@ -84,6 +91,7 @@ async function decide(ctx, operator, userId, { decision, note, ...columns }) {
   if (decision === 'approved') await updateUser(ctx, userId, { status: 'active' });
   await notify(ctx, userId, `application_${decision}`);
   await logAction(ctx, operator, { action: `application.${decision}`, refId: userId, note });
+  await publishApplication(ctx, userId);
   return showUser(ctx, userId);
 }
 

@@ -1,4 +1,5 @@
 // What collectors and providers have in common: a vetting, a base and a rating.
+import { publishChange } from '../changes/publish.js';
 import { requireCategories } from '../city/catalog.js';
 import { photoUrl } from '../photos/photos.js';
 import { orNotFound } from '../refusals.js';
@@ -43,15 +44,17 @@ export async function changeWorkArea(ctx, user, area) {
   const profile = orNotFound(await findWorkerProfile(ctx, user.id));
   const columns = await workAreaColumns(ctx, user, { lat: profile.lat, lng: profile.lng, ...area });
   await ctx.db.updateTable('workerProfiles').set(columns).where('userId', '=', user.id).execute();
+  await publishChange(ctx, [user.id], 'user', user.id);
 }
 
 // Gives the new rating.
-export async function addRating({ db }, userId, stars) {
-  const totals = await db
+export async function addRating(ctx, userId, stars) {
+  const totals = await ctx.db
     .updateTable('workerProfiles')
     .set((eb) => ({ starsSum: eb('starsSum', '+', stars), reviewCount: eb('reviewCount', '+', 1) }))
     .where('userId', '=', userId)
     .returning(['starsSum', 'reviewCount'])
     .executeTakeFirst();
+  await publishChange(ctx, [userId], 'user', userId);
   return totals && ratingOf(totals);
 }

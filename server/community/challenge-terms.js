@@ -1,5 +1,6 @@
 // The operator's side of challenges.
 import { HUNDREDTHS } from '#core/challenges.js';
+import { publishChange } from '../changes/publish.js';
 import { readMaterials } from '../city/catalog.js';
 import { newId } from '../db/ids.js';
 import { presentPage, readPage } from '../db/page.js';
@@ -54,6 +55,7 @@ export async function listAllChallenges(ctx, paging) {
 export async function createChallenge(ctx, terms) {
   const row = { id: newId(), startsAt: ctx.clock.now(), ...terms };
   await requireSoundTerms(ctx, row);
+  await publishChange(ctx, { role: 'resident' }, 'challenge', row.id);
   return presentTerms(ctx, await insertRow(ctx, 'challenges', row));
 }
 
@@ -67,5 +69,6 @@ export async function changeChallenge(ctx, id, changes) {
     FIXED_ONCE_JOINED.some((field) => after[field] !== before[field]) ||
     (after.endsAt !== before.endsAt && Math.min(after.endsAt, before.endsAt) <= ctx.clock.now());
   if (rewritesPast && (await hasEntries(ctx, id))) throw refuse.challenge_under_way();
+  await publishChange(ctx, { role: 'resident' }, 'challenge', id);
   return presentTerms(ctx, await updateRow(ctx, 'challenges', id, after));
 }

@@ -1,5 +1,6 @@
 import { HUNDREDTHS, challengeGain } from '#core/challenges.js';
 import { extend } from '#core/records.js';
+import { publishChange } from '../changes/publish.js';
 import { compileFirst, compileOnce } from '../db/compiled.js';
 import { compilePage, presentPage, readPage } from '../db/page.js';
 import { lockRow } from '../db/rows.js';
@@ -61,6 +62,7 @@ export async function joinChallenge(ctx, user, id) {
     .values({ challengeId: id, userId: user.id, joinedAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await publishChange(ctx, [user.id], 'challenge', id);
   return presentChallenge(ctx, await withEntries(ctx, user.id).where('id', '=', id).executeTakeFirst());
 }
 
@@ -88,13 +90,15 @@ export async function advanceChallenges(ctx, collection) {
     if (!gain) continue;
     const entry = { challengeId: challenge.id, userId, gain };
     const { progress, completedAt } = await addProgress(ctx, entry);
+    await publishChange(ctx, [userId], 'challenge', challenge.id);
 
     const isReached = progress >= challenge.goal;
     if (isReached === (completedAt !== null)) continue;
     await updateEntry(ctx, entry)
       .set({ completedAt: isReached ? collectedAt : null })
       .execute();
-    if (isReached) await notify(ctx, userId, 'challenge_completed', { challengeId: challenge.id });
+    const news = isReached ? 'challenge_completed' : 'challenge_badge_withdrawn';
+    await notify(ctx, userId, news, { challengeId: challenge.id });
   }
 }
 

@@ -1,5 +1,6 @@
 import { DAY } from '#core/durations.js';
 import { closeCases } from '../cases/cases.js';
+import { publishChange } from '../changes/publish.js';
 import { newId } from '../db/ids.js';
 import { presentPage, readPage } from '../db/page.js';
 import { impactSummary } from '../impact/totals.js';
@@ -92,6 +93,8 @@ export async function createPost(ctx, user, { text, photoId, includeImpact }) {
       createdAt: ctx.clock.now(),
     })
     .execute();
+  // Not to everyone: a new post would push down what they are reading.
+  await publishChange(ctx, [user.id], 'post', id);
   return presentPost(ctx, await feedOf(ctx, user).where('posts.id', '=', id).executeTakeFirst());
 }
 
@@ -106,7 +109,13 @@ export async function removePosts(ctx, match) {
     await deletePhoto(ctx, photoId);
     if (reported) await closeCases(ctx, { refId: id, kinds: [REPORT_CASE], resolution: 'deleted_by_author' });
   }
+  if (removed.length > 0) await publishChange(ctx, 'everyone', 'post');
   return removed;
+}
+
+export async function publishPostsOf(ctx, userId) {
+  const any = ctx.db.selectFrom('posts').select('id').where('userId', '=', userId).limit(1);
+  if (await any.executeTakeFirst()) await publishChange(ctx, 'everyone', 'post');
 }
 
 export async function deleteOwnPost(ctx, user, id) {

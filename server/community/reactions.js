@@ -1,4 +1,5 @@
 import { openCase } from '../cases/cases.js';
+import { publishChange } from '../changes/publish.js';
 import { lockRow, updateRow } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { photoUrl } from '../photos/photos.js';
@@ -31,6 +32,7 @@ export async function setLike(ctx, user, id, liked) {
   const changed = await change.returning('postId').execute();
   const likes = post.likes + (liked ? changed.length : -changed.length);
   await updateRow(ctx, 'posts', id, { likes });
+  await publishChange(ctx, [post.userId], 'post', id);
   return { id, likes, liked };
 }
 
@@ -41,6 +43,7 @@ export async function reportPost(ctx, user, id, { reason }) {
   const report = { postId: id, userId: user.id, reason, createdAt: ctx.clock.now() };
   if (!(await addOnce(ctx, 'postReports', report).returning('postId').executeTakeFirst())) return;
   await updateRow(ctx, 'posts', id, { reported: 1 });
+  await publishChange(ctx, [user.id], 'post', id);
   // Not the author's own case: a stranger's report must not hold up their erasure.
   await openCase(ctx, { kind: REPORT_CASE, refId: id });
 }

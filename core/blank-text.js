@@ -1,0 +1,36 @@
+// Spaces, control and format marks, combining accents, and the "letters" that draw nothing (Hangul fillers,
+// the blank Braille cell). Written as ranges, because Hermes lacks Unicode property escapes.
+const UNSEEN_RANGES = [
+  [0x0, 0x20],
+  [0x7f, 0xa0],
+  [0xad, 0xad],
+  [0x300, 0x36f],
+  [0x61c, 0x61c],
+  [0x64b, 0x65f],
+  [0x115f, 0x1160],
+  [0x1680, 0x1680],
+  [0x17b4, 0x17b5],
+  [0x180b, 0x180f],
+  [0x2000, 0x200f],
+  [0x2028, 0x202f],
+  [0x205f, 0x206f],
+  [0x2800, 0x2800],
+  [0x3000, 0x3000],
+  [0x3164, 0x3164],
+  [0xfe00, 0xfe0f],
+  [0xfeff, 0xfeff],
+  [0xffa0, 0xffa0],
+  [0xfff0, 0xfffc],
+  [0x1bca0, 0x1bca3],
+  [0x1d159, 0x1d159],
+  [0x1d173, 0x1d17a],
+  [0xe0000, 0xe0fff],
+];
+
+function isUnseen(character) {
+  const point = character.codePointAt(0);
+  return UNSEEN_RANGES.some(([first, last]) => point >= first && point <= last);
+}
+
+// Whether a reader would see nothing.
+export const isBlank = (text) => [...text].every(isUnseen);
