@@ -10,4 +10,6 @@ test('every space, control and ignorable character of Unicode is blank', () => {
 
 test.each(['', '\u2800', '\u200b \u3164\u0301'])('%j is blank', (text) => expect(isBlank(text)).toBe(true));
 
-test.each(['A', '\u200fمُنى', '李', '👩‍👧', '\u200b.'])('%j is not', (text) => expect(isBlank(text)).toBe(false));
+test.each(['A', '\u200fمُنى', '李', '👩‍👧', '\u200b.'])('%j is not', (text) =>
+  expect(isBlank(text)).toBe(false),
+);

@@ -19,7 +19,11 @@ const WARNING_MESSAGE = {
 };
 
 const refuse = defineRefusals({
-  contact_unchanged: [422, 'Your account already has this contact.', 'وسيلة الاتصال هذه مسجّلة في حسابك بالفعل.'],
+  contact_unchanged: [
+    422,
+    'Your account already has this contact.',
+    'وسيلة الاتصال هذه مسجّلة في حسابك بالفعل.',
+  ],
   contact_taken: [
     409,
     'Another account has this contact. Use a different one, or ask our team under Help.',
@@ -55,13 +59,17 @@ async function releaseContact(ctx, contact, user) {
   if (!found || found.id === user.id) return;
   if ((await lockUser(ctx, found.id)).role !== null) throw refuse.contact_taken();
   await endAllSessions(ctx, found.id);
-  await updateUser(ctx, found.id, { [contact.kind]: null, status: 'deletion_requested', dueAt: ctx.clock.now() });
+  await updateUser(ctx, found.id, {
+    [contact.kind]: null,
+    status: 'deletion_requested',
+    dueAt: ctx.clock.now(),
+  });
 }
 
 const warnContacts = (ctx, user) =>
   Promise.all(
     CONTACT_KINDS.filter((kind) => user[kind]).map((kind) =>
-      ctx.couriers[kind]
+      ctx.couriers?.[kind]
         ?.deliver(user[kind], WARNING_MESSAGE)
         .catch((err) => ctx.log.error({ err, kind }, 'an old contact was not told of its change')),
     ),

@@ -80,6 +80,7 @@ test('a correction carries through to progress, and takes or gives the badge', a
   const pickup = await collect(resident, collector, { paper: 6 });
   await correct(pickup, { paper: 4 });
   expect([await progress(), await badges()]).toEqual([[4, 1], []]);
+  expect(await noticeTypes(resident)).toContain('challenge_badge_withdrawn');
   await correct(pickup, { glass: 1 });
   expect(await badges()).toMatchObject([{ progress: 5 }]);
 });
