@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { maskAccount, parsePayoutAccount } from './payout-accounts.js';
+import { accountStem, maskAccount, parsePayoutAccount } from './payout-accounts.js';
 import { cashProblem, mostCashPoints, parsePoints } from './rewards.js';
 
 test('the most that the app offers to redeem is allowed, and 100 more is not', () => {
@@ -28,11 +28,32 @@ test.each([
   ['GB82WEST12345698765433', 'wrong_iban'],
   ['GB82WEST12345698765423', 'wrong_iban'],
   ['GB82WEST', 'wrong_iban'],
+  ['GB8 WEST 1234 5698 7654 32', 'wrong_iban'],
+  ['G82WEST12345698765432', 'wrong_iban'],
+  ['my account 1234', 'not_an_account'],
+  ['000000', 'not_an_account'],
   ['12345', 'not_an_account'],
   ['my account', 'not_an_account'],
   ['=1+1234567', 'not_an_account'],
 ])('the payout account %j is refused as %s', (typed, error) => {
   expect(parsePayoutAccount(typed)).toEqual({ error });
+});
+
+test.each(['GB82WEST12345698765432', 'DE89370400440532013000', 'NO9386011117947'])(
+  'no slip in the first four characters of %s passes as another kind of account',
+  (iban) => {
+    const slips = [0, 1, 2, 3].flatMap((at) => {
+      const around = (middle, length) => iban.slice(0, at) + middle + iban.slice(at + length);
+      const strays = [...'0189ABOXZ'].flatMap((stray) => [around(stray, 0), around(stray, 1)]);
+      return [around('', 1), around(iban[at + 1] + iban[at], 2), ...strays];
+    });
+    expect(slips.filter((slip) => slip !== iban && !parsePayoutAccount(slip).error)).toEqual([]);
+  },
+);
+
+test('one mobile-money number is one account, with or without its calling code', () => {
+  const stems = ['+254712345678', '00254712345678', '0712345678', '0712345679'].map(accountStem);
+  expect(stems.map((stem) => stem === stems[0])).toEqual([true, true, true, false]);
 });
 
 test('points are read however their thousands are marked, and must be whole', () => {

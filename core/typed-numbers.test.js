@@ -35,7 +35,7 @@ test.each([
   ['0,250', 3, 250],
   ['1250.00', 0, 1250],
 ])('the price %j with %i minor digits is %i', (typed, digits, value) =>
-  expect(parseMoney(typed, digits)).toEqual({ value }),
+  expect(parseMoney(typed, digits, 'USD')).toEqual({ value }),
 );
 
 test.each([
@@ -43,7 +43,7 @@ test.each([
   ['12.5', 0, 'too_many_decimals'],
   ['1,25.50', 2, 'unclear_separator'],
 ])('the price %j with %i minor digits is refused as %s', (typed, digits, error) =>
-  expect(parseMoney(typed, digits)).toEqual({ error }),
+  expect(parseMoney(typed, digits, 'USD')).toEqual({ error }),
 );
 
 test('what is formatted reads back the same', () => {

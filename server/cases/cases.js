@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { publishChange } from '../changes/publish.js';
 import { compileFirst } from '../db/compiled.js';
 import { newId } from '../db/ids.js';
 import { runHooks } from '../hooks.js';
@@ -7,13 +9,21 @@ import { defineRefusals } from '../refusals.js';
 const refuse = defineRefusals({
   account_under_review: [
     422,
-    'A large pickup of yours is being checked. You can spend points again once that is done.',
-    'نراجع الآن عملية استلام كبيرة تخصك. يمكنك إنفاق النقاط بعد انتهاء المراجعة.',
+    'Your account is being checked. You can spend points again once that is done.',
+    'نراجع حسابك الآن. يمكنك إنفاق النقاط بعد انتهاء المراجعة.',
+  ],
+  city_on_hold: [
+    422,
+    'All balances are being checked against the bank. You can spend points again once that is done.',
+    'نطابق الآن كل الأرصدة مع البنك. يمكنك إنفاق النقاط بعد انتهاء المطابقة.',
   ],
 });
 
+const publishFreeze = (ctx, userId) => publishChange(ctx, userId ? [userId] : 'everyone', 'wallet');
+
 // One open case per kind and refId: opening it again changes nothing and gives undefined.
-// userId is whose case it is; their erasure blanks its details. freezesUser holds their spending and payouts.
+// userId is whose case it is; their erasure blanks its details. freezesUser holds their spending and payouts;
+// with no userId it holds everyone's, and refunds too.
 export async function openCase(ctx, { kind, refId, userId = null, freezesUser = false, details = {} }) {
   const opened = await ctx.db
     .insertInto('cases')
@@ -29,8 +39,10 @@ export async function openCase(ctx, { kind, refId, userId = null, freezesUser = 
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (opened) await notifyOperators(ctx, 'case_opened', { caseId: opened.id, kind });
-  return opened?.id;
+  if (!opened) return undefined;
+  await notifyOperators(ctx, 'case_opened', { caseId: opened.id, kind });
+  if (freezesUser) await publishFreeze(ctx, userId);
+  return opened.id;
 }
 
 export const openCases = ({ db }) => db.selectFrom('cases').selectAll().where('closedAt', 'is', null);
@@ -45,24 +57,41 @@ export async function closeCases(ctx, { refId, kinds, resolution }) {
     .where('closedAt', 'is', null)
     .returningAll()
     .execute();
-  for (const { userId, freezesUser } of closed) if (freezesUser) await runHooks(ctx, 'freezeLifted', userId);
+  for (const { userId } of closed.filter(({ freezesUser }) => freezesUser)) {
+    await runHooks(ctx, 'freezeLifted', userId);
+    await publishFreeze(ctx, userId);
+  }
   return closed;
 }
 
-// `userId` is a value, or a reference to a column of an outer query.
+const freezes = ({ db }) =>
+  db
+    .selectFrom('cases')
+    .select(['cases.id', 'cases.userId'])
+    .where('cases.closedAt', 'is', null)
+    .where('freezesUser', '=', sql.lit(1));
+
+export const cityFreezes = (ctx) => freezes(ctx).where('cases.userId', 'is', null);
+
+// The user's own and the city's. `userId` is a value, or a reference to a column of an outer query.
 export const freezesOf = (ctx, userId) =>
-  openCases(ctx)
-    .clearSelect()
-    .select('cases.id')
-    .where('cases.userId', '=', userId)
-    .where('freezesUser', '=', 1);
+  freezes(ctx).where('cases.userId', '=', userId).unionAll(cityFreezes(ctx));
 
 const selectFreeze = compileFirst((ctx, { userId }) => freezesOf(ctx, userId));
 
 export const isFrozen = async (ctx, userId) => Boolean(await selectFreeze(ctx, { userId }));
 
+export const isCityFrozen = async (ctx) => Boolean(await cityFreezes(ctx).executeTakeFirst());
+
+// Whether the gateway must not hear of this transfer now. A user's freeze holds only payouts not yet sent.
+export async function isTransferHeld(ctx, { kind, status, userId }) {
+  if (kind === 'charge') return false;
+  return kind === 'payout' && status === 'created' ? isFrozen(ctx, userId) : isCityFrozen(ctx);
+}
+
 export async function requireNotFrozen(ctx, userId) {
-  if (await isFrozen(ctx, userId)) throw refuse.account_under_review();
+  const freeze = await selectFreeze(ctx, { userId });
+  if (freeze) throw freeze.userId ? refuse.account_under_review() : refuse.city_on_hold();
 }
 
 export async function eraseCaseDetails({ db }, user) {

@@ -12,6 +12,7 @@ const CAUSES = {
   not_a_number: 'is not a number',
   unclear_separator: 'could mean thousands or decimals. Type it without grouping, as 1250 or 1.25',
   too_many_decimals: 'has too many decimals',
+  other_currency: "is not in the city's currency",
   too_large: 'is too large',
   not_yes_or_no: 'must be yes or no',
   not_a_day: 'must be a day such as 2027-03-31',
@@ -44,22 +45,19 @@ function readDay(typed, { ctx }) {
   return value ? { value: value.slice(0, 10) } : { error: 'not_a_day' };
 }
 
-const readMoney = (typed, places, { currency }) =>
-  parseMoney(typed.toUpperCase().replace(currency, ''), places);
-
 // The first kind that fits a field's name and JSON Schema reads it. `places` is its scale in the API.
 const KINDS = [
   {
     placeholder: 'amount',
     fits: ({ name }) => name.endsWith('Minor'),
     places: ({ minorDigits }) => minorDigits,
-    read: (typed, { ctx }) => readMoney(typed, ctx.city.minorDigits, ctx.city),
+    read: (typed, { ctx }) => parseMoney(typed, ctx.city.minorDigits, ctx.city.currency),
   },
   {
     placeholder: 'amount',
     fits: ({ name }) => name.endsWith('Milli'),
     places: () => 3,
-    read: (typed, { ctx }) => readMoney(typed, 3, ctx.city),
+    read: (typed, { ctx }) => parseMoney(typed, 3, ctx.city.currency),
   },
   {
     placeholder: 'percent',

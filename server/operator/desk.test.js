@@ -5,7 +5,7 @@ import { openCase } from '../cases/cases.js';
 import { testCity } from '../testing/city.js';
 import { outcomeOf } from '../testing/client.js';
 import { liveCity } from '../testing/live-city.js';
-import { PAYOUT_ACCOUNT, residentWith } from '../testing/wallets.js';
+import { payoutAccountOf, residentWith } from '../testing/wallets.js';
 import { deskRoutes } from './desk-routes.js';
 
 async function cityWithPayout() {
@@ -28,7 +28,7 @@ async function cityWithPayout() {
 test('a payout marked paid is done, once, and logged', async () => {
   const { operator, resident, id, mark } = await cityWithPayout();
   expect((await operator.get('/admin/payouts')).items).toMatchObject([
-    { id, status: 'waiting', amountMinor: 1000, currency: 'GBP', ...PAYOUT_ACCOUNT },
+    { id, status: 'waiting', amountMinor: 1000, currency: 'GBP', ...payoutAccountOf(resident) },
   ]);
   const twice = await Promise.all([1, 2].map(() => mark('paid', { reference: 'BANK-1' })));
   expect(twice.map(outcomeOf).sort()).toEqual(['200', '409 payout_not_waiting']);

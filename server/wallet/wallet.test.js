@@ -29,6 +29,7 @@ test('a payout account is normalised for the gateway and only ever answered mask
   expect((await withdraw()).body).toMatchObject({ type: 'withdrawal', amountMinor: -1000, status: 'done' });
   expect(payout).toHaveBeenCalledExactlyOnceWith(
     expect.objectContaining({ ...PAYOUT_ACCOUNT, amountMinor: 1000, currency: 'USD' }),
+    { signal: expect.any(AbortSignal) },
   );
   expect(await cashOf(collector)).toBe(250);
   expect(outcomeOf(await withdraw())).toBe('422 insufficient_funds');

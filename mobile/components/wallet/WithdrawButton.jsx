@@ -12,13 +12,13 @@ import { openPayoutAccount } from './PayoutAccountRow';
 export function WithdrawButton({ wallet: { cashBalanceMinor, payoutAccount } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { minorDigits } = useConfig();
+  const { minorDigits, currency } = useConfig();
   const payout = usePayout(withdraw);
   // The balance as the sheet opened: a reload after a lost answer must not block sending it again.
   const [available, setAvailable] = useState(0);
   const [typed, setTyped] = useState('');
 
-  const { value, error } = parseMoney(typed, minorDigits);
+  const { value, error } = parseMoney(typed, minorDigits, currency);
   const problem = error ?? (value === 0 ? 'negative' : value > available && t('wallet.withdraw.tooMuch'));
 
   function start() {

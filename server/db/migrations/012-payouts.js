@@ -1,1 +1,69 @@
-export async function up() {}
+import { hash } from 'node:crypto';
+import { accountStem } from '#core/payout-accounts.js';
+import { newId } from '../ids.js';
+import { compileInsert } from '../rows.js';
+
+const insertUses = compileInsert('payoutAccountUses');
+
+async function addBatches({ table, index, addColumns }) {
+  await table('payoutBatches', {
+    id: 'id primary key',
+    payouts: 'integer not null',
+    totalMinor: 'bigint not null',
+    createdAt: 'bigint not null',
+  });
+  await index('payoutBatches', ['createdAt', 'id']);
+  await addColumns('transfers', { batchId: 'id' });
+  await index('transfers', ['batchId', 'createdAt', 'id'], { where: '"batchId" is not null' });
+  await index('transfers', ['batchId'], { where: `"status" = 'manual'`, name: 'unmarkedPayouts' });
+  await index('cases', ['userId'], { where: '"closedAt" is null and "freezesUser" = 1', name: 'freezes' });
+}
+
+// Every payout account that a user has named, as a hash. The ids are in the order of naming.
+async function addAccountUses({ table, index, db, dialect }) {
+  await table('payoutAccountUses', {
+    id: 'id primary key',
+    userId: 'id not null references users',
+    accountKey: 'id not null',
+    isPairCleared: 'integer not null default 0',
+    createdAt: 'bigint',
+  });
+  await index('payoutAccountUses', ['userId', 'accountKey'], { unique: true });
+  await index('payoutAccountUses', ['accountKey', 'id']);
+
+  const wallets = await db
+    .selectFrom('wallets')
+    .select(['userId', 'payoutAccount'])
+    .where('payoutAccount', 'is not', null)
+    .orderBy('userId')
+    .execute();
+  const uses = wallets.map(({ userId, payoutAccount }) => ({
+    id: newId(),
+    userId,
+    accountKey: hash('sha256', accountStem(payoutAccount), 'base64url'),
+  }));
+  await insertUses({ db, dialect }, uses);
+}
+
+async function addPartnerCodes({ table, index, addColumns, db }) {
+  await table(
+    'offerCodes',
+    { offerId: 'id not null references offers', code: 'id not null', voucherId: 'id' },
+    { primaryKey: ['offerId', 'code'] },
+  );
+  await index('offerCodes', ['offerId', 'code'], { where: '"voucherId" is null', name: 'unusedOfferCodes' });
+  await addColumns('offers', { hasOwnCodes: 'integer not null default 0' });
+
+  // Two partners may use the same code, so theirs cannot go in the column of ours, which is unique.
+  await addColumns('vouchers', { partnerCode: 'text', endsAt: 'bigint' });
+  await db
+    .updateTable('vouchers')
+    .set((eb) => ({ endsAt: eb.selectFrom('offers').select('endsAt').whereRef('offers.id', '=', 'offerId') }))
+    .execute();
+}
+
+export async function up(schema) {
+  await addBatches(schema);
+  await addAccountUses(schema);
+  await addPartnerCodes(schema);
+}
