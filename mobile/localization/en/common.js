@@ -74,6 +74,7 @@ export default {
     unclear_separator: 'That could be read two ways. Leave out the thousands separator.',
     too_many_decimals: 'That has too many digits after the decimal point.',
     too_large: 'That number is too large.',
+    other_currency: 'That is another currency. Enter the amount in this city’s.',
     not_six_digits: 'The code has six digits.',
     not_coordinates: 'Enter a latitude and a longitude, such as 40.68, -73.94.',
   },
