@@ -14,7 +14,10 @@ const GROUP_BY_SUBJECT = {
   post: 'community',
 };
 
-export const NOTICE_GROUPS = [...new Set(Object.values(GROUP_BY_SUBJECT))];
+// Silenced, it keeps every notice out of the user's e-mail and texts.
+export const OUTSIDE_APP = 'outside';
+
+export const NOTICE_GROUPS = [...new Set(Object.values(GROUP_BY_SUBJECT)), OUTSIDE_APP];
 
 // Undefined for notices about the account itself, which cannot be silenced.
 export const noticeGroup = (type) => GROUP_BY_SUBJECT[type.split('_')[0]];

@@ -9,8 +9,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // A journey that passes only the second time is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // A journey that passes only the second time has failed.
+  retries: 0,
   reporter: 'list',
   use: { ...phone, launchOptions, actionTimeout: 15_000, screenshot: 'only-on-failure' },
 });

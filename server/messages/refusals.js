@@ -1,4 +1,3 @@
-import { MAX_MESSAGES_PER_HOUR } from '#core/threads.js';
 import { defineRefusals } from '../refusals.js';
 
 export const refuse = defineRefusals({
@@ -19,9 +18,4 @@ export const refuse = defineRefusals({
     'أُغلقت هذه المحادثة لانتهاء العمل المرتبط بها.',
   ],
   nothing_to_report: [422, 'The other person has written nothing here.', 'لم يكتب الطرف الآخر شيئًا هنا.'],
-  too_many_messages: [
-    429,
-    `You can send ${MAX_MESSAGES_PER_HOUR} messages an hour.`,
-    `يمكنك إرسال ${MAX_MESSAGES_PER_HOUR} رسالة في الساعة.`,
-  ],
 });

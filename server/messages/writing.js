@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
+import { HOUR } from '#core/durations.js';
+import { MAX_MESSAGES_PER_HOUR } from '#core/threads.js';
 import { publishChange } from '../changes/publish.js';
+import { defineAllowance } from '../limits/allowance.js';
 import { markReadAbout } from '../notices/inbox.js';
 import { notify } from '../notices/notify.js';
 import { attachPhoto } from '../photos/photos.js';
@@ -11,20 +14,29 @@ import { refuse } from './refusals.js';
 
 const NOTICE = 'message_received';
 
+const sending = defineAllowance({
+  code: 'too_many_messages',
+  max: MAX_MESSAGES_PER_HOUR,
+  per: HOUR,
+  en: (max) => `You can send ${max} messages an hour.`,
+  ar: (max) => `يمكنك إرسال ${max} رسالة في الساعة.`,
+});
+
 async function threadToWrite(ctx, job) {
   if (!job.workerId) throw refuse.no_collector();
   return ensureThread(ctx, job);
 }
 
-// One notice stands for all that is unread in a thread.
+// One notice stands for an hour of what is unread in a thread.
 async function tellOther(ctx, job, thread, otherId) {
-  const { unread, isMuted } = await ctx.db
-    .updateTable('threadMembers')
+  const now = ctx.clock.now();
+  const member = ctx.db.updateTable('threadMembers').where(ofMember(thread, otherId));
+  const { unread, isMuted, toldAt } = await member
     .set((eb) => ({ unread: eb('unread', '+', 1) }))
-    .where(ofMember(thread, otherId))
-    .returning(['unread', 'isMuted'])
+    .returningAll()
     .executeTakeFirst();
-  if (unread > 1 || isMuted) return;
+  if (isMuted || (unread > 1 && now < toldAt + HOUR)) return;
+  await member.set({ toldAt: now }).execute();
   await notify(ctx, otherId, NOTICE, { ...job.about, threadId: thread.id, reason: job.kind });
 }
 
@@ -33,6 +45,7 @@ export async function sendMessage(ctx, user, named, { text = null, photoId = nul
   if (!text && !photoId) throw refuse.message_empty();
   const thread = await threadToWrite(ctx, job);
   if (!job.isOpen) throw refuse.thread_closed();
+  await sending.spend(ctx, user.id);
 
   await ctx.db
     .updateTable('threads')

@@ -3,6 +3,7 @@ import { expiry } from '../deadlines/deadlines.js';
 import { instant, pageOf } from '../http/answers.js';
 import { id, paging, text } from '../http/fields.js';
 import { eraseNotices, listNotices, markRead, registerDevice } from './inbox.js';
+import { eraseOutreach, outreachDeadline, rememberLanguage } from './outreach.js';
 
 const MAX_DEVICE_TOKEN = 512;
 
@@ -35,11 +36,23 @@ const routes = [
   {
     method: 'PUT',
     url: '/notices/device',
-    summary: "Register this sign-in's device token",
+    summary: "Register this sign-in's device token. E-mails and texts then use this call's language",
     access: 'account',
     body: z.object({ token: text(MAX_DEVICE_TOKEN) }),
-    handle: (ctx, { user, body }) => registerDevice(ctx, user, body.token),
+    async handle(ctx, { user, body, language }) {
+      await registerDevice(ctx, user, body.token);
+      await rememberLanguage(ctx, user, { language });
+    },
   },
 ];
 
-export default { routes, deadlines: [expiry('notices')], hooks: { eraseAccount: eraseNotices } };
+async function eraseAccount(ctx, user) {
+  await eraseNotices(ctx, user);
+  await eraseOutreach(ctx, user);
+}
+
+export default {
+  routes,
+  deadlines: [outreachDeadline, expiry('notices')],
+  hooks: { signedIn: rememberLanguage, eraseAccount },
+};

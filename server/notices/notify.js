@@ -3,13 +3,14 @@ import { DAY } from '#core/durations.js';
 import { publishChange } from '../changes/publish.js';
 import { newId } from '../db/ids.js';
 import { compileInsert } from '../db/rows.js';
+import { planOutreach } from './outreach.js';
 
 const NOTICE_LIFETIME = 90 * DAY;
 
 const insertNotices = compileInsert('notices');
 
-// Stores a notice for the app to show. The app words it, so a payload holds ids, codes, numbers and times,
-// and never anyone's name or text.
+// Stores a notice. It is worded when it is shown or sent, so a payload holds ids, codes, numbers and times,
+// and never anyone's name, street or text. One about no record can name the `screen` that it opens.
 export async function notifyAll(ctx, userIds, type, payload = {}) {
   const createdAt = ctx.clock.now();
   const notice = { type, payload: JSON.stringify(payload), createdAt, dueAt: createdAt + NOTICE_LIFETIME };
@@ -18,6 +19,7 @@ export async function notifyAll(ctx, userIds, type, payload = {}) {
     userIds.map((userId) => ({ id: newId(), userId, ...notice })),
   );
   await publishChange(ctx, userIds, 'notice');
+  await planOutreach(ctx, userIds, type);
 }
 
 export const notify = (ctx, userId, type, payload) => notifyAll(ctx, [userId], type, payload);

@@ -3,7 +3,6 @@ export default {
   bell: 'Notifications, {{unread}} unread',
   new: 'New',
   open: 'Open',
-  update: 'You have an update.',
   empty: 'Nothing yet',
   emptyHint: 'News of your pickups, quotes and payments arrives here.',
   messages: 'Messages',

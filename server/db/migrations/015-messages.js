@@ -21,6 +21,7 @@ export async function up({ table, index, addColumns, db }) {
       threadId: 'id not null references threads',
       unread: 'integer not null default 0',
       isMuted: 'integer not null default 0',
+      toldAt: 'bigint',
       reportReason: 'text',
     },
     { primaryKey: ['threadId', 'userId'] },
@@ -46,6 +47,8 @@ export async function up({ table, index, addColumns, db }) {
     id: 'id primary key references users',
     language: "text not null default 'en'",
     failures: 'integer not null default 0',
+    sentOn: 'text',
+    sentThatDay: 'integer not null default 0',
     dueAt: 'bigint',
   });
 
