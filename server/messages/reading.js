@@ -65,7 +65,10 @@ export async function listUnread({ db }, user) {
   const rows = await db
     .selectFrom('threadMembers')
     .innerJoin('threads', 'threads.id', 'threadId')
+    .leftJoin('pickups', 'pickups.id', 'jobId')
     .select(['jobId', 'workerId', 'unread'])
+    // A former collector's thread can no longer be opened.
+    .where((eb) => eb('pickups.id', 'is', null).or('collectorId', '=', eb.ref('workerId')))
     .where('userId', '=', user.id)
     .where('unread', '>', sql.lit(0))
     .where('isMuted', '=', 0)

@@ -13,6 +13,9 @@ const NEED_ACTION = new Set([
   'pickup_unclaimed',
   'pickup_slot_offer',
   'pickup_expired',
+  'pickup_day_closed',
+  'pickup_series_skipped',
+  'pickup_series_paused',
 ]);
 
 export const needsAction = (type) => NEED_ACTION.has(type);

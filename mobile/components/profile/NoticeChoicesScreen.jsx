@@ -6,7 +6,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { editProfile } from '../../services/api/profile';
 import { Fact, Header, RowGroup, Screen, SwitchRow } from '../ui';
 
-const NEVER_SENT = { resident: [], collector: ['services'], provider: ['pickups'] };
+const NEVER_SENT = { resident: ['nearby'], collector: ['services'], provider: ['pickups', 'nearby'] };
 
 export default function NoticeChoicesScreen() {
   const { t } = useTranslation();
@@ -16,20 +16,20 @@ export default function NoticeChoicesScreen() {
   const muted = save.isBusy ? save.input : mutedNotices;
 
   return (
-    <Screen header={<Header title={t('profile.choices.title')} />}>
+    <Screen header={<Header title={t('inbox.choices.title')} />}>
       <RowGroup>
         {NOTICE_GROUPS.filter((group) => !NEVER_SENT[role].includes(group)).map((group) => (
           <SwitchRow
             key={group}
-            title={t(`profile.choices.groups.${group}.title`)}
-            subtitle={t(`profile.choices.groups.${group}.text`)}
+            title={t(`inbox.choices.groups.${group}.title`)}
+            subtitle={t(`inbox.choices.groups.${group}.text`)}
             value={!muted.includes(group)}
             disabled={!isOnline || save.isBusy}
             onChange={(isOn) => save.run(isOn ? muted.filter((other) => other !== group) : [...muted, group])}
           />
         ))}
       </RowGroup>
-      <Fact icon="bell-outline" text={t('profile.choices.hint')} />
+      <Fact icon="bell-outline" text={t('inbox.choices.hint')} />
     </Screen>
   );
 }

@@ -9,4 +9,17 @@ export default {
   messageName: 'Message {{name}}',
   unreadMessages_one: '{{count}} new message',
   unreadMessages_other: '{{count}} new messages',
+  choices: {
+    title: 'Notification choices',
+    hint: 'What you turn off makes no alert, and still waits behind the bell. News about your account always alerts you.',
+    groups: {
+      pickups: { title: 'Pickups', text: 'Progress, changes and reminders' },
+      services: { title: 'Home services', text: 'Requests, quotes and bookings' },
+      money: { title: 'Money', text: 'Payments, payouts and refunds' },
+      community: { title: 'Community', text: 'Badges and your posts' },
+      nearby: { title: 'Pickups near you', text: 'New requests for right now' },
+      messages: { title: 'Messages', text: 'What people write to you about a job' },
+      outside: { title: 'Also by e-mail or text', text: 'What needs you and stays unread for a few minutes' },
+    },
+  },
 };

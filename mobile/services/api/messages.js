@@ -1,4 +1,6 @@
+import { queryClient } from '../cache';
 import { api } from './client';
+import { listQuery } from './queries';
 
 // A thread is named by `{ pickupId }` or `{ requestId, providerId }`.
 const pathOf = ({ pickupId, requestId }) =>
@@ -19,3 +21,11 @@ export const postMessage = write('post', '');
 export const markThreadRead = write('post', '/read');
 export const muteThread = write('put', '/mute');
 export const reportThread = write('post', '/report');
+
+// Puts a sent message at the head of its thread, unless a reload was quicker.
+export const storeMessage = (thread, message) =>
+  queryClient.setQueryData(listQuery(messageList(thread)).queryKey, (data) => {
+    if (!data || data.pages[0].items.some(({ id }) => id === message.id)) return data;
+    const [newest, ...older] = data.pages;
+    return { ...data, pages: [{ ...newest, items: [message, ...newest.items] }, ...older] };
+  });
