@@ -35,7 +35,10 @@ test('each provider has a private thread, which carries on into the booking and 
 
   await scene.pay(scene.quote);
   expect(await textsAt(resident, path)).toEqual(ours);
-  expect((await provider.get(path)).thread).toMatchObject({ isOpen: true, other: { name: 'Sample resident' } });
+  expect((await provider.get(path)).thread).toMatchObject({
+    isOpen: true,
+    other: { name: 'Sample resident' },
+  });
   expect(outcomeOf(await rival.attempt.post(path, { text: 'Cheaper!' }))).toBe('409 thread_closed');
 });
 
@@ -116,7 +119,7 @@ test("a pickup's thread belongs to whoever holds it, and closes when it is done"
   await resident.post(path, { text: 'The gate code is 1234' });
   expect(await textsAt(collector, path)).toEqual(['The gate code is 1234']);
 
-  await collector.post(`${job}/release`);
+  await collector.post(`${job}/give-back`);
   const next = await city.collector();
   for (const step of ['accept', 'en-route', 'arrive']) await next.post(`${job}/${step}`, resident.address);
   expect(outcomeOf(await collector.attempt.get(path))).toBe('404 not_found');
@@ -131,7 +134,7 @@ test("a former collector's last words leave no count that cannot be cleared", as
   const { id } = await at('accepted');
   await collector.post(`/pickups/${id}/messages`, { text: 'I cannot come' });
   expect(await unreadOf(resident)).toEqual([1]);
-  await collector.post(`/pickups/${id}/release`);
+  await collector.post(`/pickups/${id}/give-back`);
   expect(await unreadOf(resident)).toEqual([]);
 });
 
@@ -149,7 +152,9 @@ test('a report shows the operator the thread, who can remove what the other side
   const operator = await city.operator();
   const [found, ...more] = (await operator.get('/admin/cases')).items;
   expect(more).toEqual([]);
-  expect(JSON.stringify(await operator.get(`/admin/cases/${found.id}`))).toMatch(/Asks for cash.*Pay me in cash/);
+  expect(JSON.stringify(await operator.get(`/admin/cases/${found.id}`))).toMatch(
+    /Asks for cash.*Pay me in cash/,
+  );
 
   await settleCaseOf(city, 'thread_reported', 'remove');
   expect(await textsAt(provider, path)).toEqual(['No']);

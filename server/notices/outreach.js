@@ -18,7 +18,9 @@ export async function planOutreach(ctx, userIds, type) {
   await ctx.db
     .insertInto('outreach')
     .values([...new Set(userIds)].sort().map((id) => ({ id, dueAt })))
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ dueAt }).where('outreach.dueAt', 'is', null))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ dueAt }).where('outreach.dueAt', 'is', null),
+    )
     .execute();
 }
 

@@ -24,7 +24,13 @@ function QuickLines({ thread }) {
       contentContainerStyle={styles.lines}
     >
       {lines.map((text) => (
-        <Button key={text} small variant="tinted" title={text} onPress={() => queueMessage(thread, { text })} />
+        <Button
+          key={text}
+          small
+          variant="tinted"
+          title={text}
+          onPress={() => queueMessage(thread, { text })}
+        />
       ))}
     </ScrollView>
   );
@@ -100,5 +106,10 @@ const styles = StyleSheet.create({
   lines: { gap: space.sm, paddingHorizontal: space.lg },
   photo: { width: 64, height: 64 },
   // A phone's field grows with its text by itself.
-  input: { minHeight: 0, maxHeight: 130, alignSelf: 'center', ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  input: {
+    minHeight: 0,
+    maxHeight: 130,
+    alignSelf: 'center',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 });

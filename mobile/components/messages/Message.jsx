@@ -39,8 +39,18 @@ function Status({ isUnsent, problem, localId, createdAt }) {
   if (problem) {
     return (
       <>
-        <Fact role="alert" icon="alert-circle-outline" color="danger" text={t('messages.refused', { problem })} />
-        <Button small variant="dangerPlain" title={t('messages.discard')} onPress={() => forgetMessage(localId)} />
+        <Fact
+          role="alert"
+          icon="alert-circle-outline"
+          color="danger"
+          text={t('messages.refused', { problem })}
+        />
+        <Button
+          small
+          variant="dangerPlain"
+          title={t('messages.discard')}
+          onPress={() => forgetMessage(localId)}
+        />
       </>
     );
   }
@@ -98,7 +108,12 @@ const useStyles = themedStyles(({ colors, tones, shadows }) => ({
   },
   mine: { borderBottomEndRadius: radius.xs, backgroundColor: colors.primary },
   theirs: { borderBottomStartRadius: radius.xs, backgroundColor: colors.card, boxShadow: shadows.card },
-  unsent: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.sunken },
+  unsent: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.sunken,
+  },
   photo: { width: 200, height: 150 },
   event: {
     alignSelf: 'center',

@@ -28,7 +28,12 @@ export function ThreadOptions({ thread, isMuted, canReport }) {
 
   return (
     <>
-      <IconButton icon="dots-horizontal" variant="glass" label={t('messages.options')} onPress={() => setShown('menu')} />
+      <IconButton
+        icon="dots-horizontal"
+        variant="glass"
+        label={t('messages.options')}
+        onPress={() => setShown('menu')}
+      />
       <Sheet
         visible={shown === 'menu'}
         title={t('messages.options')}

@@ -31,7 +31,9 @@ export default function ThreadScreen() {
 
   const header = (
     <Header
-      title={standing?.other.name ?? t(standing && role !== 'resident' ? 'messages.resident' : 'inbox.messages')}
+      title={
+        standing?.other.name ?? t(standing && role !== 'resident' ? 'messages.resident' : 'inbox.messages')
+      }
       subtitle={pickupId ? t('messages.pickup') : standing && format.category(standing.category)}
       actions={standing && <ThreadOptions thread={thread} isMuted={standing.isMuted} canReport={canReport} />}
     />
