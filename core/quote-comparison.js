@@ -1,21 +1,34 @@
-// What the resident is told about each quote beside its place: tags, window fit, a warning and the trade-off.
-import { RANKING, rankQuotes, shrunkRating } from './ranking.js';
-import { extend } from './records.js';
-import { toMs, windowFit } from './windows.js';
+// What the resident is told about each quote beside its place: group, tags, window fit, a warning and the
+// trade-off.
+import { RANKING, judgeQuotes, shrunkRating, voteCount } from './ranking.js';
+import { inMs, toMs, windowFit } from './windows.js';
 
 // A total under this share of the other quotes' median is labelled. The label never touches the score.
 export const LOW_PRICE_SHARE = 2 / 3;
 const FEWEST_TO_JUDGE_A_PRICE = 3;
+const SEEN_AT_A_GLANCE = 5;
+const GOOD_STARS = 4;
 
-// Lower is better.
+// Lower is better. Providers with no reviews have no rating to be top in.
 const MEASURES = {
   price: (quote) => quote.totalMinor,
   soonest: (quote) => toMs(quote.windowStart),
-  rating: (quote) => -shrunkRating(quote),
+  rating: (quote) => (quote.reviewCount ? -shrunkRating(quote) : 0),
 };
 
 // Each sort is also a tag.
 export const QUOTE_SORTS = ['best', ...Object.keys(MEASURES)];
+
+// In the order that every sort keeps. The last two cannot be paid for.
+export const QUOTE_GROUPS = ['meets', 'short', 'waiting', 'lapsed'];
+
+function groupOf({ isLapsed, isPaused, isUnconfirmed }, shortfalls) {
+  if (isLapsed) return 'lapsed';
+  if (isPaused || isUnconfirmed) return 'waiting';
+  return shortfalls.length ? 'short' : 'meets';
+}
+
+export const isOnOffer = ({ group }) => group === 'meets' || group === 'short';
 
 // Those with the lowest measure, or nobody if all are level.
 export function leaders(items, measure) {
@@ -23,15 +36,6 @@ export function leaders(items, measure) {
   const lowest = Math.min(...values);
   const found = items.filter((item, index) => values[index] === lowest);
   return found.length < items.length ? found : [];
-}
-
-function tagWinners(ranked) {
-  return {
-    best: ranked.length > 1 ? ranked.slice(0, 1) : [],
-    price: leaders(ranked, MEASURES.price),
-    soonest: leaders(ranked, MEASURES.soonest),
-    rating: leaders(ranked, MEASURES.rating).filter((quote) => quote.reviewCount > 0),
-  };
 }
 
 // Only a total in the cheaper half can be labelled, and leaving any of those out gives the same median.
@@ -42,33 +46,52 @@ function lowPriceLine(totals) {
   return LOW_PRICE_SHARE * others[Math.floor((others.length - 1) / 2)];
 }
 
-// Gives the quotes best first, each with `rank`, `tags`, `fit`, `extraMinor` (over the cheapest) and
-// `isPriceLow`. A lapsed quote can no longer be had, so it comes last and is measured against nothing.
-export function compareQuotes(quotes, request) {
-  const wanted = { windowStart: toMs(request.windowStart), windowEnd: toMs(request.windowEnd) };
-  const ranked = rankQuotes(quotes, wanted);
-  const contenders = ranked.filter((quote) => !quote.isLapsed);
-  const totals = contenders.map(MEASURES.price);
-  const [winners, cheapest, lowLine] = [tagWinners(contenders), Math.min(...totals), lowPriceLine(totals)];
+const byGroup = (a, b) => QUOTE_GROUPS.indexOf(a.group) - QUOTE_GROUPS.indexOf(b.group);
 
-  return [...contenders, ...ranked.filter((quote) => quote.isLapsed)].map((quote, index) =>
-    extend(quote, {
+// Gives the quotes best first, each with `rank`, `group`, `shortfalls`, `fit`, `tags`, `extraMinor` (over the
+// cheapest) and `isPriceLow`. The last three compare like with like: only quotes that meet the request.
+export function compareQuotes(quotes, request) {
+  const judged = judgeQuotes(quotes, request)
+    .map(({ quote, shortfalls }) => ({ quote, shortfalls, group: groupOf(quote, shortfalls) }))
+    .sort(byGroup);
+  const complete = judged.filter(({ group }) => group === 'meets').map(({ quote }) => quote);
+  const winners = { best: judged.filter(isOnOffer).length > 1 ? complete.slice(0, 1) : [] };
+  for (const [tag, measure] of Object.entries(MEASURES)) winners[tag] = leaders(complete, measure);
+  winners.rating = winners.rating.filter((quote) => quote.ratingAvg >= GOOD_STARS);
+  const totals = complete.map(MEASURES.price);
+  const [cheapest, lowLine, wanted] = [Math.min(...totals), lowPriceLine(totals), inMs(request)];
+
+  return judged.map(({ quote, shortfalls, group }, index) =>
+    Object.assign({}, quote, {
       rank: index + 1,
-      tags: QUOTE_SORTS.filter((tag) => winners[tag].includes(quote)),
+      group,
+      shortfalls,
       fit: windowFit(quote, wanted),
-      extraMinor: quote.isLapsed ? 0 : quote.totalMinor - cheapest,
-      isPriceLow: !quote.isLapsed && quote.totalMinor < lowLine,
+      tags: QUOTE_SORTS.filter((tag) => winners[tag].includes(quote)),
+      extraMinor: group === 'meets' ? quote.totalMinor - cheapest : 0,
+      isPriceLow: group === 'meets' && quote.totalMinor < lowLine,
     }),
   );
 }
 
-// Takes what compareQuotes gave. Level quotes keep their best-match order.
+// Takes what compareQuotes gave, and sorts within each group. Level quotes keep their best-match order.
 export function sortQuotes(compared, sort) {
   const measure = MEASURES[sort] ?? (() => 0);
   return compared
-    .map((quote) => ({ quote, isLapsed: Boolean(quote.isLapsed), value: measure(quote) }))
-    .sort((a, b) => a.isLapsed - b.isLapsed || a.value - b.value || a.quote.rank - b.quote.rank)
+    .map((quote) => ({ quote, value: measure(quote) }))
+    .sort((a, b) => byGroup(a.quote, b.quote) || a.value - b.value || a.quote.rank - b.quote.rank)
     .map(({ quote }) => quote);
+}
+
+// The sorts worth offering beside Best match, if any: those that put another quote first, or reorder a long list.
+export function tellingSorts(compared) {
+  const onOffer = compared.filter(isOnOffer);
+  const judged = onOffer.length > SEEN_AT_A_GLANCE ? onOffer : onOffer.slice(0, 1);
+  const others = Object.keys(MEASURES).filter((sort) => {
+    const sorted = sortQuotes(onOffer, sort);
+    return judged.some((quote, index) => quote !== sorted[index]);
+  });
+  return others.length ? ['best', ...others] : [];
 }
 
 function priceTerm({ extraMinor, tags }) {
@@ -77,10 +100,12 @@ function priceTerm({ extraMinor, tags }) {
 }
 
 function ratingTerm(quote) {
+  if (quote.noShowCount > 0 && shrunkRating(quote) < RANKING.priorStars) {
+    return { kind: 'no_shows', isGood: false };
+  }
   if (quote.reviewCount === 0) return { kind: 'unrated', isGood: false };
-  if (quote.tags.includes('rating')) return { kind: 'well_rated', isGood: true };
-  if (shrunkRating(quote) < RANKING.priorStars) return { kind: 'low_rated', isGood: false };
-  const isProven = quote.reviewCount >= RANKING.priorReviews;
+  if (quote.ratingAvg < GOOD_STARS) return { kind: 'low_rated', isGood: false };
+  const isProven = voteCount(quote) >= RANKING.priorReviews;
   return { kind: isProven ? 'well_rated' : 'few_reviews', isGood: isProven };
 }
 

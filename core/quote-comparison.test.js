@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { HOUR } from './durations.js';
-import { compareQuotes, sortQuotes, tradeOff } from './quote-comparison.js';
+import { compareQuotes, QUOTE_SORTS, sortQuotes, tellingSorts, tradeOff } from './quote-comparison.js';
 import { priceQuote, shareOut } from './quote-pricing.js';
 import { windowFit } from './windows.js';
 
 const window = (start, end) => ({ windowStart: start * HOUR, windowEnd: end * HOUR });
-const request = window(100, 104);
+const request = { ...window(100, 104), leewayHours: 168 };
 const quote = (id, totalMinor, start, ratingAvg, reviewCount, more) => ({
   ...{ id, totalMinor, ratingAvg, reviewCount, ...more },
   ...window(start, start + 2),
@@ -32,7 +32,7 @@ test('each tag goes to the quote that earns it, and each sort leads with that qu
 
 test('a lone quote earns no tag, level quotes share one, and one that all would share is dropped', () => {
   expect(byId([FIVE[0]], (q) => q.tags)).toEqual({ fair: [] });
-  const level = [quote('a', 100, 100, 0, 0), quote('b', 100, 100, 0, 0), quote('c', 120, 100, 3, 9)];
+  const level = [quote('a', 100, 100, 0, 0), quote('b', 100, 100, 0, 0), quote('c', 120, 100, 3.6, 9)];
   expect(byId(level, (q) => q.tags)).toEqual({ a: ['best', 'price'], b: ['price'], c: [] });
 });
 
@@ -42,6 +42,44 @@ test('a lapsed quote comes last in every sort and changes nothing for the rest',
   for (const sort of ['best', 'price', 'soonest', 'rating']) {
     expect(sortQuotes(compared, sort).at(-1)).toMatchObject({ id: 'gone', tags: [], isPriceLow: false });
   }
+});
+
+test('under every sort: those that meet the request, those that fall short, those that wait', () => {
+  const better = (id, more) => quote(id, 10, 90, 5, 999, more);
+  const others = [better('paused', { isPaused: true }), better('visit', { kind: 'visit' })];
+  const compared = compareQuotes([...others, ...FIVE], request);
+  expect(compared.slice(0, 5)).toEqual(compareQuotes(FIVE, request));
+  for (const sort of QUOTE_SORTS) {
+    expect(sortQuotes(compared, sort).slice(5)).toMatchObject([
+      { id: 'visit', group: 'short', shortfalls: ['visit_only'], tags: [] },
+      { id: 'paused', group: 'waiting', tags: [] },
+    ]);
+  }
+});
+
+test('the one complete offer is Best match at any price, and with none there is no Best match', () => {
+  const visit = quote('visit', 3500, 100, 5, 200, { kind: 'visit' });
+  const tidy = quote('tidy', 4000, 100, 5, 200, { leftOutTasks: [1] });
+  const whole = quote('whole', 9_500_000, 100, 0, 0);
+  expect(byId([visit, tidy, whole], (q) => q.tags)).toEqual({ whole: ['best'], visit: [], tidy: [] });
+  expect(byId([visit, tidy], (q) => q.tags)).toEqual({ visit: [], tidy: [] });
+});
+
+test('under Top rated, no reviews comes last in its group, and a poor rating earns no tag', () => {
+  const [unrated, fair] = [quote('new', 100, 100, 0, 0), quote('fair', 200, 100, 4.2, 200)];
+  const visit = quote('visit', 50, 100, 5, 200, { kind: 'visit' });
+  const sorted = sortQuotes(compareQuotes([unrated, visit, fair], request), 'rating');
+  expect(sorted.map(({ id }) => id)).toEqual(['fair', 'new', 'visit']);
+  expect(byId([unrated, quote('poor', 200, 100, 2, 1)], (q) => q.tags).poor).toEqual([]);
+});
+
+test('a sort is offered only if it tells something', () => {
+  const offered = (quotes) => tellingSorts(compareQuotes(quotes, request));
+  const unbeaten = quote('unbeaten', 1000, 70, 5, 999);
+  expect(offered(FIVE)).toEqual(QUOTE_SORTS);
+  expect(offered(FIVE.slice(0, 2))).toEqual(['best', 'rating']);
+  expect(offered([unbeaten, ...FIVE.slice(1)])).toEqual([]);
+  expect(offered([unbeaten, ...FIVE])).toEqual(QUOTE_SORTS);
 });
 
 test('a price far below the others is labelled, once there are others to judge by', () => {

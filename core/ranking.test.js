@@ -3,7 +3,16 @@ import { URL } from 'node:url';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { HOUR } from './durations.js';
-import { percentOffForHours, percentWorthOfStars, rankQuotes, scoreQuote, shrunkRating } from './ranking.js';
+import { compareQuotes } from './quote-comparison.js';
+import {
+  percentOffForHours,
+  percentWorthOfStars,
+  rankQuotes,
+  scoreQuote,
+  shortfallsOf,
+  shrunkRating,
+  lostOn,
+} from './ranking.js';
 import { hoursOutside } from './windows.js';
 
 const NINE = Date.parse('2027-03-04T09:00:00Z');
@@ -11,6 +20,18 @@ const at = (hours) => new Date(NINE + hours * HOUR).toISOString();
 const window = (start, end) => ({ windowStart: at(start), windowEnd: at(end) });
 const request = window(0, 4);
 const NEW = { ratingAvg: 0, reviewCount: 0 };
+const WITH_MATERIALS = { ...request, needsMaterials: true };
+const COMPLETE = {
+  ...{ kind: 'fixed', leftOutTasks: [], includesMaterials: true, ratingAvg: 4.6, reviewCount: 50 },
+  ...window(1, 3),
+};
+const FALLING_SHORT = {
+  visit_only: { kind: 'visit' },
+  tasks_left_out: { leftOutTasks: [2] },
+  no_materials: { includesMaterials: false },
+  too_far_from_window: window(720, 722),
+  poorly_rated: { ratingAvg: 1, reviewCount: 100 },
+};
 
 const anyQuote = fc
   .record({
@@ -22,7 +43,9 @@ const anyQuote = fc
     reviewCount: fc.nat(500),
   })
   .map(({ start, length, ...quote }) => ({ ...quote, ...window(start, start + length) }));
-const field = fc.uniqueArray(anyQuote, { minLength: 2, maxLength: 12, selector: (quote) => quote.id });
+const anyScope = fc.oneof(fc.constant({}), fc.constantFrom({ kind: 'visit' }, { leftOutTasks: [0] }));
+const anyOffer = fc.tuple(anyQuote, anyScope).map(([quote, scope]) => ({ ...quote, ...scope }));
+const field = fc.uniqueArray(anyOffer, { minLength: 2, maxLength: 12, selector: (quote) => quote.id });
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { numRuns: 300 });
 const order = (quotes) => rankQuotes(quotes, request).map((quote) => quote.id);
@@ -37,7 +60,7 @@ function expectToBeat(base, winner, loser) {
   expect(order(pair)).toEqual(['z', 'a']);
 }
 
-describe('the seven promises', () => {
+describe('the nine promises', () => {
   test('1. independent: removing a quote never reorders the others', () =>
     holds(field, ([gone, ...rest]) => {
       expect(order(rest)).toEqual(order([gone, ...rest]).filter((id) => id !== gone.id));
@@ -122,6 +145,60 @@ describe('the seven promises', () => {
       const twins = quotes.map(({ id }) => ({ ...quotes[0], id }));
       expect(order(twins)).toEqual(quotes.map((quote) => quote.id).sort());
     }));
+
+  test('8. like for like: no price lifts a shortfall, and only a quote without one is Best match', () =>
+    holds(field, fc.constantFrom(...Object.keys(FALLING_SHORT)), (quotes, name) => {
+      const whole = { ...quotes[0], ...COMPLETE, id: 'z', totalMinor: 1e11 };
+      const short = { ...whole, ...FALLING_SHORT[name], id: 'a', totalMinor: 1 };
+      expect(shortfallsOf(short, WITH_MATERIALS)).toEqual([name]);
+      expect(rankQuotes([short, whole], WITH_MATERIALS)).toEqual([whole, short]);
+
+      const compared = compareQuotes(quotes, request);
+      const complete = compared.filter(({ shortfalls }) => !shortfalls.length);
+      expect(compared.slice(0, complete.length)).toEqual(complete);
+      expect(compared.filter(({ tags }) => tags.includes('best'))).toEqual(complete.slice(0, 1));
+    }));
+
+  test("9. earned: a customer's reviews count as one, and a no-show as a one-star review", () =>
+    holds(anyQuote, fc.integer({ min: 2, max: 100 }), fc.nat(20), (quote, times, noShowCount) => {
+      const { ratingAvg, reviewCount: customerCount } = quote;
+      const score = (changes) => scoreQuote({ ...quote, ...changes }, request);
+      const padded = { ratingAvg: 5, reviewCount: customerCount * times };
+      expect(score({ ...padded, customerCount, customerRatingAvg: ratingAvg })).toBe(score());
+
+      const reviewCount = customerCount + noShowCount;
+      const withOneStars = {
+        reviewCount,
+        ratingAvg: (ratingAvg * customerCount + noShowCount) / reviewCount,
+      };
+      expect(score({ noShowCount })).toBeCloseTo(score(withOneStars), 9);
+    }));
+});
+
+test.each([
+  [0, window(2, 4), []],
+  [0, window(3, 5), ['too_far_from_window']],
+  [36, window(39, 41), []],
+  [36, window(40, 42), ['too_far_from_window']],
+  [undefined, window(-38, -36), ['too_far_from_window']],
+  [168, window(100, 102), []],
+  [36, { ratingAvg: 1, reviewCount: 2 }, []],
+  [36, { ratingAvg: 1, reviewCount: 100, customerCount: 2 }, []],
+  [36, { ratingAvg: 2, reviewCount: 3 }, ['poorly_rated']],
+  [36, { ...NEW, noShowCount: 3 }, ['poorly_rated']],
+])('with a leeway of %s hours, %o falls short by %o', (leewayHours, terms, expected) => {
+  expect(shortfallsOf({ ...COMPLETE, ...terms }, { ...request, leewayHours })).toEqual(expected);
+});
+
+test.each([
+  ['price', { totalMinor: 13_000, ...window(4, 6) }],
+  ['window', { totalMinor: 10_500, ...window(24, 26) }],
+  ['rating', { ratingAvg: 3.8, totalMinor: 10_500 }],
+  ['visit_only', { kind: 'visit', totalMinor: 100 }],
+  ['choice', { totalMinor: 9000 }],
+])('a quote can lose on %s', (cause, terms) => {
+  const winner = { ...COMPLETE, totalMinor: 10_000 };
+  expect(lostOn({ ...winner, ...terms }, winner, request)).toBe(cause);
 });
 
 test('ranking keeps every field and leaves its input alone', () =>

@@ -4,9 +4,17 @@ import { DAY, HOUR, MINUTE } from './durations.js';
 export const LONGEST_WINDOW = 14 * DAY;
 export const FURTHEST_WINDOW = 180 * DAY;
 
+// A window with less than this left is not offered, since nobody could quote and come in time.
+export const SHORTEST_NOTICE = HOUR;
+
 export const toMs = (time) => (typeof time === 'number' ? time : Date.parse(time));
 
 const span = ({ windowStart, windowEnd }) => [toMs(windowStart), toMs(windowEnd)];
+
+export const inMs = ({ windowStart, windowEnd }) => ({
+  windowStart: toMs(windowStart),
+  windowEnd: toMs(windowEnd),
+});
 
 // The mean of max(0, x) as x runs evenly from low to high.
 function meanExcess(low, high) {
@@ -49,3 +57,9 @@ export function windowProblem(window, now) {
   if (end - start > LONGEST_WINDOW) return 'window_too_long';
   return start > now + FURTHEST_WINDOW ? 'window_too_far' : undefined;
 }
+
+const QUARTER_HOUR = 15 * MINUTE;
+
+// Nobody can arrive in the past, so a window that is well under way counts from now and wins no "Soonest".
+export const arrivalFrom = (windowStart, now) =>
+  windowStart < now - QUARTER_HOUR ? now - (now % QUARTER_HOUR) : windowStart;

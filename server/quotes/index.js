@@ -1,11 +1,14 @@
+import { addressChanged, addressRemoved } from './editing.js';
+import { quoteLapse } from './lapses.js';
 import { eraseAccount, outstanding, stopWork } from './leaving.js';
+import { lateNews } from './news.js';
 import { canSeeRequestPhotos } from './provider-views.js';
-import { requestExpiry } from './requests.js';
+import { requestDeadline } from './requests.js';
 import { requestRoutes } from './routes.js';
 
 export default {
   routes: requestRoutes,
-  deadlines: [requestExpiry],
+  deadlines: [requestDeadline, quoteLapse, lateNews],
   photoPurposes: { service_request: canSeeRequestPhotos },
-  hooks: { outstanding, stopWork, eraseAccount },
+  hooks: { outstanding, stopWork, eraseAccount, addressChanged, addressRemoved },
 };

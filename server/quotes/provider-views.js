@@ -1,31 +1,27 @@
 // Requests as a provider sees them: no resident, no address and no quote but their own.
-import { sql } from 'kysely';
-import { VISIT_STATUSES } from '#core/booking-states.js';
-import { distanceKm } from '#core/geo.js';
+import { distanceKm } from '#core/distances.js';
 import { findWorkerProfile } from '../accounts/worker-profiles.js';
 import { readSettings } from '../city/settings.js';
 import { presentPage, readPage, wholeList } from '../db/page.js';
 import { orNotFound } from '../refusals.js';
-import { presentQuote, presentRequest, presentWindow, requestStatus } from './present.js';
+import { commitmentsOf } from './diary.js';
+import { presentQuote, presentRecord, presentRequest, presentWindow, requestStatus } from './present.js';
 import { isOpen, nearPin, reaches } from './reach.js';
-import { findRequest } from './requests.js';
+import { findRequest, isSent, quotesBy } from './rows.js';
 
-export const quotesBy = ({ db }, user) =>
-  db.selectFrom('quotes').selectAll().where('providerId', '=', user.id);
-
-export const isSent = (eb) => eb('quotes.status', '=', sql.lit('sent'));
-
-const presentLead = (ctx, profile, request, quote) => ({
-  ...presentRequest(ctx, request),
-  // A provider who lost the job has no more business with the resident's photos.
-  ...(!mayLookCloser(ctx, request, quote) && { photoUrls: [] }),
-  distanceKm: Math.round(distanceKm(profile, request) * 10) / 10,
-  myQuote: quote ? presentQuote(ctx, quote) : null,
-  bookingId: quote?.status === 'accepted' ? request.bookingId : null,
-});
-
+// A provider who lost the job, or whose booking was cancelled, has no more business with the photos.
 const mayLookCloser = (ctx, request, quote) =>
-  requestStatus(ctx, request) === 'open' || quote?.status === 'accepted';
+  requestStatus(ctx, request) === 'open' || (request.status === 'booked' && quote?.status === 'accepted');
+
+const presentLead = (ctx, profile, request, quote) =>
+  Object.assign(presentRequest(ctx, request), !mayLookCloser(ctx, request, quote) && { photoUrls: [] }, {
+    distanceKm: Math.round(distanceKm(profile, request) * 10) / 10,
+    isInvited: request.invitedId === profile.userId,
+    myQuote: quote ? presentQuote(ctx, quote) : null,
+    changedSinceQuote: JSON.parse(quote?.unconfirmed ?? '[]'),
+    lostOn: quote?.lostOn ?? null,
+    bookingId: quote?.status === 'accepted' ? request.bookingId : null,
+  });
 
 // Gives { profile, quote } if the request is in this provider's reach or they have quoted on it.
 export async function standingOn(ctx, user, request) {
@@ -83,22 +79,33 @@ export async function listQuotedRequests(ctx, user, { scope, ...paging }) {
   return presentPage(page, (quote) => presentLead(ctx, profile, requests.get(quote.requestId), quote));
 }
 
-// Comes with what the quote form needs: today's rates, and the windows that the provider is booked for.
+// Comes with what the quote form needs: today's rates, the provider's record and their diary.
 export async function showLead(ctx, user, id) {
   const request = orNotFound(await findRequest(ctx, id));
   const { profile, quote } = orNotFound(await standingOn(ctx, user, request));
   const { platformFeeBasisPoints, taxBasisPoints } = await readSettings(ctx);
-  const jobs = await ctx.db
-    .selectFrom('bookings')
-    .select(['id', 'windowStart', 'windowEnd'])
-    .where('providerId', '=', user.id)
-    .where('closedAt', 'is', null)
-    .where('status', 'in', VISIT_STATUSES)
-    .orderBy('windowStart')
+  const record = await ctx.db
+    .selectFrom('providerRecords')
+    .selectAll()
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+  const booked = await commitmentsOf(ctx, user.id, { except: quote?.id });
+  const quoted = await quotesBy(ctx, user)
+    .where(isSent)
+    .where('requestId', '<>', id)
+    .where('windowEnd', '>', ctx.clock.now())
     .execute();
+  const spanOf = (job) => ({ ...presentWindow(ctx, job), workMinutes: job.workMinutes });
   return {
     ...presentLead(ctx, profile, request, quote),
     rates: { platformFeeBasisPoints, taxBasisPoints },
-    bookedWindows: jobs.map((job) => ({ bookingId: job.id, ...presentWindow(ctx, job) })),
+    record: presentRecord({ ...profile, ...record }),
+    jobsAtOnce: profile.jobsAtOnce,
+    bookedWindows: booked.map((job) => ({
+      ...spanOf(job),
+      bookingId: job.bookingId ?? null,
+      startedAt: ctx.iso(job.startedAt ?? null),
+    })),
+    quotedWindows: quoted.map(spanOf),
   };
 }

@@ -1,6 +1,6 @@
 // Which providers can see which requests: by category, and by radius to the request's snapped pin.
 import { sql } from 'kysely';
-import { boxAround, distanceKm } from '#core/geo.js';
+import { boxAround, distanceKm, pinOffset } from '#core/distances.js';
 import { limits } from '#core/limits.js';
 import { isWorkingAs } from '../accounts/worker-profiles.js';
 import { compileOnce } from '../db/compiled.js';
@@ -17,22 +17,33 @@ export const reaches = (profile, request) =>
   distanceKm(profile, request) <= profile.radiusKm &&
   JSON.parse(profile.categories).includes(request.category);
 
-const selectCandidates = compileOnce(({ db }, values, isAcrossMeridian) =>
-  db
+// Flat-earth distances differ a little from true ones, so the database lets through slightly too many.
+const SLACK = 1.1;
+
+const selectCandidates = compileOnce(({ db }, values, isAcrossMeridian, most) => {
+  const north = sql`("lat" - ${values.lat}) * ${values.kmPerLat}`;
+  const east = isAcrossMeridian ? sql`0` : sql`("lng" - ${values.lng}) * ${values.kmPerLng}`;
+  return db
     .selectFrom('workerProfiles')
     .select(['userId', 'vetStatus', 'lat', 'lng', 'radiusKm', 'categories'])
     .where('categories', 'like', values.pattern)
     .where(isInBox(PIN, values, isAcrossMeridian))
-    .where(isWorkingAs('provider')),
-);
+    .where(sql`${north} * ${north} + ${east} * ${east} <= "radiusKm" * "radiusKm" * ${sql.lit(SLACK)}`)
+    .where(isWorkingAs('provider'))
+    .$if(most < Infinity, (all) => all.limit(sql.lit(most + 1)));
+});
 
-// The ids of the working providers who can see a request, nearest first.
-export async function audienceOf(ctx, request) {
-  const box = boxAround(request, limits.radiusKm);
-  const pattern = `%"${request.category}"%`;
-  return (await selectCandidates(ctx, { pattern, ...box }, crossesMeridian(box)))
-    .filter((profile) => reaches(profile, request))
-    .map((profile) => ({ userId: profile.userId, km: distanceKm(profile, request) }))
+// The ids of the working providers who can see a request, nearest first. Nothing if there are over `most`.
+export async function audienceOf(ctx, { category, lat, lng }, most = Infinity) {
+  const pin = { lat, lng };
+  const box = boxAround(pin, limits.radiusKm);
+  const { northKm: kmPerLat, eastKm: kmPerLng } = pinOffset(pin, { lat: lat + 1, lng: lng + 1 });
+  const values = { pattern: `%"${category}"%`, kmPerLat, kmPerLng, ...pin, ...box };
+  const candidates = await selectCandidates(ctx, values, crossesMeridian(box), most);
+  if (candidates.length > most) return undefined;
+  return candidates
+    .filter((profile) => reaches(profile, { category, lat, lng }))
+    .map((profile) => ({ userId: profile.userId, km: distanceKm(profile, pin) }))
     .sort((a, b) => a.km - b.km)
     .map(({ userId }) => userId);
 }

@@ -1,52 +1,75 @@
 // Requests and quotes as the resident who asked sees them.
 import { sql } from 'kysely';
 import { compareQuotes, sortQuotes } from '#core/quote-comparison.js';
-import { extend } from '#core/records.js';
-import { ratingOf } from '../accounts/worker-profiles.js';
-import { compileFirst, compileOnce } from '../db/compiled.js';
+import { shortfallsOf } from '#core/ranking.js';
+import { compileFirst } from '../db/compiled.js';
 import { compilePage, presentPage, wholeList } from '../db/page.js';
 import { runTogether } from '../db/together.js';
-import { photoUrl } from '../photos/photos.js';
 import { orNotFound } from '../refusals.js';
-import { presentQuote, presentRequest } from './present.js';
+import { presentOffer, presentRequest } from './present.js';
 import { audienceOf, isOpen } from './reach.js';
+import { findOffer, isSent, offersOn } from './rows.js';
 
 const FEW_PROVIDERS = 10;
+const NEWEST_FIRST = { by: 'serviceRequests.createdAt', id: 'serviceRequests.id' };
+
+const isWaiting = sql`("unconfirmed" is not null
+  or exists (select 1 from "pausedQuotes" where "pausedQuotes"."id" = "quotes"."id"))`;
+
+const coversTheJob = sql`"kind" = 'fixed' and "leftOutTasks" = '[]' and "includesMaterials" >= "needsMaterials"`;
 
 function ownRequests({ db }, { userId, now }) {
-  const onOffer = (eb, figure) =>
+  const standing = (eb, figure) =>
     eb
       .selectFrom('quotes')
       .select(figure.as('figure'))
       .whereRef('quotes.requestId', '=', 'serviceRequests.id')
-      .where('quotes.status', '=', sql.lit('sent'))
+      .where(isSent)
       .where('quotes.windowEnd', '>', now);
+  const onOffer = (eb, figure) => standing(eb, figure).where(sql`not ${isWaiting}`);
   return db
     .selectFrom('serviceRequests')
-    .selectAll()
+    .leftJoin('payments', (join) =>
+      join
+        .onRef('payments.requestId', '=', 'serviceRequests.id')
+        .on('payments.status', '=', sql.lit('pending'))
+        .on('payments.dueAt', '>', now)
+        .on(isOpen),
+    )
+    .selectAll('serviceRequests')
+    .select(['payments.id as paymentId', 'payments.dueAt as paymentDueAt'])
+    .select(['payments.quoteId', 'payments.method', 'payments.amountMinor'])
     .select((eb) => [
       onOffer(eb, eb.fn.countAll()).as('quoteCount'),
-      onOffer(eb, eb.fn.min('totalMinor')).as('lowestTotalMinor'),
+      standing(eb, eb.fn.countAll()).where(isWaiting).as('waitingCount'),
+      onOffer(eb, eb.fn.min('quotes.totalMinor')).where(coversTheJob).as('lowestTotalMinor'),
     ])
-    .where('residentId', '=', userId);
+    .where('serviceRequests.residentId', '=', userId);
 }
 
+const presentPayment = (ctx, { paymentId, quoteId, method, amountMinor, paymentDueAt }) =>
+  paymentId && { id: paymentId, quoteId, method, amountMinor, expiresAt: ctx.iso(paymentDueAt) };
+
 const presentOwnRequest = (ctx, row) =>
-  extend(presentRequest(ctx, row), {
+  Object.assign(presentRequest(ctx, row), {
     residentId: row.residentId,
     addressId: row.addressId,
     address: JSON.parse(row.address),
     providerCount: row.providerCount,
     quoteCount: row.quoteCount,
+    waitingCount: row.waitingCount,
     lowestTotalMinor: row.lowestTotalMinor,
+    pendingPayment: presentPayment(ctx, row),
     bookingId: row.bookingId,
     repostId: row.repostId,
   });
 
-const requestPage = compilePage((ctx, values, scope) =>
-  ownRequests(ctx, values)
-    .$if(scope === 'active', (all) => all.where(isOpen))
-    .$if(scope === 'past', (all) => all.where('status', '<>', sql.lit('open'))),
+const requestPage = compilePage(
+  (ctx, values, scope) =>
+    ownRequests(ctx, values)
+      .$if(scope === 'active', (all) => all.where(isOpen))
+      .$if(scope === 'past', (all) => all.where('serviceRequests.status', '<>', sql.lit('open'))),
+  { orderOf: () => NEWEST_FIRST },
 );
 
 export async function listOwnRequests(ctx, user, { scope, ...paging }) {
@@ -54,7 +77,9 @@ export async function listOwnRequests(ctx, user, { scope, ...paging }) {
   return presentPage(page, (row) => presentOwnRequest(ctx, row));
 }
 
-const selectRequest = compileFirst((ctx, values) => ownRequests(ctx, values).where('id', '=', values.id));
+const selectRequest = compileFirst((ctx, values) =>
+  ownRequests(ctx, values).where('serviceRequests.id', '=', values.id),
+);
 
 export async function showOwnRequest(ctx, user, id) {
   const row = orNotFound(await selectRequest(ctx, { id, userId: user.id, now: ctx.clock.now() }));
@@ -64,41 +89,18 @@ export async function showOwnRequest(ctx, user, id) {
   return presentOwnRequest(ctx, row);
 }
 
-const quotesWithProviders = ({ db }) =>
-  db
-    .selectFrom('quotes')
-    .innerJoin('users', 'users.id', 'quotes.providerId')
-    .innerJoin('workerProfiles', 'workerProfiles.userId', 'quotes.providerId')
-    .leftJoin('providerRecords', 'providerRecords.userId', 'quotes.providerId')
-    .selectAll('quotes')
-    .select(['name', 'avatarPhotoId', 'starsSum', 'reviewCount', 'backgroundCheckedAt', 'jobsDone']);
-
-const presentOffer = (ctx, row) =>
-  extend(presentQuote(ctx, row), {
-    providerName: row.name,
-    providerAvatarUrl: photoUrl(row.avatarPhotoId),
-    backgroundCheckedAt: row.backgroundCheckedAt,
-    jobsDone: row.jobsDone ?? 0,
-    ...ratingOf(row),
-  });
-
-const selectQuotes = compileOnce((ctx, { requestId }) =>
-  quotesWithProviders(ctx)
-    .where('requestId', '=', requestId)
-    .where('quotes.status', '<>', sql.lit('withdrawn')),
-);
-
 // All of a request's quotes in one list, since a ranking cannot be read in pages.
 export async function listQuotes(ctx, user, requestId, { sort }) {
   const [request, rows] = await runTogether(ctx, [
     (ctx) => showOwnRequest(ctx, user, requestId),
-    (ctx) => selectQuotes(ctx, { requestId }),
+    (ctx) => offersOn(ctx, { requestId }),
   ]);
   const offers = rows.map((row) => presentOffer(ctx, row));
-  return extend(wholeList(sortQuotes(compareQuotes(offers, request), sort)), { request });
+  return { request, ...wholeList(sortQuotes(compareQuotes(offers, request), sort)) };
 }
 
 export async function showQuote(ctx, user, id) {
-  const row = orNotFound(await quotesWithProviders(ctx).where('quotes.id', '=', id).executeTakeFirst());
-  return { ...presentOffer(ctx, row), request: await showOwnRequest(ctx, user, row.requestId) };
+  const offer = presentOffer(ctx, orNotFound(await findOffer(ctx, id)));
+  const request = await showOwnRequest(ctx, user, offer.requestId);
+  return { request, shortfalls: shortfallsOf(offer, request), ...offer };
 }
