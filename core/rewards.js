@@ -4,6 +4,8 @@ import { parseDecimal, plainDigits } from './typed-numbers.js';
 
 export const MIN_CASH_POINTS = 1000;
 export const MIN_DONATION_POINTS = 100;
+// From here down, residents are shown how many vouchers are left.
+export const LOW_STOCK = 10;
 
 // Points are whole, so a mark before three digits can only group thousands.
 export function parsePoints(text) {

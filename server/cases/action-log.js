@@ -25,19 +25,24 @@ const RECORDS_OF_A_USER = [
   ['bookings', 'id', 'residentId'],
   ['bookings', 'id', 'providerId'],
   ['transfers', 'id', 'userId'],
+  ['payments', 'id', 'residentId'],
+  ['reviews', 'id', 'authorId'],
   ['posts', 'id', 'userId'],
 ];
 
 // An operator's own words may name the person. Who did what, and when, stays.
 export async function eraseActionNotes({ db }, user) {
-  const records = RECORDS_OF_A_USER.map(([table, id, owner]) =>
-    db.selectFrom(table).select(id).where(owner, '=', user.id),
-  ).reduce((all, next) => all.unionAll(next));
-  await db.updateTable('operatorActions').set({ note: null }).where('refId', 'in', records).execute();
-  // So may the reference of a payment. Its amount stays on the transfer.
-  await db
-    .updateTable('operatorActions')
-    .set({ details: '{}' })
-    .where('refId', 'in', db.selectFrom('transfers').select('id').where('userId', '=', user.id))
-    .execute();
+  const idsIn = (records) =>
+    records
+      .map(([table, id, owner]) => db.selectFrom(table).select(id).where(owner, '=', user.id))
+      .reduce((all, next) => all.unionAll(next));
+  const blank = (fields, records) =>
+    db.updateTable('operatorActions').set(fields).where('refId', 'in', idsIn(records)).execute();
+
+  await blank({ note: null }, RECORDS_OF_A_USER);
+  // So may the bank's reference for a payment. Its amount stays on its own record.
+  await blank(
+    { details: '{}' },
+    RECORDS_OF_A_USER.filter(([table]) => ['transfers', 'payments'].includes(table)),
+  );
 }

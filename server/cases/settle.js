@@ -1,7 +1,9 @@
 // A feature declares each kind of case as { summary, describe?(ctx, case), actions }, and each action as
-// { summary, input?, run?(ctx, { operator, settled, input }) }.
+// { summary, input?, keepsOpen?, run?(ctx, { operator, settled, input, note }) }.
+// An action that keeps its case open can give { refId, details } to be logged in place of the case's own.
 import { z } from 'zod';
 import { presentPage, readPage } from '../db/page.js';
+import { lockRow } from '../db/rows.js';
 import { parseInput } from '../input.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
 import { logAction } from './action-log.js';
@@ -52,20 +54,29 @@ export async function showCase(ctx, id) {
   };
 }
 
-export async function settleCase(ctx, operator, id, { action, note, input: given = {} }) {
-  const settled = await findCase(ctx, id);
-  const { actions } = ctx.features.caseKinds[settled.kind];
-  if (!Object.hasOwn(actions, action)) throw refuse.unknown_action({ actions: Object.keys(actions) });
-  const input = parseInput(actions[action].input ?? NO_INPUT, given);
+// Gives the case, or nothing if it is no longer open.
+async function closeCase(ctx, { id, refId, kind }, resolution) {
+  const [closed] = await closeCases(ctx, { refId, kinds: [kind], resolution });
+  return closed?.id === id && closed;
+}
 
-  const [closed] = await closeCases(ctx, { refId: settled.refId, kinds: [settled.kind], resolution: action });
-  if (closed?.id !== id) throw refuse.case_closed();
-  await actions[action].run?.(ctx, { operator, settled, input });
-  await logAction(ctx, operator, {
-    action: `${settled.kind}.${action}`,
-    refId: settled.refId,
-    note,
-    details: input,
-  });
-  return presentCase(ctx, closed);
+async function lockOpenCase(ctx, id) {
+  const row = await lockRow(ctx, 'cases', id);
+  return row.closedAt === null && row;
+}
+
+export async function settleCase(ctx, operator, id, { action, note, input: given = {} }) {
+  const found = await findCase(ctx, id);
+  const { actions } = ctx.features.caseKinds[found.kind];
+  if (!Object.hasOwn(actions, action)) throw refuse.unknown_action({ actions: Object.keys(actions) });
+  const { input: schema = NO_INPUT, keepsOpen, run } = actions[action];
+  const input = parseInput(schema, given);
+
+  const row = await (keepsOpen ? lockOpenCase(ctx, id) : closeCase(ctx, found, action));
+  if (!row) throw refuse.case_closed();
+  const settled = { ...found, details: JSON.parse(row.details) };
+  const result = await run?.(ctx, { operator, settled, input, note });
+  const entry = { action: `${found.kind}.${action}`, refId: found.refId, note, details: input };
+  await logAction(ctx, operator, { ...entry, ...(keepsOpen && result) });
+  return presentCase(ctx, row);
 }

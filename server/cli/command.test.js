@@ -111,6 +111,7 @@ test('charities, offers and challenges are managed', async () => {
 
 test('the payout CSV keeps text as text, and leaves out frozen users', async () => {
   const city = await liveCity();
+  await city.addOperator();
   const residents = [await residentWith(city, 1000), await residentWith(city, 1000)];
   await residents[0].put('/wallet/payout-account', { holder: '=1+1;"x"', account: '0012345678' });
   const [{ id }] = await Promise.all(

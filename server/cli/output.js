@@ -27,6 +27,9 @@ export function grid(rows) {
   return table.toString().replace(/ +$/gm, '');
 }
 
+export const moneyText = (amountMinor, { minorDigits, currency }) =>
+  `${formatDecimal(amountMinor, minorDigits)} ${currency}`;
+
 // One value on one line, in the units that people use.
 function describe(name, value, city) {
   if (value == null) return '-';
@@ -36,7 +39,7 @@ function describe(name, value, city) {
     const parts = Object.entries(value).map(([key, part]) => `${flagOf(key)} ${describe(key, part, city)}`);
     return parts.length ? `(${parts.join(', ')})` : '-';
   }
-  if (name.endsWith('Minor')) return `${formatDecimal(value, city.minorDigits)} ${city.currency}`;
+  if (name.endsWith('Minor')) return moneyText(value, city);
   if (name.endsWith('Milli')) return `${value / 1000} ${city.currency}`;
   if (name.endsWith('BasisPoints')) return `${value / 100}%`;
   return harmless(String(value).replace(INSTANT, '$1 $2'));

@@ -22,7 +22,9 @@ export async function startLive(options) {
   const ctx = await openLive(config);
   const hints = [
     `Database: ${placeOf(config)} (${ctx.city.currency}, ${ctx.city.timeZone})`,
-    !ctx.gateway && 'No GATEWAY_MODULE: checkout is off, and payouts wait for you in "greenstoop payouts".',
+    !ctx.gateway &&
+      'No GATEWAY_MODULE: payouts wait for you in "greenstoop payouts", and nobody can pay by card. ' +
+        'Residents pay by transfer once you run "greenstoop settings set --transfer-instructions TEXT".',
     !(await activeOperators(ctx)).length &&
       'No operator yet: run "greenstoop operators add CONTACT --name NAME".',
   ];

@@ -93,7 +93,8 @@ export const fieldOf = (name, schema) => ({ name, ...schema.anyOf?.[0], ...schem
 
 export function placeholderOf(field) {
   if (field.name.endsWith('PhotoId')) return 'file';
-  if (field.type === 'array') return `${field.items.properties ? 'name=value' : 'value'}...`;
+  if (field.type === 'array')
+    return `${field.items.properties ? 'name=value' : placeholderOf(fieldOf(field.name, field.items))}...`;
   return field.enum?.join('|') ?? KINDS.find((kind) => kind.fits(field))?.placeholder ?? 'text';
 }
 
@@ -127,5 +128,10 @@ export function readTyped(typed, field, ctx, flag) {
     throw new StartupError(`--${flag}: "${text}" ${cause}.`);
   };
   if (field.type !== 'array') return readOne(typed, field, ctx, refuse);
-  return typed.map((item) => readOne(item, fieldOf(field.name, field.items), ctx, refuse));
+  if (/^(none)?$/i.test(typed.join('').trim())) return [];
+  // A pair's value may hold a decimal comma. Elsewhere a comma parts the items.
+  const items = field.items.properties
+    ? typed
+    : typed.flatMap((item) => item.split(/[\s,;]+/).filter(Boolean));
+  return items.map((item) => readOne(item, fieldOf(field.name, field.items), ctx, refuse));
 }

@@ -11,6 +11,10 @@ export const account = {
   // Promised to a user and not yet paid out or refunded.
   payouts: 'payouts',
   refunds: 'refunds',
+  // Transfers that came late or with the wrong amount, until the operator decides.
+  unmatched: 'unmatched_transfers',
+  // Stands in for the earnings that a restore lost, where the bank shows that they were paid out.
+  lostRecords: 'lost_records',
   // The world beyond the gateway: charges come from it, payouts and refunds go to it.
   outside: 'outside',
 };

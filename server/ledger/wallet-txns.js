@@ -1,5 +1,6 @@
 // Wallet transactions are the user's view of the ledger. Points and amounts are signed as the user sees them:
 // positive comes to them, negative leaves them.
+import { publishChange } from '../changes/publish.js';
 import { newId } from '../db/ids.js';
 import { compileInsert } from '../db/rows.js';
 
@@ -31,15 +32,23 @@ export async function recordTxns(ctx, txns) {
     isCorrection: Number(isCorrection),
   }));
   await insertTxns(ctx, rows);
+  await publishChange(
+    ctx,
+    rows.map(({ userId }) => userId),
+    'wallet',
+  );
   return rows;
 }
 
 // Gives the row, or undefined if it was no longer pending.
-export const settleTxn = ({ db }, id, status) =>
-  db
+export async function settleTxn(ctx, id, status) {
+  const txn = await ctx.db
     .updateTable('walletTxns')
     .set({ status })
     .where('id', '=', id)
     .where('status', '=', 'pending')
     .returningAll()
     .executeTakeFirst();
+  if (txn) await publishChange(ctx, [txn.userId], 'wallet');
+  return txn;
+}

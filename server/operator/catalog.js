@@ -1,6 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { logAction } from '../cases/action-log.js';
+import { publishChange } from '../changes/publish.js';
 import { offeredCodes, presentMaterial, readCategories, readMaterials } from '../city/catalog.js';
 import { changeSettings, readSettings, requireConsistent } from '../city/settings.js';
+import { runHooks } from '../hooks.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
 
 const MAX_CATEGORIES = 50;
@@ -24,11 +27,12 @@ const findByCode = (rows, code) => orNotFound(rows.find((row) => row.code === co
 const updateByCode = ({ db }, table, code, changes) =>
   db.updateTable(table).set(changes).where('code', '=', code).returningAll().executeTakeFirst();
 
-// Logs each figure that differs, and gives `after`.
+// Logs each figure that differs, tells the open apps, and gives `after`.
 async function logChange(ctx, operator, { before, after, ...entry }) {
-  const changed = Object.keys(after).filter((name) => after[name] !== before[name]);
+  const changed = Object.keys(after).filter((name) => !isDeepStrictEqual(after[name], before[name]));
   const valuesIn = (record) => Object.fromEntries(changed.map((name) => [name, record[name]]));
   await logAction(ctx, operator, { ...entry, details: { from: valuesIn(before), to: valuesIn(after) } });
+  await publishChange(ctx, 'everyone', 'config');
   return after;
 }
 
@@ -37,6 +41,7 @@ export async function editSettings(ctx, operator, { note, ...changes }) {
   const before = await readSettings(ctx);
   const after = await changeSettings(ctx, changes);
   requireConsistent(after, await readMaterials(ctx));
+  await runHooks(ctx, 'settingsChanged', { before, after });
   return logChange(ctx, operator, { action: 'settings.changed', refId: 'settings', note, before, after });
 }
 

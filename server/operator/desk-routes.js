@@ -2,27 +2,12 @@ import { z } from 'zod';
 import { limits } from '#core/limits.js';
 import { userAnswer } from '../accounts/answers.js';
 import { instant, pageOf } from '../http/answers.js';
-import { id, optionalText, paging, text } from '../http/fields.js';
+import { id, paging, text } from '../http/fields.js';
 import { auditLedger } from '../ledger/audit.js';
 import { listActions, listUsers, showAccount } from './look-ups.js';
-import { listPayouts, markFailed, markPaid } from './payouts.js';
 import { listWaiting } from './waiting.js';
 
 const maybeText = z.string().nullable();
-
-const payoutAnswer = z.object({
-  id: z.string(),
-  kind: z.enum(['payout', 'refund']),
-  status: z.enum(['waiting', 'on_hold', 'paid', 'failed']),
-  amountMinor: z.int(),
-  currency: z.string(),
-  userId: z.string(),
-  name: maybeText,
-  holder: maybeText,
-  account: maybeText,
-  chargeRef: maybeText,
-  createdAt: instant,
-});
 
 export const deskRoutes = [
   {
@@ -67,33 +52,6 @@ export const deskRoutes = [
     summary: 'An account with its vetting, balances and unfinished work',
     answer: userAnswer.extend({ isFrozen: z.boolean(), outstanding: z.record(z.string(), z.int()) }),
     handle: (ctx, { params }) => showAccount(ctx, params.userId),
-  },
-  {
-    method: 'GET',
-    url: '/admin/payouts',
-    summary: 'Payouts and refunds to make by hand, oldest first; those on hold must not be paid',
-    query: paging,
-    answer: pageOf(payoutAnswer),
-    handle: (ctx, { query }) => listPayouts(ctx, query),
-  },
-  {
-    method: 'POST',
-    url: '/admin/payouts/:id/paid',
-    summary: 'Record that you have sent the money',
-    body: z.object({
-      reference: optionalText(limits.name).describe("Your bank's reference"),
-      note: optionalText(limits.reason),
-    }),
-    answer: payoutAnswer,
-    handle: (ctx, { user, params, body }) => markPaid(ctx, user, params.id, body),
-  },
-  {
-    method: 'POST',
-    url: '/admin/payouts/:id/failed',
-    summary: 'Record that the money could not be sent: a payout returns to the wallet, a refund opens a case',
-    body: z.object({ reason: text(limits.reason) }),
-    answer: payoutAnswer,
-    handle: (ctx, { user, params, body }) => markFailed(ctx, user, params.id, body),
   },
   {
     method: 'GET',

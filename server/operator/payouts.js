@@ -1,7 +1,7 @@
 // Without a gateway, money leaves by the operator's hand. Those transfers have the status "manual".
 import { sql } from 'kysely';
 import { logAction } from '../cases/action-log.js';
-import { freezesOf } from '../cases/cases.js';
+import { cityFreezes, freezesOf } from '../cases/cases.js';
 import { presentPage, readPage } from '../db/page.js';
 import { settleTransfer } from '../gateways/transfers.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
@@ -14,28 +14,46 @@ const refuse = defineRefusals({
   ],
   payout_on_hold: [
     422,
-    "This payout is on hold. Settle the user's open case first.",
-    'هذه الدفعة معلّقة. سوِّ حالة المستخدم المفتوحة أولًا.',
+    'This payout is on hold. Settle the case that holds it first.',
+    'هذه الدفعة معلّقة. سوِّ الحالة التي تعلّقها أولًا.',
   ],
 });
 
-const STATUS_NAMES = { manual: 'waiting', succeeded: 'paid', failed: 'failed' };
+const SETTLED_NAMES = { succeeded: 'paid', failed: 'failed' };
+
+// The city's freeze holds everything. A user's holds their payouts that have not gone to the bank in a batch.
+export const isHeld = (ctx, eb) =>
+  eb.or([
+    eb.exists(cityFreezes(ctx)),
+    eb.and([
+      eb('transfers.kind', '=', 'payout'),
+      eb('transfers.batchId', 'is', null),
+      eb.exists(freezesOf(ctx, eb.ref('transfers.userId'))),
+    ]),
+  ]);
 
 const outgoing = (ctx) =>
   ctx.db
     .selectFrom('transfers')
     .innerJoin('users', 'users.id', 'transfers.userId')
     .selectAll('transfers')
-    .select((eb) => ['users.name', eb.exists(freezesOf(ctx, eb.ref('transfers.userId'))).as('isFrozen')])
+    .select((eb) => ['users.name', isHeld(ctx, eb).as('isHeld')])
     .where('kind', '<>', 'charge');
 
-function presentPayout(ctx, { id, kind, status, isFrozen, amountMinor, userId, name, details, createdAt }) {
-  const { holder = null, account = null, chargeRef = null } = JSON.parse(details);
-  const isOnHold = status === 'manual' && kind === 'payout' && isFrozen;
+function statusOf({ status, isHeld, batchId }) {
+  if (status !== 'manual') return SETTLED_NAMES[status];
+  if (isHeld) return 'on_hold';
+  return batchId ? 'exported' : 'waiting';
+}
+
+function presentPayout(ctx, row) {
+  const { id, kind, batchId, amountMinor, userId, name } = row;
+  const { holder = null, account = null, chargeRef = null } = JSON.parse(row.details);
   return {
     id,
     kind,
-    status: isOnHold ? 'on_hold' : STATUS_NAMES[status],
+    status: statusOf(row),
+    batchId,
     amountMinor,
     currency: ctx.city.currency,
     userId,
@@ -43,15 +61,20 @@ function presentPayout(ctx, { id, kind, status, isFrozen, amountMinor, userId, n
     holder,
     account,
     chargeRef,
-    createdAt: ctx.iso(createdAt),
+    createdAt: ctx.iso(row.createdAt),
   };
 }
 
-export async function listPayouts(ctx, paging) {
-  const waiting = outgoing(ctx).where('transfers.status', '=', sql.lit('manual'));
+async function oldestFirst(ctx, payouts, paging) {
   const order = { by: 'transfers.createdAt', id: 'transfers.id', direction: 'asc' };
-  return presentPage(await readPage(waiting, paging, order), (row) => presentPayout(ctx, row));
+  return presentPage(await readPage(payouts, paging, order), (row) => presentPayout(ctx, row));
 }
+
+export const listPayouts = (ctx, paging) =>
+  oldestFirst(ctx, outgoing(ctx).where('transfers.status', '=', sql.lit('manual')), paging);
+
+export const listBatchPayouts = (ctx, batch, paging) =>
+  oldestFirst(ctx, outgoing(ctx).where('batchId', '=', batch.id), paging);
 
 async function findWaiting(ctx, id) {
   const row = orNotFound(await outgoing(ctx).where('transfers.id', '=', id).executeTakeFirst());
@@ -59,21 +82,28 @@ async function findWaiting(ctx, id) {
   return presentPayout(ctx, row);
 }
 
-async function settle(ctx, operator, payout, { answer, note }) {
-  if (!(await settleTransfer(ctx, payout.id, answer))) throw refuse.payout_not_waiting();
-  const status = STATUS_NAMES[answer.status];
-  const details = { amountMinor: payout.amountMinor, reference: answer.ref };
-  await logAction(ctx, operator, { action: `${payout.kind}.${status}`, refId: payout.id, note, details });
-  return { ...payout, status };
+// False if someone else has settled it meanwhile.
+export async function settleByHand(ctx, operator, id, { answer, note }) {
+  const transfer = await settleTransfer(ctx, id, answer);
+  if (!transfer) return false;
+  const action = `${transfer.kind}.${SETTLED_NAMES[answer.status]}`;
+  const details = { amountMinor: transfer.amountMinor, reference: answer.ref };
+  await logAction(ctx, operator, { action, refId: id, note, details });
+  return true;
+}
+
+async function mark(ctx, operator, payout, outcome) {
+  if (!(await settleByHand(ctx, operator, payout.id, outcome))) throw refuse.payout_not_waiting();
+  return { ...payout, status: SETTLED_NAMES[outcome.answer.status] };
 }
 
 export async function markPaid(ctx, operator, id, { reference, note }) {
   const payout = await findWaiting(ctx, id);
-  if (payout.status === 'on_hold') throw refuse.payout_on_hold();
-  return settle(ctx, operator, payout, { answer: { status: 'succeeded', ref: reference }, note });
+  if (payout.status === 'on_hold' && !payout.batchId) throw refuse.payout_on_hold();
+  return mark(ctx, operator, payout, { answer: { status: 'succeeded', ref: reference }, note });
 }
 
 export async function markFailed(ctx, operator, id, { reason }) {
   const payout = await findWaiting(ctx, id);
-  return settle(ctx, operator, payout, { answer: { status: 'failed', reason }, note: reason });
+  return mark(ctx, operator, payout, { answer: { status: 'failed', reason }, note: reason });
 }

@@ -3,6 +3,8 @@ import { listApplications } from '../accounts/vetting.js';
 import { listOpenCases } from '../cases/settle.js';
 import { listPayouts } from './payouts.js';
 
+const PAYOUT_PREFIXES = { waiting: '', on_hold: 'On hold: ', exported: 'Exported, to be marked: ' };
+
 const QUEUES = {
   application: {
     list: listApplications,
@@ -21,7 +23,7 @@ const QUEUES = {
     describe: ({ id, createdAt, amountMinor, currency, name, status }, { minorDigits }) => ({
       id,
       since: createdAt,
-      summary: `${status === 'on_hold' ? 'On hold: ' : ''}${formatDecimal(amountMinor, minorDigits)} ${currency} to ${name}`,
+      summary: `${PAYOUT_PREFIXES[status]}${formatDecimal(amountMinor, minorDigits)} ${currency} to ${name}`,
     }),
   },
 };

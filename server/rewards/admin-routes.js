@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { limits } from '#core/limits.js';
+import { logAction } from '../cases/action-log.js';
 import { loggedWrite } from '../cases/logged-write.js';
 import { pageOf } from '../http/answers.js';
 import { amountMinor, id, paging, text } from '../http/fields.js';
 import { because } from '../input.js';
 import { charityBooksAnswer, offerAnswer, voucherAnswer } from './answers.js';
 import { changeCharity, createCharity, listCharityBooks, recordCharityPayment } from './charities.js';
-import { changeOffer, createOffer, listAllOffers, listVouchers } from './offers.js';
+import { addOfferCodes, changeOffer, createOffer, listAllOffers, listVouchers } from './offers.js';
+import { MOST_CODES_AT_ONCE, PARTNER_CODE } from './partner-codes.js';
 
 const MAX_COUNT = 1_000_000_000;
 
@@ -56,6 +58,23 @@ export const rewardAdminRoutes = [
     answer: offerAnswer,
     change: (ctx, { id, input }) => changeOffer(ctx, id, input),
   }),
+  {
+    method: 'POST',
+    url: '/admin/offers/:id/codes',
+    summary: "Give an offer the partner's own codes, which become its stock; those that it has are skipped",
+    access: ['admin'],
+    body: z.object({ codes: z.array(z.string().trim().regex(PARTNER_CODE)).min(1).max(MOST_CODES_AT_ONCE) }),
+    answer: offerAnswer.extend({ added: z.int(), known: z.int() }),
+    async handle(ctx, { user, params, body }) {
+      const offer = await addOfferCodes(ctx, params.id, body.codes);
+      await logAction(ctx, user, {
+        action: 'offer.codes_added',
+        refId: offer.id,
+        details: { added: offer.added },
+      });
+      return offer;
+    },
+  },
   {
     method: 'GET',
     url: '/admin/offers/:id/vouchers',

@@ -6,6 +6,7 @@ const terms = { id: z.string(), partnerName: z.string(), title: z.string(), poin
 export const offerAnswer = z.object({
   ...terms,
   stock: z.int(),
+  hasOwnCodes: z.boolean().describe("Its vouchers carry the partner's own codes"),
   expiresAt: z.iso.date().describe('The last day on which it can be redeemed'),
 });
 
@@ -15,6 +16,7 @@ export const voucherAnswer = z.object({
   userId: z.string(),
   code: z.string(),
   redeemedAt: instant,
+  expiresAt: z.iso.date().describe('The last day on which it can be used'),
 });
 
 export const charityAnswer = z.object({

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
+import { DAY } from '#core/durations.js';
 import { pointsToMinor } from '#core/money.js';
 import { donationProblem } from '#core/rewards.js';
+import { publishChange } from '../changes/publish.js';
+import { readSettings } from '../city/settings.js';
 import { newId } from '../db/ids.js';
 import { presentPage, readPage } from '../db/page.js';
 import { insertRow, lockRow, updateRow } from '../db/rows.js';
@@ -8,8 +11,9 @@ import { account } from '../ledger/accounts.js';
 import { compareWithLedger } from '../ledger/audit.js';
 import { moveCash, movePoints, postToLedger } from '../ledger/ledger.js';
 import { recordTxns } from '../ledger/wallet-txns.js';
+import { defineAllowance } from '../limits/allowance.js';
 import { attachPhoto, deletePhoto, photoUrl } from '../photos/photos.js';
-import { defineRefusals } from '../refusals.js';
+import { defineRefusals, orNotFound } from '../refusals.js';
 import { presentTxn } from '../wallet/statement.js';
 import { walletToSpendFrom } from './spending.js';
 
@@ -24,6 +28,14 @@ const refuse = defineRefusals({
     ({ owedMinor }) => `This charity is owed only ${owedMinor} minor units.`,
     ({ owedMinor }) => `المستحق لهذه الجمعية ${owedMinor} وحدة صغرى فقط.`,
   ],
+});
+
+const donationsADay = defineAllowance({
+  code: 'too_many_donations',
+  max: async (ctx) => (await readSettings(ctx)).maxDonationsPerDay,
+  per: DAY,
+  en: (max) => `You can donate ${max} times a day.`,
+  ar: (max) => `الحد اليومي لمرات التبرع ${max}.`,
 });
 
 const presentCharity = ({ id, name, description, logoPhotoId }) => ({
@@ -47,6 +59,9 @@ const OLDEST_FIRST = { direction: 'asc' };
 export const listCharities = async (ctx, paging) =>
   presentPage(await readPage(charities(ctx).where('isListed', '=', 1), paging, OLDEST_FIRST), presentCharity);
 
+export const showCharity = async (ctx, id) =>
+  presentCharity(orNotFound(await charities(ctx).where('id', '=', id).executeTakeFirst()));
+
 export const listCharityBooks = async (ctx, paging) =>
   presentPage(await readPage(charities(ctx), paging, OLDEST_FIRST), presentBooks);
 
@@ -54,6 +69,7 @@ export async function donate(ctx, user, charityId, { points }) {
   const charity = await lockRow(ctx, 'charities', charityId);
   if (!charity.isListed) throw refuse.charity_unlisted();
   await walletToSpendFrom(ctx, user, (balance) => donationProblem(points, balance));
+  await donationsADay.spend(ctx, user.id);
 
   // Converting the running total loses no points to rounding where 100 of them are one minor unit.
   const donatedPoints = charity.donatedPoints + points;
@@ -78,6 +94,7 @@ export async function changeCharity(ctx, operator, id, { logoPhotoId, isListed, 
       logoPhotoId && (await attachPhoto(ctx, operator, logoPhotoId, { purpose: 'charity', refId: id }));
     await deletePhoto(ctx, charity.logoPhotoId);
   }
+  await publishChange(ctx, { role: 'resident' }, 'rewards');
   return presentBooks(await updateRow(ctx, 'charities', id, changes));
 }
 

@@ -5,8 +5,8 @@ import { txnAnswer } from '../wallet/answers.js';
 import { finishPayout } from '../wallet/payouts.js';
 import { rewardAdminRoutes } from './admin-routes.js';
 import { charityAnswer, offerAnswer, voucherAnswer } from './answers.js';
-import { auditCharities, donate, listCharities } from './charities.js';
-import { listOffers, listVouchers, redeemOffer } from './offers.js';
+import { auditCharities, donate, listCharities, showCharity } from './charities.js';
+import { listOffers, listVouchers, redeemOffer, showVoucher } from './offers.js';
 import { redeemCash } from './spending.js';
 
 const points = z.int().min(1);
@@ -51,12 +51,28 @@ const routes = [
   },
   {
     method: 'GET',
+    url: '/rewards/vouchers/:id',
+    summary: 'One of your vouchers',
+    access: ['resident'],
+    answer: voucherAnswer,
+    handle: (ctx, { user, params }) => showVoucher(ctx, user, params.id),
+  },
+  {
+    method: 'GET',
     url: '/rewards/charities',
     summary: 'Charities that take donations',
     access: ['resident'],
     query: paging,
     answer: pageOf(charityAnswer),
     handle: (ctx, { query }) => listCharities(ctx, query),
+  },
+  {
+    method: 'GET',
+    url: '/rewards/charities/:id',
+    summary: 'A charity, also one that no longer takes donations',
+    access: ['resident'],
+    answer: charityAnswer,
+    handle: (ctx, { params }) => showCharity(ctx, params.id),
   },
   {
     method: 'POST',

@@ -3,8 +3,7 @@ import { MIN_CASH_POINTS, MIN_DONATION_POINTS, cashProblem } from '#core/rewards
 import { requireNotFrozen } from '../cases/cases.js';
 import { balanceRefusals, lockWallet } from '../ledger/ledger.js';
 import { defineRefusals } from '../refusals.js';
-import { payoutDetails } from '../wallet/payout-account.js';
-import { startPayout } from '../wallet/payouts.js';
+import { requestPayout } from '../wallet/payouts.js';
 
 const refuse = {
   ...balanceRefusals,
@@ -43,5 +42,5 @@ export async function redeemCash(ctx, user, { points }) {
   const wallet = await walletToSpendFrom(ctx, user, (balance) => cashProblem(points, balance));
   const amountMinor = pointsToMinor(points, ctx.city.minorDigits);
   const txn = { type: 'points_redeemed_cash', userId: user.id, points: -points, amountMinor };
-  return startPayout(ctx, txn, payoutDetails(wallet));
+  return requestPayout(ctx, txn, wallet);
 }

@@ -3,10 +3,11 @@ import { MEMBERS } from '../http/access.js';
 import { pageOf } from '../http/answers.js';
 import { amountMinor, paging } from '../http/fields.js';
 import { TXN_TYPES } from '../ledger/wallet-txns.js';
-import { txnAnswer, walletAnswer } from './answers.js';
+import { statementRowAnswer, txnAnswer, walletAnswer } from './answers.js';
 import { leavingHooks } from './leaving.js';
 import { payoutAccountInput, setPayoutAccount } from './payout-account.js';
 import { auditPayouts, finishPayout, payoutPurposes, withdraw } from './payouts.js';
+import { holdSharingPair, sharedAccountCases } from './shared-accounts.js';
 import { listTxns, showWallet } from './statement.js';
 
 const routes = [
@@ -26,7 +27,7 @@ const routes = [
     access: MEMBERS,
     allowsPending: true,
     query: paging.extend({ type: z.enum(TXN_TYPES).optional() }),
-    answer: pageOf(txnAnswer),
+    answer: pageOf(statementRowAnswer),
     handle: (ctx, { user, query }) => listTxns(ctx, user, query),
   },
   {
@@ -54,4 +55,9 @@ const routes = [
   },
 ];
 
-export default { routes, transferPurposes: payoutPurposes, hooks: { ...leavingHooks, audit: auditPayouts } };
+export default {
+  routes,
+  caseKinds: sharedAccountCases,
+  transferPurposes: payoutPurposes,
+  hooks: { ...leavingHooks, collected: holdSharingPair, audit: auditPayouts },
+};

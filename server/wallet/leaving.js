@@ -1,13 +1,20 @@
 // What becomes of a wallet whose owner has asked for deletion.
 import { formatDecimal } from '#core/typed-numbers.js';
 import { lockWallet } from '../ledger/ledger.js';
-import { payoutDetails, setPayoutAccount } from './payout-account.js';
+import { erasePayoutAccount, payoutDetails } from './payout-account.js';
 import { startPayout, withdrawalOf } from './payouts.js';
 import { findWallet, listTxns } from './statement.js';
 
 async function outstanding(ctx, user) {
   const { pointsBalance, cashBalanceMinor } = await findWallet(ctx, user.id);
-  return { pointsBalance, cashBalanceMinor };
+  const { pending } = await ctx.db
+    .selectFrom('transfers')
+    .select((eb) => eb.fn.sum('amountMinor').as('pending'))
+    .where('userId', '=', user.id)
+    .where('kind', '=', 'payout')
+    .where('settledAt', 'is', null)
+    .executeTakeFirst();
+  return { pointsBalance, cashBalanceMinor, pendingPayoutMinor: pending ?? 0 };
 }
 
 async function lastIfFailed(ctx, user, type) {
@@ -49,6 +56,4 @@ async function payOutBalance(ctx, user) {
   }
 }
 
-const eraseAccount = (ctx, user) => setPayoutAccount(ctx, user, { holder: null, account: null });
-
-export const leavingHooks = { outstanding, erasureBlockers, payOutBalance, eraseAccount };
+export const leavingHooks = { outstanding, erasureBlockers, payOutBalance, eraseAccount: erasePayoutAccount };

@@ -1,12 +1,15 @@
 // A payout's wallet transaction and its transfer share one id. What it costs the user is taken at once and
 // held in the payouts account until the transfer settles.
 import { sql } from 'kysely';
+import { DAY } from '#core/durations.js';
+import { readSettings } from '../city/settings.js';
 import { newId } from '../db/ids.js';
 import { askedTransfer, openTransfer } from '../gateways/transfers.js';
 import { account } from '../ledger/accounts.js';
 import { compareWithLedger } from '../ledger/audit.js';
 import { moveCash, movePoints, postToLedger } from '../ledger/ledger.js';
 import { recordTxns, settleTxn } from '../ledger/wallet-txns.js';
+import { defineAllowance } from '../limits/allowance.js';
 import { notify } from '../notices/notify.js';
 import { payoutDetails } from './payout-account.js';
 import { findWallet, presentTxn } from './statement.js';
@@ -45,8 +48,24 @@ export const withdrawalOf = (user, amountMinor) => ({
   amountMinor: -amountMinor,
 });
 
+// Banks charge for each payout, and without a gateway each is a row of the operator's work.
+const payoutsADay = defineAllowance({
+  code: 'too_many_payouts',
+  max: async (ctx) => (await readSettings(ctx)).maxPayoutsPerDay,
+  per: DAY,
+  en: (max) => `You can ask for ${max} payouts a day.`,
+  ar: (max) => `الحد اليومي لطلبات الصرف ${max}.`,
+});
+
+// A payout that the user asks for, to the account in their wallet.
+export async function requestPayout(ctx, txn, wallet) {
+  const details = payoutDetails(wallet);
+  await payoutsADay.spend(ctx, txn.userId);
+  return startPayout(ctx, txn, details);
+}
+
 export const withdraw = async (ctx, user, { amountMinor }) =>
-  startPayout(ctx, withdrawalOf(user, amountMinor), payoutDetails(await findWallet(ctx, user.id)));
+  requestPayout(ctx, withdrawalOf(user, amountMinor), await findWallet(ctx, user.id));
 
 // A route's `finish`: the transaction as it stands once the gateway has been asked.
 export async function finishPayout(ctx, call, id) {

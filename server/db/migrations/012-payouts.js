@@ -1,7 +1,11 @@
 import { hash } from 'node:crypto';
+import { sql } from 'kysely';
 import { accountStem } from '#core/payout-accounts.js';
 import { newId } from '../ids.js';
 import { compileInsert } from '../rows.js';
+
+// The demo's sample resident and collector were both given this account, which no bank holds.
+const SAMPLE_IBAN = 'GB82WEST12345698765432';
 
 const insertUses = compileInsert('payoutAccountUses');
 
@@ -21,6 +25,7 @@ async function addBatches({ table, index, addColumns }) {
 
 // Every payout account that a user has named, as a hash. The ids are in the order of naming.
 async function addAccountUses({ table, index, db, dialect }) {
+  await table('payoutAccounts', { accountKey: 'id primary key' });
   await table('payoutAccountUses', {
     id: 'id primary key',
     userId: 'id not null references users',
@@ -41,6 +46,7 @@ async function addAccountUses({ table, index, db, dialect }) {
     id: newId(),
     userId,
     accountKey: hash('sha256', accountStem(payoutAccount), 'base64url'),
+    isPairCleared: Number(payoutAccount === SAMPLE_IBAN),
   }));
   await insertUses({ db, dialect }, uses);
 }
@@ -62,8 +68,20 @@ async function addPartnerCodes({ table, index, addColumns, db }) {
     .execute();
 }
 
+// For the operator's report, and for a receipt's number, which is the last six characters of an id.
+async function addLookUps({ index, db }) {
+  const isCompleted = `"status" = 'completed'`;
+  await index('ledgerEntries', ['createdAt']);
+  await index('pickups', ['collectedAt', 'id'], { where: isCompleted, name: 'collections' });
+  await sql`create index "pickupReceipts" on pickups (substr(id, 31)) where ${sql.raw(isCompleted)}`.execute(
+    db,
+  );
+  await sql`create index "bookingReceipts" on bookings (substr(id, 31))`.execute(db);
+}
+
 export async function up(schema) {
   await addBatches(schema);
   await addAccountUses(schema);
   await addPartnerCodes(schema);
+  await addLookUps(schema);
 }
