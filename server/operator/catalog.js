@@ -76,6 +76,7 @@ export async function addCategory(ctx, operator, { note, ...category }) {
     .values({ ...category, position: others.length })
     .execute();
   await logAction(ctx, operator, { action: 'category.added', refId: category.code, note, details: category });
+  await publishChange(ctx, 'everyone', 'config');
   return presentCategory({ ...category, retiredAt: null });
 }
 
