@@ -5,6 +5,14 @@ class Slot {
     this.name = name;
   }
 
+  // The drivers would send NULL, which quietly matches nothing.
+  valueIn(values) {
+    const value = values?.[this.name];
+    if (value === undefined)
+      throw new TypeError(`The query needs a value for ${this.name}. Give null for none.`);
+    return value;
+  }
+
   [Symbol.toPrimitive]() {
     throw new TypeError(`${this.name} is only a placeholder here. Work it out before the call.`);
   }
@@ -30,7 +38,7 @@ export function compileOnce(build) {
 
   return async (ctx, values, ...variant) => {
     const { query, queryId, sql, parameters } = compiledFor(ctx, variant);
-    const filled = parameters.map((given) => (given instanceof Slot ? values[given.name] : given));
+    const filled = parameters.map((given) => (given instanceof Slot ? given.valueIn(values) : given));
     return (await ctx.db.executeQuery({ query, queryId, sql, parameters: filled })).rows;
   };
 }

@@ -23,8 +23,9 @@ export function compileInsert(table, finish = (insert) => insert) {
     const returned = [];
     for (let first = 0; first < rows.length; first += MOST_ROWS_COMPILED) {
       const [part, columns] = [rows.slice(first, first + MOST_ROWS_COMPILED), Object.keys(rows[0])];
-      const values = [];
-      for (const row of part) for (const column of columns) values.push(row[column]);
+      const values = part.flatMap((row) => columns.map((column) => row[column]));
+      const missing = columns[values.indexOf(undefined) % columns.length];
+      if (missing) throw new TypeError(`The row needs a value for ${table}.${missing}. Give null for none.`);
       returned.push(...(await run(ctx, values, part.length, columns)));
     }
     return returned;
