@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { parseInput } from '../input.js';
 import { admit } from './access.js';
-import { refusalAnswer } from './answers.js';
+import { EMPTY, passAnswers, refusalAnswer } from './answers.js';
 import { languageOf } from './errors.js';
 import { id } from './fields.js';
 import { readUpload } from './upload.js';
 import { performWrite } from './write.js';
-
-const EMPTY = z.object({});
 
 // `?type=` is how a form says that it has no filter.
 const withoutBlanks = (query) =>
@@ -41,7 +39,8 @@ function schemaOf(route) {
 
 export const isSignedInWrite = ({ method, access }) => method !== 'GET' && access !== 'anyone';
 
-export function mountRoute(api, ctx, route) {
+export function mountRoute(api, ctx, declared) {
+  const route = passAnswers(declared, (answer, schema) => schema.parse(answer));
   api.route({
     method: route.method,
     url: route.url,
@@ -59,7 +58,7 @@ export function mountRoute(api, ctx, route) {
       if (isSignedInWrite(route)) return performWrite(ctx, route, call, request.headers['idempotency-key']);
 
       const answer = await route.handle(ctx, call);
-      return route.sendsFile ? reply.headers(answer.headers).send(answer.content) : (answer ?? {});
+      return route.sendsFile ? reply.headers(answer.headers).send(answer.content) : answer;
     },
   });
 }

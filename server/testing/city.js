@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { onTestFinished } from 'vitest';
-import { z } from 'zod';
 import { changeSettings } from '../city/settings.js';
 import { readConfig } from '../config.js';
 import { transact } from '../db/transact.js';
 import { openDemo } from '../demo/open.js';
 import { DEMO_TAX_BASIS_POINTS } from '../demo/seed/index.js';
+import { passAnswers } from '../http/answers.js';
 import { buildApp } from '../http/app.js';
 import { auditLedger } from '../ledger/audit.js';
 import { createOperator } from '../operator/operators.js';
@@ -16,21 +16,22 @@ import { peopleOf } from './people.js';
 // A Monday, 10:00 in the default zone of New York.
 const START = '2027-03-01T15:00:00Z';
 
-// Parsing drops unknown fields, so one that is not documented shows as a difference.
-function holdAnswersToTheirSchemas(app) {
-  app.addHook('preSerialization', async (request, reply, answer) => {
-    const { route } = request.routeOptions.config;
-    if (route && reply.statusCode < 300) {
-      const sent = JSON.parse(JSON.stringify(answer));
-      assert.deepEqual(sent, (route.answer ?? z.object({})).parse(sent));
-    }
-    return answer;
-  });
+// The server drops a field that no schema declares. In a test that is a mistake, so it fails.
+function requireDeclared(answer, schema) {
+  const sent = JSON.parse(JSON.stringify(answer));
+  assert.deepEqual(sent, schema.parse(sent));
+  return answer;
 }
 
 // A demo-mode city for one test, with an operator and nobody else, whose clock moves only when told to.
 // When the test ends, its audit must be clean and its log free of errors.
-export async function testCity({ now = START, env, isSeeded = false, expectsProblems = false } = {}) {
+export async function testCity({
+  now = START,
+  env,
+  routes = [],
+  isSeeded = false,
+  expectsProblems = false,
+} = {}) {
   const database = await scratchDatabase();
   const config = readConfig({ LOG_LEVEL: 'silent', ...database.env, ...env }, { isDemo: true });
   const ctx = await openDemo(config, { timeSource: { now: () => Date.parse(now) }, isSeeded });
@@ -50,8 +51,11 @@ export async function testCity({ now = START, env, isSeeded = false, expectsProb
     child: () => ctx.log,
   };
 
+  ctx.features.routes = [
+    ...ctx.features.routes.map((route) => passAnswers(route, requireDeclared)),
+    ...routes,
+  ];
   const app = buildApp(ctx);
-  holdAnswersToTheirSchemas(app);
 
   onTestFinished(async () => {
     const { problems } = await auditLedger(ctx);
