@@ -3,11 +3,11 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import helmet from 'helmet';
-import { limitByAddress } from '../live/address-limit.js';
 import { commonRefusals } from '../refusals.js';
 import { answerError } from './errors.js';
 import { mountRoute, validatorCompiler } from './mount.js';
 import { swaggerOptions } from './openapi.js';
+import { limitByAddress } from './rate-limit.js';
 import { uploadLimits } from './upload.js';
 import { isScreenRequest, serveWebApp } from './web-app.js';
 
@@ -62,6 +62,7 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
   });
   app.decorateRequest('user', null);
   app.setValidatorCompiler(validatorCompiler);
+  // mountRoute has already put each answer through its schema.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) =>

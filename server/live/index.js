@@ -1,3 +1,3 @@
 import { expiry } from '../deadlines/deadlines.js';
 
-export default { deadlines: [expiry('signInCodes'), expiry('signInSends')] };
+export default { deadlines: [expiry('signInCodes')] };

@@ -1,14 +1,19 @@
 import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import { MINUTE } from '#core/durations.js';
+import { MINUTE, SECOND } from '#core/durations.js';
 import { CODE_LENGTH } from '#core/typed-numbers.js';
+import { newId } from '../db/ids.js';
 import { transact } from '../db/transact.js';
+import { anonymous } from '../limits/allowance.js';
 import { defineRefusals } from '../refusals.js';
+import { within } from '../within.js';
 import { codeMessage } from './code-messages.js';
-import { anonymous, countSend } from './send-limits.js';
+import { countSend, uncountSend } from './send-limits.js';
 
 const LIFETIME_MINUTES = 10;
 const MAX_TRIES = 5;
+// The app gives up after 15 s.
+const LONGEST_WAIT = 10 * SECOND;
 
 const refuse = defineRefusals({
   email_not_served: [
@@ -23,8 +28,8 @@ const refuse = defineRefusals({
   ],
   country_not_served: [
     422,
-    'We cannot send codes to numbers in that country. Use a local number.',
-    'لا يمكننا إرسال الرموز إلى أرقام تلك الدولة. استخدم رقمًا محليًا.',
+    'We cannot send codes to that number. Use a local mobile number.',
+    'لا يمكننا إرسال الرموز إلى هذا الرقم. استخدم رقم جوال محليًا.',
   ],
   code_not_sent: [
     503,
@@ -36,54 +41,71 @@ const refuse = defineRefusals({
 // There are only a million codes, so a fast hash would hide none of them.
 const hashCode = async (code, salt) => (await promisify(scrypt)(code, salt, 32)).toString('base64url');
 
-async function issueCode(ctx, contact) {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const salt = randomBytes(16).toString('base64url');
-  const stored = {
-    salt,
-    codeHash: await hashCode(code, salt),
-    triesLeft: MAX_TRIES,
-    dueAt: ctx.clock.now() + LIFETIME_MINUTES * MINUTE,
-  };
-  await ctx.db
+// A code that proves a new contact works only for the user who asked, and signs nobody in.
+const contactHashOf = (contact, userId) => anonymous(userId ? `${userId} ${contact.value}` : contact.value);
+
+const usable = (contactHash, now) => (eb) =>
+  eb('contactHash', '=', contactHash).and('triesLeft', '>', 0).and('dueAt', '>', now);
+
+// It shares the tries that the contact's other codes have left.
+async function storeCode({ db, clock }, stored) {
+  const now = clock.now();
+  const triesLeft = db
+    .selectFrom('signInCodes')
+    .select(({ fn, lit }) => fn.coalesce(fn.min('triesLeft'), lit(MAX_TRIES)).as('triesLeft'))
+    .where(usable(stored.contactHash, now));
+  await db
     .insertInto('signInCodes')
-    .values({ id: anonymous(contact.value), ...stored })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(stored))
+    .values({ id: newId(), triesLeft, dueAt: now + LIFETIME_MINUTES * MINUTE, ...stored })
     .execute();
-  return code;
 }
 
 // The try is spent before the comparison, so guesses sent together get no more than five between them.
-async function redeem({ db, clock }, contact, code) {
-  const id = anonymous(contact.value);
-  const issued = await db
-    .updateTable('signInCodes')
-    .set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) }))
-    .where('id', '=', id)
-    .where('triesLeft', '>', 0)
-    .where('dueAt', '>', clock.now())
-    .returning('salt')
-    .executeTakeFirst();
-  if (!issued) return false;
-
-  const { numDeletedRows } = await db
-    .deleteFrom('signInCodes')
-    .where('id', '=', id)
-    .where('codeHash', '=', await hashCode(code, issued.salt))
-    .executeTakeFirst();
-  return numDeletedRows > 0;
+async function redeem(ctx, contact, code, userId) {
+  const contactHash = contactHashOf(contact, userId);
+  const issued = await transact(ctx, ({ db, clock }) =>
+    db
+      .updateTable('signInCodes')
+      .set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) }))
+      .where(usable(contactHash, clock.now()))
+      .returning(['id', 'salt', 'codeHash'])
+      .execute(),
+  );
+  for (const { id, salt, codeHash } of issued) {
+    if (codeHash !== (await hashCode(code, salt))) continue;
+    const ended = await transact(ctx, ({ db }) =>
+      db.deleteFrom('signInCodes').where('contactHash', '=', contactHash).returning('id').execute(),
+    );
+    return ended.some((row) => row.id === id);
+  }
+  return false;
 }
 
 // `couriers` has an { serves, deliver } for each kind of contact that the city can reach.
 export const randomCodes = (couriers) => ({
-  async send(ctx, contact, { ip, language }) {
+  async send(ctx, contact, { ip, language, userId }) {
     const courier = couriers[contact.kind];
     if (!courier) throw refuse[`${contact.kind}_not_served`]();
     if (!courier.serves(contact.value)) throw refuse.country_not_served();
+    await countSend(ctx, contact, ip);
 
-    await transact(ctx, (ctx) => countSend(ctx, contact, ip));
-    const message = codeMessage(language, await issueCode(ctx, contact), LIFETIME_MINUTES);
-    await courier.deliver(contact.value, message).catch((err) => {
+    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+    const salt = randomBytes(16).toString('base64url');
+    const stored = {
+      contactHash: contactHashOf(contact, userId),
+      salt,
+      codeHash: await hashCode(code, salt),
+    };
+    // A failed send is not counted, so its code must never have been open to guesses.
+    // One that outlasts our wait still works when it arrives.
+    const sending = courier.deliver(contact.value, codeMessage(language, code, LIFETIME_MINUTES)).then(
+      () => storeCode(ctx, stored),
+      async (error) => {
+        await uncountSend(ctx, contact);
+        throw error;
+      },
+    );
+    await within(LONGEST_WAIT, sending).catch((err) => {
       ctx.log.error({ err, kind: contact.kind }, 'a sign-in code was not delivered');
       throw refuse.code_not_sent();
     });

@@ -1,5 +1,7 @@
-import { expect, test } from 'vitest';
-import { DAY, MINUTE } from '#core/durations.js';
+import { expect, test, vi } from 'vitest';
+import { DAY, MINUTE, SECOND } from '#core/durations.js';
+import { proveContact, requestCode } from '../accounts/sign-in.js';
+import { changeSettings } from '../city/settings.js';
 import { runAllDue } from '../deadlines/deadlines.js';
 import { liveCity, liveSettings, smsGateway } from '../testing/live-city.js';
 
@@ -19,7 +21,7 @@ async function mailedCode(city) {
 
 const signInRows = async ({ ctx }) => [
   ...(await ctx.db.selectFrom('signInCodes').selectAll().execute()),
-  ...(await ctx.db.selectFrom('signInSends').selectAll().execute()),
+  ...(await ctx.db.selectFrom('allowances').selectAll().execute()),
 ];
 
 test('a mailed code signs its own contact in, once, even when sent twice at a time', async () => {
@@ -31,15 +33,79 @@ test('a mailed code signs its own contact in, once, even when sent twice at a ti
   expect(statuses.sort()).toEqual([200, 401]);
 });
 
-test('a code lasts ten minutes, and a new one replaces it', async () => {
+test('each code lasts its own ten minutes, until one of them is used', async () => {
   const city = await liveCity();
   const late = await mailedCode(city);
-  city.pass(10 * MINUTE);
-  expect(await verify(city, late)).toBe(401);
-
+  city.pass(MINUTE);
   const [first, second] = [await mailedCode(city), await mailedCode(city)];
   city.pass(10 * MINUTE - 1);
-  expect([await verify(city, first), await verify(city, second)]).toEqual([401, 200]);
+  expect([await verify(city, late), await verify(city, first), await verify(city, second)]).toEqual([
+    401, 200, 401,
+  ]);
+});
+
+test('asking again adds no tries, until they have run out', async () => {
+  const city = await liveCity();
+  const first = await mailedCode(city);
+  for (let tries = 0; tries < 4; tries++) await verify(city, another(first));
+  const second = await mailedCode(city);
+  await verify(city, another(second));
+  expect([await verify(city, first), await verify(city, second)]).toEqual([401, 401]);
+
+  const third = await mailedCode(city);
+  expect([await verify(city, second), await verify(city, third)]).toEqual([401, 200]);
+});
+
+test('a failed send voids no code, does not count against the contact, and leaves no code to guess', async () => {
+  const sms = await smsGateway();
+  const city = await liveCity({ env: sms.env });
+  const phone = '+447400123456';
+  await ask(city, phone);
+  sms.status = 500;
+  for (let sent = 0; sent < 5; sent++) expect((await ask(city, phone)).status).toBe(503);
+  sms.status = 201;
+  expect((await ask(city, phone)).status).toBe(200);
+
+  const [delivered, failed] = sms.requests.map(({ body }) => JSON.parse(body).text.slice(0, 6));
+  expect([await verify(city, failed, phone), await verify(city, delivered, phone)]).toEqual([401, 200]);
+});
+
+test('a slow mail server holds the request for ten seconds, and its code works when it arrives', async () => {
+  const city = await liveCity();
+  const held = city.mail.holdNext();
+  vi.useFakeTimers({
+    toFake: ['setTimeout', 'clearTimeout'],
+    shouldAdvanceTime: true,
+    shouldClearNativeTimers: true,
+  });
+  const asking = ask(city);
+  const accept = await held;
+  vi.advanceTimersByTime(10 * SECOND).useRealTimers();
+  expect(await asking).toMatchObject({ status: 503, body: { code: 'code_not_sent' } });
+
+  accept();
+  await expect.poll(() => verify(city, city.mail.codeFor(ADA))).toBe(200);
+});
+
+test('a code for a new contact works only for the user who asked, and signs nobody in', async () => {
+  const city = await liveCity();
+  const [asker, other] = [{ id: 'asker' }, { id: 'other' }];
+  await requestCode(city.ctx, ADA, { ip: '127.0.0.1', language: 'en', user: asker });
+  const typed = { contact: ADA, code: city.mail.codeFor(ADA) };
+  expect(await verify(city, typed.code)).toBe(401);
+  expect((await proveContact(city.ctx, other, typed)).refusal.status).toBe(422);
+  expect(await proveContact(city.ctx, asker, typed)).toEqual({ contact: { kind: 'email', value: ADA } });
+});
+
+test('the whole city has a limit on codes, whatever their addresses', async () => {
+  const city = await liveCity();
+  await changeSettings(city.ctx, { maxSignInCodes: 2 });
+  const askAs = (number) =>
+    ask(city, `user${number}@example.org`, { 'x-forwarded-for': `203.0.113.${number}` });
+  const answers = await Promise.all([1, 2, 3].map(askAs));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 429]);
+  city.pass(10 * MINUTE);
+  expect((await askAs(4)).status).toBe(200);
 });
 
 test.each([

@@ -17,6 +17,7 @@ function bodyOf(raw) {
 export async function startMailServer() {
   const password = 'p@ss/word';
   const messages = [];
+  const holds = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
@@ -28,7 +29,8 @@ export async function startMailServer() {
     async onData(stream, { envelope }, done) {
       const raw = await text(stream);
       messages.push({ to: envelope.rcptTo.map(({ address }) => address), raw, text: bodyOf(raw) });
-      done();
+      if (holds.length) holds.shift()(done);
+      else done();
     },
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -40,6 +42,8 @@ export async function startMailServer() {
     },
     messages,
     codeFor: (address) => messages.findLast(({ to }) => to.includes(address)).text.match(/\d{6}/)[0],
+    // The next message is not accepted until the function that this promises is called.
+    holdNext: () => new Promise((resolve) => holds.push(resolve)),
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

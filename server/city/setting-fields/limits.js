@@ -1,4 +1,7 @@
+import { whole } from './whole.js';
+
 export default {
-  shown: {},
-  operatorOnly: {},
+  operatorOnly: {
+    maxSignInCodes: whole(1, 1e6, 1000, 'Most sign-in codes that the whole city sends in 10 minutes'),
+  },
 };
