@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { extend } from '#core/records.js';
 import { compileOnce } from './compiled.js';
 
 export const CURSOR_PATTERN = /^(-?\d{1,15})_([\w-]{1,64})$/;
@@ -46,7 +45,7 @@ export function compilePage(build, { orderOf = () => {}, around = (ctx, page) =>
   );
   return async (ctx, values, ...variant) => {
     const { cursor, limit } = values;
-    const all = cursor ? extend(values, readCursor(cursor)) : values;
+    const all = cursor ? { ...values, ...readCursor(cursor) } : values;
     const rounded = COMPILED_LIMITS.find((size) => size >= limit);
     return cut(await run(ctx, all, Boolean(cursor), rounded, ...variant), limit, orderOf(...variant));
   };
