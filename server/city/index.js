@@ -4,8 +4,10 @@ import { expiry } from '../deadlines/deadlines.js';
 import { instant } from '../http/answers.js';
 import { defineRefusals } from '../refusals.js';
 import { offeredCodes, presentMaterial, readCategories, readMaterials } from './catalog.js';
+import { nextClockChange } from './clock-change.js';
 import { shownFields } from './setting-fields/all.js';
 import { readSettings } from './settings.js';
+import { supportAnswer, supportOf } from './support.js';
 import { windowRoute } from './wall-clock.js';
 
 const refuse = defineRefusals({
@@ -46,6 +48,8 @@ const routes = [
       currency: z.string(),
       minorDigits: z.int(),
       timeZone: z.string(),
+      nextClockChange: instant.nullable(),
+      support: supportAnswer,
       demo: z.boolean(),
       centre: z.object({ lat: z.number(), lng: z.number() }).nullable(),
       acceptsPayments: z.boolean().describe('By card or by transfer'),
@@ -67,6 +71,8 @@ const routes = [
         currency,
         minorDigits,
         timeZone,
+        nextClockChange: nextClockChange(ctx),
+        support: supportOf(ctx, settings),
         demo: isDemo,
         centre: ctx.centre ?? null,
         acceptsPayments: Boolean(ctx.gateway || settings.transferInstructions),

@@ -1,5 +1,6 @@
 // Input fields that many routes share.
 import { z } from 'zod';
+import { isBlank } from '#core/blank-text.js';
 import { limits } from '#core/limits.js';
 import { parseCode } from '#core/typed-numbers.js';
 import { toCentiKg, toKg } from '#core/weights.js';
@@ -25,12 +26,13 @@ const anyText = (max) =>
     )
     .meta({ maxLength: max });
 
-export const text = (max) => anyText(max).refine(Boolean, because('must not be empty', 'يجب ألا يكون فارغًا'));
+export const text = (max) =>
+  anyText(max).refine((value) => !isBlank(value), because('must not be empty', 'يجب ألا يكون فارغًا'));
 
 // Blank becomes null; a field that was left out stays undefined.
 export const optionalText = (max) =>
   anyText(max)
-    .transform((value) => value || null)
+    .transform((value) => (isBlank(value) ? null : value))
     .nullish();
 
 export const id = z.string().regex(/^[\w-]{1,64}$/);

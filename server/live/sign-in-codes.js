@@ -41,9 +41,6 @@ const refuse = defineRefusals({
 // There are only a million codes, so a fast hash would hide none of them.
 const hashCode = async (code, salt) => (await promisify(scrypt)(code, salt, 32)).toString('base64url');
 
-// A code that proves a new contact works only for the user who asked, and signs nobody in.
-const contactHashOf = (contact, userId) => anonymous(userId ? `${userId} ${contact.value}` : contact.value);
-
 const usable = (contactHash, now) => (eb) =>
   eb('contactHash', '=', contactHash).and('triesLeft', '>', 0).and('dueAt', '>', now);
 
@@ -61,8 +58,8 @@ async function storeCode({ db, clock }, stored) {
 }
 
 // The try is spent before the comparison, so guesses sent together get no more than five between them.
-async function redeem(ctx, contact, code, userId) {
-  const contactHash = contactHashOf(contact, userId);
+async function redeem(ctx, contact, code) {
+  const contactHash = anonymous(contact.value);
   const issued = await transact(ctx, ({ db, clock }) =>
     db
       .updateTable('signInCodes')
@@ -83,7 +80,7 @@ async function redeem(ctx, contact, code, userId) {
 
 // `couriers` has an { serves, deliver } for each kind of contact that the city can reach.
 export const randomCodes = (couriers) => ({
-  async send(ctx, contact, { ip, language, userId }) {
+  async send(ctx, contact, { ip, language }) {
     const courier = couriers[contact.kind];
     if (!courier) throw refuse[`${contact.kind}_not_served`]();
     if (!courier.serves(contact.value)) throw refuse.country_not_served();
@@ -92,7 +89,7 @@ export const randomCodes = (couriers) => ({
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const salt = randomBytes(16).toString('base64url');
     const stored = {
-      contactHash: contactHashOf(contact, userId),
+      contactHash: anonymous(contact.value),
       salt,
       codeHash: await hashCode(code, salt),
     };
