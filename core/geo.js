@@ -1,21 +1,24 @@
-import { plainDigits } from './typed-numbers.js';
+// Brings a coordinates library with it: what only measures imports distances.js.
+import { readPair } from './coordinate-pairs.js';
+import { markedPlace, viewCentre } from './map-links.js';
 
 export * from './distances.js';
 
-const WITH_POINTS = /^(?!-?\d+,\d+$)(-?\d+(?:\.\d+)?)\s*[,;\s]\s*(-?\d+(?:\.\d+)?)$/;
-const WITH_COMMAS = /^(-?\d+,\d+)\s*[,;\s]\s*(-?\d+,\d+)$/;
-const IN_MAPS_LINK = /[@=:](-?\d+\.\d+),(-?\d+\.\d+)/;
+const LONGEST_TEXT = 8000;
+// A shared place often comes as its name, then its link.
+const LINK = /(?:^|[\s<("])((?:[a-z]+:\/\/|geo:|[a-z][a-z.]*\.[a-z]{2,}\/)[^\s<>]*)/i;
 
-// Reads "40.68, -73.94", "40,68; -73,94" or a maps link, as copied from a maps app.
+const linkIn = (text) => text.match(LINK)?.[1];
+
+// Reads coordinates or a link, as maps apps copy them. Of a link it takes the destination or the last
+// marker, and the centre of the view only if there is neither.
 export function parseCoordinates(text) {
-  const typed = plainDigits(text)
-    .replace(/\u066b/g, '.')
-    .replace(/\u060c/g, ',')
-    .replace(/\u2212/g, '-')
-    .replace(/[()°]/g, '')
-    .trim();
-  if (typed === '') return { error: 'empty' };
-  const pair = typed.match(WITH_POINTS) ?? typed.match(WITH_COMMAS) ?? typed.match(IN_MAPS_LINK);
-  const [lat, lng] = pair?.slice(1).map((part) => Number(part.replace(',', '.'))) ?? [];
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { value: { lat, lng } } : { error: 'not_coordinates' };
+  if (text.trim() === '') return { error: 'empty' };
+  if (text.length > LONGEST_TEXT) return { error: 'not_coordinates' };
+  const link = linkIn(text);
+  const value = link ? (markedPlace(link) ?? viewCentre(link)) : readPair(text);
+  return value ? { value } : { error: link ? 'link_without_position' : 'not_coordinates' };
 }
+
+// Whether text that `parseCoordinates` has read gave only where a map was looking.
+export const isOnlyAView = (text) => Boolean(linkIn(text)) && !markedPlace(linkIn(text));

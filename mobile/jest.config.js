@@ -13,7 +13,7 @@ const project = (platform) => ({
     '^axios$': path.join(path.dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|@react-navigation|expo|@expo|@notifee))',
+    '/node_modules/(?!(react-native|@react-native|@react-navigation|expo|@expo|@notifee|p-limit|yocto-queue))',
   ],
 });
 

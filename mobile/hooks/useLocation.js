@@ -1,30 +1,12 @@
-import { SECOND } from '@greenstoop/core/durations.js';
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { findPosition, followedLocation, followPosition } from '../services/location';
 
-const GIVE_UP_AFTER = 15 * SECOND;
+const IDLE = { status: 'idle', position: null };
 
-async function askDevice() {
-  if (!(await requestForegroundPermissionsAsync()).granted) return { status: 'denied' };
-  // A browser would otherwise answer with its last position, however old.
-  const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High, maximumAge: 0 });
-  return { status: 'found', position: { lat: coords.latitude, lng: coords.longitude } };
-}
-
-// Indoors a phone can search for ever.
-function findPosition() {
-  return new Promise((resolve) => {
-    const giveUp = () => resolve({ status: 'unavailable' });
-    const timer = setTimeout(giveUp, GIVE_UP_AFTER);
-    askDevice()
-      .then(resolve, giveUp)
-      .finally(() => clearTimeout(timer));
-  });
-}
-
-// `status` is idle, locating, found, denied or unavailable. `locate()` resolves to `{ lat, lng }` or null.
+// For a tap: `locate()` may show the system's dialogs, and resolves to `{ lat, lng }` or null.
+// `status` is idle, locating, found, denied or unavailable.
 export function useLocation() {
-  const [state, setState] = useState({ status: 'idle', position: null });
+  const [state, setState] = useState(IDLE);
 
   const locate = useCallback(async () => {
     setState((before) => ({ ...before, status: 'locating' }));
@@ -34,4 +16,11 @@ export function useLocation() {
   }, []);
 
   return { ...state, locate };
+}
+
+// `{ status, position, accuracyM }`, anew every 10 s while `isOn`. When the status turns denied or
+// unavailable the last position stays, and following resumes by itself once it can.
+export function useFollowedLocation(isOn = true) {
+  useEffect(() => (isOn ? followPosition() : undefined), [isOn]);
+  return useSyncExternalStore(followedLocation.subscribe, () => (isOn ? followedLocation.get() : IDLE));
 }

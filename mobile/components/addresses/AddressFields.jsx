@@ -33,7 +33,8 @@ export function AddressFields({ form: { draft, update, errors, isReady }, render
         label={t('addresses.pin')}
         error={errors.pin}
         value={draft.pin}
-        onChange={(pin) => update({ pin })}
+        savedPrecision={draft.precision}
+        onChange={(pin, precision) => update({ pin, precision })}
       >
         <SampleAreaNote pin={draft.pin} onMove={(pin) => update({ pin })} />
         {draft.pin && renderPinNote?.(draft.pin)}

@@ -1,17 +1,24 @@
 import { View } from 'react-native';
 import { inkOf, radius, themedStyles, useTheme } from '../../styles/theme';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 export const PIN_SIZE = { width: 38, height: 48 };
 
 // The point of its stem is the place.
-export function Pin({ icon = 'home', color = 'primary', style }) {
+export function Pin({ icon = 'home', number, color = 'primary', style }) {
   const styles = useStyles();
   const fill = { backgroundColor: inkOf(useTheme(), color) };
   return (
     <View style={[styles.pin, style]}>
       <View style={[styles.head, fill]}>
-        <Icon name={icon} size={18} color="card" />
+        {number ? (
+          <Text variant="label" color="card" allowFontScaling={false} aria-hidden>
+            {number}
+          </Text>
+        ) : (
+          <Icon name={icon} size={18} color="card" />
+        )}
       </View>
       <View style={[styles.stem, fill]} />
     </View>

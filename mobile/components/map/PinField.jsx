@@ -1,62 +1,116 @@
-import { parseCoordinates } from '@greenstoop/core/geo.js';
+import { isOnlyAView, parseCoordinates } from '@greenstoop/core/geo.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfig } from '../../context/AppContext';
-import { useLocation } from '../../hooks/useLocation';
-import { Button, Callout, Column, Field, TextField } from '../ui';
-import { PinMap } from './PinMap';
+import { useConfig, useFormat } from '../../context/AppContext';
+import { findPosition } from '../../services/location';
+import { Button, Callout, Column, Fact, Field, TextField } from '../ui';
+import { HAS_STREETS, PinMap } from './PinMap';
+
+const MAP = HAS_STREETS ? 'streets' : 'pad';
+// Beyond this a position could be another street's.
+const DOOR_ACCURACY_M = 75;
+const FINEST_SHOWN_M = 10;
 
 const written = (pin) => (pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : '');
 
-// Chooses a `{ lat, lng }` from the device, a tap or pasted text. Children go right beneath the map.
-export function PinField({ value, onChange, radiusKm, icon, label, error, children }) {
+function Precision({ precision: { accuracyM, isOnlyAView } }) {
   const { t } = useTranslation();
-  const { centre } = useConfig();
-  const { status, locate } = useLocation();
+  const format = useFormat();
+  if (isOnlyAView)
+    return <Callout tone="warning" title={t('device.pin.onlyAView')} text={t('device.pin.onlyAViewText')} />;
+  if (!accuracyM) return null;
+  const distance = format.distance(Math.max(accuracyM, FINEST_SHOWN_M) / 1000);
+  return accuracyM > DOOR_ACCURACY_M ? (
+    <Callout
+      tone="warning"
+      title={t('device.pin.approximate', { distance })}
+      text={t(`device.pin.improve.${MAP}`)}
+    />
+  ) : (
+    <Fact role="status" icon="crosshairs-gps" text={t('device.pin.accurate', { distance })} />
+  );
+}
+
+// Chooses a `{ lat, lng }` from the device, pasted text or a tap. Children go right beneath the map.
+// `onChange` also gets how exact the pin is, which a form that keeps drafts gives back as `savedPrecision`.
+export function PinField({ value, savedPrecision, onChange, radiusKm, icon, label, error, children }) {
+  const { t } = useTranslation();
+  const { centre, demo } = useConfig();
+  const [search, setSearch] = useState(null);
   const [typed, setTyped] = useState(null);
   const [isTyping, setTyping] = useState(false);
+  const [lastPrecision, setPrecision] = useState(savedPrecision);
+  const precision = value && lastPrecision?.of === written(value) ? lastPrecision : {};
+  const refusal = typed?.trim() ? parseCoordinates(typed).error : undefined;
+  // Half-typed coordinates are no mistake yet, but a link comes whole.
+  const showsRefusal = refusal && (!isTyping || refusal === 'link_without_position');
 
-  function place(pin) {
-    if (!pin) return;
-    setTyped(null);
-    onChange(pin);
+  function place(pin, howExact, text = null) {
+    const next = howExact && { ...howExact, of: written(pin) };
+    setTyped(text);
+    setPrecision(next);
+    onChange(pin, next);
+  }
+
+  async function locate() {
+    setSearch('locating');
+    const { status, position, accuracyM } = await findPosition();
+    setSearch(status);
+    if (position) place(position, { accuracyM });
   }
 
   // Text that is not a place clears the pin, so that an older one is never saved in its stead.
   function type(text) {
-    setTyped(text);
-    onChange(parseCoordinates(text).value ?? null);
+    const pin = parseCoordinates(text).value;
+    place(pin ?? null, pin && { isOnlyAView: isOnlyAView(text) }, text);
   }
+
+  // Without streets to aim at, a tap can only adjust a pin, and makes it no more exact.
+  const tap = HAS_STREETS ? (pin) => place(pin) : value && ((pin) => place(pin, precision));
 
   return (
     <Column>
-      <Field label={label} error={error} hint={t(value ? 'common.map.hint' : 'common.map.unset')}>
+      <Field label={label} error={error} hint={t(`device.pin.${value ? 'move' : 'place'}.${MAP}`)}>
         <Button
-          title={t('common.map.myLocation')}
+          title={t('device.pin.myLocation')}
           icon="crosshairs-gps"
           variant="tinted"
           small
-          busy={status === 'locating'}
-          onPress={async () => place(await locate())}
+          busy={search === 'locating'}
+          onPress={locate}
         />
-        {['denied', 'unavailable'].includes(status) && (
-          <Callout tone="warning" icon="map-marker-off-outline" text={t(`common.map.${status}`)} />
+        {['denied', 'unavailable'].includes(search) && (
+          <Callout
+            tone="warning"
+            icon="map-marker-off-outline"
+            text={`${t(`device.pin.${search}`)} ${t(`device.pin.instead.${MAP}`)}`}
+          >
+            {demo && (
+              <Button
+                small
+                variant="outline"
+                title={t('device.pin.sampleArea')}
+                onPress={() => place(centre)}
+              />
+            )}
+          </Callout>
         )}
         {(value || centre) && (
           <PinMap
             markers={value ? [{ ...value, icon }] : []}
             centre={centre}
-            radiusKm={radiusKm}
-            onPick={place}
+            radiusKm={radiusKm ?? (precision.accuracyM ?? 0) / 1000}
+            onPick={tap}
             height={200}
           />
         )}
+        <Precision precision={precision} />
       </Field>
       {children}
       <TextField
-        label={t('common.map.coordinates')}
-        hint={t('common.map.coordinatesHint')}
-        error={typed && !isTyping ? parseCoordinates(typed).error : undefined}
+        label={t('device.pin.coordinates')}
+        hint={t('device.pin.coordinatesHint')}
+        error={showsRefusal ? t(`device.pin.refused.${refusal}`) : undefined}
         value={typed ?? written(value)}
         onChangeText={type}
         onFocus={() => setTyping(true)}

@@ -4,6 +4,6 @@ import { PinPad } from './PinPad';
 import { StreetMap } from './StreetMap';
 
 // Android's map crashes without a Google key.
-const canShowStreets = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapsKey;
+export const HAS_STREETS = Platform.OS === 'ios' || Boolean(Constants.expoConfig?.extra?.hasMapsKey);
 
-export const PinMap = canShowStreets ? StreetMap : PinPad;
+export const PinMap = HAS_STREETS ? StreetMap : PinPad;

@@ -1,1 +1,3 @@
 export { PinPad as PinMap } from './PinPad';
+
+export const HAS_STREETS = false;

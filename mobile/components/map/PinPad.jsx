@@ -21,7 +21,8 @@ function gridPath(width, height) {
   return [...lines(width, (x) => `M${x} 0V${height}`), ...lines(height, (y) => `M0 ${y}H${width}`)].join('');
 }
 
-// A map without streets, so without a tile service: pins, with distance rings around the first. North is up.
+// A map without streets, so without a tile service: pins joined in their order, with distance rings around
+// the first. North is up.
 export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -51,7 +52,7 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
   }
 
   const Surface = onPick ? Pressable : View;
-  const name = label ?? [t('common.map.name'), ...markers.flatMap((marker) => marker.label ?? [])].join(', ');
+  const name = label ?? [t('device.map.name'), ...markers.flatMap((marker) => marker.label ?? [])].join(', ');
 
   return (
     <Directed
@@ -92,11 +93,11 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
               strokeWidth={2}
             />
           )}
-          {spots.slice(1).map(({ x, y }, index) => (
+          {spots.slice(1).map(({ x, y }, before) => (
             <Line
-              key={index}
-              x1={hub.x}
-              y1={hub.y}
+              key={before}
+              x1={spots[before].x}
+              y1={spots[before].y}
               x2={x}
               y2={y}
               stroke={colors.primary}
@@ -109,12 +110,12 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
       </Surface>
       <Pill
         icon="navigation"
-        text={t('common.map.north')}
+        text={t('device.map.north')}
         allowFontScaling={false}
         style={[styles.legend, styles.north]}
       />
       <Pill
-        text={t('common.map.rings', { distance: format.distance(ringKm) })}
+        text={t('device.map.rings', { distance: format.distance(ringKm) })}
         maxFontSizeMultiplier={1.2}
         style={[styles.legend, styles.scale]}
       />
@@ -122,8 +123,12 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
         <Pin
           key={index}
           icon={markers[index].icon}
+          number={markers[index].number}
           color={markers[index].color}
-          style={[styles.pin, { left: x - PIN_SIZE.width / 2, top: y - PIN_SIZE.height }]}
+          style={[
+            styles.pin,
+            { left: x - PIN_SIZE.width / 2, top: y - PIN_SIZE.height, zIndex: spots.length - index },
+          ]}
         />
       ))}
       {onPick && (
@@ -131,13 +136,13 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
           <IconButton
             icon="plus"
             variant="outline"
-            label={t('common.map.zoomIn')}
+            label={t('device.map.zoomIn')}
             onPress={() => zoom(2.5)}
           />
           <IconButton
             icon="minus"
             variant="outline"
-            label={t('common.map.zoomOut')}
+            label={t('device.map.zoomOut')}
             onPress={() => zoom(1 / 2.5)}
           />
         </Column>
@@ -158,5 +163,5 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   legend: { position: 'absolute', left: space.sm, backgroundColor: colors.card, pointerEvents: 'none' },
   north: { top: space.sm },
   scale: { bottom: space.sm },
-  zoom: { position: 'absolute', right: space.sm, bottom: space.sm },
+  zoom: { position: 'absolute', zIndex: 2, right: space.sm, bottom: space.sm },
 }));

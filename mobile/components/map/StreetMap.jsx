@@ -2,7 +2,7 @@ import { boxAround } from '@greenstoop/core/distances.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker } from 'react-native-maps';
+import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import { radius, useTheme } from '../../styles/theme';
 import { Pin } from './Pin';
 import { useFrame } from './useFrame';
@@ -29,7 +29,7 @@ export function StreetMap({ markers, radiusKm, centre, onPick, label, height = 2
     <View style={[styles.frame, { height }]}>
       <MapView
         ref={map}
-        accessibilityLabel={label ?? t('common.map.name')}
+        accessibilityLabel={label ?? t('device.map.name')}
         style={styles.map}
         initialRegion={toRegion(lat, lng, frame.reachKm)}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
@@ -47,14 +47,18 @@ export function StreetMap({ markers, radiusKm, centre, onPick, label, height = 2
             fillColor={`${colors.primary}1A`}
           />
         )}
+        {markers.length > 1 && (
+          <Polyline coordinates={markers.map(toCoordinate)} strokeColor={colors.primary} strokeWidth={2} />
+        )}
         {markers.map((marker, index) => (
           <Marker
             key={index}
+            zIndex={markers.length - index}
             coordinate={toCoordinate(marker)}
             title={marker.label}
             centerOffset={{ x: 0, y: -24 }}
           >
-            <Pin icon={marker.icon} color={marker.color} />
+            <Pin icon={marker.icon} number={marker.number} color={marker.color} />
           </Marker>
         ))}
       </MapView>

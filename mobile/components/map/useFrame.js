@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { frameAround } from './framing';
 
+// Further out, a tap would no longer be an adjustment.
+const WIDEST_ZOOM = 2.5;
+
 // Follows the markers, except that a pin placed by a tap must not slide away from under the finger.
 export function useFrame({ markers, radiusKm, centre, onPick }) {
   const [held, setHeld] = useState(null);
@@ -16,7 +19,7 @@ export function useFrame({ markers, radiusKm, centre, onPick }) {
       onPick(pin);
     },
     zoom(factor) {
-      const reachKm = Math.max(0.03, Math.min(200, frame.reachKm / factor));
+      const reachKm = Math.max(0.03, Math.min(fitted.reachKm * WIDEST_ZOOM, frame.reachKm / factor));
       setHeld({ subject: subject(markers[0]), frame: { centre: fitted.centre, reachKm } });
     },
   };

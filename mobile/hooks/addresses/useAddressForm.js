@@ -24,7 +24,8 @@ export function useAddressForm(address, onSaved) {
   const { draft, update, discard, send, isReady } = useDraft(`address:${address?.id ?? 'new'}`, initial);
 
   const save = useAction(
-    ({ pin, ...fields }) => send((options) => saveAddress(address?.id, { ...fields, ...pin }, options)),
+    ({ pin, precision, ...fields }) =>
+      send((options) => saveAddress(address?.id, { ...fields, ...pin }, options)),
     {
       success: t('addresses.saved'),
       async onSuccess(saved) {
