@@ -83,5 +83,6 @@ module.exports = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
+    './bundling/withNoticeIcon',
   ],
 };

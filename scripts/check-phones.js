@@ -36,6 +36,8 @@ function checkNativeProjects(scratch) {
     'WRITE_EXTERNAL_STORAGE',
   ]);
   assert.ok(manifest.includes(env.GOOGLE_MAPS_API_KEY), 'the Maps key is in the manifest');
+  const drawables = readdirSync(join(app, 'android/app/src/main/res/drawable-xxxhdpi'));
+  assert.ok(drawables.includes('notice_icon.png'), 'Android has the icon for notices');
 
   const plist = readFileSync(join(app, 'ios/Greenstoop/Info.plist'), 'utf8');
   assert.deepEqual(namesIn(plist, /<key>NS(\w+)UsageDescription/g), [

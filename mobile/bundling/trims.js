@@ -6,8 +6,6 @@ const UNUSED_MODULES = [
   'expo-symbols',
   // Only a logo inside a QR code needs it, and it brings a whole CSS parser.
   'react-native-svg/css',
-  // A fifth of a phone's bundle. Only gesture-handler asks for it, and does without when it comes empty.
-  'react-native-reanimated',
 ];
 
 // expo-router requires react-native whole. Importing one of these by name still works: Babel goes straight to its file.
@@ -15,6 +13,8 @@ const UNUSED_BY_ROUTER =
   /^\.\/exports\/(Button|CheckBox|Clipboard|ImageBackground|LayoutAnimation|PanResponder|Picker|ProgressBar|SectionList|Share|Switch|Touchable(Highlight|NativeFeedback|Opacity)?|Vibration)$/;
 const UNUSED_TRANSLATORS = /^\.\/((Icu)?Trans(WithoutContext)?|Translation|with\w+|useSSR)\.js$/;
 const UNUSED_ON_WEB = [
+  // Gesture-handler does without it, and only phones have the keyboard library that needs it.
+  ['', /^react-native-reanimated$/],
   [require.resolve('react-native-web/dist/index.js'), UNUSED_BY_ROUTER],
   [path.join(require.resolve('react-i18next/package.json'), '../dist/es/index.js'), UNUSED_TRANSLATORS],
   [

@@ -1,51 +1,88 @@
+import escapeHtml from 'escape-html';
 import { router } from 'expo-router';
-import { NativeModules } from 'react-native';
+import pLimit from 'p-limit';
+import { NativeModules, Platform } from 'react-native';
 import { i18n } from '../localization';
+import { light } from '../styles/palettes';
 import { showInApp } from './inAppNotice';
+import { definePermission } from './permissions';
 import { session } from './session';
+
+// Android keeps a channel's sound and importance for good, so changing either needs a new id.
+const CHANNEL_ID = 'notices';
+const SOUND = 'default';
 
 // notifee throws on import where its native module is missing, as in Expo Go.
 const loadNotifee = async () => (NativeModules.NotifeeApiModule ? import('@notifee/react-native') : null);
 
+const mayNotify = definePermission({
+  read: async () => (await loadNotifee()).default.getNotificationSettings(),
+  request: async () => (await loadNotifee()).default.requestPermission(),
+  isGranted: ({ authorizationStatus }) => authorizationStatus > 0,
+});
+
 async function permittedNotifee() {
   const library = await loadNotifee();
-  const settings = await library?.default.requestPermission();
-  return settings?.authorizationStatus > 0 ? library : null;
+  return library && (await mayNotify({ unprompted: true })) ? library : null;
 }
 
-async function toNotification(notifee, { text, path }) {
-  const channelId = await notifee.createChannel({
-    id: 'updates',
+const openChannel = ({ default: notifee, AndroidImportance }) =>
+  notifee.createChannel({
+    id: CHANNEL_ID,
     name: i18n.t('inbox.title'),
-    importance: 4,
+    importance: AndroidImportance.HIGH,
+    sound: SOUND,
   });
+
+function toNotification({ text, path }) {
+  // Android reads the text as HTML, and a notice can quote what someone typed.
+  const body = Platform.OS === 'android' ? escapeHtml(text) : text;
   return {
     title: i18n.t('common.appName'),
-    body: text,
+    body,
     data: path ? { path } : {},
-    android: { channelId, pressAction: { id: 'default' } },
+    android: {
+      channelId: CHANNEL_ID,
+      sound: SOUND,
+      smallIcon: 'notice_icon',
+      color: light.colors.primary,
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: SOUND },
   };
 }
 
 export async function show(notice) {
   const library = await permittedNotifee();
   if (!library) return showInApp(notice);
-  await library.default.displayNotification(await toNotification(library.default, notice));
+  await openChannel(library);
+  await library.default.displayNotification(toNotification(notice));
 }
 
-export async function schedule(id, delayMs, notice) {
-  const library = await permittedNotifee();
+async function replaceReminders(group, reminders) {
+  const library = await loadNotifee();
   if (!library) return;
-  const trigger = { type: library.TriggerType.TIMESTAMP, timestamp: Date.now() + delayMs };
-  await library.default.createTriggerNotification(
-    { ...(await toNotification(library.default, notice)), id },
-    trigger,
-  );
+  const { default: notifee, AlarmType, TriggerType } = library;
+  const wanted = new Map(reminders.map((reminder) => [`${group}:${reminder.id}`, reminder]));
+  for (const id of await notifee.getTriggerNotificationIds()) {
+    if (id.startsWith(group) && !wanted.has(id)) await notifee.cancelNotification(id);
+  }
+  if (wanted.size === 0 || !(await permittedNotifee())) return;
+
+  await openChannel(library);
+  // This kind of alarm sounds under Doze, and needs no permission for exact alarms.
+  const alarmManager = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
+  for (const [id, reminder] of wanted) {
+    const trigger = { type: TriggerType.TIMESTAMP, timestamp: reminder.at, alarmManager };
+    if (reminder.at <= Date.now()) await notifee.cancelTriggerNotification(id);
+    else await notifee.createTriggerNotification({ ...toNotification(reminder), id }, trigger);
+  }
 }
 
-export async function cancel(id) {
-  await (await loadNotifee())?.default.cancelNotification(id);
-}
+const inOrder = pLimit(1);
+
+// Makes `reminders`, each `{ id, at, text, path }`, the only ones of their group. `at` is on the device's clock.
+export const setReminders = (group, reminders) => inOrder(replaceReminders, group, reminders);
 
 function open(notification) {
   if (notification?.data?.path) router.navigate(notification.data.path);

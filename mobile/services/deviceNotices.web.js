@@ -1,23 +1,22 @@
 import { showInApp } from './inAppNotice';
 
+// setTimeout fires at once past this, which is about 24 days.
+const LONGEST_DELAY = 2 ** 31 - 1;
+
 // A browser shows notices as toasts, and reminders only while its tab is open.
-const timers = new Map();
+const timersByGroup = new Map();
 
 export const show = async (notice) => showInApp(notice);
 
-export async function cancel(id) {
-  clearTimeout(timers.get(id));
-  timers.delete(id);
-}
-
-export async function schedule(id, delayMs, notice) {
-  clearTimeout(timers.get(id));
-  timers.set(
-    id,
-    setTimeout(() => showInApp(notice), delayMs),
-  );
+export async function setReminders(group, reminders) {
+  timersByGroup.get(group)?.forEach((timer) => clearTimeout(timer));
+  const timers = reminders.flatMap((reminder) => {
+    const delay = reminder.at - Date.now();
+    return delay > 0 && delay <= LONGEST_DELAY ? setTimeout(showInApp, delay, reminder) : [];
+  });
+  timersByGroup.set(group, timers);
 }
 
 export function listen() {
-  return () => [...timers.keys()].forEach(cancel);
+  return () => [...timersByGroup.keys()].forEach((group) => setReminders(group, []));
 }

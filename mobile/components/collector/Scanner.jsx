@@ -3,15 +3,21 @@ import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { definePermission } from '../../services/permissions';
 import { prepareQrDecoder } from '../../services/qrDecoder';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { Column, Fact, IconButton } from '../ui';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
+const mayScan = definePermission({
+  read: Camera.getCameraPermissionsAsync,
+  request: Camera.requestCameraPermissionsAsync,
+});
+
 async function prepareCamera() {
-  const [{ granted }] = await Promise.all([Camera.requestCameraPermissionsAsync(), prepareQrDecoder()]);
-  if (!granted) throw new Error('The camera was refused');
+  const [isAllowed] = await Promise.all([mayScan(), prepareQrDecoder()]);
+  if (!isAllowed) throw new Error('The camera was refused');
 }
 
 // A camera reports the same QR many times a second; `onCode` is called once.

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat } from '../../context/AppContext';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { useTheme } from '../../styles/theme';
 import { calendarDay } from '../../utils/format';
 import { Field, InputBox } from './Field';
@@ -18,10 +19,11 @@ export function DateField({ value, onChange, min, max, ...field }) {
   const [isOpen, setOpen] = useState(false);
   const shown = value ? format.day(value) : t('common.time.chooseDay');
 
-  function pick({ type }, day) {
+  // Android opens its calendar anew, on the first month, whenever it is given another handler.
+  const pick = useStableHandler(({ type }, day) => {
     setOpen(false);
     if (type === 'set') onChange(lightFormat(day, 'yyyy-MM-dd'));
-  }
+  });
 
   return (
     <Field {...field}>

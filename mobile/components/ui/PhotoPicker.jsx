@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
+import { usePickedPhoto } from '../../hooks/usePickedPhoto';
 import { uploadPhoto } from '../../services/api/photos';
-import { pickPhoto } from '../../services/photoPicking';
+import { toPhotoFile } from '../../services/photoPicking';
 import { toast } from '../../services/toast';
 import { radius, space, themedStyles, useTheme } from '../../styles/theme';
 import { Field } from './Field';
@@ -17,22 +18,18 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Picks, shrinks and uploads one photo, then calls `onPhoto({ id, url })`. Draw `sheet` anywhere.
-export function usePhotoUpload(onPhoto) {
+// Lets the user take or choose a photo, and calls `onAsset` with the picker's asset. Draw `sheet` anywhere.
+// `name` tells apart the pickers of one screen.
+export function usePhotoChoice(onAsset, name) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const chosen = useRef(null);
-  const hold = use(HoldFooter);
-  const upload = useAction((file) => hold(uploadPhoto(file)), {
-    onSuccess: (photo) => onPhoto(photo),
-    refresh: false,
-  });
+  const open = usePickedPhoto(name, onAsset);
 
   async function pick(from) {
     chosen.current = null;
-    const { file, problem } = await pickPhoto(from, hold);
+    const problem = await open(from);
     if (problem) toast.error(t(`common.photo.${problem}`));
-    if (file) await upload.run(file);
   }
 
   const choose = (from) => () => {
@@ -61,7 +58,20 @@ export function usePhotoUpload(onPhoto) {
 
   // A browser's own file dialog already offers the camera.
   const start = () => (Platform.OS === 'web' ? pick('library') : setAsking(true));
-  return { start, isBusy: upload.isBusy, sheet };
+  return { start, sheet };
+}
+
+// Picks, shrinks and uploads one photo, then calls `onPhoto({ id, url })`.
+export function usePhotoUpload(onPhoto, name) {
+  const { t } = useTranslation();
+  const hold = use(HoldFooter);
+  const upload = useAction((file) => hold(uploadPhoto(file)), {
+    onSuccess: (photo) => onPhoto(photo),
+    refresh: false,
+  });
+  const send = (asset) =>
+    hold(toPhotoFile(asset)).then(upload.run, () => toast.error(t('common.photo.unreadable')));
+  return { ...usePhotoChoice(send, name), isBusy: upload.isBusy };
 }
 
 // `photos` is a list of `{ id, url }`.
@@ -70,7 +80,7 @@ export function PhotoPicker({ photos, onChange, max = 1, ...field }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const isOnline = useOnline();
-  const { start, isBusy, sheet } = usePhotoUpload((photo) => onChange([...photos, photo]));
+  const { start, isBusy, sheet } = usePhotoUpload((photo) => onChange([...photos, photo]), field.label);
 
   return (
     <Field {...field}>

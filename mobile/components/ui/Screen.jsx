@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { cloneElement, createContext, use, useState } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../hooks/useOnline';
 import { radius, space, themedStyles, useTheme } from '../../styles/theme';
 import { HoldFooter, IsHeld, useFooterHold } from './footerHold';
 import { HEADER_OVERLAP } from './Header';
+import { RidesOnKeyboard, ScrollsToFocus, ShrinksForKeyboard } from './keyboard';
 import { Column } from './Layout';
 import { Loaded, OfflineBanner } from './States';
 
@@ -36,6 +37,7 @@ export function usePullToRefresh(onRefresh) {
 
 // With `overlap` the header scrolls away, and the first card rides over its foot.
 // With `scroll={false}` the child fills the screen and scrolls itself, as a PagedList does.
+// Either way the footer stays above the keyboard.
 export function Screen({ header, footer, scroll = true, overlap, onRefresh, scrollRef, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -43,16 +45,20 @@ export function Screen({ header, footer, scroll = true, overlap, onRefresh, scro
   const isOnline = useOnline();
   const refreshControl = usePullToRefresh(onRefresh);
   const { hold, isHeld } = useFooterHold();
+  const [footerHeight, setFooterHeight] = useState(0);
   const underneath = tabBar ?? bottom;
+  const spare = Math.max(underneath - space.lg, 0);
   const clearance = space.xl + (footer ? 0 : underneath);
   const isOverlapping = overlap && isOnline;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <ShrinksForKeyboard enabled={!scroll} spare={spare} style={styles.screen}>
       {!overlap && header}
       {!overlap && <OfflineBanner />}
       {scroll ? (
-        <ScrollView
+        <ScrollsToFocus
+          spare={spare}
+          footerHeight={footer ? footerHeight : 0}
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -67,7 +73,7 @@ export function Screen({ header, footer, scroll = true, overlap, onRefresh, scro
           >
             <HoldFooter value={hold}>{children}</HoldFooter>
           </Column>
-        </ScrollView>
+        </ScrollsToFocus>
       ) : (
         <BottomClearance value={clearance}>
           <Column gap="none" grow>
@@ -77,11 +83,13 @@ export function Screen({ header, footer, scroll = true, overlap, onRefresh, scro
       )}
       {overlap && <View style={[styles.statusBar, { height: top }]} />}
       {footer ? (
-        <Column gap="sm" style={[styles.footer, { paddingBottom: Math.max(underneath, space.lg) }]}>
-          <IsHeld value={isHeld}>{footer}</IsHeld>
-        </Column>
+        <RidesOnKeyboard enabled={scroll} spare={spare} onHeight={setFooterHeight}>
+          <Column gap="sm" style={[styles.footer, { paddingBottom: space.lg + spare }]}>
+            <IsHeld value={isHeld}>{footer}</IsHeld>
+          </Column>
+        </RidesOnKeyboard>
       ) : null}
-    </KeyboardAvoidingView>
+    </ShrinksForKeyboard>
   );
 }
 

@@ -1,35 +1,65 @@
-import { MINUTE } from '@greenstoop/core/durations.js';
 import { noticeGroup } from '@greenstoop/core/notice-groups.js';
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { serverNow } from '../../services/api/config';
 import { registerDevice } from '../../services/api/notices';
-import { cancel, schedule, show } from '../../services/deviceNotices';
+import { setReminders, show } from '../../services/deviceNotices';
 import { noticePath, noticeText } from '../../utils/notices';
 
-// Shows notices on this device, in the user's language and unless they silenced that group.
-export function useNotifier() {
+// Gives a notice's `{ text, path }` in the user's language, or null if they silenced its group.
+function useWording() {
   const { t } = useTranslation();
   const format = useFormat();
-  const user = useUser();
+  const { mutedNotices, role } = useUser();
+  return useCallback(
+    (type, payload = {}) =>
+      mutedNotices.includes(noticeGroup(type))
+        ? null
+        : { text: noticeText({ type, payload }, { t, format }), path: noticePath(payload, role) },
+    [t, format, mutedNotices, role],
+  );
+}
 
-  return useMemo(() => {
-    const isWanted = (type) => !user.mutedNotices.includes(noticeGroup(type));
-    const word = (type, payload) => ({
-      text: noticeText({ type, payload }, { t, format }),
-      path: noticePath(payload, user.role),
-    });
-    return {
-      notify: async (userId, type, payload = {}) =>
-        userId === user.id && isWanted(type) && show(word(type, payload)),
-      register: registerDevice,
-      // `at` is in epoch milliseconds on the server's clock. The same id replaces the earlier reminder.
-      remind(id, at, type, payload = {}) {
-        const delay = at - serverNow();
-        return isWanted(type) && delay > MINUTE ? schedule(id, delay, word(type, payload)) : cancel(id);
+// Shows notices on this device.
+export function useNotifier() {
+  const { id } = useUser();
+  const word = useWording();
+  return useMemo(
+    () => ({
+      async notify(userId, type, payload) {
+        const notice = userId === id && word(type, payload);
+        if (notice) await show(notice);
       },
-      cancelReminder: cancel,
-    };
-  }, [t, format, user]);
+      register: registerDevice,
+      remind: (id, at, type, payload) =>
+        setReminders(
+          id,
+          word(type) ? [{ id, at: at + Date.now() - serverNow(), ...word(type, payload) }] : [],
+        ),
+      cancelReminder: (id) => setReminders(id, []),
+    }),
+    [id, word],
+  );
+}
+
+// Keeps the device's reminders of `group` equal to `reminders`, each `{ id, at, type, payload }` with `at` in
+// milliseconds on the server's clock. Pass undefined until they are known. They outlast the component and the app.
+export function useReminders(group, reminders) {
+  const word = useWording();
+  const worded = JSON.stringify(
+    reminders?.flatMap(({ id, at, type, payload }) => {
+      const notice = word(type, payload);
+      return notice ? { id, at, ...notice } : [];
+    }),
+  );
+
+  useEffect(() => {
+    if (!worded) return;
+    const clockGap = Date.now() - serverNow();
+    setReminders(
+      group,
+      JSON.parse(worded).map((reminder) => ({ ...reminder, at: reminder.at + clockGap })),
+    );
+  }, [group, worded]);
 }

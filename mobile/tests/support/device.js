@@ -5,8 +5,9 @@ import 'react-native-gesture-handler/jestSetup';
 // Generous, because Babel compiles a screen the first time that it opens.
 configure({ asyncUtilTimeout: 40_000 });
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// Reanimated takes seconds to load, and only the keyboard needs it. Both run for real in `npm run check:hermes`.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -38,7 +39,7 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 51.5072, longitude: -0.1276 } })),
-  watchPositionAsync: jest.fn(async () => ({ remove() {} })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
 }));
 
 jest.mock('react-native-maps', () => {
@@ -49,5 +50,5 @@ jest.mock('react-native-maps', () => {
       return createElement('MapView', this.props);
     }
   }
-  return { __esModule: true, default: MapView, Marker: 'Marker', Circle: 'Circle' };
+  return { __esModule: true, default: MapView, Marker: 'Marker', Circle: 'Circle', Polyline: 'Polyline' };
 });
