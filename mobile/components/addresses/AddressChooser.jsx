@@ -1,11 +1,10 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useData';
 import { addressList } from '../../services/api/addresses';
 import { addressIcon } from '../../utils/places';
 import { Button, Column, Loaded, RadioRow, RowGroup, SkeletonCards } from '../ui';
-
-const NewAddressSheet = lazy(() => import('./NewAddressSheet'));
+import { NewAddressSheet } from './NewAddressSheet';
 
 // `value` is an address's id and `onChange` gets the whole address. A new one is added in a sheet, and chosen.
 export function AddressChooser({ value, onChange, renderPinNote }) {
@@ -49,15 +48,13 @@ export function AddressChooser({ value, onChange, renderPinNote }) {
         onPress={() => setSheet('open')}
       />
       {sheet && (
-        <Suspense>
-          <NewAddressSheet
-            visible={sheet === 'open'}
-            renderPinNote={renderPinNote}
-            onSaved={saved}
-            onClose={() => setSheet('closing')}
-            onHidden={() => setSheet(null)}
-          />
-        </Suspense>
+        <NewAddressSheet
+          visible={sheet === 'open'}
+          renderPinNote={renderPinNote}
+          onSaved={saved}
+          onClose={() => setSheet('closing')}
+          onHidden={() => setSheet(null)}
+        />
       )}
     </Column>
   );

@@ -3,7 +3,7 @@ import { useAddressForm } from '../../hooks/addresses/useAddressForm';
 import { Button, Sheet } from '../ui';
 import { AddressFields } from './AddressFields';
 
-export default function NewAddressSheet({ onSaved, renderPinNote, ...sheet }) {
+export function NewAddressSheet({ onSaved, renderPinNote, ...sheet }) {
   const { t } = useTranslation();
   const form = useAddressForm(undefined, onSaved);
   const save = (

@@ -136,12 +136,14 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
           <IconButton
             icon="plus"
             variant="outline"
+            repeatable
             label={t('device.map.zoomIn')}
             onPress={() => zoom(2.5)}
           />
           <IconButton
             icon="minus"
             variant="outline"
+            repeatable
             label={t('device.map.zoomOut')}
             onPress={() => zoom(1 / 2.5)}
           />
