@@ -18,11 +18,12 @@ export function noticeText({ type, payload }, { t, format }) {
 }
 
 export function noticePath(payload, role) {
-  const { threadId, pickupId, bookingId, requestId, txnId, challengeId } = payload;
+  const { screen, threadId, pickupId, bookingId, requestId, txnId, challengeId } = payload;
+  if (screen) return screen;
   if (threadId) return threadPath(payload);
   if (pickupId) return role === 'collector' ? `/job/${pickupId}` : `/pickups/${pickupId}`;
   if (bookingId) return `/bookings/${bookingId}`;
   if (requestId) return `/requests/${requestId}`;
   if (txnId) return '/wallet';
-  return challengeId ? '/challenges' : payload.screen;
+  return challengeId ? '/challenges' : undefined;
 }

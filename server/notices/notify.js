@@ -10,7 +10,7 @@ const NOTICE_LIFETIME = 90 * DAY;
 const insertNotices = compileInsert('notices');
 
 // Stores a notice. It is worded when it is shown or sent, so a payload holds ids, codes, numbers and times,
-// and never anyone's name, street or text. One about no record can name the `screen` that it opens.
+// and never anyone's name, street or text. It opens its record, unless it names a `screen`.
 export async function notifyAll(ctx, userIds, type, payload = {}) {
   const createdAt = ctx.clock.now();
   const notice = { type, payload: JSON.stringify(payload), createdAt, dueAt: createdAt + NOTICE_LIFETIME };

@@ -3,22 +3,20 @@ import { noticeGroup, OUTSIDE_APP } from '#core/notice-groups.js';
 
 const NEW_QUOTES = ['quote_received', 'quote_revised'];
 
-const NEED_ACTION = new Set([
-  ...NEW_QUOTES,
-  'message_received',
-  'booking_confirmed',
-  'booking_cancelled',
-  'booking_completed',
-  'booking_disputed',
-  'pickup_unclaimed',
-  'pickup_slot_offer',
-  'pickup_expired',
-  'pickup_day_closed',
-  'pickup_series_skipped',
-  'pickup_series_paused',
-]);
+const NEED_ACTION = {
+  quote: ['received', 'revised'],
+  message: ['received'],
+  proposal: ['made', 'accepted', 'declined'],
+  booking: ['held', 'confirmed', 'cancelled', 'completed', 'disputed', 'settled', 'no_show', 'provider_left'],
+  payment: ['failed', 'lapsed', 'stopped', 'unmatched'],
+  refund: ['needs_account'],
+  pickup: ['unclaimed', 'slot_offer', 'expired', 'day_closed', 'series_skipped', 'series_paused'],
+};
 
-export const needsAction = (type) => NEED_ACTION.has(type);
+export function needsAction(type) {
+  const [subject, ...event] = type.split('_');
+  return Boolean(NEED_ACTION[subject]?.includes(event.join('_')));
+}
 
 const subjectOf = ({ id, payload: { threadId, proposalId, quoteId, pickupId, bookingId } }) =>
   threadId ?? proposalId ?? quoteId ?? pickupId ?? bookingId ?? id;
