@@ -2,7 +2,10 @@ import { threadPath } from '#core/threads.js';
 import { quotedRequest } from '#server/testing/services.js';
 import { addPhoto, button, expect, field, test, text } from './support/fixtures.js';
 
-test('messages arrive live, and one whose answer was lost goes once after a restart', async ({ people, open }) => {
+test('messages arrive live, and one whose answer was lost goes once after a restart', async ({
+  people,
+  open,
+}) => {
   const { resident, provider, request, offer } = await quotedRequest(people);
   const theirs = await open(provider, threadPath({ requestId: request.id, providerId: provider.id }));
   const ours = await open(resident, `/requests/${request.id}`);

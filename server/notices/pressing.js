@@ -1,10 +1,11 @@
 // Which of a user's notices are worth an e-mail or a text.
 import { noticeGroup, OUTSIDE_APP } from '#core/notice-groups.js';
 
-const NEW_QUOTES = ['quote_received', 'quote_revised'];
+const NEW_QUOTES = ['quote_received', 'quote_revised', 'quote_confirmed'];
 
 const NEED_ACTION = {
-  quote: ['received', 'revised'],
+  request: ['invited', 'changed', 'passed'],
+  quote: ['received', 'revised', 'confirmed', 'paused'],
   message: ['received'],
   proposal: ['made', 'accepted', 'declined'],
   booking: ['held', 'confirmed', 'cancelled', 'completed', 'disputed', 'settled', 'no_show', 'provider_left'],

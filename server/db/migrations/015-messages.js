@@ -28,11 +28,14 @@ async function nameServiceJobs(db) {
 
 // One by one, so it leaves out those that the first sweep will delete.
 async function namePickups(db) {
-  const { newest } = await db.selectFrom('notices').select(db.fn.max('createdAt').as('newest')).executeTakeFirst();
+  const { newest } = await db
+    .selectFrom('notices')
+    .select(db.fn.max('createdAt').as('newest'))
+    .executeTakeFirst();
   if (newest === null) return;
   const stamp = await db.selectFrom('settings').select('value').where('name', '=', 'city').executeTakeFirst();
   const { timeZone } = JSON.parse(stamp.value);
-  for (let after = ''; after !== undefined; ) {
+  for (let after = ''; after !== undefined;) {
     const rows = await db
       .selectFrom('notices')
       .innerJoin('pickups', (join) => join.on('pickups.id', '=', idIn('pickupId')))
@@ -45,7 +48,11 @@ async function namePickups(db) {
       .execute();
     for (const { id, payload, wantedAt } of rows) {
       const named = { ...JSON.parse(payload), when: new TZDate(wantedAt, timeZone).toISOString() };
-      await db.updateTable('notices').set({ payload: JSON.stringify(named) }).where('id', '=', id).execute();
+      await db
+        .updateTable('notices')
+        .set({ payload: JSON.stringify(named) })
+        .where('id', '=', id)
+        .execute();
     }
     after = rows.at(-1)?.id;
   }
