@@ -1,3 +1,16 @@
-// Tells open apps, after the commit, that a record changed: publishChange(ctx, audience, kind, id).
+import { CHANGE_KINDS } from '#core/sync.js';
+import { feedOf } from './feeds.js';
+
+// PostgreSQL carries at most 8,000 bytes in one notification.
+const MOST_USERS_AT_ONCE = 100;
+
+// Tells open apps, after the commit, that a record changed.
 // The audience is a list of user ids, in which nulls are skipped, or { role }, or 'everyone'.
-export async function publishChange() {}
+export async function publishChange(ctx, audience, kind, id) {
+  if (!CHANGE_KINDS.includes(kind)) throw new TypeError(`${kind} is not one of core's CHANGE_KINDS.`);
+  const send = (to) => feedOf(ctx).send(ctx, JSON.stringify({ to, kind, id }));
+  if (!Array.isArray(audience)) return send(audience);
+
+  const userIds = [...new Set(audience.filter(Boolean))];
+  while (userIds.length) await send(userIds.splice(0, MOST_USERS_AT_ONCE));
+}

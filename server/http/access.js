@@ -1,11 +1,12 @@
 // A route's access is 'anyone', 'account' (any sign-in, whatever its role and status) or a list of roles.
 // A list also needs an active account, or a pending one where the route has allowsPending.
-import { findSessionUser } from '../accounts/sessions.js';
+// With allowsEnded, a sign-in that has ended gets in as { sessionId } alone.
 import { defineRefusals } from '../refusals.js';
+import { findSessionUser, sessionIdOf } from '../sessions/sessions.js';
 
 export const MEMBERS = ['resident', 'collector', 'provider'];
 
-const refuse = defineRefusals({
+export const accessRefusals = defineRefusals({
   signed_out: [401, 'Please sign in again.', 'يرجى تسجيل الدخول مجددًا.'],
   wrong_role: [403, 'Your kind of account cannot do this.', 'هذا الإجراء غير متاح لنوع حسابك.'],
   account_pending: [403, 'Your application has not been approved yet.', 'لم تتم الموافقة على طلبك بعد.'],
@@ -17,15 +18,16 @@ const refuse = defineRefusals({
   ],
 });
 
-export async function admit(ctx, { access, allowsPending }, authorization = '') {
+export async function admit(ctx, { access, allowsPending, allowsEnded }, authorization = '') {
   if (access === 'anyone') return null;
 
   const token = authorization.match(/^Bearer +(\S+)$/i)?.[1];
   const user = token && (await findSessionUser(ctx, token));
-  if (!user) throw refuse.signed_out();
+  if (!user && token && allowsEnded) return { sessionId: sessionIdOf(token) };
+  if (!user) throw accessRefusals.signed_out();
   if (access === 'account') return user;
 
-  if (!access.includes(user.role)) throw refuse.wrong_role();
+  if (!access.includes(user.role)) throw accessRefusals.wrong_role();
   if (user.status === 'active' || (user.status === 'pending' && allowsPending)) return user;
-  throw refuse[`account_${user.status}`]();
+  throw accessRefusals[`account_${user.status}`]();
 }

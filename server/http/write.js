@@ -1,15 +1,16 @@
 // Runs a signed-in write: prepare (optional, slow work) → handle (one transaction) → finish (optional,
 // after the gateway has been asked). A thrown refusal undoes handle's writes; a returned one keeps them.
 import { transact } from '../db/transact.js';
+import { outcomeRecord } from '../outcomes/outcomes.js';
 import { Refusal } from '../refusals.js';
-import { outcomeRecord } from './idempotency.js';
 
 const TOO_MANY_REQUESTS = 429;
 
-const asOutcome = (result, field) =>
+export const asOutcome = (result, field) =>
   result instanceof Refusal ? { refusal: result } : { [field]: result ?? {} };
 
 export async function performWrite(ctx, route, call, idempotencyKey) {
+  if (route.settlesWrites) return route.handle(ctx, call);
   const record = outcomeRecord(idempotencyKey, route, call);
   const once = (work) =>
     transact(ctx, async (ctx) => {

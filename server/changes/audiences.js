@@ -1,0 +1,84 @@
+// Who is listening on this process, and which changes each of them is told of.
+// A listener is { user: { id, role, status }, tell(changes) }.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '#core/durations.js';
+
+// Every app that is told may ask at once, so a crowd is told in slices, and then left in peace for a while.
+const SLICE = 50;
+const MS_PER_SLICE = 50;
+const REST_MS_PER_LISTENER = 5;
+const LONGEST_REST = 5 * SECOND;
+
+const pause = (ms) => sleep(ms, undefined, { ref: false });
+
+// Whoever is pending, suspended or leaving reads only the city's settings and their own records.
+function isAmong({ role, status }, audience, kind) {
+  if (audience === 'everyone' && kind === 'config') return true;
+  return status === 'active' && (audience === 'everyone' ? role !== null : role === audience.role);
+}
+
+function entryOf(map, key, create) {
+  if (!map.has(key)) map.set(key, create());
+  return map.get(key);
+}
+
+export function createAudiences() {
+  const byUser = new Map();
+  const untold = new Map();
+  const rounds = new Map();
+
+  const listenersOf = (userId) => [...(byUser.get(userId) ?? [])];
+
+  function tellUsers() {
+    for (const [userId, changes] of untold) {
+      for (const listener of listenersOf(userId)) listener.tell([...changes.values()]);
+    }
+    untold.clear();
+  }
+
+  async function tellCrowd(audience, kind, changes) {
+    let told = 0;
+    for (const listeners of byUser.values()) {
+      for (const listener of listeners) {
+        if (!isAmong(listener.user, audience, kind)) continue;
+        listener.tell(changes);
+        if (++told % SLICE === 0) await pause(MS_PER_SLICE);
+      }
+    }
+    await pause(Math.min(told * REST_MS_PER_LISTENER, LONGEST_REST));
+  }
+
+  // Gives the set of ids that wait. Those that change during one round share the next.
+  function startRounds(name, audience, kind) {
+    const ids = new Set();
+    setImmediate(async () => {
+      while (ids.size) {
+        const changes = [...ids].map((id) => ({ kind, id }));
+        ids.clear();
+        await tellCrowd(audience, kind, changes);
+      }
+      rounds.delete(name);
+    });
+    return ids;
+  }
+
+  return {
+    listenersOf,
+    add: (listener) => entryOf(byUser, listener.user.id, () => new Set()).add(listener),
+    remove(listener) {
+      const listeners = byUser.get(listener.user.id);
+      listeners.delete(listener);
+      if (!listeners.size) byUser.delete(listener.user.id);
+    },
+    deliver({ to, kind, id }) {
+      if (!Array.isArray(to)) {
+        const name = `${to.role ?? to} ${kind}`;
+        return void entryOf(rounds, name, () => startRounds(name, to, kind)).add(id);
+      }
+      for (const userId of to.filter((userId) => byUser.has(userId))) {
+        if (!untold.size) setImmediate(tellUsers);
+        entryOf(untold, userId, () => new Map()).set(`${kind} ${id}`, { kind, id });
+      }
+    },
+  };
+}

@@ -1,0 +1,56 @@
+// NOTIFY inside a transaction holds one lock on the whole database until its commit is on the disk, so that
+// commits could no longer share a flush. A transaction's changes go in one statement just after it instead.
+import { sql } from 'kysely';
+import pg from 'pg';
+import { SECOND } from '#core/durations.js';
+import { compileOnce } from '../db/compiled.js';
+
+const CHANNEL = 'greenstoop_changes';
+const PATIENCE = 10 * SECOND;
+
+const notifyOf = compileOnce(({ db }, { changes }) =>
+  db
+    .selectFrom(sql`unnest(${changes}::text[])`.as('change'))
+    .select(sql`count(pg_notify(${sql.lit(CHANNEL)}, change))`.as('count')),
+);
+
+// The write stands whether or not this works, and apps reload now and then by themselves.
+const announce = (ctx, changes) =>
+  notifyOf(ctx, { changes }).catch((err) => ctx.log.warn({ err }, 'changes were not announced'));
+
+// By the atCommit of each try of a transaction.
+const unannounced = new WeakMap();
+
+export async function send(ctx, change) {
+  const { atCommit } = ctx;
+  if (!atCommit) return void (await announce(ctx, [change]));
+  if (!unannounced.has(atCommit)) {
+    unannounced.set(atCommit, []);
+    atCommit((ctx) => announce(ctx, unannounced.get(atCommit)));
+  }
+  unannounced.get(atCommit).push(change);
+}
+
+export async function follow({ config }, { onChange, onBreak }) {
+  const client = new pg.Client({
+    connectionString: config.databaseUrl,
+    application_name: CHANNEL,
+    connectionTimeoutMillis: PATIENCE,
+    query_timeout: PATIENCE,
+  });
+  client.on('error', onBreak);
+  client.on('notification', ({ payload }) => onChange(payload));
+  try {
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+  } catch (error) {
+    await client.end();
+    throw error;
+  }
+  // A connection that only listens would never notice that the other end has gone.
+  const pulse = setInterval(() => client.query('select 1').catch(onBreak), PATIENCE);
+  return () => {
+    clearInterval(pulse);
+    return client.end();
+  };
+}

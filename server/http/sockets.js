@@ -1,0 +1,99 @@
+// Pushes changes to open apps over socket.io. docs/sync.md has the protocol.
+import { Server } from 'socket.io';
+import { SECOND } from '#core/durations.js';
+import { SOCKET_PATH } from '#core/sync.js';
+import { createAudiences } from '../changes/audiences.js';
+import { feedOf } from '../changes/feeds.js';
+import { findSessionUser } from '../sessions/sessions.js';
+
+const MOST_SOCKETS_PER_USER = 20;
+
+const OPTIONS = {
+  path: `/api${SOCKET_PATH}`,
+  serveClient: false,
+  // Long polling would need each app to stay with one process.
+  transports: ['websocket'],
+  // An app sends its token and nothing else.
+  maxHttpBufferSize: 1024,
+  connectTimeout: 10 * SECOND,
+};
+
+export function attachSockets(app, ctx) {
+  const io = new Server(app.server, OPTIONS);
+  const audiences = createAudiences();
+  const connections = new Set();
+  let feed;
+
+  // Apps take this for a lost connection: they come back, and reload what they may have missed.
+  async function hangUp() {
+    const ending = feed;
+    feed = undefined;
+    for (const connection of connections) connection.destroy();
+    await Promise.allSettled([ending?.then((stop) => stop())]);
+  }
+
+  function onChange(text) {
+    const change = JSON.parse(text);
+    if (change.kind === 'user' && Array.isArray(change.to)) {
+      for (const listener of change.to.flatMap(audiences.listenersOf)) listener.review();
+    }
+    audiences.deliver(change);
+  }
+
+  // From the first socket on, and again from the first one after a break.
+  function followFeed() {
+    function onBreak(err) {
+      if (feed !== following) return;
+      ctx.log.warn({ err }, 'the feed of changes broke');
+      hangUp();
+    }
+    const following = feedOf(ctx).follow(ctx, { onChange, onBreak });
+    following.catch(onBreak);
+    return following;
+  }
+
+  async function refusalFor(socket) {
+    const { token } = socket.handshake.auth;
+    const user = typeof token === 'string' && (await findSessionUser(ctx, token));
+    if (!user) return new Error('signed_out');
+    await (feed ??= followFeed());
+    socket.data = { user, token };
+    if (audiences.listenersOf(user.id).length >= MOST_SOCKETS_PER_USER) return new Error('too_many_sockets');
+  }
+
+  function drop(socket, err) {
+    ctx.log.warn({ err }, 'a socket could not be checked');
+    socket.conn.close();
+  }
+
+  function listen(socket) {
+    let reviewed;
+    const listener = {
+      user: socket.data.user,
+      // Nothing is told while the sign-in is in question.
+      tell: (changes) => reviewed.then(() => socket.emit('changed', changes)),
+      review() {
+        reviewed = findSessionUser(ctx, socket.data.token).then(
+          (user) => (user ? (listener.user = user) : socket.disconnect(true)),
+          (error) => drop(socket, error),
+        );
+      },
+    };
+    audiences.add(listener);
+    socket.on('disconnect', () => audiences.remove(listener));
+    // The sign-in may have ended during the handshake, when nobody was here to be told.
+    listener.review();
+  }
+
+  app.server.on('upgrade', (request, connection) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
+  io.use((socket, next) => refusalFor(socket).then(next, (error) => drop(socket, error)));
+  io.on('connection', listen);
+  // A polite close would wait half a minute for each phone that has gone out of reach.
+  app.addHook('preClose', () => {
+    app.server.prependListener('upgrade', (request, connection) => connection.destroy());
+    return hangUp();
+  });
+}
