@@ -6,13 +6,12 @@ import { useIsShown } from './useIsShown';
 // What screens draw from. A reload that brings nothing new then draws nothing.
 const DRAWN = ['data', 'error', 'isPaused', 'isFetchedAfterMount', 'isFetchingNextPage'];
 
-// A hidden screen neither polls nor refetches; it catches up when it is shown again.
-function useWhileShown({ pollMs = 4000, ...options } = {}) {
-  const refetchInterval = typeof pollMs === 'function' ? ({ state }) => pollMs(state.data) : pollMs;
-  return { subscribed: useIsShown(), notifyOnChangeProps: DRAWN, refetchInterval, ...options };
+// A hidden screen is not redrawn; it catches up when it is shown again.
+function useWhileShown({ pollMs, ...options } = {}) {
+  return { subscribed: useIsShown(), notifyOnChangeProps: DRAWN, refetchInterval: pollMs, ...options };
 }
 
-// Options are TanStack's, plus `pollMs`: a number, or a function of the data.
+// Options are TanStack's, plus `pollMs` for what the server does not push.
 export const useRecord = (source, options) => useQuery({ ...recordQuery(source), ...useWhileShown(options) });
 
 // For `{ items, nextCursor }`. Adds `items`, the rows of all pages so far.

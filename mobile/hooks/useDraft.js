@@ -1,12 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { useUser } from '../context/AppContext';
-import { sendOnce } from '../services/api/sendOnce';
 import { readStored, removeStored, userKey, writeStored } from '../services/storage';
 
 // Form state that is saved on the device as it is typed, per user. Draw the form once `isReady`.
 export function useDraft(name, initial) {
   const key = userKey(useUser().id, `draft:${name}`);
-  const requestKey = `${key}:request`;
   const [loaded, setLoaded] = useState(null);
   const latest = useRef({});
 
@@ -31,14 +29,10 @@ export function useDraft(name, initial) {
   }
 
   // Forgets the saved copy. What is on screen stays, so that a form does not flash empty as it closes.
-  const discard = () => removeStored(key, requestKey);
+  const discard = () => removeStored(key);
 
-  // Sends the draft through `write(options)`, at most once however often the app restarts, then discards it.
-  async function send(write) {
-    const answer = await sendOnce(requestKey, write);
-    await discard();
-    return answer;
-  }
+  // Sends the draft through `write(options)`. It is discarded once that is known to be made, even after a restart.
+  const send = (write) => write({ draftKey: key });
 
   const isReady = loaded?.key === key;
   return { draft: { ...initial, ...(isReady && loaded.changes) }, update, discard, send, isReady };

@@ -18,19 +18,30 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: KEPT_FOR,
+      // services/changes.js does that, once it is sure to miss nothing.
+      refetchOnReconnect: false,
       retry: (failures, error) => failures < 1 && ['unreachable', 'server'].includes(error.kind),
     },
-    // A write fails at once when offline: it must not wait in memory and surprise its user later.
-    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 
 const isPersonal = ({ queryKey }) => queryKey[0] !== CONFIG_PATH;
 
-// Marks answers as old: those on screen load again now, the others when next shown.
+// Marks an answer as old: it loads again now if it is on screen, or else when next shown. A load that is under
+// way may have missed the change, but cancelling it at every change would starve a slow connection.
+export async function markAsOld({ queryKey, state }) {
+  const only = { queryKey, exact: true };
+  const joining = { cancelRefetch: false };
+  if (state.fetchStatus === 'fetching') await queryClient.refetchQueries(only, joining);
+  await queryClient.invalidateQueries(only, joining);
+}
+
+export const findAnswers = (predicate) => queryClient.getQueryCache().findAll({ predicate });
+
+// The same for every answer under these paths, or for all that are the user's own.
 export function refreshData(pathPrefixes) {
   const isListed = ({ queryKey }) => pathPrefixes.some((prefix) => queryKey[0].startsWith(prefix));
-  return queryClient.invalidateQueries({ predicate: pathPrefixes ? isListed : isPersonal });
+  return Promise.all(findAnswers(pathPrefixes ? isListed : isPersonal).map(markAsOld));
 }
 
 function storedForm(query) {
@@ -61,7 +72,7 @@ export function serializeBounded({ clientState, ...stamp }) {
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }
 
-// Calls `save` now, and whenever a kept answer changes or goes. Most polls bring the same answer again.
+// Calls `save` now, and whenever a kept answer changes or goes. Most reloads bring the same answer again.
 function onNewAnswer(save) {
   const saved = new WeakMap();
   save();

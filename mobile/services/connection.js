@@ -1,32 +1,94 @@
+// "Online" means that our own server answers. NetInfo only says when to look again: on Android it reports the
+// system's own test of the network, whatever it is configured to do, and that knows nothing of our server.
 import { SECOND } from '@greenstoop/core/durations.js';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { API_URL } from './api/baseUrl';
+import { createStore } from '../utils/store';
+import { revokeTokens } from './api/signOut';
+import { http, send } from './api/transport';
 
-export const recheckConnection = () => NetInfo.refresh();
+const CHECK_TIMEOUT = 6 * SECOND;
+const FIRST_WAIT = SECOND;
+const LONGEST_WAIT = 8 * SECOND;
 
-// "Online" means that our own server answers, not that some network is joined.
-export function watchConnection() {
-  NetInfo.configure({
-    reachabilityUrl: `${API_URL}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
-    reachabilityShortTimeout: 3 * SECOND,
-    useNativeReachability: false,
-  });
-  const stopNetInfo = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
-  });
-  // In a browser the manager also hears the window's own events; netinfo must not fall out of step.
-  const stopManager = onlineManager.subscribe(recheckConnection);
-  const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
+// The kind of network that the device has joined, such as wifi.
+export const network = createStore(null);
+
+let isReached = true;
+let answerCount = 0;
+let wait = FIRST_WAIT;
+let nextCheck;
+let checking;
+
+function noteAnswer() {
+  answerCount++;
+  if (isReached) return;
+  [isReached, wait] = [true, FIRST_WAIT];
+  clearTimeout(nextCheck);
+  onlineManager.setOnline(true);
+  revokeTokens();
+}
+
+function noteSilence() {
+  isReached = false;
+  onlineManager.setOnline(false);
+  clearTimeout(nextCheck);
+  if (focusManager.isFocused()) nextCheck = setTimeout(checkConnection, wait * (0.5 + Math.random() / 2));
+  wait = Math.min(wait * 1.5, LONGEST_WAIT);
+}
+
+async function check() {
+  const countBefore = answerCount;
+  await Promise.allSettled([send(null, { url: '/health', timeout: CHECK_TIMEOUT })]);
+  if (answerCount === countBefore) noteSilence();
+}
+
+// One failed call proves little, so it takes this check to go offline.
+export const checkConnection = () => (checking ??= check().finally(() => (checking = null)));
+
+function hearEveryCall() {
+  const interceptor = http.interceptors.response.use(
+    (response) => {
+      noteAnswer();
+      return response;
+    },
+    (failure) => {
+      if (failure.response?.data?.code) noteAnswer();
+      else checkConnection();
+      throw failure;
+    },
   );
+  return () => http.interceptors.response.eject(interceptor);
+}
+
+function hearNetInfo() {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let last;
+  return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+    // It also speaks up at each change of signal strength.
+    const state = `${type} ${isConnected} ${Boolean(isInternetReachable)}`;
+    if (state === last) return;
+    last = state;
+    if (type !== network.get()) network.set(type);
+    // Not the check that may be under way: that one went out on the old network.
+    check();
+  });
+}
+
+export function watchConnection() {
+  // In a browser, the manager would otherwise believe the window's own events.
+  onlineManager.setEventListener(() => {});
+  const stops = [hearEveryCall(), hearNetInfo()];
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') (isReached ? revokeTokens : checkConnection)();
+  });
+  revokeTokens();
 
   return () => {
-    stopNetInfo();
-    stopManager();
+    stops.forEach((stop) => stop());
     appState.remove();
+    noteAnswer();
   };
 }

@@ -1,6 +1,7 @@
 import { SECOND } from '@greenstoop/core/durations.js';
 import { loadAsync } from 'expo-font';
 import { fontFiles } from '../styles/fontFiles';
+import { goToStart } from '../utils/navigation';
 import { createStore } from '../utils/store';
 import { userQuery } from './api/account';
 import { configQuery } from './api/config';
@@ -8,7 +9,7 @@ import { homeRecord } from './api/home';
 import { recordQuery } from './api/queries';
 import { queryClient } from './cache';
 import { restorePreferences } from './preferences';
-import { restoreSession, session } from './session';
+import { followOtherTabs, restoreSession, session } from './session';
 
 // After this the app opens on its loading state.
 const PATIENCE = SECOND;
@@ -39,4 +40,5 @@ async function restore() {
 export async function startApp() {
   const [user] = await Promise.all([restore(), Promise.allSettled([loadAsync(fontFiles)])]);
   started.set({ user });
+  followOtherTabs(goToStart);
 }

@@ -6,7 +6,14 @@ export const readStored = async (key) => JSON.parse(await AsyncStorage.getItem(k
 export const writeStored = (key, value) => AsyncStorage.setItem(key, JSON.stringify(value));
 export const removeStored = (...keys) => AsyncStorage.multiRemove(keys);
 
-export async function removeUserData(userId) {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(userKey(userId, ''))));
+const keysUnder = async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+// Gives { key: value } for the keys that start with `prefix`, leaving out any value that cannot be read.
+export async function readAllStored(prefix) {
+  const keys = await keysUnder(prefix);
+  const read = await Promise.allSettled(keys.map(readStored));
+  return Object.fromEntries(keys.map((key, place) => [key, read[place].value]).filter(([, value]) => value));
 }
+
+export const removeUserData = async (userId) =>
+  AsyncStorage.multiRemove(await keysUnder(userKey(userId, '')));

@@ -2,12 +2,16 @@ import { expect, test } from 'vitest';
 import { testCity } from '../testing/city.js';
 
 const OPEN_TO_ANYONE = /^(GET \/(health|config)|POST \/auth\/(request-code|verify)|\w+ \/demo\/.*)$/;
-const OPEN_TO_ANY_ACCOUNT = /^\w+ \/(me(\/(session|onboarding|deletion))?|notices.*|photos\/:id)$/;
+const OPEN_TO_ANY_ACCOUNT =
+  /^\w+ \/(me(\/(session|onboarding|deletion))?|notices.*|photos\/:id|threads\/unread|writes\/settle)$/;
 
 const nameOf = ({ method, url }) => `${method} ${url}`;
 
 const call = (person, { method, url }) =>
-  person.attempt[method.toLowerCase()](url.replace(/:\w+/g, 'some-id')).then(({ status }) => status);
+  person.attempt[method.toLowerCase()](
+    url.replace(/:\w+/g, 'some-id'),
+    method === 'POST' ? { key: 'some-key' } : undefined,
+  ).then(({ status }) => status);
 
 async function expectStatus(person, routes, status) {
   expect(routes.length).toBeGreaterThan(0);

@@ -1,30 +1,25 @@
-import { MINUTE, SECOND } from '@greenstoop/core/durations.js';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppContext } from '../../context/AppContext';
 import { userQuery } from '../../services/api/account';
 import { configQuery, serverNow } from '../../services/api/config';
 import { JUST_FETCHED } from '../../services/cache';
+import { followChanges } from '../../services/changes';
 import { session } from '../../services/session';
 import { createFormat } from '../../utils/format';
 import { useStore } from '../../utils/store';
 import { BackgroundWork } from './BackgroundWork';
-
-// The demo's clock can be moved from another window.
-const configPoll = ({ state }) => (state.data?.demo ? 10 * SECOND : 10 * MINUTE);
-// Someone who waits to be vetted learns the outcome without restarting.
-const userPoll = ({ state }) => (state.data?.status === 'pending' ? 5 * SECOND : 5 * MINUTE);
+import { LostAnswers } from './LostAnswers';
 
 export function AppProvider({ children }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const signIn = useStore(session);
-  const configState = useQuery({ ...configQuery, refetchInterval: configPoll, staleTime: JUST_FETCHED });
+  const configState = useQuery({ ...configQuery, staleTime: JUST_FETCHED });
   const userState = useQuery({
     ...userQuery(signIn?.userId),
     enabled: Boolean(signIn),
-    refetchInterval: userPoll,
     staleTime: JUST_FETCHED,
   });
 
@@ -37,9 +32,11 @@ export function AppProvider({ children }) {
   );
   const value = useMemo(() => ({ config, user, format, awaited }), [config, user, format, awaited]);
 
+  useEffect(() => (signIn ? followChanges(signIn) : undefined), [signIn]);
+
   return (
     <AppContext value={value}>
-      {children}
+      <LostAnswers>{children}</LostAnswers>
       {config && user?.role && <BackgroundWork key={user.id} />}
     </AppContext>
   );

@@ -2,7 +2,6 @@ import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useUser } from '../../context/AppContext';
 import { noticeList } from '../../services/api/notices';
-import { refreshData } from '../../services/cache';
 import { listen } from '../../services/deviceNotices';
 import { deviceToken } from '../../services/deviceToken';
 import { noticePath } from '../../utils/notices';
@@ -28,8 +27,6 @@ export function useNoticeAlerts() {
     if (!data || !isFetchedAfterMount) return;
     const fresh = known.current ? data.items.filter(({ id }) => !known.current.has(id)) : [];
     known.current = new Set(data.items.map(({ id }) => id));
-    // A notice means that something changed, perhaps on the screen that is open.
-    if (fresh.length > 0) refreshData();
     // That screen tells its own news, and a banner would only cover its title.
     const news = fresh.filter(({ readAt, payload }) => !readAt && noticePath(payload, role) !== shownPath);
     for (const { type, payload } of news.slice(0, MAX_AT_ONCE).reverse()) notify(userId, type, payload);

@@ -1,7 +1,11 @@
 import { queryClient } from '../cache';
-import { endSession, startSession } from '../session';
+import { startSession } from '../session';
 import { api } from './client';
+import { isDemo } from './config';
 import { recordQuery } from './queries';
+import { leaveOthersScreen } from './signOut';
+
+export { closeSignIn, signOut } from './signOut';
 
 export const userQuery = (userId) => ({
   ...recordQuery({ path: '/me', persist: true }),
@@ -18,14 +22,10 @@ export const requestCode = (contact) => api.post('/auth/request-code', { contact
 
 export async function signIn({ contact, code }) {
   const { token, user } = await api.post('/auth/verify', { contact, code });
+  await leaveOthersScreen(user.id);
   storeUser(user);
-  await startSession({ token, userId: user.id });
-}
-
-// The phone forgets the token at once, whether or not the server can be told.
-export function signOut() {
-  Promise.allSettled([api.delete('/me/session')]);
-  return endSession();
+  // In the demo, one person can play two roles in two tabs.
+  await startSession({ token, userId: user.id }, { isPerTab: isDemo() });
 }
 
 export const chooseRole = (choice) => api.post('/me/onboarding', choice).then(storeUser);

@@ -1,72 +1,36 @@
-import { SECOND } from '@greenstoop/core/durations.js';
-import { create } from 'axios';
-import { i18n } from '../../localization';
-import { recheckConnection } from '../connection';
-import { endSession, session } from '../session';
-import { API_URL } from './baseUrl';
-import { ApiError, toApiError } from './errors';
+import { session } from '../session';
+import { ApiError } from './errors';
+import { sendIntent } from './intents';
 import { newRequestKey } from './requestKey';
-
-const http = create({
-  timeout: 15 * SECOND,
-  responseType: 'json',
-  // A page of HTML from a Wi-Fi sign-in must not pass for our server's yes.
-  transitional: { silentJSONParsing: false },
-});
-
-export const authorization = (signIn = session.get()) =>
-  signIn ? { Authorization: `Bearer ${signIn.token}` } : {};
-
-async function send({ asUser, headers, ...request }) {
-  const signIn = session.get();
-  if (asUser && asUser !== signIn?.userId) throw new ApiError('signedOut');
-  let response;
-  try {
-    response = await http.request({
-      ...request,
-      baseURL: API_URL,
-      headers: { ...headers, ...authorization(signIn), 'Accept-Language': i18n.language },
-    });
-  } catch (failure) {
-    const error = toApiError(failure, Boolean(signIn));
-    if (error.kind === 'signedOut' && session.get() === signIn) await endSession();
-    if (!failure.response) recheckConnection();
-    throw error;
-  }
-  // An answer that outlived its sign-in must not reach the next user's screens.
-  if (signIn && session.get() !== signIn) throw new ApiError('signedOut');
-  return response.data;
-}
+import { closeSignIn } from './signOut';
+import { bearer, send } from './transport';
 
 export { newRequestKey };
 
-// The last write to each path whose outcome is unknown. Repeating it repeats its key.
-const unsettled = new Map();
+export const authorization = () => bearer(session.get());
 
-function keyFor(path, content) {
-  if (unsettled.get(path)?.content !== content) unsettled.set(path, { content, key: newRequestKey() });
-  return unsettled.get(path).key;
+async function call(sender, { asUser, ...request }) {
+  const signIn = session.get();
+  if (asUser && asUser !== signIn?.userId) throw new ApiError('signedOut');
+  const [{ value, reason: error }] = await Promise.allSettled([sender(signIn, request)]);
+  // An answer or a failure that outlived its sign-in must not reach the next user's screens.
+  if (signIn && session.get() !== signIn) throw new ApiError('signedOut');
+  if (error?.kind === 'signedOut') await closeSignIn();
+  if (error) throw error;
+  return value;
 }
 
 const write =
   (method) =>
-  async (url, data = {}, { key, ...options } = {}) => {
-    const requestKey = key ?? keyFor(url, JSON.stringify([session.get()?.userId, method, data]));
-    const settle = () => unsettled.get(url)?.key === requestKey && unsettled.delete(url);
-    try {
-      const headers = { ...options.headers, 'Idempotency-Key': requestKey };
-      const answer = await send({ ...options, method, url, data, headers });
-      settle();
-      return answer;
-    } catch (error) {
-      if (!error.isTemporary) settle();
-      throw error;
-    }
+  (url, data = {}, { key, isSilent, ...options } = {}) => {
+    const isIntent = session.get() && !key && !isSilent;
+    return call(isIntent ? sendIntent : send, { ...options, method, url, data, key: key ?? newRequestKey() });
   };
 
-// Writes take `{ key, asUser }` last: a stored idempotency key, and the only user who may send it.
+// Each write is one intent (see intents.js), unless its options say otherwise: `{ key, asUser }` for work that
+// waits in a queue of its own, or `{ isSilent: true }` for one that is harmless to lose.
 export const api = {
-  get: (url, params, options) => send({ ...options, url, params }),
+  get: (url, params, options) => call(send, { ...options, url, params }),
   post: write('POST'),
   put: write('PUT'),
   patch: write('PATCH'),

@@ -1,5 +1,5 @@
-import { SECOND } from '@greenstoop/core/durations.js';
-import { CONFIG_PATH, queryClient } from '../cache';
+import { DAY, MINUTE, SECOND } from '@greenstoop/core/durations.js';
+import { CONFIG_PATH, queryClient, refreshData } from '../cache';
 import { api } from './client';
 
 const queryKey = [CONFIG_PATH];
@@ -7,11 +7,13 @@ const CLOCK_TOLERANCE = 3 * SECOND;
 
 const storedConfig = () => queryClient.getQueryData(queryKey);
 
-// `now` becomes two offsets, so that the answer stays equal from one poll to the next.
+// `now` becomes two offsets, so that the answer stays equal from one load to the next.
 async function fetchConfig() {
   const { now, ...config } = await api.get(CONFIG_PATH);
   const measured = Date.parse(now) - Date.now();
   const known = storedConfig()?.clockOffset;
+  // The demo's clock has been moved, and much of what is shown depends on the time.
+  if (Math.abs(measured - known) > MINUTE / 2) refreshData();
   return {
     ...config,
     clockOffset: Math.abs(measured - known) < CLOCK_TOLERANCE ? known : measured,
@@ -21,7 +23,24 @@ async function fetchConfig() {
   };
 }
 
-export const configQuery = { queryKey, queryFn: fetchConfig, meta: { persist: true } };
-
 // The server's time in epoch milliseconds, whatever the phone's clock says.
 export const serverNow = () => Date.now() + (storedConfig()?.clockOffset ?? 0);
+
+export const isDemo = () => Boolean(storedConfig()?.demo);
+
+// Each app has its own moment, so that the whole city does not ask at once.
+const AFTER_MIDNIGHT = CLOCK_TOLERANCE + Math.random() * MINUTE;
+
+function untilTomorrow({ state: { data, dataUpdatedAt } }) {
+  if (!data) return false;
+  const midnight = Date.parse(`${data.day}T00:00:00${data.utcOffset}`) + DAY;
+  return midnight - (dataUpdatedAt + data.clockOffset) + AFTER_MIDNIGHT;
+}
+
+export const configQuery = {
+  queryKey,
+  queryFn: fetchConfig,
+  meta: { persist: true },
+  refetchInterval: untilTomorrow,
+  refetchOnReconnect: true,
+};

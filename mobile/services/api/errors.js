@@ -1,20 +1,20 @@
 import { i18n } from '../../localization';
 
-// After a temporary failure the same request may yet succeed, or may already have: keep it and its key.
-const IS_TEMPORARY = {
-  unreachable: true,
-  timeout: true,
-  server: true,
-  busy: true,
-  signedOut: true,
-  refused: false,
-};
+// After one of these, a write may or may not have been made.
+const DOUBTFUL = ['unreachable', 'timeout', 'server'];
+// After any other, the same request may yet succeed.
+const FINAL = ['refused', 'repeated'];
+const OWN_WORDS = ['notMade', 'repeated'];
+
+const wordsFor = (kind) =>
+  OWN_WORDS.includes(kind) ? i18n.t(`sync.errors.${kind}`) : i18n.t(`common.errors.${kind}`);
 
 export class ApiError extends Error {
   constructor(kind, { status, data } = {}) {
-    super(data?.message ?? i18n.t(`common.errors.${kind}`));
+    super(data?.message ?? wordsFor(kind));
     this.kind = kind;
-    this.isTemporary = IS_TEMPORARY[kind];
+    this.isTemporary = !FINAL.includes(kind);
+    this.isDoubtful = DOUBTFUL.includes(kind);
     this.status = status;
     this.code = data?.code;
     this.body = data;

@@ -1,26 +1,50 @@
 import { queryClient } from '../cache';
 import { api } from './client';
+import { shareAnswer, whileAsking } from './copies';
 
 // A source is `{ path, params, persist }`: what to GET, and whether to keep the answer on the device.
+
+const read = (path, params) => whileAsking({ path, params }, () => api.get(path, params));
 
 export const recordQuery = ({ path, params, persist, staleTime = 0 }) => ({
   staleTime,
   queryKey: [path, params ?? {}],
-  queryFn: () => api.get(path, params),
+  queryFn: () => read(path, params),
   meta: { persist },
 });
 
 export const listQuery = ({ path, params, persist }) => ({
   queryKey: [path, params ?? {}, 'pages'],
-  queryFn: ({ pageParam }) => api.get(path, { ...params, cursor: pageParam }),
+  queryFn: ({ pageParam }) => read(path, { ...params, cursor: pageParam }),
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
   meta: { persist },
 });
 
-// Puts a write's answer where its screen will look, so that it opens at once, and offline if it persists.
+// Loads a saved answer that no screen shows.
+export function reloadSaved({ queryKey: [path, params, isList] }) {
+  const source = { path, params, persist: true };
+  return isList
+    ? queryClient.prefetchInfiniteQuery(listQuery(source))
+    : queryClient.prefetchQuery(recordQuery(source));
+}
+
+function store({ queryKey, meta }, update) {
+  queryClient.setQueryDefaults(queryKey, { meta });
+  queryClient.setQueryData(queryKey, update);
+}
+
+// Puts a write's answer where its screen will look, and into every other copy of it, such as lists and Home.
 export function storeRecord(source, record) {
-  const query = recordQuery(source);
-  queryClient.setQueryDefaults(query.queryKey, { meta: query.meta });
-  queryClient.setQueryData(query.queryKey, record);
+  store(recordQuery(source), record);
+  shareAnswer(source, record);
+}
+
+// Puts a new record at the top of a list, which need not have been loaded yet.
+export function storeInList(source, record) {
+  store(listQuery(source), (list = { pages: [{ items: [], nextCursor: null }], pageParams: [null] }) => {
+    const [first, ...rest] = list.pages;
+    const items = [record, ...first.items.filter(({ id }) => id !== record.id)];
+    return { ...list, pages: [{ ...first, items }, ...rest] };
+  });
 }
