@@ -37,7 +37,7 @@ function Notice({ intent }) {
       {intent.outcome && (
         <IconButton
           icon="close"
-          variant="onHeader"
+          variant="glass"
           aria-label={t('common.close')}
           onPress={() => forgetIntent(intent)}
         />

@@ -1,0 +1,26 @@
+import { io } from 'socket.io-client';
+import { SOCKET_PATH } from '#core/sync.js';
+
+// Connects as an app does. Gives the socket, with `heard`: every change so far, as "kind id" or "kind".
+export async function openSocket(origin, { token }, options) {
+  const socket = io(origin, {
+    path: `/api${SOCKET_PATH}`,
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+    ...options,
+  });
+  socket.heard = [];
+  socket.on('changed', (changes) =>
+    socket.heard.push(...changes.map(({ kind, id }) => (id ? `${kind} ${id}` : kind))),
+  );
+  await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+  return socket;
+}
+
+// For a test's city, which starts listening at the first call and closes every socket when the test ends.
+export async function listenAs(city, person, options) {
+  city.listening ??= city.app.listen({ host: '127.0.0.1', port: 0 });
+  return openSocket(await city.listening, person, options);
+}
