@@ -11,7 +11,7 @@ export const SHOWN_BY = {
   user: /^\/me(\/|$)/,
   config: /^\/(config|pickups\/slots)$/,
   address: /^\/addresses/,
-  pickup: /^\/(home|impact|pickups(?!\/(queue|slots|coverage)))/,
+  pickup: /^\/(home|impact|threads|pickups(?!\/(queue|slots|coverage)))/,
   queue: /^\/pickups\/(queue|.*\/offer)$/,
   request: /^\/(home|quotes|service-requests)/,
   inbox: /^\/service-requests\/(?!quoted)[^/]*$/,
