@@ -3,7 +3,7 @@ import { testCity } from '../testing/city.js';
 
 const OPEN_TO_ANYONE = /^(GET \/(health|config)|POST \/auth\/(request-code|verify)|\w+ \/demo\/.*)$/;
 const OPEN_TO_ANY_ACCOUNT =
-  /^\w+ \/(me(\/(session|onboarding|deletion))?|notices.*|photos\/:id|threads\/unread|writes\/settle)$/;
+  /^\w+ \/(me(\/(session|other-sessions|onboarding|deletion))?|notices.*|photos\/:id|threads\/unread|writes\/settle)$/;
 
 const nameOf = ({ method, url }) => `${method} ${url}`;
 
