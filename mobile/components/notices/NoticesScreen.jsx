@@ -1,12 +1,12 @@
+import { noticePath, noticeText } from '@greenstoop/core/notices.js';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
 import { usePagedList } from '../../hooks/useData';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { markNoticesRead, noticeList } from '../../services/api/notices';
-import { noticeLook, noticePath, noticeText } from '../../utils/notices';
+import { noticeLook } from '../../utils/notices';
 import { Card, Column, Header, Icon, IconDisc, PagedList, Pill, Row, Screen, Text } from '../ui';
 
 function Notice({ notice }) {
@@ -39,14 +39,13 @@ function Notice({ notice }) {
 export default function NoticesScreen() {
   const { t } = useTranslation();
   const notices = usePagedList(noticeList);
-  const { run: markRead } = useAction(markNoticesRead, { refresh: [noticeList.path], inlineError: true });
   const newestUnread = notices.isFetchedAfterMount
     ? notices.items.find(({ readAt }) => !readAt)?.id
     : undefined;
 
   useEffect(() => {
-    if (newestUnread) markRead();
-  }, [newestUnread, markRead]);
+    if (newestUnread) Promise.allSettled([markNoticesRead()]);
+  }, [newestUnread]);
 
   return (
     <Screen scroll={false} header={<Header title={t('inbox.title')} />}>

@@ -29,7 +29,7 @@ export function useThread({ pickupId, requestId, providerId }) {
   const isRead = [useIsShown(), useIsLookedAt()].every(Boolean);
   const upTo = isRead && standing?.unread > 0 ? query.items[0]?.id : undefined;
   useEffect(() => {
-    if (upTo) markThreadRead({ pickupId, requestId, providerId }, { upTo });
+    if (upTo) Promise.allSettled([markThreadRead({ pickupId, requestId, providerId }, upTo)]);
   }, [pickupId, requestId, providerId, upTo]);
 
   return { query, standing, messages: [...unsent.map(asMessage).reverse(), ...query.items] };

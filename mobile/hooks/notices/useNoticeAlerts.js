@@ -1,27 +1,31 @@
+import { noticePath } from '@greenstoop/core/notices.js';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useUser } from '../../context/AppContext';
 import { noticeList } from '../../services/api/notices';
 import { listen } from '../../services/deviceNotices';
 import { deviceToken } from '../../services/deviceToken';
-import { noticePath } from '../../utils/notices';
 import { useRecord } from '../useData';
 import { useNotifier } from './useNotifier';
+import { useSeenNotices } from './useSeenNotices';
 
 const MAX_AT_ONCE = 3;
 
 // Announces the notices that arrive while the app is open. Older ones wait behind the bell.
 export function useNoticeAlerts() {
   const { id: userId, role } = useUser();
+  const { language } = useTranslation().i18n;
   const shownPath = usePathname();
   const { notify, register } = useNotifier();
   const { data, isFetchedAfterMount } = useRecord(noticeList);
   const known = useRef(null);
 
+  useSeenNotices();
   useEffect(() => listen(), []);
 
-  // At sign-in, and again at each start, which makes up for a try that failed.
-  useEffect(() => void Promise.allSettled([deviceToken().then(register)]), [register]);
+  // At each start, which makes up for a try that failed. It also sets the language of e-mails and texts.
+  useEffect(() => void Promise.allSettled([deviceToken().then(register)]), [register, language]);
 
   useEffect(() => {
     if (!data || !isFetchedAfterMount) return;

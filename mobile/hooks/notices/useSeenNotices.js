@@ -17,6 +17,6 @@ export function useSeenNotices() {
     .join();
 
   useEffect(() => {
-    if (seen) markNoticesRead(seen.split(','));
+    if (seen) Promise.allSettled([markNoticesRead(seen.split(','))]);
   }, [seen]);
 }

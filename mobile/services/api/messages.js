@@ -1,6 +1,6 @@
 import { queryClient } from '../cache';
 import { api } from './client';
-import { listQuery } from './queries';
+import { listQuery, storeInList } from './queries';
 
 // A thread is named by `{ pickupId }` or `{ requestId, providerId }`.
 const pathOf = ({ pickupId, requestId }) =>
@@ -18,14 +18,12 @@ const write = (verb, ending) => (thread, body, options) =>
   api[verb](pathOf(thread) + ending, { ...body, providerId: thread.providerId }, options);
 
 export const postMessage = write('post', '');
-export const markThreadRead = write('post', '/read');
+export const markThreadRead = (thread, upTo) => write('post', '/read')(thread, { upTo }, { isSilent: true });
 export const muteThread = write('put', '/mute');
 export const reportThread = write('post', '/report');
 
 // Puts a sent message at the head of its thread, unless a reload was quicker.
-export const storeMessage = (thread, message) =>
-  queryClient.setQueryData(listQuery(messageList(thread)).queryKey, (data) => {
-    if (!data || data.pages[0].items.some(({ id }) => id === message.id)) return data;
-    const [newest, ...older] = data.pages;
-    return { ...data, pages: [{ ...newest, items: [message, ...newest.items] }, ...older] };
-  });
+export function storeMessage(thread, message) {
+  const shown = queryClient.getQueryData(listQuery(messageList(thread)).queryKey)?.pages[0].items;
+  if (shown?.every(({ id }) => id < message.id)) storeInList(messageList(thread), message);
+}

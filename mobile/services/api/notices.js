@@ -2,5 +2,6 @@ import { api } from './client';
 
 export const noticeList = { path: '/notices', persist: true };
 
-export const markNoticesRead = () => api.post('/notices/read');
-export const registerDevice = (token) => api.put('/notices/device', { token });
+// Without ids, all of them.
+export const markNoticesRead = (ids) => api.post('/notices/read', { ids }, { isSilent: true });
+export const registerDevice = (token) => api.put('/notices/device', { token }, { isSilent: true });
