@@ -11,6 +11,8 @@ const PRESETS = {
 };
 
 const FAR_RATIO = 3;
+// A tenth of a weight that is this near leaves the weight itself at least five times off.
+const NEAR_RATIO = 2;
 const FAR_CENTI_KG = 200;
 // Stands in for the estimate of a material that was added at the door.
 const USUAL_CENTI_KG = 500;
@@ -25,10 +27,10 @@ export function isFarFromEstimate(centiKg, estimate) {
   return low > 0 && high > low * FAR_RATIO && high - low >= FAR_CENTI_KG;
 }
 
-// The same digits with the decimal point moved, if that lands near the estimate: 2.5 kg for 25.
-export const likelyWeight = (centiKg, estimate) =>
-  [centiKg / 10, centiKg / 100, centiKg * 10].find(
-    (moved) => Number.isInteger(moved) && !isFarFromEstimate(moved, estimate) && !isTiny(moved, estimate),
-  );
+const ratioOf = (a, b) => Math.max(a, b) / Math.min(a, b);
 
-const isTiny = (centiKg, estimate) => centiKg * FAR_RATIO < (estimate ?? 0);
+// The same digits with the decimal point moved, if that lands clearly nearer the estimate: 2.5 kg for 25.
+export const likelyWeight = (centiKg, estimate = USUAL_CENTI_KG) =>
+  [centiKg / 10, centiKg / 100, centiKg * 10].find(
+    (moved) => Number.isInteger(moved) && ratioOf(moved, estimate) <= NEAR_RATIO,
+  );

@@ -1,7 +1,6 @@
 // What a pickup is worth. A line is { materialCode, centiKg, leftOutReason? }, and `materials` is a list of
 // { code, pointsPerKg, minKg, co2KgPerKg }: the city's for a preview, a pickup's frozen `rates` after booking.
 import { minorPerMajor, scaleHalfUp } from './money.js';
-import { extend } from './records.js';
 import { co2Centigrams, toCentiKg, toCo2Kg, toKg } from './weights.js';
 
 export const LEFT_OUT_REASONS = ['not_there', 'contaminated', 'wrong_material', 'other'];
@@ -35,12 +34,14 @@ export function valueLines(lines, materials) {
   const valued = mergeLines(lines).map((line) => {
     const material = materials.find(({ code }) => code === line.materialCode);
     const points = pointsFor(line.centiKg, material);
-    return extend(line, {
+    return {
+      materialCode: line.materialCode,
+      centiKg: line.centiKg,
       material,
       points,
       co2Centigrams: co2Centigrams(line.centiKg, Math.round(material.co2KgPerKg * 1000)),
       zeroReason: points ? null : zeroReasonOf(line, material),
-    });
+    };
   });
   return {
     lines: valued,

@@ -59,6 +59,7 @@ test.each([
   [25_000, 300, true, 250],
   [50, 500, true, 500],
   [2500, undefined, true, 250],
+  [1000, 300, true, undefined],
   [1101, 300, true, undefined],
   [600, 300, false],
   [100, 20, false],

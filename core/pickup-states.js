@@ -5,7 +5,17 @@ const ACTIVE_STATUSES = ['requested', 'accepted', 'en_route', 'arrived'];
 export const PICKUP_STATUSES = [...ACTIVE_STATUSES, 'completed', 'cancelled', 'rejected'];
 
 export const REJECT_REASONS = ['nobody_home', 'contaminated', 'wrong_material', 'other'];
-export const CANCEL_REASONS = ['resident_cancelled', 'no_collector', 'operator_cancelled', 'account_closed'];
+export const CANCEL_REASONS = [
+  'resident_cancelled',
+  'no_collector',
+  'operator_cancelled',
+  'account_closed',
+  'day_closed',
+  'series_paused',
+  'series_stopped',
+];
+export const REPEAT_WEEKS = [1, 2];
+export const QUEUE_TIMES = ['now', 'today', 'later'];
 
 export const QUEUE_RADIUS_KM = 10;
 export const BOOKABLE_DAYS = 14;
@@ -14,8 +24,19 @@ export const SLOT_LENGTH = SLOT_HOURS * HOUR;
 export const CONTEST_WINDOW = 48 * HOUR;
 export const POSITION_INTERVAL = 10 * SECOND;
 export const POSITION_STALE_AFTER = 45 * SECOND;
+export const FAR_FROM_DOOR_KM = 0.3;
+export const PROGRESS_LASTS = 45 * MINUTE;
+export const NOW_JOB_KEPT_FOR = 2 * HOUR;
 
-const BEFORE_ARRIVAL = ['requested', 'accepted', 'en_route'];
+export const expiryOf = ({ mode, queuedAt, slotStart }) =>
+  mode === 'now' ? queuedAt + 4 * HOUR : slotStart + SLOT_LENGTH;
+
+// How long progress on other jobs can keep an unstarted one with its collector.
+export const keptAtMostUntil = ({ acceptedAt, slotStart }) =>
+  slotStart ? slotStart + SLOT_LENGTH + 30 * MINUTE : acceptedAt + NOW_JOB_KEPT_FOR;
+
+export const UNSTARTED = ['requested', 'accepted'];
+const BEFORE_ARRIVAL = [...UNSTARTED, 'en_route'];
 const UNDER_WAY = ['en_route', 'arrived'];
 
 // A clock row's `due` gives its time, or nothing where it does not apply. The first that applies is next.
@@ -24,14 +45,23 @@ const PICKUP_ACTIONS = {
   accept: { actor: 'collector', from: ['requested'], to: 'accepted' },
   set_off: { actor: 'collector', from: ['accepted'], to: 'en_route' },
   arrive: { actor: 'collector', from: ['en_route'], to: 'arrived' },
+  undo_arrival: { actor: 'collector', from: ['arrived'], to: 'en_route' },
   complete: { actor: 'collector', from: ['arrived'], to: 'completed' },
   complete_late: { actor: 'collector', from: ['requested'], to: 'completed' },
   reject: { actor: 'collector', from: ['arrived'], to: 'rejected' },
-  give_back: { actor: 'collector', from: ['accepted', 'en_route'], to: 'requested' },
+  give_back: { actor: 'collector', from: ['accepted', ...UNDER_WAY], to: 'requested' },
   cancel: { actor: 'resident', from: BEFORE_ARRIVAL, to: 'cancelled' },
-  reschedule: { actor: 'resident', from: ['requested', 'accepted'], to: 'requested' },
+  reschedule: { actor: 'resident', from: UNSTARTED, to: 'requested' },
+  edit: { actor: 'resident', from: UNSTARTED },
+  move_pin: { actor: 'resident', from: UNSTARTED, to: 'requested' },
   call_off: { actor: 'operator', from: UNDER_WAY, to: 'cancelled' },
   credit: { actor: 'operator', from: [...ACTIVE_STATUSES, 'cancelled', 'rejected'], to: 'completed' },
+  close_day: {
+    actor: 'clock',
+    from: UNSTARTED,
+    to: 'requested',
+    due: ({ flaggedAt, dayClosedAt }) => !flaggedAt && dayClosedAt,
+  },
   offer_slot: {
     actor: 'clock',
     from: ['requested'],
@@ -42,17 +72,12 @@ const PICKUP_ACTIONS = {
     from: ['requested'],
     due: ({ flaggedAt, slotStart }) => !flaggedAt && slotStart - 2 * HOUR,
   },
-  expire: {
-    actor: 'clock',
-    from: ['requested'],
-    to: 'cancelled',
-    due: ({ mode, queuedAt, slotStart }) => (mode === 'now' ? queuedAt + 4 * HOUR : slotStart + SLOT_LENGTH),
-  },
+  expire: { actor: 'clock', from: ['requested'], to: 'cancelled', due: expiryOf },
   lapse: {
     actor: 'clock',
     from: ['accepted'],
     to: 'requested',
-    due: ({ acceptedAt, slotStart }) => Math.max(acceptedAt, slotStart ?? 0) + HOUR,
+    due: ({ acceptedAt, slotStart, keptUntil }) => keptUntil ?? Math.max(acceptedAt, slotStart ?? 0) + HOUR,
   },
   flag_stuck: {
     actor: 'clock',

@@ -40,7 +40,9 @@ export const addressRoutes = [
     summary: 'Replace an address; jobs already booked keep the old one',
     access: ['resident'],
     body: address,
-    answer: addressAnswer,
+    answer: addressAnswer.extend({
+      outdatedPickups: z.int().describe('How many POST /pickups/follow-address would update'),
+    }),
     handle: (ctx, { user, params, body }) => replaceAddress(ctx, user, params.id, body),
   },
   {

@@ -37,7 +37,7 @@ export async function addAddress(ctx, user, address) {
     .executeTakeFirst();
 }
 
-export async function replaceAddress(ctx, user, id, { updatePickups, ...fields }) {
+export async function replaceAddress(ctx, user, id, fields) {
   await lockUser(ctx, user.id);
   await findAddress(ctx, user, id);
   await ctx.db
@@ -46,9 +46,9 @@ export async function replaceAddress(ctx, user, id, { updatePickups, ...fields }
     .where('id', '=', id)
     .execute();
   const address = await findAddress(ctx, user, id);
-  await runHooks(ctx, 'addressChanged', address, { updatePickups });
+  const effects = await runHooks(ctx, 'addressChanged', address);
   await publishChange(ctx, [user.id], 'address', id);
-  return address;
+  return Object.assign(address, ...effects);
 }
 
 export async function removeAddress(ctx, user, id) {

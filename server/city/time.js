@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { MINUTE } from '#core/durations.js';
 
 // Zones change their offset only on a quarter hour, so one look-up serves that long.
@@ -40,3 +40,9 @@ export function isoWriter(timeZone) {
 }
 
 export const cityDate = (ctx, ms) => ctx.iso(ms).slice(0, 10);
+
+// The instant at which the city's clock shows this time on this date.
+export function cityTime({ city }, date, hour = 0, minute = 0) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new TZDate(year, month - 1, day, hour, minute, city.timeZone).getTime();
+}

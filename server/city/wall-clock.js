@@ -1,7 +1,7 @@
 // The app picks times on the city's clock and cannot do zone arithmetic, so it asks which instants they are.
-import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 import { instant } from '../http/answers.js';
+import { cityTime } from './time.js';
 
 const wallClock = z.iso
   .datetime({ local: true })
@@ -9,8 +9,8 @@ const wallClock = z.iso
   .describe('As 2027-11-07T08:00');
 
 function instantOf(ctx, text) {
-  const [year, month, day, hour, minute] = text.split(/\D/).map(Number);
-  return ctx.iso(new TZDate(year, month - 1, day, hour, minute, ctx.city.timeZone).getTime());
+  const [date, time] = text.split('T');
+  return ctx.iso(cityTime(ctx, date, ...time.split(':').map(Number)));
 }
 
 export const windowRoute = {

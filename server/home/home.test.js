@@ -8,6 +8,7 @@ test("a newcomer's Home is empty, whatever the neighbours do", async () => {
   expect(await (await city.resident()).get('/home')).toEqual({
     pointsBalance: 0,
     isUnderReview: false,
+    cheapestOfferPoints: null,
     nextPickup: null,
     lastPickup: null,
     impact: { kg: 0, co2Kg: 0, pickups: 0 },

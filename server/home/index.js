@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { challengeAnswer } from '../community/answers.js';
 import { listActiveChallenges } from '../community/challenges.js';
+import { compileFirst } from '../db/compiled.js';
 import { runTogether } from '../db/together.js';
 import { impactSummaryAnswer } from '../impact/answers.js';
 import { impactSummary } from '../impact/totals.js';
 import { countUnread } from '../notices/inbox.js';
 import { pickupAnswer } from '../pickups/answers.js';
-import { listPickups } from '../pickups/reading.js';
+import { listPickups, showMostPressing } from '../pickups/reading.js';
 import { bookingAnswer } from '../bookings/answers.js';
 import { ownRequestAnswer } from '../quotes/answers.js';
 import { listBookings } from '../bookings/views.js';
@@ -19,7 +20,10 @@ const SERVICES_SHOWN = { scope: 'active', limit: 3 };
 
 const homeAnswer = z.object({
   ...walletAnswer.pick({ pointsBalance: true, isUnderReview: true }).shape,
-  nextPickup: pickupAnswer.nullable().describe('The soonest that has not ended'),
+  cheapestOfferPoints: z.int().nullable().describe('Among the partner offers that can be had'),
+  nextPickup: pickupAnswer
+    .nullable()
+    .describe('The one with a collector at the door or on the way, or else the soonest'),
   lastPickup: pickupAnswer.nullable().describe('The one booked last'),
   impact: impactSummaryAnswer,
   challenges: z.array(challengeAnswer),
@@ -28,24 +32,32 @@ const homeAnswer = z.object({
   unread: z.int(),
 });
 
+const selectCheapestOffer = compileFirst(({ db }, { now }) =>
+  db
+    .selectFrom('offers')
+    .select(db.fn.min('pointsCost').as('points'))
+    .where('endsAt', '>', now)
+    .where('stock', '>', 0),
+);
+
 async function showHome(ctx, user) {
-  const [wallet, nextPickup, lastPickup, impact, challenges, requests, bookings, unread] = await runTogether(
-    ctx,
-    [
+  const [wallet, nextPickup, lastPickup, impact, challenges, requests, bookings, unread, offer] =
+    await runTogether(ctx, [
       (ctx) => showWallet(ctx, user),
-      (ctx) => listPickups(ctx, user, { scope: 'active', limit: 1 }),
+      (ctx) => showMostPressing(ctx, user),
       (ctx) => listPickups(ctx, user, { scope: 'all', limit: 1 }),
       (ctx) => impactSummary(ctx, user),
       (ctx) => listActiveChallenges(ctx, user, { limit: CHALLENGES_SHOWN }),
       (ctx) => listOwnRequests(ctx, user, SERVICES_SHOWN),
       (ctx) => listBookings(ctx, user, SERVICES_SHOWN),
       (ctx) => countUnread(ctx, user),
-    ],
-  );
+      (ctx) => selectCheapestOffer(ctx, { now: ctx.clock.now() }),
+    ]);
   return {
     pointsBalance: wallet.pointsBalance,
     isUnderReview: wallet.isUnderReview,
-    nextPickup: nextPickup.items[0] ?? null,
+    cheapestOfferPoints: offer.points,
+    nextPickup,
     lastPickup: lastPickup.items[0] ?? null,
     impact,
     challenges: challenges.items,

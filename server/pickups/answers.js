@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { WEEKDAYS } from '#core/collecting-days.js';
 import { ZERO_REASONS } from '#core/pickup-points.js';
 import { CANCEL_REASONS, PICKUP_STATUSES, REJECT_REASONS } from '#core/pickup-states.js';
 import { addressAnswer } from '../accounts/answers.js';
 import { materialAnswer } from '../city/index.js';
-import { instant } from '../http/answers.js';
+import { instant, pageOf } from '../http/answers.js';
 
 const maybeText = z.string().nullable();
 const maybeInstant = instant.nullable();
@@ -38,19 +39,23 @@ const receipt = z.object({
   correctedAt: maybeInstant,
 });
 
-const request = z.object({
+const estItems = z.array(z.object({ materialCode: z.string(), kg: z.number() }));
+
+export const requestAnswer = z.object({
   id: z.string(),
   status: z.enum(PICKUP_STATUSES),
   mode: z.enum(['now', 'scheduled']),
   slotStart: maybeInstant,
   slotEnd: maybeInstant,
-  estItems: z.array(z.object({ materialCode: z.string(), kg: z.number() })),
+  estItems,
   estimate: z.object(totals),
   area: place.nullable().describe('The pin, snapped to about 500 m'),
+  repeatWeeks: z.int().nullable(),
+  leftOutside: z.boolean(),
   createdAt: instant,
 });
 
-export const queuedAnswer = request.extend({ distanceKm: z.number() });
+export const queuedAnswer = requestAnswer.extend({ distanceKm: z.number() });
 
 // For the resident and the operator, and for the collector while the job is active.
 const door = z.object({
@@ -62,6 +67,9 @@ const door = z.object({
 
 const residentOnly = z.object({
   addressId: z.string(),
+  seriesId: maybeText,
+  isDayClosed: z.boolean().describe('Its day was closed after it was booked'),
+  hadCollector: z.boolean().describe('Someone may have collected it without a signal'),
   handoverCode: z.string().describe('For the resident only'),
   wasReturned: z.boolean().describe('Back in the queue because its collector could not come'),
   slotOffer: slotAnswer.nullable().describe('A slot to move to in one tap, while nobody accepts'),
@@ -71,9 +79,21 @@ const residentOnly = z.object({
 const collectorOnly = z.object({
   feeTerms: z.object({ baseMilli: z.int(), perKgMilli: z.int() }),
   setOffFrom: maybeInstant,
+  isFeeOnly: z
+    .boolean()
+    .describe('The operator paid for these weights, though another collector completed it'),
 });
 
-export const pickupAnswer = request.extend({
+const holder = z.object({
+  collectorId: z.string(),
+  name: maybeText,
+  acceptedAt: maybeInstant,
+  endedAt: maybeInstant,
+  outcome: z.string().describe("Why they lost it, or the pickup's status"),
+  doorKm: z.number().nullable().describe('How far from the pin they were at arrival or rejection'),
+});
+
+export const pickupAnswer = requestAnswer.extend({
   residentId: z.string(),
   collectorId: maybeText,
   collector: z
@@ -97,6 +117,8 @@ export const pickupAnswer = request.extend({
     .nullable()
     .describe('What happens next if nobody acts'),
   isOverdue: z.boolean().describe('Requested: nobody accepted in time. Under way: the operator has a case'),
+  isInReview: z.boolean().describe('Weighed without a code; the operator decides'),
+  loadPhotoUrl: maybeText.describe("The collector's photo of the load, or of the empty doorstep"),
   cancelReason: z
     .enum([...CANCEL_REASONS, ...REJECT_REASONS])
     .nullable()
@@ -104,10 +126,28 @@ export const pickupAnswer = request.extend({
   reasonNote: maybeText,
   receipt: receipt.nullable(),
   stars: z.int().nullable(),
-  contestStatus: z.enum(['open', 'corrected', 'upheld']).nullable(),
+  contestStatus: z.enum(['open', 'corrected', 'upheld', 'overturned']).nullable(),
   ...door.partial().shape,
   ...residentOnly.partial().shape,
   ...collectorOnly.partial().shape,
+  holders: z.array(holder).optional().describe('For the operator: everyone who has held it'),
+});
+
+export const earningsAnswer = z.object({ day: z.iso.date(), completed: z.int(), earnedMinor: z.int() });
+
+export const roundAnswer = pageOf(
+  pickupAnswer.extend({ legKm: z.number(), arrivesAt: instant, isLate: z.boolean() }),
+).extend({ distanceKm: z.number(), kg: z.number(), feeMinor: z.int(), ...earningsAnswer.shape });
+
+export const seriesAnswer = z.object({
+  id: z.string(),
+  status: z.enum(['active', 'paused', 'stopped']),
+  pauseReason: z.enum(['resident', 'nobody_home', 'account_closed']).nullable(),
+  repeatWeeks: z.int(),
+  weekday: z.enum(WEEKDAYS),
+  hour: z.int(),
+  addressId: z.string(),
+  estItems,
 });
 
 export const positionAnswer = place.extend({

@@ -2,27 +2,65 @@ import { z } from 'zod';
 import { DAY } from '#core/durations.js';
 import { receiptOf } from '#core/pickup-points.js';
 import { isActive } from '#core/pickup-states.js';
-import { toKg } from '#core/weights.js';
+import { publishChange } from '../changes/publish.js';
 import { id } from '../http/fields.js';
+import { photoUrl } from '../photos/photos.js';
+import { transcriptOf } from '../threads/store.js';
 import { LATE_CASE } from './completion.js';
 import { CONTEST_CASE, correctWeights } from './corrections.js';
-import { HEAVY_CASES, creditCollection, endedSince, payParties } from './credit.js';
+import { creditCollection, payParties } from './credit.js';
 import { lockPickup } from './deadlines.js';
+import { PAUSE_CASE, listDrops, pauseUntil, recordCredit, recordHolder } from './holders.js';
+import { HOLDS, listPattern } from './holds.js';
 import { weighedItems } from './inputs.js';
 import { showPickup } from './reading.js';
 import { cancel, othersThan, tellCollector, tellResident, withCollectorAsFormer } from './release.js';
-import { STUCK_CASE, requireAllowed, savePickup } from './store.js';
+import { REJECTION_CASE } from './resident-steps.js';
+import { lockSeries, resumeSeries } from './series.js';
+import { NO_CODE_CASE, STUCK_CASE, requireAllowed, savePickup } from './store.js';
 import { checkLoad, worthOf } from './weights.js';
-
-const MAX_LISTED_PICKUPS = 200;
 
 const withWeights = z.object({ items: weighedItems });
 
-const showToOperator = (ctx, pickupId) => showPickup(ctx, { role: 'admin' }, pickupId);
-const describePickup = async (ctx, { refId }) => ({ pickup: await showToOperator(ctx, refId) });
+async function describePickup(ctx, { refId }, collectorId) {
+  const pickup = await showPickup(ctx, { role: 'admin' }, refId);
+  return { pickup, thread: await transcriptOf(ctx, refId, collectorId ?? pickup.collectorId) };
+}
+
+async function describeCollection(ctx, { userId, details: { pickupId, collection } }) {
+  if (!pickupId) return {};
+  const described = await describePickup(ctx, { refId: pickupId }, userId);
+  return {
+    ...described,
+    collection: {
+      ...receiptOf([], collection.verified, described.pickup.rates),
+      collectedAt: ctx.iso(collection.collectedAt),
+      photoUrl: photoUrl(collection.loadPhotoId),
+    },
+  };
+}
+
+const callOff = {
+  summary: 'Cancel the pickup',
+  async run(ctx, { settled }) {
+    const pickup = await lockPickup(ctx, settled.refId);
+    await cancel(ctx, pickup, 'call_off', { cancelReason: 'operator_cancelled' });
+    await tellResident(ctx, pickup, 'cancelled');
+  },
+};
+
+async function decideContest(ctx, { refId }, contestStatus, notice) {
+  const pickup = await lockPickup(ctx, refId);
+  await tellResident(ctx, pickup, notice);
+  return savePickup(ctx, pickup, { contestStatus });
+}
 
 async function creditBothSides(ctx, pickup, collection) {
-  const completed = await creditCollection(ctx, pickup, 'credit', collection);
+  const completed = await creditCollection(ctx, pickup, 'credit', {
+    ...collection,
+    cancelReason: null,
+    reasonNote: null,
+  });
   await tellCollector(ctx, completed, 'credited', { feeMinor: completed.receipt.feeMinor });
 }
 
@@ -30,14 +68,7 @@ const stuck = {
   summary: 'A pickup has been under way for 24 hours',
   describe: describePickup,
   actions: {
-    cancel: {
-      summary: 'Cancel the pickup',
-      async run(ctx, { settled }) {
-        const pickup = await lockPickup(ctx, settled.refId);
-        await cancel(ctx, pickup, 'call_off', { cancelReason: 'operator_cancelled' });
-        await tellResident(ctx, pickup, 'cancelled');
-      },
-    },
+    cancel: callOff,
     complete: {
       summary: 'Complete it with these weights, and credit both sides',
       input: withWeights,
@@ -59,29 +90,25 @@ async function creditLateCompletion(ctx, { settled: { userId: collectorId, detai
     if (pickup.collectorId === collectorId) return;
     const { feeMinor } = worthOf(ctx, details.collection.verified, pickup.terms);
     await payParties(ctx, { ...pickup, collectorId }, { points: 0, feeMinor });
+    await recordCredit(ctx, pickup.id, collectorId, details.collection);
+    await publishChange(ctx, [collectorId], 'pickup', pickup.id);
     await tellCollector(ctx, { ...pickup, collectorId }, 'credited', { feeMinor });
     return;
   }
-  if (isActive(pickup.status) && pickup.collectorId !== collectorId)
-    await tellCollector(ctx, pickup, 'cancelled');
+  if (pickup.collectorId !== collectorId) {
+    await recordHolder(ctx, pickup, 'replaced', ctx.clock.now());
+    if (isActive(pickup.status)) await tellCollector(ctx, pickup, 'cancelled');
+  }
   await creditBothSides(ctx, pickup, {
     ...details.collection,
     collectorId,
     formerCollectors: othersThan({ formerCollectors: withCollectorAsFormer(pickup) }, collectorId),
-    cancelReason: null,
-    reasonNote: null,
   });
 }
 
 const late = {
-  summary:
-    'A collector completed a pickup offline, with the right code, after it was cancelled or reassigned',
-  async describe(ctx, { details: { pickupId, collection } }) {
-    if (!pickupId) return {};
-    const pickup = await showToOperator(ctx, pickupId);
-    const weighed = receiptOf([], collection.verified, pickup.rates);
-    return { pickup, collection: { ...weighed, collectedAt: ctx.iso(collection.collectedAt) } };
-  },
+  summary: 'A collector weighed a pickup offline, after it was cancelled or reassigned',
+  describe: describeCollection,
   actions: {
     credit: {
       summary: 'Credit both sides; only the fee if another collector has completed it since',
@@ -89,8 +116,14 @@ const late = {
     },
     dismiss: {
       summary: 'Credit nothing',
-      run: (ctx, { settled: { userId, details } }) =>
-        tellCollector(ctx, { id: details.pickupId, collectorId: userId }, 'not_credited'),
+      async run(ctx, { settled: { userId, details } }) {
+        if (!details.pickupId) return;
+        await tellCollector(
+          ctx,
+          { ...(await lockPickup(ctx, details.pickupId)), collectorId: userId },
+          'not_credited',
+        );
+      },
     },
   },
 };
@@ -106,32 +139,67 @@ const contested = {
     },
     uphold: {
       summary: 'Keep the weights',
-      async run(ctx, { settled }) {
-        const pickup = await lockPickup(ctx, settled.refId);
-        await savePickup(ctx, pickup, { contestStatus: 'upheld' });
-        await tellResident(ctx, pickup, 'upheld');
-      },
+      run: (ctx, { settled }) => decideContest(ctx, settled, 'upheld', 'upheld'),
     },
   },
 };
 
-const heavy = (summary, { party }) => ({
-  summary,
-  async describe(ctx, { userId, createdAt }) {
-    const rows = await endedSince(ctx, party, userId, createdAt - DAY)
-      .select(['id', 'residentId', 'collectorId', 'centiKg', 'endedAt'])
-      .where('status', '=', 'completed')
-      .orderBy('endedAt')
-      .limit(MAX_LISTED_PICKUPS)
-      .execute();
-    return {
-      pickups: rows.map(({ centiKg, endedAt, ...row }) => ({
-        ...row,
-        kg: toKg(centiKg),
-        endedAt: ctx.iso(endedAt),
-      })),
-    };
+const withoutCode = {
+  summary: 'The code on a bag that was left outside was unreadable or locked',
+  describe: describeCollection,
+  actions: {
+    credit: { summary: 'Complete it with these weights, and credit both sides', run: creditLateCompletion },
+    cancel: callOff,
   },
+};
+
+const contestedRejection = {
+  summary: 'A resident contests the rejection of a pickup',
+  describe: describePickup,
+  actions: {
+    overturn: {
+      summary: 'Side with the resident, and resume a series that it paused',
+      async run(ctx, { settled }) {
+        const { seriesId } = await decideContest(ctx, settled, 'overturned', 'overturned');
+        const series = seriesId && (await lockSeries(ctx, seriesId));
+        if (series?.status === 'paused' && series.pauseReason === 'nobody_home')
+          await resumeSeries(ctx, series);
+      },
+    },
+    complete: {
+      summary: 'The materials were taken: complete it with these weights, and credit both sides',
+      input: withWeights,
+      async run(ctx, { settled, input }) {
+        const pickup = await lockPickup(ctx, settled.refId);
+        await creditBothSides(ctx, pickup, {
+          verified: checkLoad(input.items, pickup.terms),
+          collectedAt: pickup.arrivedAt,
+          contestStatus: 'overturned',
+        });
+      },
+    },
+    uphold: {
+      summary: 'Keep the rejection',
+      run: (ctx, { settled }) => decideContest(ctx, settled, 'upheld', 'rejection_upheld'),
+    },
+  },
+};
+
+const paused = {
+  summary: 'A collector gave back, let lapse or rejected from afar unusually many jobs in 24 hours',
+  describe: async (ctx, { userId, createdAt }) => ({ jobs: await listDrops(ctx, userId, createdAt - DAY) }),
+  actions: {
+    lift: {
+      summary: 'Let them accept jobs again now',
+      run: (ctx, { settled }) => pauseUntil(ctx, settled.userId, ctx.clock.now()),
+    },
+    keep: { summary: 'Let the pause run for its day' },
+  },
+};
+
+const hold = ({ summary }) => ({
+  summary,
+  describe: async (ctx, held) => ({ pickups: await listPattern(ctx, held) }),
   actions: {
     clear: { summary: 'Keep the weights and lift the hold' },
     correct: {
@@ -146,7 +214,9 @@ const heavy = (summary, { party }) => ({
 export const caseKinds = {
   [STUCK_CASE]: stuck,
   [LATE_CASE]: late,
+  [NO_CODE_CASE]: withoutCode,
   [CONTEST_CASE]: contested,
-  heavy_resident: heavy('A resident handed over an unusual weight in 24 hours', HEAVY_CASES.heavy_resident),
-  heavy_collector: heavy('A collector recorded an unusual weight in 24 hours', HEAVY_CASES.heavy_collector),
+  [REJECTION_CASE]: contestedRejection,
+  [PAUSE_CASE]: paused,
+  ...Object.fromEntries(Object.entries(HOLDS).map(([kind, pattern]) => [kind, hold(pattern)])),
 };

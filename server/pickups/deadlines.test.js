@@ -3,10 +3,7 @@ import { testCity } from '../testing/city.js';
 import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { HOUR } from '#core/durations.js';
 import { TEST_PIN } from '../testing/people.js';
-import { collectionOf, pickupScene, weighed } from '../testing/pickups.js';
-
-// 22 hours after the test city's start.
-const TOMORROW = { mode: 'scheduled', slotStart: '2027-03-02T08:00:00-05:00' };
+import { TOMORROW, collectionOf, pickupScene, weighed } from '../testing/pickups.js';
 
 test('an unaccepted Now pickup is offered a slot at 30 minutes and cancelled at 4 hours', async () => {
   const { city, resident, at, show } = await pickupScene(await testCity());
@@ -38,6 +35,15 @@ test('an unaccepted scheduled pickup alerts 2 hours before and is cancelled at t
   expect(await show(pickup)).toMatchObject({ status: 'requested', isOverdue: true });
   await city.advance(1);
   expect(await show(pickup)).toMatchObject({ status: 'cancelled', cancelReason: 'no_collector' });
+});
+
+test('after an outage, a pickup that has expired is offered nothing first', async () => {
+  const { city, resident, at } = await pickupScene(await testCity());
+  for (const status of ['requested', 'accepted']) for (const when of [{}, TOMORROW]) await at(status, when);
+  await city.advance(48 * 60);
+  expect((await noticeTypes(resident)).filter((type) => type !== 'pickup_accepted')).toEqual(
+    Array(4).fill('pickup_expired'),
+  );
 });
 
 test('a request cannot outrun a deadline that the sweep has not reached', async () => {

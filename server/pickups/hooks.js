@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
 import { allows } from '#core/pickup-states.js';
 import { MAX_PROBLEMS_PER_CHECK } from '../ledger/audit.js';
+import { followClosedDays } from './closures.js';
 import { lockPickup } from './deadlines.js';
+import { outdatedPickupsAt } from './editing.js';
 import { cancel, returnToQueue, tellResident } from './release.js';
+import { endSeriesAt, haltSeries, liveSeriesOf } from './series.js';
 import { activePickupsOf, countActive, partyColumn } from './store.js';
 
 const activeIds = async (ctx, user) =>
@@ -10,22 +13,31 @@ const activeIds = async (ctx, user) =>
 
 // A job at the door is left to finish, or to become a case.
 async function stopWork(ctx, user) {
+  const running = liveSeriesOf(ctx, user.id).selectAll();
+  for (const series of await running.$call(ctx.dialect.lock).execute()) {
+    await haltSeries(ctx, series, 'paused', 'account_closed');
+  }
   for (const id of await activeIds(ctx, user)) {
     const pickup = await lockPickup(ctx, id);
-    if (pickup.residentId === user.id && allows(pickup.status, 'cancel')) {
+    if (!allows(pickup.status, 'cancel')) continue;
+    if (pickup.residentId === user.id) {
       await cancel(ctx, pickup, 'cancel', { cancelReason: 'account_closed' });
-    } else if (pickup.collectorId === user.id && allows(pickup.status, 'give_back')) {
-      await returnToQueue(ctx, pickup, 'give_back');
+    } else if (pickup.collectorId === user.id) {
+      await returnToQueue(ctx, pickup, 'account_closed');
       await tellResident(ctx, pickup, 'returned');
     }
   }
 }
 
 async function eraseAccount({ db }, user) {
-  const home = { address: null, areaLat: null, areaLng: null, note: null, photoId: null };
+  const home = { address: null, areaLat: null, areaLng: null, note: null, photoId: null, seriesId: null };
+  // A collector's photo of a load shows the resident's doorstep.
+  const loadPhotos = db.selectFrom('pickups').select('loadPhotoId').where('residentId', '=', user.id);
+  await db.deleteFrom('photos').where('id', 'in', loadPhotos).execute();
+  await db.deleteFrom('pickupSeries').where('residentId', '=', user.id).execute();
   await db
     .updateTable('pickups')
-    .set({ reasonNote: null, ...(user.role === 'resident' && home) })
+    .set({ reasonNote: null, loadPhotoId: null, ...(user.role === 'resident' && home) })
     .where(partyColumn(user), '=', user.id)
     .execute();
 }
@@ -57,6 +69,11 @@ async function audit({ db }) {
 export const hooks = {
   outstanding: async (ctx, user) => ({ activePickups: await countActive(ctx, user) }),
   erasureBlockers: async (ctx, user) => (await activeIds(ctx, user)).map((id) => `Pickup ${id} is under way`),
+  addressChanged: async (ctx, address) => ({
+    outdatedPickups: (await outdatedPickupsAt(ctx, address)).length,
+  }),
+  addressRemoved: endSeriesAt,
+  settingsChanged: followClosedDays,
   stopWork,
   eraseAccount,
   audit,

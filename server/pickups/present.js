@@ -1,13 +1,15 @@
 // What each party may know of a pickup. A field that is not theirs is left out.
 import { receiptOf } from '#core/pickup-points.js';
 import { CONTEST_WINDOW, SLOT_LENGTH, earliestSetOff, isActive, nextDeadline } from '#core/pickup-states.js';
-import { extend } from '#core/records.js';
 import { toCo2Kg, toKg } from '#core/weights.js';
 import { ratingOf } from '../accounts/worker-profiles.js';
 import { photoUrl } from '../photos/photos.js';
 import { triesLeftOf } from './handover.js';
 import { presentSlot } from './slots.js';
 import { worthOf } from './weights.js';
+
+export const presentLines = (lines) =>
+  lines.map(({ materialCode, centiKg }) => ({ materialCode, kg: toKg(centiKg) }));
 
 // All that a collector learns before accepting.
 export function presentRequest(ctx, pickup, { showsFee }) {
@@ -19,9 +21,11 @@ export function presentRequest(ctx, pickup, { showsFee }) {
     mode,
     slotStart: ctx.iso(slotStart),
     slotEnd: ctx.iso(slotStart && slotStart + SLOT_LENGTH),
-    estItems: estimated.map(({ materialCode, centiKg }) => ({ materialCode, kg: toKg(centiKg) })),
+    estItems: presentLines(estimated),
     estimate: { kg: toKg(centiKg), points, co2Kg: toCo2Kg(co2Centigrams), ...(showsFee && { feeMinor }) },
     area: areaLat === null ? null : { lat: areaLat, lng: areaLng },
+    repeatWeeks: pickup.repeatWeeks,
+    leftOutside: Boolean(pickup.leftOutside),
     createdAt: ctx.iso(pickup.createdAt),
   };
 }
@@ -36,7 +40,7 @@ function weighedOf({ id: pickupId, estimated, verified, terms }) {
 }
 
 const presentReceipt = (ctx, pickup, { showsFee }) =>
-  extend(weighedOf(pickup), {
+  Object.assign(weighedOf(pickup), {
     ...(showsFee && { feeMinor: worthOf(ctx, pickup.verified, pickup.terms).feeMinor }),
     collectedAt: ctx.iso(pickup.collectedAt),
     correctedAt: ctx.iso(pickup.correctedAt),
@@ -49,9 +53,11 @@ const presentCollector = (pickup) => ({
   ...ratingOf({ starsSum: pickup.starsSum, reviewCount: pickup.reviewCount ?? 0 }),
 });
 
+const isDayClosed = ({ status, dayClosedAt }) => status === 'requested' && Boolean(dayClosedAt);
+
 function presentShared(ctx, pickup, options) {
   const deadline = nextDeadline(pickup);
-  return extend(presentRequest(ctx, pickup, options), {
+  return Object.assign(presentRequest(ctx, pickup, options), {
     residentId: pickup.residentId,
     collectorId: pickup.collectorId,
     collector: pickup.collectorId && presentCollector(pickup),
@@ -63,7 +69,10 @@ function presentShared(ctx, pickup, options) {
     arrivedAt: ctx.iso(pickup.arrivedAt),
     endedAt: ctx.iso(pickup.endedAt),
     deadline: deadline ? { action: deadline.action, at: ctx.iso(deadline.at) } : null,
-    isOverdue: Boolean(pickup.flaggedAt) && isActive(pickup.status),
+    isOverdue:
+      Boolean(pickup.flaggedAt) && isActive(pickup.status) && !pickup.reviewAt && !isDayClosed(pickup),
+    isInReview: pickup.status === 'arrived' && Boolean(pickup.reviewAt),
+    loadPhotoUrl: photoUrl(pickup.loadPhotoId),
     cancelReason: pickup.cancelReason,
     reasonNote: pickup.reasonNote,
     receipt: pickup.verified && presentReceipt(ctx, pickup, options),
@@ -81,13 +90,25 @@ const presentDoor = ({ address, note, photoId, residentName, residentPhone }) =>
 
 export const needsSlotOffer = ({ status, flaggedAt }) => status === 'requested' && Boolean(flaggedAt);
 
+// The next slot. In place of a closed day, the same hour on the next open day, or else on the last one before.
+function slotToOffer(ctx, pickup, slotStarts) {
+  const isLater = (start) => start > pickup.wantedAt;
+  if (!isDayClosed(pickup)) return slotStarts.find(isLater);
+  const hourOf = (start) => ctx.iso(start).slice(11, 13);
+  const atSameHour = slotStarts.filter((start) => hourOf(start) === hourOf(pickup.slotStart));
+  return atSameHour.find(isLater) ?? atSameHour.at(-1) ?? slotStarts.find(isLater);
+}
+
 function forResident(ctx, pickup, slotStarts) {
-  const offered = needsSlotOffer(pickup) && slotStarts.find((start) => start > pickup.wantedAt);
-  const canContest = pickup.status === 'completed' && !pickup.contestStatus;
-  return extend(presentShared(ctx, pickup, { showsFee: false }), {
+  const offered = needsSlotOffer(pickup) && slotToOffer(ctx, pickup, slotStarts);
+  const canContest = ['completed', 'rejected'].includes(pickup.status) && !pickup.contestStatus;
+  return Object.assign(presentShared(ctx, pickup, { showsFee: false }), {
     ...presentDoor(pickup),
     addressId: pickup.addressId,
+    seriesId: pickup.seriesId,
     handoverCode: pickup.handoverCode,
+    isDayClosed: isDayClosed(pickup),
+    hadCollector: Boolean(pickup.collectorId) || pickup.formerCollectors.length > 0,
     wasReturned: pickup.status === 'requested' && Boolean(pickup.returnedAt),
     slotOffer: offered ? presentSlot(ctx, offered) : null,
     contestUntil: canContest ? ctx.iso(pickup.endedAt + CONTEST_WINDOW) : null,
@@ -95,13 +116,13 @@ function forResident(ctx, pickup, slotStarts) {
 }
 
 const forCollector = (ctx, pickup) =>
-  extend(presentShared(ctx, pickup, { showsFee: true }), {
+  Object.assign(presentShared(ctx, pickup, { showsFee: true }), {
     ...(isActive(pickup.status) && presentDoor(pickup)),
     feeTerms: pickup.terms.fee,
     setOffFrom: ctx.iso(pickup.slotStart && earliestSetOff(pickup.slotStart)),
   });
 
 const forOperator = (ctx, pickup) =>
-  extend(presentShared(ctx, pickup, { showsFee: true }), presentDoor(pickup));
+  Object.assign(presentShared(ctx, pickup, { showsFee: true }), presentDoor(pickup));
 
 export const presentFor = { resident: forResident, collector: forCollector, admin: forOperator };

@@ -1,14 +1,31 @@
 import { sql } from 'kysely';
-import { boxAround, pinOffset, snapPin } from '#core/geo.js';
+import { boxAround, pinOffset, snapPin } from '#core/distances.js';
+import { DAY } from '#core/durations.js';
 import { QUEUE_RADIUS_KM } from '#core/pickup-states.js';
 import { isWorkingAs } from '../accounts/worker-profiles.js';
 import { crossesMeridian, isInBox } from '../db/nearby.js';
 import { compilePage, presentPage } from '../db/page.js';
+import { defineAllowance } from '../limits/allowance.js';
+import { notifyAll } from '../notices/notify.js';
+import { orNotFound } from '../refusals.js';
 import { presentRequest } from './present.js';
+import { refuse } from './refusals.js';
+import { aboutPickup } from './release.js';
+import { endOfToday } from './slots.js';
 import { fromRow } from './store.js';
+import { toHundredths } from './weights.js';
 
 // A busy city fills a page from the first small circle; only a quiet one reads the whole radius.
 const FIRST_STEP_KM = 1;
+const COLLECTORS_TOLD = 25;
+const ANNOUNCED_PER_DAY = 20;
+
+const TIMES = {
+  any: (query) => query,
+  now: (query) => query.where('mode', '=', sql.lit('now')),
+  today: (query, midnight) => query.where('wantedAt', '<', midnight),
+  later: (query, midnight) => query.where('wantedAt', '>=', midnight),
+};
 
 const toReach = (km) => Math.round((km * 1000) ** 2);
 const toKm = (reach) => Math.sqrt(Math.max(reach, 0)) / 1000;
@@ -35,8 +52,13 @@ function within(query, [latColumn, lngColumn], circle, isAcrossMeridian) {
 
 // The index alone finds the page, and only then are its rows read.
 const pageInCircle = compilePage(
-  ({ db }, circle, isAcrossMeridian) => {
-    const open = db.selectFrom('pickups').select('id').where('status', '=', sql.lit('requested'));
+  ({ db }, circle, isAcrossMeridian, when) => {
+    const open = db
+      .selectFrom('pickups')
+      .select('id')
+      .where('status', '=', sql.lit('requested'))
+      .where('dayClosedAt', 'is', null)
+      .$call((query) => TIMES[when](query, circle.midnight));
     return db
       .selectFrom(within(open, ['areaLat', 'areaLng'], circle, isAcrossMeridian).as('near'))
       .selectAll();
@@ -49,17 +71,24 @@ const pageInCircle = compilePage(
         .innerJoin('pickups', 'pickups.id', 'page.id')
         .selectAll('page')
         .select(['status', 'mode', 'slotStart', 'estimated', 'terms', 'areaLat', 'areaLng', 'createdAt'])
+        .select(['repeatWeeks', 'leftOutside'])
         .orderBy('reach')
         .orderBy('page.id'),
   },
 );
 
-async function nearestPage(ctx, { lat, lng, cursor, limit }) {
+async function nearestPage(ctx, { lat, lng, cursor, limit, when = 'any' }) {
+  const midnight = endOfToday(ctx);
   const passedKm = cursor ? toKm(parseInt(cursor, 10)) : 0;
   for (let stepKm = FIRST_STEP_KM; ;) {
     const radiusKm = Math.min(passedKm + stepKm, QUEUE_RADIUS_KM);
     const circle = circleAround({ lat, lng }, radiusKm);
-    const page = await pageInCircle(ctx, { cursor, limit, ...circle }, crossesMeridian(circle));
+    const page = await pageInCircle(
+      ctx,
+      { cursor, limit, midnight, ...circle },
+      crossesMeridian(circle),
+      when,
+    );
     if (page.nextCursor || radiusKm === QUEUE_RADIUS_KM) return page;
     // Wide enough for about three pages, if the rest is as busy as this circle was.
     stepKm *= Math.sqrt((3 * (limit + 1)) / (page.rows.length + 1));
@@ -69,14 +98,53 @@ async function nearestPage(ctx, { lat, lng, cursor, limit }) {
 export const listQueue = async (ctx, query) =>
   presentPage(await nearestPage(ctx, query), (row) =>
     Object.assign(presentRequest(ctx, fromRow(row), { showsFee: true }), {
-      distanceKm: Math.round(toKm(row.reach) * 100) / 100,
+      distanceKm: toHundredths(toKm(row.reach)),
     }),
   );
 
+export function requireOpen({ status, collectorId, dayClosedAt }) {
+  if (status === 'cancelled') throw refuse.pickup_cancelled();
+  if (collectorId) throw refuse.already_taken();
+  if (dayClosedAt) throw refuse.day_closed();
+}
+
+// One request as the queue shows it, for a collector who follows a notice.
+export async function showOffer(ctx, id) {
+  const row = await ctx.db.selectFrom('pickups').selectAll().where('id', '=', id).executeTakeFirst();
+  requireOpen(orNotFound(row));
+  return presentRequest(ctx, fromRow(row), { showsFee: true });
+}
+
+const collectorsAround = ({ db }, area) =>
+  within(
+    db.selectFrom('workerProfiles').where(isWorkingAs('collector')),
+    ['lat', 'lng'],
+    circleAround(area, QUEUE_RADIUS_KM),
+  );
+
 // Asked of the snapped pin, as the queue is, so that it also gives away no collector's exact base.
-export async function showCoverage({ db }, pin) {
-  const collectors = db.selectFrom('workerProfiles').where(isWorkingAs('collector'));
-  const circle = circleAround(snapPin(pin), QUEUE_RADIUS_KM);
-  const found = await within(collectors, ['lat', 'lng'], circle).limit(1).executeTakeFirst();
-  return { isCovered: Boolean(found) };
+export async function showCoverage(ctx, pin) {
+  return { isCovered: Boolean(await collectorsAround(ctx, snapPin(pin)).limit(1).executeTakeFirst()) };
+}
+
+const announcements = defineAllowance({ name: 'nearby_notices', per: DAY });
+
+const wantsNearbyNotices = (eb) =>
+  eb(
+    eb.selectFrom('users').select('mutedNotices').whereRef('users.id', '=', 'userId'),
+    'not like',
+    '%"nearby"%',
+  );
+
+// A resident who books and cancels all day still reaches the queue, but rings nobody's phone.
+export async function announceNearby(ctx, pickup) {
+  if ((await announcements.count(ctx, pickup.residentId)) > ANNOUNCED_PER_DAY) return;
+  const nearest = await collectorsAround(ctx, { lat: pickup.areaLat, lng: pickup.areaLng })
+    .select('userId')
+    .where(wantsNearbyNotices)
+    .orderBy('reach')
+    .limit(COLLECTORS_TOLD)
+    .execute();
+  const userIds = nearest.map(({ userId }) => userId);
+  await notifyAll(ctx, userIds, 'nearby_pickup', aboutPickup(ctx, pickup));
 }

@@ -1,68 +1,55 @@
 // What a resident does with a pickup.
-import { snapPin } from '#core/geo.js';
 import { CONTEST_WINDOW, isActive } from '#core/pickup-states.js';
 import { findAddress } from '../accounts/addresses.js';
 import { lockActiveUser } from '../accounts/suspension.js';
 import { addRating } from '../accounts/worker-profiles.js';
 import { openCase } from '../cases/cases.js';
-import { presentMaterial, readMaterials } from '../city/catalog.js';
-import { readSettings } from '../city/settings.js';
+import { publishChange } from '../changes/publish.js';
+import { cityDate } from '../city/time.js';
 import { newId } from '../db/ids.js';
 import { attachPhoto } from '../photos/photos.js';
 import { CONTEST_CASE } from './corrections.js';
+import { createPickup, currentTerms } from './creation.js';
 import { lockOwnPickup } from './deadlines.js';
 import { newCode, triesLeftOf } from './handover.js';
+import { announceNearby } from './queue.js';
 import { showPickup } from './reading.js';
 import { refuse, refuseStatus } from './refusals.js';
 import { cancel, returnToQueue, tellCollector } from './release.js';
+import { liveSeriesOf, startSeries } from './series.js';
 import { requireBookable } from './slots.js';
-import { countActive, insertPickup, requireAllowed, savePickup } from './store.js';
+import { countActive, requireAllowed, savePickup } from './store.js';
 import { checkLoad } from './weights.js';
 
+export const REJECTION_CASE = 'pickup_rejection_contested';
+
 const MAX_OPEN_PICKUPS = 200;
+const MAX_SERIES = 20;
 
-export async function currentTerms(ctx) {
-  const settings = await readSettings(ctx);
-  return {
-    rates: (await readMaterials(ctx)).map(presentMaterial),
-    fee: { baseMilli: settings.collectorBaseFeeMilli, perKgMilli: settings.collectorFeePerKgMilli },
-    maxKg: settings.maxKgPerMaterial,
-  };
-}
-
-export async function bookPickup(ctx, user, { addressId, mode, slotStart, estItems, note, photoId }) {
-  // The lock also keeps a twin request from slipping past the count.
+// The user's lock keeps a twin request from slipping past the counts.
+async function requireRoomToBook(ctx, user, { repeatWeeks }) {
   await lockActiveUser(ctx, user);
   if ((await countActive(ctx, user)) >= MAX_OPEN_PICKUPS)
     throw refuse.too_many_pickups({ max: MAX_OPEN_PICKUPS });
-  const { label, line, floor, gate, landmark, lat, lng } = await findAddress(ctx, user, addressId);
-  if (mode === 'scheduled') await requireBookable(ctx, slotStart);
-  const terms = await currentTerms(ctx);
+  const series = repeatWeeks ? await liveSeriesOf(ctx, user.id).select('id').execute() : [];
+  if (series.length >= MAX_SERIES) throw refuse.too_many_series({ max: MAX_SERIES });
+}
 
-  const id = newId();
-  const now = ctx.clock.now();
-  const area = snapPin({ lat, lng });
-  await insertPickup(ctx, {
-    id,
-    residentId: user.id,
-    status: 'requested',
-    mode,
-    slotStart,
-    wantedAt: slotStart ?? now,
-    addressId,
-    address: { label, line, floor, gate, landmark, lat, lng },
-    areaLat: area.lat,
-    areaLng: area.lng,
-    note,
+export async function bookPickup(ctx, user, booking) {
+  const { addressId, slotStart, estItems, note, photoId, leftOutside = 0, repeatWeeks } = booking;
+  await requireRoomToBook(ctx, user, booking);
+  const address = await findAddress(ctx, user, addressId);
+  if (booking.mode === 'scheduled') await requireBookable(ctx, slotStart);
+
+  const [id, terms] = [newId(), await currentTerms(ctx)];
+  const pickup = await createPickup(ctx, {
+    ...{ id, address, slotStart, terms, note, leftOutside },
     estimated: checkLoad(estItems, terms),
     photoId: photoId && (await attachPhoto(ctx, user, photoId, { purpose: 'pickup', refId: id })),
-    terms,
-    handoverCode: newCode(),
-    wrongCodes: [],
-    formerCollectors: [],
-    createdAt: now,
-    queuedAt: now,
+    ...(repeatWeeks && { repeatWeeks, seriesId: newId(), seriesDay: cityDate(ctx, slotStart) }),
   });
+  if (repeatWeeks) await startSeries(ctx, pickup);
+  if (!slotStart) await announceNearby(ctx, pickup);
   return showPickup(ctx, user, id);
 }
 
@@ -72,7 +59,8 @@ export async function reschedulePickup(ctx, user, id, { slotStart }) {
   requireAllowed(pickup, 'reschedule');
   if (slotStart !== pickup.slotStart) {
     await requireBookable(ctx, slotStart);
-    await returnToQueue(ctx, pickup, 'reschedule', { mode: 'scheduled', slotStart, wantedAt: slotStart });
+    const slot = { mode: 'scheduled', slotStart, wantedAt: slotStart, dayClosedAt: null };
+    await returnToQueue(ctx, pickup, 'rescheduled', slot);
     await tellCollector(ctx, pickup, 'rescheduled');
   }
   return showPickup(ctx, user, id);
@@ -94,26 +82,24 @@ export async function issueNewCode(ctx, user, id) {
   return showPickup(ctx, user, id);
 }
 
-async function lockCompleted(ctx, user, id) {
+export async function rateCollector(ctx, user, id, { stars }) {
   const pickup = await lockOwnPickup(ctx, user, id);
   if (pickup.status !== 'completed') throw refuseStatus(pickup);
-  return pickup;
-}
-
-export async function rateCollector(ctx, user, id, { stars }) {
-  const pickup = await lockCompleted(ctx, user, id);
   if (pickup.stars) throw refuse.already_rated();
   await savePickup(ctx, pickup, { stars });
   await addRating(ctx, pickup.collectorId, stars);
+  await publishChange(ctx, [pickup.collectorId], 'user', pickup.collectorId);
   return showPickup(ctx, user, id);
 }
 
-// The 48 hours run from when the resident could first see the receipt, however late it was synced.
-export async function contestWeights(ctx, user, id, { reason }) {
-  const pickup = await lockCompleted(ctx, user, id);
+// The 48 hours run from when the resident could first see the outcome, however late it was synced.
+export async function contestPickup(ctx, user, id, { reason }) {
+  const pickup = await lockOwnPickup(ctx, user, id);
+  const kind = { completed: CONTEST_CASE, rejected: REJECTION_CASE }[pickup.status];
+  if (!kind) throw refuseStatus(pickup);
   if (pickup.contestStatus) throw refuse.already_contested();
   if (ctx.clock.now() >= pickup.endedAt + CONTEST_WINDOW) throw refuse.contest_too_late();
   await savePickup(ctx, pickup, { contestStatus: 'open' });
-  await openCase(ctx, { kind: CONTEST_CASE, refId: id, userId: user.id, details: { reason } });
+  await openCase(ctx, { kind, refId: id, userId: user.id, details: { reason } });
   return showPickup(ctx, user, id);
 }

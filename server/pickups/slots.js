@@ -1,32 +1,42 @@
-import { TZDate } from '@date-fns/tz';
+import { collectingHours, daysAfter, isClosedOn } from '#core/collecting-days.js';
 import { BOOKABLE_DAYS, SLOT_HOURS, SLOT_LENGTH } from '#core/pickup-states.js';
 import { readSettings } from '../city/settings.js';
-import { cityDate } from '../city/time.js';
+import { cityDate, cityTime } from '../city/time.js';
 import { refuse } from './refusals.js';
 
-// Zone arithmetic is slow, and its result changes once a day.
-let latest = {};
+export const todayIn = (ctx) => cityDate(ctx, ctx.clock.now());
 
-function slotStartsAfter(today, timeZone, firstHour, lastHour) {
-  const [year, month, day] = today.split('-').map(Number);
-  const starts = new Set();
-  for (let ahead = 1; ahead <= BOOKABLE_DAYS; ahead++) {
-    for (let hour = firstHour; hour <= lastHour; hour += SLOT_HOURS) {
-      starts.add(new TZDate(year, month - 1, day + ahead, hour, 0, timeZone).getTime());
-    }
-  }
-  return [...starts];
+// Zone arithmetic is slow, and its result changes once a day.
+function perDay(work) {
+  let latest = {};
+  return (ctx, ...inputs) => {
+    const key = String([todayIn(ctx), ctx.city.timeZone, inputs]);
+    if (latest.key !== key) latest = { key, result: work(ctx, todayIn(ctx), ...inputs) };
+    return latest.result;
+  };
 }
 
+export const endOfToday = perDay((ctx, today) => cityTime(ctx, daysAfter(today, 1)));
+
+const comingDays = perDay((ctx, today, opens, closes) =>
+  Array.from({ length: BOOKABLE_DAYS }, (_, passed) => {
+    const [day, starts] = [daysAfter(today, passed + 1), new Set()];
+    for (let hour = opens; hour < closes; hour += SLOT_HOURS) starts.add(cityTime(ctx, day, hour));
+    return { day, starts: [...starts] };
+  }),
+);
+
 export async function bookableStarts(ctx) {
-  const { firstSlotHour, lastSlotHour } = await readSettings(ctx);
-  const inputs = [cityDate(ctx, ctx.clock.now()), ctx.city.timeZone, firstSlotHour, lastSlotHour];
-  if (latest.key !== String(inputs)) latest = { key: String(inputs), starts: slotStartsAfter(...inputs) };
-  return latest.starts;
+  const settings = await readSettings(ctx);
+  return comingDays(ctx, ...collectingHours(settings))
+    .filter(({ day }) => !isClosedOn(day, settings))
+    .flatMap(({ starts }) => starts);
 }
 
 export const presentSlot = (ctx, start) => ({ start: ctx.iso(start), end: ctx.iso(start + SLOT_LENGTH) });
 
 export async function requireBookable(ctx, slotStart) {
-  if (!(await bookableStarts(ctx)).includes(slotStart)) throw refuse.slot_unavailable();
+  if ((await bookableStarts(ctx)).includes(slotStart)) return;
+  const isClosed = isClosedOn(cityDate(ctx, slotStart), await readSettings(ctx));
+  throw refuse.slot_unavailable({ isClosed });
 }

@@ -1,10 +1,15 @@
 // Reading and changing a pickup's row. Every change of state goes through `act`.
+import { sql } from 'kysely';
 import { allows, isActive, nextDeadline, statusAfter } from '#core/pickup-states.js';
 import { closeCases } from '../cases/cases.js';
+import { publishChange } from '../changes/publish.js';
+import { compileOnce } from '../db/compiled.js';
 import { setColumns } from '../db/rows.js';
 import { refuseStatus } from './refusals.js';
+import { endOfToday } from './slots.js';
 
 export const STUCK_CASE = 'pickup_stuck';
+export const NO_CODE_CASE = 'pickup_no_code';
 
 // Nearly all pickups were booked on the same terms, which are their longest column. They are only read.
 let latestTerms = {};
@@ -37,19 +42,49 @@ const toRow = (pickup) => convertJson(pickup, (value) => JSON.stringify(value));
 
 const withDeadline = (pickup) => ({ ...pickup, dueAt: nextDeadline(pickup)?.at ?? null });
 
-export async function insertPickup({ db }, pickup) {
-  await db
+const selectWaitingStops = compileOnce(({ db }, { collectorId, until }) =>
+  db
+    .selectFrom('pickups')
+    .select(['id', 'residentId'])
+    .where('collectorId', '=', collectorId)
+    .where('status', '=', sql.lit('accepted'))
+    .where('wantedAt', '<', until),
+);
+
+async function publishPickup(ctx, before, after) {
+  const formers = after.formerCollectors.map(({ collectorId }) => collectorId);
+  const audience = new Set([after.residentId, before.collectorId, after.collectorId, ...formers]);
+  await publishChange(ctx, [...audience].filter(Boolean), 'pickup', after.id);
+  if ([before.status, after.status].includes('requested'))
+    await publishChange(ctx, { role: 'collector' }, 'queue');
+
+  // The others on today's round now have another number of stops before theirs.
+  const [collectorId, until] = [after.collectorId ?? before.collectorId, endOfToday(ctx)];
+  if (!collectorId || before.status === after.status || before.wantedAt >= until) return;
+  for (const { id, residentId } of await selectWaitingStops(ctx, { collectorId, until })) {
+    await publishChange(ctx, [residentId], 'pickup', id);
+  }
+}
+
+export async function insertPickup(ctx, pickup) {
+  await ctx.db
     .insertInto('pickups')
     .values(toRow(withDeadline(pickup)))
     .execute();
+  await publishPickup(ctx, pickup, pickup);
+  return pickup;
 }
 
 // The row must be locked. Gives the changed pickup.
 export async function savePickup(ctx, pickup, changes) {
   const saved = withDeadline({ ...pickup, ...changes });
   await setColumns(ctx, 'pickups', pickup.id, { dueAt: saved.dueAt, ...toRow(changes) });
+  await publishPickup(ctx, pickup, saved);
   return saved;
 }
+
+// The resident's app asks for this, so nothing is published.
+export const savePosition = (ctx, { id }, position) => setColumns(ctx, 'pickups', id, toRow({ position }));
 
 export function requireAllowed(pickup, action) {
   if (!allows(pickup.status, action)) throw refuseStatus(pickup);
@@ -58,9 +93,9 @@ export function requireAllowed(pickup, action) {
 export async function act(ctx, pickup, action, changes = {}) {
   requireAllowed(pickup, action);
   const status = statusAfter(pickup.status, action);
-  const wasStuck = pickup.flaggedAt && allows(pickup.status, 'flag_stuck');
-  if (wasStuck && !allows(status, 'flag_stuck')) {
-    await closeCases(ctx, { refId: pickup.id, kinds: [STUCK_CASE], resolution: status });
+  const hasCase = pickup.flaggedAt && allows(pickup.status, 'flag_stuck');
+  if (hasCase && !allows(status, 'flag_stuck')) {
+    await closeCases(ctx, { refId: pickup.id, kinds: [STUCK_CASE, NO_CODE_CASE], resolution: status });
   }
   return savePickup(ctx, pickup, {
     status,

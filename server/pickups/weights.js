@@ -1,5 +1,4 @@
 import { collectorFee, mergeLines, valueLines } from '#core/pickup-points.js';
-import { extend } from '#core/records.js';
 import { toCentiKg } from '#core/weights.js';
 import { refuse } from './refusals.js';
 
@@ -21,5 +20,7 @@ export function checkLoad(given, terms) {
 
 export function worthOf(ctx, lines, terms) {
   const worth = valueLines(lines, terms.rates);
-  return extend(worth, { feeMinor: collectorFee(worth.centiKg, terms.fee, ctx.city.minorDigits) });
+  return Object.assign(worth, { feeMinor: collectorFee(worth.centiKg, terms.fee, ctx.city.minorDigits) });
 }
+
+export const toHundredths = (number) => Math.round(number * 100) / 100;

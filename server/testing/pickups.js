@@ -1,6 +1,10 @@
+import { outcomeOf } from './client.js';
 import { TEST_PIN } from './people.js';
 
 export const PET_3_KG = [{ materialCode: 'plastic_pet', kg: 3 }];
+
+// 22 hours after the test city's start.
+export const TOMORROW = { mode: 'scheduled', slotStart: '2027-03-02T08:00:00-05:00' };
 
 export const weighed = (kgByMaterial) =>
   Object.entries(kgByMaterial).map(([materialCode, verifiedKg]) => ({ materialCode, verifiedKg }));
@@ -51,6 +55,9 @@ export async function pickupScene(city) {
     operator,
     cases,
     at: (status, fields) => pickupAt(status, resident, collector, fields),
+    step: async ({ id }, path, body) =>
+      outcomeOf(await collector.attempt.post(`/pickups/${id}/${path}`, { ...TEST_PIN, ...body })),
+    goTo: (to) => city.stranger.post('/demo/clock', { to }),
     show: ({ id }) => resident.get(`/pickups/${id}`),
     balances: async () => [
       (await resident.get('/wallet')).pointsBalance,
