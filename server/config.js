@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import currencies from 'currency-codes';
-import { getCountries } from 'libphonenumber-js';
+import phonePlans from 'libphonenumber-js/min/metadata';
 import { z } from 'zod';
 import { parseDecimal } from '#core/typed-numbers.js';
 
@@ -46,7 +46,8 @@ function readPublicUrl(typed) {
   return isPrivateHttp(url) && /^\/(api\/?)?$/.test(url.pathname) ? url.origin : undefined;
 }
 
-export const countryCode = (typed) => getCountries().find((code) => code === typed.trim().toUpperCase());
+export const countryCode = (typed) =>
+  Object.keys(phonePlans.countries).find((code) => code === typed.trim().toUpperCase());
 
 // Blank counts as not set. Every wrong setting is reported at once.
 export function readEnvironment(schema, env) {

@@ -1,11 +1,11 @@
 import { resolve } from 'node:path';
-import { getCountryCallingCode } from 'libphonenumber-js';
 import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { parseCoordinates } from '#core/geo.js';
 import {
   StartupError,
   countryCode,
+  isPrivateHttp,
   readConfig,
   readEnvironment,
   setting,
@@ -35,9 +35,9 @@ function readSmsBody(template) {
   return content.includes('NUMBER') && content.includes('MESSAGE') ? template : undefined;
 }
 
-function readSmsUrl(typed) {
-  const { protocol, username } = new URL(typed);
-  return /^https?:$/.test(protocol) && !username ? typed : undefined;
+function readCountries(typed) {
+  const countries = listed(typed).map(countryCode);
+  return countries.length && countries.every(Boolean) ? countries : undefined;
 }
 
 export const gatewayEnvironment = z.object({
@@ -51,8 +51,8 @@ const environment = gatewayEnvironment.extend({
   SMTP_URL: urlSetting(/^smtps?:$/, 'smtp://user:password@mail.example.org:587').optional(),
   MAIL_FROM: setting('must be one sender, such as "Greenstoop <codes@example.org>"', readSender).optional(),
   SMS_URL: setting(
-    'must be an https:// address, with any password in SMS_AUTHORIZATION',
-    readSmsUrl,
+    'must be an https:// address (http:// only on this machine), with any password in SMS_AUTHORIZATION',
+    (typed) => (isPrivateHttp(new URL(typed)) ? typed : undefined),
   ).optional(),
   SMS_AUTHORIZATION: z
     .string()
@@ -62,9 +62,7 @@ const environment = gatewayEnvironment.extend({
     `must be JSON or form fields that hold {to} and {text}, such as ${DEFAULT_SMS_BODY}`,
     readSmsBody,
   ).default(DEFAULT_SMS_BODY),
-  SMS_COUNTRIES: setting('must be two-letter country codes such as GB,IE', (typed) =>
-    listed(typed).map((country) => getCountryCallingCode(countryCode(country))),
-  ).optional(),
+  SMS_COUNTRIES: setting('must be two-letter country codes such as GB,IE', readCountries).optional(),
   MAP_CENTRE: setting(
     'must be a latitude and a longitude, such as 51.507,-0.128',
     (typed) => parseCoordinates(typed).value,
@@ -115,7 +113,7 @@ export function readLiveConfig(env) {
       url: live.SMS_URL,
       authorization: live.SMS_AUTHORIZATION,
       bodyTemplate: live.SMS_BODY,
-      callingCodes: live.SMS_COUNTRIES ?? [getCountryCallingCode(shared.phoneCountry)],
+      countries: live.SMS_COUNTRIES ?? [shared.phoneCountry],
     },
     gatewayModule: live.GATEWAY_MODULE,
     centre: live.MAP_CENTRE,

@@ -1,15 +1,14 @@
 import { createTransport } from 'nodemailer';
 import { SECOND } from '#core/durations.js';
-import { StartupError } from '../config.js';
+import { StartupError, isLoopback } from '../config.js';
 
 const TIMEOUT = 10 * SECOND;
-const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 // The server answered, and will answer the same tomorrow.
 const SETTING_FAULTS = ['EAUTH', 'ENOAUTH', 'ETLS'];
 
 export function mailCourier({ url, from }) {
   const { username, hostname } = new URL(url);
-  const isLocal = THIS_MACHINE.includes(hostname);
+  const isLocal = isLoopback(hostname);
   const transport = createTransport({
     url,
     // A password never crosses a network in the clear.

@@ -185,6 +185,17 @@ test('a text goes out as a form, to the countries that are served', async () => 
   ]);
 });
 
+test('a country is not its calling code, and its premium numbers get no text', async () => {
+  const sms = await smsGateway();
+  const city = await liveCity({ env: { ...sms.env, SMS_COUNTRIES: 'US' } });
+  const [jamaica, canada, premium] = ['+1 876 210 1234', '+1 416 555 0123', '+1 900 234 5678'];
+  for (const number of [jamaica, canada, premium]) {
+    expect((await ask(city, number)).body.code).toBe('country_not_served');
+  }
+  await ask(city, '+1 212 555 0123');
+  expect(sms.requests).toHaveLength(1);
+});
+
 test('a kind of contact that cannot be reached is told to use the other', async () => {
   const byMail = await liveCity();
   const byText = await liveCity({ env: { ...(await smsGateway()).env, SMTP_URL: '' } });

@@ -1,6 +1,17 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { SECOND } from '#core/durations.js';
 
-const TIMEOUT = 10 * SECOND;
+const TIMEOUT = 20 * SECOND;
+// Texts to these, and to numbers abroad, are known ways to run up an operator's bill.
+const SERVICE_NUMBERS = [
+  'PREMIUM_RATE',
+  'SHARED_COST',
+  'PERSONAL_NUMBER',
+  'TOLL_FREE',
+  'UAN',
+  'PAGER',
+  'VOICEMAIL',
+];
 
 export const DEFAULT_SMS_BODY = '{"to":"{to}","text":"{text}"}';
 
@@ -14,9 +25,11 @@ export function fillSmsBody(template, values) {
   return { type: 'application/json', content };
 }
 
-export const smsCourier = ({ url, authorization, bodyTemplate, callingCodes }) => ({
-  // Texts to premium numbers abroad are a known way to run up an operator's bill.
-  serves: (number) => callingCodes.some((code) => number.startsWith(`+${code}`)),
+export const smsCourier = ({ url, authorization, bodyTemplate, countries }) => ({
+  serves(number) {
+    const phone = parsePhoneNumberFromString(number);
+    return countries.includes(phone.country) && !SERVICE_NUMBERS.includes(phone.getType());
+  },
 
   async deliver(to, { short: text }) {
     const { type, content } = fillSmsBody(bodyTemplate, { to, text });
