@@ -1,7 +1,8 @@
 // Mode, currency and zone are fixed when the database is created: every stored amount and date rests on them.
 import currencies from 'currency-codes';
 import { StartupError } from '../config.js';
-import { readStored, storeOnce } from './stored-values.js';
+import { readStamp } from '../db/connect.js';
+import { storeOnce } from './stored-values.js';
 
 const FIXED_SETTINGS = {
   CURRENCY: { field: 'currency', example: 'USD' },
@@ -10,8 +11,6 @@ const FIXED_SETTINGS = {
 
 const START_COMMAND = { demo: 'greenstoop demo', live: 'greenstoop serve' };
 const ELSEWHERE = 'or point DATA_DIR or DATABASE_URL at a new database';
-
-export const readStamp = (database) => readStored(database, 'city');
 
 // A live city cannot change these later, so it gets no defaults.
 export function requireFixedSettings(config) {

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { readStamp } from '../city/stamp.js';
 import { StartupError } from '../config.js';
+import { cannotSave } from './faults.js';
 import { readVersion } from './migrate.js';
 import { openDatabase, sqliteFile } from './open.js';
 
@@ -15,10 +15,19 @@ export function placeOf({ databaseUrl, dataDir }) {
 
 function explain(error, config) {
   if (error instanceof StartupError) return error;
+  if (cannotSave(error))
+    return new StartupError(
+      `Cannot write to ${placeOf(config)}: ${error.message}. Check that its disk has room, and that this user may write there.`,
+    );
   const advice = config.databaseUrl
     ? 'Check DATABASE_URL, that PostgreSQL is running, and that the database exists and belongs to that user.'
     : 'Set DATA_DIR to a folder that this user can write to.';
   return new StartupError(`Cannot use ${placeOf(config)}: ${error.message || error.code}. ${advice}`);
+}
+
+export async function readStamp({ db }) {
+  const row = await db.selectFrom('settings').select('value').where('name', '=', 'city').executeTakeFirst();
+  return row && JSON.parse(row.value);
 }
 
 // Adds what the database says of itself: its schema's version, and its stamp if it holds a city.
@@ -31,7 +40,7 @@ export async function withIdentity(database) {
 export async function connect(config, log, work = (database) => database) {
   let database;
   try {
-    database = openDatabase(config, log);
+    database = await openDatabase(config, log);
     return await work(await withIdentity(database));
   } catch (error) {
     await database?.db.destroy();

@@ -57,11 +57,11 @@ export async function readVersion({ db }) {
 }
 
 // One transaction under a lock, so processes that start together take turns.
-export async function migrate({ db, dialect }, version = LATEST_VERSION) {
+export async function migrate({ dialect }, version = LATEST_VERSION) {
   const steps = Object.entries(migrations)
     .slice(0, version)
     .map(([name, up]) => [name, { up: (transaction) => up(schemaBuilder(transaction, dialect)) }]);
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
-  const { error } = await migrator.migrateToLatest();
+  const provider = { getMigrations: async () => Object.fromEntries(steps) };
+  const { error } = await dialect.withoutTimeLimits((db) => new Migrator({ db, provider }).migrateToLatest());
   if (error) throw error;
 }

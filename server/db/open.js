@@ -1,7 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
-import { postgres } from './postgres.js';
 import { sqlite } from './sqlite.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'greenstoop.sqlite');
@@ -10,8 +9,9 @@ const speaking = (dialect) => ({ db: new Kysely({ dialect: dialect.kysely }), di
 
 export const openFile = (file, options) => speaking(sqlite(file, options));
 
-export function openDatabase({ databaseUrl, dataDir }, log) {
-  if (databaseUrl) return speaking(postgres(databaseUrl, log));
+export async function openDatabase({ databaseUrl, dataDir }, log) {
+  // Loading pg would be a tenth of a command's time on SQLite.
+  if (databaseUrl) return speaking((await import('./postgres.js')).postgres(databaseUrl, log));
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return openFile(sqliteFile(dataDir));
 }

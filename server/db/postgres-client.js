@@ -1,11 +1,12 @@
 // A round trip costs more than most of our statements, so this connection makes as few as it can.
 // PostgreSQL still runs the same statements, in the order in which they were given.
+import { Socket } from 'node:net';
 import pg from 'pg';
-import { rowMaker } from './row-maker.js';
+import { cannotSave, noDatabase } from './faults.js';
 
-// After 57P and 08 PostgreSQL hangs up, but until the socket closes the pool would lend the connection again.
+// After 57P, 25P03 and 08 PostgreSQL hangs up, but until the socket closes the pool would lend the connection again.
 // 0A000 is a prepared statement whose columns a newer release has changed, which fails from then on.
-const LASTING_ERRORS = /^(57P|08|0A000)/;
+const LASTING_ERRORS = /^(57P|25P03|08|0A000)/;
 
 // After an error of its own, the driver can be wrong about which statements are prepared.
 const spoilsConnection = (error) => !(error instanceof pg.DatabaseError) || LASTING_ERRORS.test(error.code);
@@ -21,48 +22,35 @@ export function keepPrepared({ sql, query }) {
   if (!prepared.has(sql)) prepared.set(sql, { name: `s${prepared.size}`, givesNothing });
 }
 
-function rowParser(columns) {
-  const parsers = columns.map(({ dataTypeID }) => pg.types.getTypeParser(dataTypeID));
-  const toRow = rowMaker(columns);
-  return (texts) => toRow(texts.map((text, index) => (text === null ? null : parsers[index](text))));
-}
-
-// pg works out how to read a row at every run. On one connection, a prepared statement's columns never change.
-function readRowsWith(rowParsers, query) {
-  const rows = [];
-  query.handleRowDescription = ({ fields }) => {
-    if (!rowParsers.has(query.name)) rowParsers.set(query.name, rowParser(fields));
-  };
-  query.handleDataRow = ({ fields }) => rows.push(rowParsers.get(query.name)(fields));
-  return rows;
-}
-
 export class PipelinedClient extends pg.Client {
   // The error of a write that nobody waited for. It stands until the transaction is rolled back.
   #failure;
   #hungUp;
   #writesAhead = 0;
-  #rowParsers = new Map();
+  #socket;
+  #storage;
 
   constructor(config) {
-    super({ ...config, pipeline: true });
+    const socket = new Socket();
+    super({ ...config, pipeline: true, stream: () => socket });
+    this.#socket = socket;
+    this.#storage = config.storage;
   }
 
   // All that is sent in one turn of the event loop leaves in one packet.
   #send(text, values, name, done) {
-    const { stream } = this.connection;
-    if (!stream.writableCorked) {
-      stream.cork();
-      process.nextTick(() => stream.uncork());
+    if (!this.#socket.writableCorked) {
+      this.#socket.cork();
+      process.nextTick(() => this.#socket.uncork());
     }
-    const query = new pg.Query(text, values, (error, result) => {
-      if (error && spoilsConnection(error)) this.#hungUp ??= this.end();
-      if (result && rows) result.rows = rows;
-      done(error, result);
-    });
-    query.name = name;
-    const rows = name && readRowsWith(this.#rowParsers, query);
-    super.query(query);
+    super.query({ text, values, name }, (error, result) => done(error && this.#noted(error), result));
+  }
+
+  #noted(error) {
+    this.#storage.hasFailed ||= cannotSave(error);
+    if (spoilsConnection(error)) this.#hungUp ??= this.end();
+    const isUnanswered = this.#socket.destroyed || error.message === 'Query read timeout';
+    return isUnanswered ? noDatabase(error) : error;
   }
 
   // In a transaction, a prepared write that gives nothing back is not waited for. If it fails, PostgreSQL

@@ -1,13 +1,26 @@
-import { PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { MINUTE, SECOND } from '#core/durations.js';
+import { noDatabase } from './faults.js';
 import { PipelinedClient, keepPrepared } from './postgres-client.js';
 
 const DEADLOCK = '40P01';
 // A commit holds its connection while it waits for the disk, and those that wait together share one flush.
 const MOST_CONNECTIONS = 20;
 // A new connection plans each prepared statement five times before it keeps a plan.
-const IDLE_TIMEOUT_MS = 300_000;
-const CONNECT_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT = 5 * MINUTE;
+// It includes the wait for a turn in the pool.
+const CONNECT_TIMEOUT = 5 * SECOND;
+
+// Together they answer a request within the app's 15 s.
+const TIME_LIMITS = {
+  lock_timeout: 3 * SECOND,
+  // This frees the rows of a process that froze in a transaction.
+  idle_in_transaction_session_timeout: 5 * SECOND,
+  statement_timeout: 8 * SECOND,
+  // On our own clock, for a database that froze.
+  query_timeout: 9 * SECOND,
+};
 
 // pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -24,23 +37,42 @@ async function* streamRows(db, table, batchSize) {
   await sql`close streamed`.execute(db);
 }
 
-export function postgres(connectionString, log) {
+function pooledDialect(settings, log) {
   const pool = new pg.Pool({
     Client: PipelinedClient,
-    connectionString,
     max: MOST_CONNECTIONS,
-    idleTimeoutMillis: IDLE_TIMEOUT_MS,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT,
+    connectionTimeoutMillis: CONNECT_TIMEOUT,
+    ...settings,
   });
   // An unheard error event would end the process when the database restarts.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => {});
 
+  const connect = () => pool.connect().catch((error) => Promise.reject(noDatabase(error)));
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+}
+
+export function postgres(connectionString, log) {
+  // Its disk is out of our sight, so only a failed write shows that it is full.
+  const storage = { hasFailed: false, freeBytes: () => Infinity };
+
+  async function withoutTimeLimits(work) {
+    const db = new Kysely({ dialect: pooledDialect({ connectionString, storage }, log) });
+    try {
+      return await work(db);
+    } finally {
+      await db.destroy();
+    }
+  }
+
   return {
     name: 'postgres',
-    kysely: new PostgresDialect({ pool }),
+    kysely: pooledDialect({ connectionString, storage, ...TIME_LIMITS }, log),
+    storage,
     keepPrepared,
-    readAtLength: (db, work) => work(db),
+    withoutTimeLimits,
+    readAtLength: (db, work) => (db.isTransaction ? work(db) : withoutTimeLimits(work)),
     columnTypes: { id: 'text collate "C"', bytes: 'bytea' },
     // NO KEY lets other transactions keep inserting rows that refer to the locked one.
     lock: (query) => query.forNoKeyUpdate(),

@@ -1,16 +1,12 @@
+import { statfsSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import { rowMaker } from './row-maker.js';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { MINUTE, SECOND } from '#core/durations.js';
+import { SharedConnection, sqliteDriver } from './sqlite-driver.js';
 import { readInThread } from './sqlite-thread.js';
 
-const BUSY_TIMEOUT_MS = 10_000;
-
-class ImmediateDriver extends SqliteDriver {
-  // A deferred transaction fails at its first write if another process wrote since its first read.
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+const LOCK_TIMEOUT = 10 * SECOND;
+const LOCK_TIMEOUT_AT_LENGTH = 10 * MINUTE;
 
 class AtomicMigrationAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
@@ -18,9 +14,16 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+const kyselyDialect = (driver) => ({
+  createDriver: () => driver,
+  createAdapter: () => new AtomicMigrationAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+});
+
 // When two processes switch a new file together, SQLite refuses one at once instead of making it wait.
 function useWriteAheadLog(database) {
-  const giveUpAt = Date.now() + BUSY_TIMEOUT_MS;
+  const giveUpAt = Date.now() + LOCK_TIMEOUT;
   for (;;) {
     try {
       return database.pragma('journal_mode = WAL');
@@ -30,51 +33,49 @@ function useWriteAheadLog(database) {
   }
 }
 
-function withFastRows(statement) {
-  if (!statement.reader) return statement;
-  const toRow = rowMaker(statement.raw().columns());
-  return {
-    reader: true,
-    all: (parameters) => statement.all(parameters).map(toRow),
-    *iterate() {
-      for (const values of statement.iterate()) yield toRow(values);
-    },
-  };
+// SQLite grants this only while no other process has the file open, and keeps others out from then on.
+function takeSoleUse(database) {
+  database.pragma('busy_timeout = 500');
+  database.pragma('locking_mode = exclusive');
+  database.exec("update settings set name = name where name = 'city'");
 }
 
-// Kysely prepares every statement anew. Those that it was asked to keep are handed back instead.
-function keepStatements(database) {
-  const kept = new Map();
-  const prepare = database.prepare.bind(database);
-  database.prepare = (text) => kept.get(text) ?? prepare(text);
-  return ({ sql: text }) => kept.set(text, withFastRows(prepare(text)));
+function freeBytes(file) {
+  const { bavail, bsize } = statfsSync(file);
+  return bavail * bsize;
 }
 
 export function sqlite(file, { readonly = false } = {}) {
-  const database = new Database(file, { readonly, timeout: BUSY_TIMEOUT_MS });
+  const database = new Database(file, { readonly, timeout: LOCK_TIMEOUT });
   if (!readonly) useWriteAheadLog(database);
   // better-sqlite3 falls back to NORMAL whenever it reopens a WAL file.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   // Erased people must not linger in free pages.
   database.pragma('secure_delete = ON');
+  // From here on the driver does the waiting.
+  database.pragma('busy_timeout = 0');
+
+  const storage = { hasFailed: false, freeBytes: () => freeBytes(file) };
+  const connection = new SharedConnection(database, storage);
+  const speaking = (options) => kyselyDialect(sqliteDriver(connection, options));
 
   return {
     name: 'sqlite',
-    kysely: Object.assign(new SqliteDialect({ database }), {
-      createDriver: () => new ImmediateDriver({ database }),
-      createAdapter: () => new AtomicMigrationAdapter(),
-    }),
-    keepPrepared: keepStatements(database),
+    kysely: speaking({ patience: LOCK_TIMEOUT, close: () => database.close() }),
+    storage,
+    keepPrepared: connection.keepPrepared,
+    withoutTimeLimits: (work) =>
+      work(new Kysely({ dialect: speaking({ patience: LOCK_TIMEOUT_AT_LENGTH }) })),
     readAtLength: (db, work) => readInThread(file, work),
+    takeSoleUse: () => takeSoleUse(database),
     columnTypes: { id: 'text', bytes: 'blob' },
     // One writer at a time: a transaction already holds every row.
     lock: (query) => query,
     lockOrSkip: (query) => query,
     isLostRace: () => false,
     beginSnapshot: 'begin deferred',
-    streamRows: (db, table) =>
-      withFastRows(database.prepare(`select * from "${table}" order by 1`)).iterate(),
+    streamRows: (db, table) => database.prepare(`select * from "${table}" order by 1`).iterate(),
     appendOnly: (table) =>
       ['update', 'delete'].map(
         (change) => `create trigger "${table}_no_${change}" before ${change} on "${table}"

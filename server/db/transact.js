@@ -8,10 +8,10 @@ export async function transact(ctx, work) {
 
   for (let tries = 1; ; tries++) {
     const tasks = [];
-    const later = { atCommit: (task) => tasks.unshift(task), afterCommit: (task) => tasks.push(task) };
+    const [atCommit, afterCommit] = [(task) => tasks.unshift(task), (task) => tasks.push(task)];
     let result;
     try {
-      result = await ctx.db.transaction().execute((db) => work({ ...ctx, ...later, db }));
+      result = await ctx.db.transaction().execute((db) => work({ atCommit, afterCommit, ...ctx, db }));
     } catch (error) {
       if (tries < MAX_TRIES && ctx.dialect.isLostRace(error)) continue;
       throw error;

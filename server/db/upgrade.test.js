@@ -14,7 +14,7 @@ const FIRST_RELEASE = 8;
 test("the first release's database opens with its people and waiting payouts", async () => {
   const { env, remove } = await scratchDatabase();
   const config = readConfig({ LOG_LEVEL: 'silent', ...env }, { isDemo: true });
-  const old = openDatabase(config, console);
+  const old = await openDatabase(config, console);
   await migrate(old, FIRST_RELEASE);
   await stampCity(old, config);
   const users = [

@@ -1,3 +1,4 @@
+import { outageBehind } from '../db/faults.js';
 import { Refusal, commonRefusals, defineRefusals } from '../refusals.js';
 
 const refuse = defineRefusals({
@@ -15,7 +16,7 @@ function asRefusal(error, request) {
   if (error.statusCode === 429) return commonRefusals.too_many_requests();
   if (error.statusCode < 500) return refuse.malformed_request({ cause: error.message.slice(0, 200) });
   request.log.error({ err: error }, 'request failed');
-  return refuse.server_error();
+  return outageBehind(error) ?? refuse.server_error();
 }
 
 export function answerError(error, request, reply) {

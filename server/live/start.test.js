@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../scripts/postgres-cluster.js';
 import { StartupError, readConfig } from '../config.js';
-import { openDemo } from '../demo/open.js';
+import { openDemo } from '../open-demo.js';
 import { GREENSTOOP, commandWith } from '../testing/command.js';
 import { emptyDatabase, liveCity, liveSettings } from '../testing/live-city.js';
 import { startServer } from '../testing/process.js';
@@ -52,6 +52,7 @@ test('every wrong or missing setting is named, and no database is left behind', 
     ['GATEWAY_MODULE', await moduleWith('export default {')],
     ['GATEWAY_MODULE', await moduleWith('export default { charge() {} }')],
     ['SMS_URL', 'https://user:secret@127.0.0.1', sms],
+    ['SMS_URL', 'http://sms.example.org/messages', sms],
     ['SMS_BODY', '{"to":"{to}"}', sms],
     ['SMS_COUNTRIES', 'Britain', sms],
     ['PHONE_COUNTRY', '', sms],

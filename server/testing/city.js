@@ -3,7 +3,7 @@ import { onTestFinished } from 'vitest';
 import { changeSettings } from '../city/settings.js';
 import { readConfig } from '../config.js';
 import { transact } from '../db/transact.js';
-import { openDemo } from '../demo/open.js';
+import { openDemo } from '../open-demo.js';
 import { DEMO_TAX_BASIS_POINTS } from '../demo/seed/index.js';
 import { passAnswers } from '../http/answers.js';
 import { buildApp } from '../http/app.js';

@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 import { transact } from '../db/transact.js';
 import { buildApp } from '../http/app.js';
 import { readLiveConfig } from '../live/config.js';
-import { openLive } from '../live/open.js';
+import { openLive } from '../open-live.js';
 import { createLog } from '../log.js';
 import { createOperator } from '../operator/operators.js';
 import { apiClient, sendInProcess } from './client.js';
