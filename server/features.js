@@ -1,13 +1,12 @@
 import accounts from './accounts/index.js';
 import bookings from './bookings/index.js';
 import cases from './cases/index.js';
-import changes from './changes/index.js';
 import city from './city/index.js';
 import community from './community/index.js';
 import demo from './demo/index.js';
 import gateways from './gateways/index.js';
 import home from './home/index.js';
-import { expiredKeys } from './http/idempotency.js';
+import writes from './http/writes-feature.js';
 import impact from './impact/index.js';
 import live from './live/index.js';
 import messages from './messages/index.js';
@@ -35,10 +34,9 @@ const everywhere = [
   operator,
   cases,
   notices,
-  changes,
   photos,
   accounts,
-  { deadlines: [expiredKeys] },
+  writes,
 ];
 
 export function assembleFeatures({ isDemo }) {

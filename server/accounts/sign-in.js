@@ -3,8 +3,8 @@ import { parseCode } from '#core/typed-numbers.js';
 import { transact } from '../db/transact.js';
 import { runHooks } from '../hooks.js';
 import { defineRefusals } from '../refusals.js';
+import { startSession } from '../sessions/sessions.js';
 import { readContact } from './contacts.js';
-import { startSession } from './sessions.js';
 import { findOrCreateUser, showUser } from './users.js';
 
 const refuse = defineRefusals({
@@ -21,7 +21,7 @@ export async function requestCode(ctx, typedContact, caller) {
   return { contact: contact.value };
 }
 
-export async function verifyCode(ctx, { contact: typedContact, code: typedCode }, { language } = {}) {
+export async function verifyCode(ctx, { contact: typedContact, code: typedCode }, { language = 'en' } = {}) {
   const contact = await readContact(ctx, typedContact);
   const code = parseCode(typedCode).value;
   if (!code || !(await ctx.signInCodes.redeem(ctx, contact, code))) throw refuse.wrong_code();

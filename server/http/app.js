@@ -8,6 +8,7 @@ import { answerError } from './errors.js';
 import { mountRoute, validatorCompiler } from './mount.js';
 import { swaggerOptions } from './openapi.js';
 import { limitByAddress } from './rate-limit.js';
+import { attachSockets } from './sockets.js';
 import { uploadLimits } from './upload.js';
 import { isScreenRequest, serveWebApp } from './web-app.js';
 
@@ -72,6 +73,7 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
   );
   acceptEmptyJson(app);
   hangUpWhenClosing(app);
+  attachSockets(app, ctx);
 
   // Fastify's own helmet plugin would build all the headers again for every request.
   const secure = helmet({ contentSecurityPolicy });
