@@ -1,11 +1,11 @@
 import { noticeGroup } from '@greenstoop/core/notice-groups.js';
+import { noticePath, noticeText } from '@greenstoop/core/notices.js';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { serverNow } from '../../services/api/config';
 import { registerDevice } from '../../services/api/notices';
 import { setReminders, show } from '../../services/deviceNotices';
-import { noticePath, noticeText } from '../../utils/notices';
 
 // Gives a notice's `{ text, path }` in the user's language, or null if they silenced its group.
 function useWording() {
