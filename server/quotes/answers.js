@@ -43,6 +43,7 @@ const request = z.object({
 
 export const ownRequestAnswer = request.extend({
   residentId: z.string(),
+  photoIds: z.array(z.string()),
   addressId: z.string(),
   address,
   providerCount: z
@@ -119,6 +120,7 @@ export const leadAnswer = request.extend({
 export const leadDetailAnswer = leadAnswer.extend({
   rates: z.object({ platformFeeBasisPoints: z.int(), taxBasisPoints: z.int() }),
   record: z.object(record),
+  isHeld: z.boolean().describe('A transfer is awaited for the quote'),
   jobsAtOnce: z.int(),
   bookedWindows: z.array(
     z.object({

@@ -7,7 +7,7 @@ import { orNotFound } from '../refusals.js';
 import { commitmentsOf } from './diary.js';
 import { presentQuote, presentRecord, presentRequest, presentWindow, requestStatus } from './present.js';
 import { isOpen, nearPin, reaches } from './reach.js';
-import { findRequest, isSent, quotesBy } from './rows.js';
+import { findRequest, heldQuoteId, isSent, quotesBy } from './rows.js';
 
 // A provider who lost the job, or whose booking was cancelled, has no more business with the photos.
 const mayLookCloser = (ctx, request, quote) =>
@@ -100,6 +100,7 @@ export async function showLead(ctx, user, id) {
     ...presentLead(ctx, profile, request, quote),
     rates: { platformFeeBasisPoints, taxBasisPoints },
     record: presentRecord({ ...profile, ...record }),
+    isHeld: quote?.status === 'sent' && (await heldQuoteId(ctx, request)) === quote.id,
     jobsAtOnce: profile.jobsAtOnce,
     bookedWindows: booked.map((job) => ({
       ...spanOf(job),

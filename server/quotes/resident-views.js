@@ -53,6 +53,7 @@ const presentPayment = (ctx, { paymentId, quoteId, method, amountMinor, paymentD
 const presentOwnRequest = (ctx, row) =>
   Object.assign(presentRequest(ctx, row), {
     residentId: row.residentId,
+    photoIds: JSON.parse(row.photoIds),
     addressId: row.addressId,
     address: JSON.parse(row.address),
     providerCount: row.providerCount,

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useNow } from '../../hooks/useNow';
 import { dayOf, daysAfter, minutesOf, windowOn } from '../../utils/wallClock';
-import { Column, Field, IconButton, Row, Text } from '../ui';
+import { Column, Field } from '../ui';
 import { DayPicker } from './DayPicker';
+import { Stepper } from './Stepper';
 import { Tiles } from './Tiles';
 
 const STEP = 30;
@@ -20,32 +21,16 @@ function TimeStepper({ name, time, min, max, onChange }) {
   const earlier = (Math.ceil(minutes / STEP) - 1) * STEP;
   const later = (Math.floor(minutes / STEP) + 1) * STEP;
   return (
-    <Row gap="sm">
-      <Text color="muted" maxFontSizeMultiplier={1.4} grow>
-        {name}
-      </Text>
-      <IconButton
-        icon="minus"
-        label={t('calendar.earlier', { name })}
-        disabled={earlier < min}
-        onPress={() => onChange(earlier)}
-      />
-      <Text
-        variant="heading"
-        align="center"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.4}
-        style={{ minWidth: 56 }}
-      >
-        {format.time(time)}
-      </Text>
-      <IconButton
-        icon="plus"
-        label={t('calendar.later', { name })}
-        disabled={later > max}
-        onPress={() => onChange(later)}
-      />
-    </Row>
+    <Stepper
+      name={name}
+      figure={format.time(time)}
+      down={{
+        label: t('calendar.earlier', { name }),
+        disabled: earlier < min,
+        onPress: () => onChange(earlier),
+      }}
+      up={{ label: t('calendar.later', { name }), disabled: later > max, onPress: () => onChange(later) }}
+    />
   );
 }
 
@@ -113,7 +98,7 @@ export function WindowPicker({ value, onChange, presets, noteOn, dayCount, first
             <TimeStepper
               name={t('calendar.until')}
               time={windowOn(day, from, until).windowEnd}
-              min={STEP}
+              min={day === today ? Math.max(STEP, minutesOf(now) + 1) : STEP}
               max={LAST_TIME}
               onChange={(end) => pick(day, { from: Math.min(from, end - STEP), until: end })}
             />

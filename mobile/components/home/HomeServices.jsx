@@ -2,30 +2,31 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useConfig, useFormat } from '../../context/AppContext';
+import { useNow } from '../../hooks/useNow';
 import { space } from '../../styles/theme';
 import { categoryLook } from '../../utils/catalogue';
+import { requestStanding } from '../requests/requestStanding';
 import { Card, IconDisc, ListRow, Pill, Row, RowGroup, Section, Text, Touchable } from '../ui';
 
 // The width that a category's name needs at the usual text size.
 const TILE_WIDTH = 76;
 
-function RequestRow({ request: { id, category, quoteCount, lowestTotalMinor } }) {
+function RequestRow({ request }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const quotes =
-    quoteCount &&
-    [
-      t('requests.quotesToCompare', { count: quoteCount }),
-      t('requests.from', { amount: format.money(lowestTotalMinor) }),
-    ].join(t('pickup.comma'));
+  const { id, category, quoteCount, lowestTotalMinor } = request;
+  const { name, ...look } = requestStanding(request, useNow());
+  const isQuoted = name === 'quoted';
+  const words = [
+    t(`requests.status.${name}`, { count: quoteCount }),
+    isQuoted && lowestTotalMinor && t('requests.from', { amount: format.money(lowestTotalMinor) }),
+  ];
   return (
     <ListRow
       {...categoryLook(category)}
       title={format.category(category)}
-      subtitle={quoteCount ? quotes : t('requests.status.open')}
-      end={
-        quoteCount ? <Pill tone="lime" icon="scale-balance" text={format.number(quoteCount)} /> : undefined
-      }
+      subtitle={words.filter(Boolean).join(t('terms.comma'))}
+      end={isQuoted ? <Pill {...look} text={format.number(quoteCount)} /> : undefined}
       onPress={() => router.push(`/requests/${id}`)}
     />
   );

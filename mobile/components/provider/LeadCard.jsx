@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { UnreadMessages } from '../messages/UnreadMessages';
 import { JobCard } from '../terms/JobCard';
 import { Fact, Pill, Row } from '../ui';
 import { LeadFacts } from './LeadFacts';
@@ -10,7 +11,7 @@ export function LeadCard({ lead }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, ...look } = standingOf(lead);
-  const { id, myQuote, photoUrls } = lead;
+  const { id, myQuote, tasks, photoUrls } = lead;
   return (
     <JobCard
       job={lead}
@@ -18,12 +19,16 @@ export function LeadCard({ lead }) {
       amount={myQuote && format.money(myQuote.priceMinor)}
       onPress={() => router.push(`/requests/${id}`)}
     >
+      {tasks.length > 0 && (
+        <Fact icon="format-list-checks" text={tasks.join(t('terms.comma'))} numberOfLines={2} />
+      )}
       <Row wrap>
         <LeadFacts lead={lead} />
         {photoUrls.length > 0 && (
           <Fact icon="image-outline" text={t('provider.photos', { count: photoUrls.length })} />
         )}
       </Row>
+      <UnreadMessages requestId={id} />
     </JobCard>
   );
 }

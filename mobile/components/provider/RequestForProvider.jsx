@@ -8,18 +8,50 @@ import { requestRecord } from '../../services/api/serviceRequests';
 import { PriceBreakdown } from '../terms/PriceBreakdown';
 import { QuoteTerms } from '../terms/QuoteTerms';
 import { NotFound } from '../ui/Failures';
-import { Button, Callout, Card, ConfirmSheet, Divider, RecordScreen, Section } from '../ui';
+import { Beside, Button, Callout, Card, ConfirmSheet, Divider, Fact, RecordScreen, Section } from '../ui';
 import { LeadHeader, LeadSummary, RankingLink } from './LeadSummary';
 import { QuoteForm } from './QuoteForm';
 import { standingOf } from './quoteStanding';
+import { RenewButton } from './RenewButton';
+import { shortfallsOn, Verdict } from './Verdict';
 
-function Outcome({ lead }) {
+const NEEDS_RENEWING = ['unconfirmed', 'paused', 'lapsed'];
+
+function Standing({ lead }) {
   const { t } = useTranslation();
   const { name, ...look } = standingOf(lead);
+  const changes = NEEDS_RENEWING.includes(name) ? lead.changedSinceQuote : [];
+  return (
+    <Callout {...look} title={t(`provider.standing.${name}`)} text={t(`provider.outcome.${name}`)}>
+      {changes.map((part) => (
+        <Fact key={part} icon="arrow-right" color="text" text={t(`provider.changed.${part}`)} />
+      ))}
+      {name === 'lost' && lead.lostOn && (
+        <Fact
+          icon="lightbulb-outline"
+          variant="label"
+          color="text"
+          text={t(`provider.lostOn.${lead.lostOn}`)}
+        />
+      )}
+    </Callout>
+  );
+}
+
+function Outcome({ lead, wasRevising }) {
+  const { t } = useTranslation();
   const { myQuote } = lead;
+  const fallsShort = standingOf(lead).name === 'sent' && shortfallsOn(lead, myQuote).length > 0;
   return (
     <>
-      <Callout {...look} title={t(`provider.standing.${name}`)} text={t(`provider.outcome.${name}`)} />
+      {wasRevising && (
+        <Callout tone="warning" title={t('provider.tooLate')} text={t('provider.tooLateHint')} />
+      )}
+      <Standing lead={lead} />
+      {fallsShort && <Verdict lead={lead} offer={myQuote} />}
+      <Section title={t('provider.request')}>
+        <LeadSummary lead={lead} leftOut={myQuote?.kind === 'fixed' ? myQuote.leftOutTasks : undefined} />
+      </Section>
       {myQuote && (
         <Section title={t('provider.yourQuote')}>
           <Card>
@@ -29,9 +61,6 @@ function Outcome({ lead }) {
           </Card>
         </Section>
       )}
-      <Section title={t('provider.request')}>
-        <LeadSummary lead={lead} />
-      </Section>
       <RankingLink />
     </>
   );
@@ -50,7 +79,7 @@ export default function RequestForProvider() {
   });
   if (query.error?.status === 404) return <NotFound />;
 
-  const isOpen = lead?.status === 'open';
+  const isOpen = lead?.status === 'open' && standingOf(lead).name !== 'held';
   const isStanding = isOpen && lead.myQuote?.status === 'sent';
 
   function footer({ bookingId }) {
@@ -60,14 +89,24 @@ export default function RequestForProvider() {
     return (
       isStanding && (
         <>
-          <Button title={t('provider.revise')} icon="pencil-outline" onPress={() => setAsked('revise')} />
-          <Button
-            title={t('provider.withdraw.action')}
-            variant="dangerPlain"
-            small
-            needsNetwork
-            onPress={() => setAsked('withdraw')}
-          />
+          {NEEDS_RENEWING.includes(standingOf(lead).name) && <RenewButton lead={lead} />}
+          <Beside gap="sm">
+            <Button
+              title={t('provider.withdraw.action')}
+              variant="dangerPlain"
+              small
+              grow
+              needsNetwork
+              onPress={() => setAsked('withdraw')}
+            />
+            <Button
+              title={t('provider.revise')}
+              variant="tinted"
+              small
+              grow
+              onPress={() => setAsked('revise')}
+            />
+          </Beside>
         </>
       )
     );
@@ -79,7 +118,7 @@ export default function RequestForProvider() {
         <QuoteForm lead={lead} onClose={isStanding ? () => setAsked(null) : undefined} />
       ) : (
         <RecordScreen query={query} header={<LeadHeader lead={lead} />} footer={footer}>
-          {() => <Outcome lead={lead} />}
+          {() => <Outcome lead={lead} wasRevising={asked === 'revise'} />}
         </RecordScreen>
       )}
       <ConfirmSheet

@@ -3,17 +3,25 @@ import { router } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
-import { Button, IconButton, Row, Text } from '../ui';
+import { Button, IconButton, Row, Section, Text } from '../ui';
 import { BottomClearance } from '../ui/Screen';
 
-export function ListIntro({ count }) {
+function summaryOf({ onOffer, complete }, t) {
+  if (onOffer === 0) return t('quotes.summary.noneOnOffer');
+  if (complete === onOffer) return t('quotes.summary.all', { count: onOffer });
+  return complete ? t('quotes.summary.some', { complete, onOffer }) : t('quotes.summary.none');
+}
+
+export function ListIntro({ counts }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsCramped();
   return (
-    <Row gap="none" wrap justify="space-between" style={styles.intro}>
-      <Text variant="small" color="muted">
-        {t('quotes.count', { count })}
+    <Row gap="sm" wrap={isStacked} style={styles.intro}>
+      <Text variant="label" color={counts.complete ? 'muted' : 'warning'} grow={!isStacked}>
+        {summaryOf(counts, t)}
       </Text>
       <Button
         small
@@ -27,17 +35,22 @@ export function ListIntro({ count }) {
   );
 }
 
+export function GroupHeading({ group }) {
+  const { t } = useTranslation();
+  return <Section title={t(`quotes.groups.${group}`)} hint={t(`quotes.groups.${group}Hint`)} />;
+}
+
 // Floats over the list, so that its coming moves nothing.
-export function NewsBar({ news: { added, stale }, onPress }) {
+export function NewsBar({ news: { added, changed }, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = use(BottomClearance);
-  const title = stale.size
-    ? t('quotes.news.changed', { count: stale.size + added })
+  const title = changed
+    ? t('quotes.news.changed', { count: changed + added })
     : t('quotes.news.added', { count: added });
   return (
     <View aria-live="polite" style={[styles.news, { bottom }]}>
-      {added + stale.size > 0 && (
+      {added + changed > 0 && (
         <Button
           variant="highlight"
           icon="refresh"

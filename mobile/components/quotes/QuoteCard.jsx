@@ -1,22 +1,42 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../context/AppContext';
-import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
-import { Beside, Button, Card, Column, Icon, Pill, Row, Text, Touchable } from '../ui';
+import { useIsCramped } from '../../hooks/useIsCramped';
+import { space, TOUCH_SIZE } from '../../styles/theme';
+import { ThreadButton } from '../messages/ThreadButton';
+import { Inset } from '../terms/Inset';
+import { Arrival, Materials, Note, Work } from '../terms/QuoteFacts';
+import { Revision } from '../terms/Revision';
+import { Shortfalls } from '../terms/Shortfalls';
+import { scopeText } from '../terms/wording';
+import { Beside, Card, Column, Icon, Pill, Row, Text, Touchable } from '../ui';
+import { AcceptButton, outcomeOf } from './AcceptButton';
 import { ProviderLine, Verified } from './ProviderLine';
-import { Arrival, Materials, Note } from '../terms/QuoteFacts';
-import { TAG_LOOKS, tradeOffText } from '../terms/wording';
+import { tradeOffText } from './tradeOffText';
 
-const OUTCOME_LOOKS = { accepted: { tone: 'brand', icon: 'check-circle' } };
+const TAG_LOOKS = {
+  best: { icon: 'trophy', tone: 'lime' },
+  price: { icon: 'tag-outline', tone: 'brand' },
+  soonest: { icon: 'lightning-bolt', tone: 'info' },
+  rating: { icon: 'star', tone: 'warning' },
+};
 
-function Labels({ quote, outcome }) {
+const OUTCOME_LOOKS = {
+  accepted: { tone: 'brand', icon: 'check-circle' },
+  unconfirmed: { tone: 'warning', icon: 'timer-sand' },
+  paused: { tone: 'warning', icon: 'pause-circle-outline' },
+};
+
+function Labels({ quote, outcome, isBeingPaid }) {
   const { t } = useTranslation();
   const labels = outcome
     ? [{ text: t(`quotes.outcome.${outcome}`), ...OUTCOME_LOOKS[outcome] }]
-    : quote.tags.map((tag) => ({ text: t(`quotes.sorts.${tag}`), ...TAG_LOOKS[tag] }));
-  if (quote.isPriceLow && !outcome) {
-    labels.push({ text: t('quotes.lowPrice'), tone: 'danger', icon: 'alert-outline' });
-  }
+    : [
+        isBeingPaid && { text: t('requests.status.paying'), tone: 'info', icon: 'timer-sand' },
+        ...quote.tags.map((tag) => ({ text: t(`quotes.sorts.${tag}`), ...TAG_LOOKS[tag] })),
+        quote.isPriceLow && { text: t('quotes.lowPrice'), tone: 'danger', icon: 'alert-outline' },
+      ].filter(Boolean);
   if (labels.length === 0) return null;
   return (
     <Row gap="xs" wrap>
@@ -27,15 +47,14 @@ function Labels({ quote, outcome }) {
   );
 }
 
-function CompareBox({ name, isPicked, grow, onPress }) {
+function CompareBox({ name, isPicked, onPress }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-checked={isPicked}
       label={t('quotes.compare.pickNamed', { name })}
-      style={[styles.pick, grow && styles.grow]}
+      style={styles.pick}
       onPress={onPress}
     >
       <Icon
@@ -48,72 +67,83 @@ function CompareBox({ name, isPicked, grow, onPress }) {
   );
 }
 
-// `stale` says that the quote was changed or withdrawn since it was drawn. Only its button shows that,
-// so the card keeps its height.
-export const QuoteCard = memo(function QuoteCard({ quote, isAlone, isPicked, stale, onPick, onAccept }) {
+function Reason({ quote, request, field, isLeading }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
+  if (quote.shortfalls.length > 0) return <Shortfalls quote={quote} request={request} />;
+  return (
+    <Inset tone={isLeading ? 'brand' : undefined}>
+      <Text variant="label" color={isLeading ? 'brand' : 'text'}>
+        {tradeOffText(quote, field, { t, format })}
+      </Text>
+    </Inset>
+  );
+}
+
+// `field` is what tradeOffText takes. In a place of a held height, the details give way.
+export const QuoteCard = memo(function QuoteCard({ quote, request, field, isPicked, onPick, onAccept }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isStacked = useIsCramped();
   const name = quote.providerName;
-  const outcome = quote.isLapsed ? 'lapsed' : quote.status !== 'sent' && quote.status;
+  const outcome = outcomeOf(quote);
   const isLeading = outcome ? outcome === 'accepted' : quote.tags.includes('best');
+  const saysMaterials = quote.kind !== 'visit' && !quote.shortfalls.includes('no_materials');
 
   return (
     <Card role="article" aria-label={name} selected={isLeading} style={styles.card}>
-      <Labels quote={quote} outcome={outcome} />
+      <Labels quote={quote} outcome={outcome} isBeingPaid={request.pendingPayment?.quoteId === quote.id} />
       <Beside gap="sm" wrap>
         <ProviderLine quote={quote} grow />
-        <Text variant="title" color={outcome && !isLeading ? 'muted' : 'text'}>
-          {format.money(quote.totalMinor)}
-        </Text>
+        <Column gap="none" align={isStacked ? 'flex-start' : 'flex-end'}>
+          <Text variant="title" color={outcome && !isLeading ? 'muted' : 'text'}>
+            {format.money(quote.totalMinor)}
+          </Text>
+          <Text variant="caption" color="muted" style={styles.scope}>
+            {scopeText(quote, request, t)}
+          </Text>
+        </Column>
       </Beside>
 
-      {!outcome && (
-        <Text
-          variant="label"
-          color={isLeading ? 'brand' : 'text'}
-          style={[styles.why, isLeading && styles.whyBest]}
-        >
-          {tradeOffText(quote, isAlone, { t, format })}
-        </Text>
-      )}
+      <View style={styles.details}>
+        {!outcome && quote.previous && (
+          <Revision before={quote.previous} after={quote} tasks={request.tasks} />
+        )}
+        {!outcome && <Reason quote={quote} request={request} field={field} isLeading={isLeading} />}
+        <Column gap="xs">
+          <Arrival quote={quote} fit={quote.fit} />
+          <Work terms={quote} />
+          {saysMaterials && <Materials isIncluded={quote.includesMaterials} />}
+          <Note key={quote.id} text={quote.note} isWhole={quote.isPriceLow} />
+          <Verified checkedAt={quote.backgroundCheckedAt} />
+        </Column>
+      </View>
 
-      <Column gap="xs">
-        <Arrival quote={quote} fit={quote.fit} />
-        <Materials isIncluded={quote.includesMaterials} />
-        <Verified checkedAt={quote.backgroundCheckedAt} />
-        <Note text={quote.note} isWhole={quote.isPriceLow} />
-      </Column>
-
-      {!outcome && (
-        <Beside gap="sm">
-          {!isAlone && <CompareBox grow name={name} isPicked={isPicked} onPress={() => onPick(quote.id)} />}
-          <Button
-            small
-            grow
-            needsNetwork
-            variant={isLeading || isAlone ? 'primary' : 'tinted'}
-            disabled={Boolean(stale)}
-            title={stale ? t(`quotes.outcome.${stale}`) : t('quotes.accept')}
-            label={stale ? undefined : t('quotes.acceptNamed', { name })}
-            onPress={() => onAccept(quote)}
-          />
-        </Beside>
+      {request.status === 'open' && (
+        <Row gap="sm" wrap justify="flex-end">
+          {!outcome && field !== 'alone' && (
+            <CompareBox name={name} isPicked={isPicked} onPress={() => onPick(quote.id, !isPicked)} />
+          )}
+          <ThreadButton variant="outline" requestId={request.id} providerId={quote.providerId} name={name} />
+          {!outcome && (
+            <AcceptButton
+              quote={quote}
+              request={request}
+              isLeading={isLeading || (field === 'alone' && quote.group === 'meets')}
+              style={styles.accept}
+              onPress={() => onAccept(quote)}
+            />
+          )}
+        </Row>
       )}
     </Card>
   );
 });
 
-const useStyles = themedStyles(({ colors, tones }) => ({
-  card: { gap: space.md - 2, paddingVertical: space.md + 2 },
-  why: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.sm,
-    overflow: 'hidden',
-    backgroundColor: colors.sunken,
-  },
-  whyBest: { backgroundColor: tones.brand.tint },
-  grow: { flex: 1 },
-  pick: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-}));
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1, gap: space.md - 2, paddingVertical: space.md + 2 },
+  scope: { marginTop: -space.xs },
+  details: { flexGrow: 1, flexShrink: 1, gap: space.md - 2, overflow: 'hidden' },
+  pick: { flexGrow: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  accept: { flexGrow: 3 },
+});

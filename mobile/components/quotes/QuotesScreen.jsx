@@ -1,81 +1,88 @@
-import { QUOTE_SORTS, sortQuotes } from '@greenstoop/core/quote-comparison.js';
+import { isOnOffer } from '@greenstoop/core/quote-comparison.js';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { useRecord } from '../../hooks/useData';
+import { usePicks } from '../../hooks/quotes/usePicks';
+import { useSortedRows } from '../../hooks/quotes/useSortedRows';
 import { useSteadyQuotes } from '../../hooks/quotes/useSteadyQuotes';
+import { useRecord } from '../../hooks/useData';
 import { quotesOnRequest } from '../../services/api/comparison';
 import { haptics } from '../../services/haptics';
-import { toast } from '../../services/toast';
+import { Questions } from '../messages/Questions';
+import { NoWayToPay } from '../requests/NoWayToPay';
 import { Header, IconButton, PagedList, Screen } from '../ui';
-import { CompareTray, ListIntro, NewsBar } from './QuoteBars';
+import { HeldHeight } from './HeldHeight';
+import { CompareTray, GroupHeading, ListIntro, NewsBar } from './QuoteBars';
 import { QuoteCard } from './QuoteCard';
 import { RequestSheet } from './RequestDetails';
-import { ClosedNotice, NextStep, NoQuotes } from './RequestStates';
+import { ClosedNotice, NextStep, NoQuotes, OpenNotice } from './RequestStates';
 import { SideBySide } from './SideBySide';
-import { chooseSort, SortedLists, useSorting } from './SortedLists';
 import { SortTabs } from './SortTabs';
 
-const MOST_SIDE_BY_SIDE = 3;
+// A new order refills the cards that are there, which is quicker than making new ones.
+const byPlace = (row, index) => String(index);
 
-const accept = ({ id, version }) => router.push(`/checkout/${id}?version=${version}`);
-const acceptedFirst = (a, b) => (b.status === 'accepted') - (a.status === 'accepted');
-
-function usePicks(quotes) {
-  const [ids, setIds] = useState([]);
-  return {
-    picked: quotes.filter((quote) => ids.includes(quote.id) && !quote.isLapsed).slice(0, MOST_SIDE_BY_SIDE),
-    toggle: useCallback((id) => {
-      haptics.select();
-      setIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
-    }, []),
-    clear: () => setIds([]),
-  };
+function fieldOf({ onOffer, complete }) {
+  if (onOffer === 1) return 'alone';
+  return complete === 1 ? 'complete' : 'rivals';
 }
 
 export default function QuotesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useRecord(quotesOnRequest(useLocalSearchParams().id));
-  const { quotes, news, hold, catchUp } = useSteadyQuotes(query);
-  const { picked, toggle, clear } = usePicks(quotes);
-  const sorting = useSorting();
-  const [sheet, setSheet] = useState();
-  const list = useRef(null);
-
   const request = query.data?.request;
   const isOpen = request?.status === 'open';
-  const orders = useMemo(
-    () => QUOTE_SORTS.map((sort) => sortQuotes(quotes, sort).sort(acceptedFirst)),
-    [quotes],
-  );
-  const onOffer = quotes.filter((quote) => !quote.isLapsed).length;
-  const canSort = isOpen && onOffer > 1;
+  const steady = useSteadyQuotes(query);
+  const { latest, placed, factsOf, hasNews, release } = steady;
+  const { rows, tabs, sort, choose } = useSortedRows(steady, isOpen);
+  const { picked, pick, clear } = usePicks(latest);
+  const [sheet, setSheet] = useState();
+  const [columns, setColumns] = useState([]);
+  const list = useRef(null);
+  const counts = {
+    onOffer: latest.filter(isOnOffer).length,
+    complete: latest.filter(({ group }) => group === 'meets').length,
+  };
 
-  const refuseFourth = useCallback(() => toast.info(t('quotes.compare.full')), [t]);
+  // Names the version that was in this place, so that Checkout points out a revision that has only just come.
+  const accept = useCallback(
+    (quote) => {
+      const { id, version } = placed.find(({ id }) => id === quote.id) ?? quote;
+      router.push(`/checkout/${id}?version=${version}`);
+    },
+    [placed],
+  );
+
   function showLatest() {
-    catchUp();
+    if (hasNews) release();
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
   function sortBy(chosen) {
     haptics.select();
-    if (chosen === sorting.get().sort) return showLatest();
-    chooseSort(sorting, chosen);
-    if (quotes !== query.data.items) catchUp();
+    choose(chosen);
+    showLatest();
+  }
+  function compare() {
+    setColumns(picked);
+    setSheet('compare');
   }
 
-  function renderQuote(quote) {
-    const isPicked = picked.includes(quote);
+  function renderRow(row) {
+    if (row.heading) return <GroupHeading group={row.heading} />;
+    const quote = factsOf(row);
     return (
-      <QuoteCard
-        quote={quote}
-        isAlone={onOffer === 1}
-        isPicked={isPicked}
-        stale={news.stale.get(quote.id)}
-        onPick={isPicked || picked.length < MOST_SIDE_BY_SIDE ? toggle : refuseFourth}
-        onAccept={accept}
-      />
+      <HeldHeight isHeld={hasNews}>
+        <QuoteCard
+          quote={quote}
+          request={request}
+          field={fieldOf(counts)}
+          isPicked={picked.includes(quote)}
+          onPick={pick}
+          onAccept={accept}
+        />
+      </HeldHeight>
     );
   }
 
@@ -86,7 +93,7 @@ export default function QuotesScreen() {
       actions={
         request && (
           <IconButton
-            icon="text-box-outline"
+            icon={isOpen ? 'text-box-edit-outline' : 'text-box-outline'}
             variant="glass"
             label={t('quotes.request.title')}
             onPress={() => setSheet('request')}
@@ -94,39 +101,42 @@ export default function QuotesScreen() {
         )
       }
     >
-      {canSort && <SortTabs orders={orders} sorting={sorting} onChange={sortBy} />}
+      {tabs.length > 0 && <SortTabs tabs={tabs} chosen={sort} onChange={sortBy} />}
     </Header>
   );
   const footer = isOpen
-    ? picked.length > 0 && (
-        <CompareTray count={picked.length} onOpen={() => setSheet('compare')} onClear={clear} />
-      )
+    ? picked.length > 0 && <CompareTray count={picked.length} onOpen={compare} onClear={clear} />
     : request && <NextStep request={request} />;
-  const intro = isOpen
-    ? quotes.length > 0 && <ListIntro count={onOffer} />
-    : request && <ClosedNotice request={request} />;
-  const listOf = (items) => (
-    <PagedList
-      ref={list}
-      query={{ ...query, refetch: () => query.refetch().then(catchUp) }}
-      items={items}
-      renderItem={renderQuote}
-      header={intro}
-      {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
-      initialNumToRender={2}
-      maxToRenderPerBatch={1}
-      onTouchStart={hold}
-    />
+  const intro = isOpen ? (
+    <>
+      <NoWayToPay />
+      <OpenNotice request={request} quotes={latest} />
+      <Questions requestId={request.id} />
+      {placed.length > 0 && <ListIntro counts={counts} />}
+    </>
+  ) : (
+    request && <ClosedNotice request={request} />
   );
 
   return (
     <Screen scroll={false} header={header} footer={footer}>
-      <SortedLists sorting={sorting} lists={orders.map(listOf)} drawsAhead={canSort} />
-      <NewsBar news={news} onPress={showLatest} />
+      <PagedList
+        ref={list}
+        query={{ ...query, refetch: () => query.refetch().then(release) }}
+        items={rows}
+        keyExtractor={byPlace}
+        renderItem={renderRow}
+        header={intro}
+        {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
+        onTouchStart={steady.hold}
+      />
+      <NewsBar news={steady.news} onPress={showLatest} />
       {request && <RequestSheet request={request} visible={sheet === 'request'} onClose={() => setSheet()} />}
       <SideBySide
-        quotes={picked}
-        stale={news.stale}
+        quotes={columns.map(factsOf)}
+        request={request}
         visible={isOpen && sheet === 'compare'}
         onClose={() => setSheet()}
         onAccept={accept}

@@ -1,14 +1,22 @@
 import { DAY, HOUR } from '@greenstoop/core/durations.js';
 import { LOW_PRICE_SHARE } from '@greenstoop/core/quote-comparison.js';
-import { percentOffForHours, percentWorthOfStars, RANKING, shrunkRating } from '@greenstoop/core/ranking.js';
+import {
+  percentOffForHours,
+  percentWorthOfStars,
+  RANKING,
+  SHORTFALLS,
+  shrunkRating,
+} from '@greenstoop/core/ranking.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { Inset } from '../terms/Inset';
+import { SHORTFALL_ICONS } from '../terms/Shortfalls';
 import {
   Beside,
-  Callout,
   Card,
   Column,
   Divider,
+  Fact,
   Header,
   IconDisc,
   ListRow,
@@ -25,10 +33,16 @@ const SAMPLE_RATINGS = [
   { ratingAvg: 5, reviewCount: 1 },
   { ratingAvg: 0, reviewCount: 0 },
 ];
-const PROMISES = { independent: 'scale-balance', order: 'timer-off-outline', sealed: 'eye-off-outline' };
+const PROMISES = {
+  unpaid: 'cash-off',
+  earned: 'account-check-outline',
+  independent: 'scale-balance',
+  order: 'timer-off-outline',
+  sealed: 'eye-off-outline',
+};
 
 // `examples` are [situation, what it is worth] pairs.
-function Factor({ icon, tone, title, text, examples = [] }) {
+function Factor({ icon, tone, title, text, examples = [], children }) {
   return (
     <Card>
       <Row>
@@ -38,6 +52,7 @@ function Factor({ icon, tone, title, text, examples = [] }) {
         </Text>
       </Row>
       <Text color="muted">{text}</Text>
+      {children}
       {examples.length > 0 && <Divider />}
       {examples.length > 0 && (
         <Column gap="sm">
@@ -75,12 +90,27 @@ export default function RankingScreen() {
 
   return (
     <Screen header={<Header title={t('quotes.ranking.title')} subtitle={t('quotes.ranking.subtitle')} />}>
-      <Callout
-        tone="brand"
-        icon="cash-off"
-        title={t('quotes.ranking.unpaid')}
-        text={t('quotes.ranking.unpaidHint')}
-      />
+      <Factor
+        icon="format-list-checks"
+        tone="lime"
+        title={t('quotes.ranking.groups')}
+        text={t('quotes.ranking.groupsHint')}
+      >
+        <Inset tone="warning">
+          {SHORTFALLS.map((name) => (
+            <Fact
+              key={name}
+              color="warning"
+              icon={SHORTFALL_ICONS[name]}
+              text={t(`quotes.ranking.shortfalls.${name}`, {
+                stars: RANKING.poorStars,
+                customers: RANKING.customersToJudge,
+              })}
+            />
+          ))}
+        </Inset>
+        <Text color="muted">{t('quotes.ranking.withinGroups')}</Text>
+      </Factor>
       <Factor
         icon="tag-outline"
         tone="brand"

@@ -1,20 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { useSheetExit } from '../../hooks/quotes/useSheetExit';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { cancelRequest } from '../../services/api/serviceRequests';
+import { editRequest } from '../requests/editing';
 import { JobDescription } from '../terms/JobDescription';
+import { leewayText } from '../terms/wording';
 import { Button, Callout, Column, Fact, Sheet } from '../ui';
 
 export function RequestFacts({ request }) {
+  const { t } = useTranslation();
   const format = useFormat();
   return (
     <Column>
       <JobDescription job={request} />
       <Column gap="xs">
         <Fact icon="clock-outline" text={format.window(request.windowStart, request.windowEnd)} />
-        <Fact icon="map-marker-outline" text={request.address.line} />
+        <Fact icon="arrow-expand-horizontal" text={leewayText(request.leewayHours, { t, format })} />
+        <Fact icon="map-marker-outline" text={request.address?.line ?? t('requests.status.needsAddress')} />
       </Column>
     </Column>
   );
@@ -50,6 +55,7 @@ export function RequestSheet({ request, visible, onClose }) {
   const [isConfirming, setConfirming] = useState(false);
   const cancel = useAction(() => cancelRequest(request.id), { onSuccess: onClose });
   const isOpen = request.status === 'open';
+  const { leaveFor, onHidden } = useSheetExit(onClose);
 
   const footer = isConfirming ? (
     <>
@@ -64,7 +70,20 @@ export function RequestSheet({ request, visible, onClose }) {
       <Button variant="plain" title={t('quotes.request.keep')} onPress={onClose} />
     </>
   ) : (
-    <Button variant="dangerPlain" title={t('quotes.request.cancel')} onPress={() => setConfirming(true)} />
+    <>
+      <Button
+        variant="tinted"
+        icon="pencil-outline"
+        title={t('requests.edit.title')}
+        onPress={() => leaveFor(() => editRequest(request.id))}
+      />
+      <Button
+        small
+        variant="dangerPlain"
+        title={t('quotes.request.cancel')}
+        onPress={() => setConfirming(true)}
+      />
+    </>
   );
 
   return (
@@ -72,7 +91,10 @@ export function RequestSheet({ request, visible, onClose }) {
       title={t('quotes.request.title')}
       visible={visible}
       onClose={onClose}
-      onHidden={() => setConfirming(false)}
+      onHidden={() => {
+        setConfirming(false);
+        onHidden();
+      }}
       footer={isOpen ? footer : null}
     >
       <RequestFacts request={request} />

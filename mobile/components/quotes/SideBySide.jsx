@@ -1,10 +1,13 @@
-import { useRef } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSheetExit } from '../../hooks/quotes/useSheetExit';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { space } from '../../styles/theme';
-import { Avatar, Beside, Button, Column, Pill, Row, Sheet, Text } from '../ui';
-import { Criteria, Name } from './Criteria';
+import { Avatar, Beside, Column, Pill, Row, Sheet, Text } from '../ui';
+import { AcceptButton } from './AcceptButton';
+import { Criteria } from './Criteria';
+import { Name } from './Criterion';
 
 function Heads({ quotes }) {
   const { t } = useTranslation();
@@ -24,34 +27,22 @@ function Heads({ quotes }) {
 }
 
 // Under large text the columns would break their words, so each criterion lists the providers instead.
-export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
+export function SideBySide({ quotes, request, visible, onClose, onAccept }) {
   const { t } = useTranslation();
   const isStacked = useIsCramped();
-  const chosen = useRef(null);
-
-  function choose(quote) {
-    chosen.current = quote;
-    onClose();
-  }
-  function leave() {
-    if (chosen.current) onAccept(chosen.current);
-    chosen.current = null;
-  }
+  const { leaveFor, onHidden } = useSheetExit(onClose);
 
   const accepts = (
     <Beside gap="xs" align="flex-end">
       {quotes.map((quote) => (
         <Column key={quote.id} gap="xs" grow>
           <Name quote={quote} />
-          <Button
-            small
-            needsNetwork
-            variant={quote === quotes[0] ? 'primary' : 'tinted'}
-            disabled={stale.has(quote.id)}
-            title={stale.has(quote.id) ? t(`quotes.outcome.${stale.get(quote.id)}`) : t('quotes.accept')}
-            label={t('quotes.acceptNamed', { name: quote.providerName })}
+          <AcceptButton
+            quote={quote}
+            request={request}
+            isLeading={quote.tags.includes('best')}
             style={styles.narrow}
-            onPress={() => choose(quote)}
+            onPress={() => leaveFor(() => onAccept(quote))}
           />
         </Column>
       ))}
@@ -63,12 +54,16 @@ export function SideBySide({ quotes, stale, visible, onClose, onAccept }) {
       title={t('quotes.compare.title')}
       visible={visible}
       onClose={onClose}
-      onHidden={leave}
+      onHidden={onHidden}
       footer={!isStacked && accepts}
     >
       <Column gap="sm">
         {!isStacked && <Heads quotes={quotes} />}
-        <Criteria quotes={quotes} />
+        <Criteria
+          quotes={quotes}
+          request={request}
+          onOpenReviews={({ providerId }) => leaveFor(() => router.push(`/providers/${providerId}`))}
+        />
       </Column>
       {isStacked && accepts}
     </Sheet>

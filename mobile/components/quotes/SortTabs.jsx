@@ -1,18 +1,18 @@
-import { QUOTE_SORTS } from '@greenstoop/core/quote-comparison.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../../context/AppContext';
-import { radius, space, themedStyles } from '../../styles/theme';
-import { useStore } from '../../utils/store';
+import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
 import { Text, Touchable } from '../ui';
 
 // Each sort shows what its first quote costs, so the price of each priority is known before any scrolling.
 // Tabs too wide for the screen scroll sideways, since a price must never break.
-export function SortTabs({ orders, sorting, onChange }) {
+// `tabs` are `{ sort, leader }`.
+export function SortTabs({ tabs, chosen, onChange }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
-  const chosen = useStore(sorting).sort;
+  const hasBest = tabs[0].leader.group === 'meets';
+  const showsPrices = hasBest && new Set(tabs.map(({ leader }) => leader.totalMinor)).size > 1;
 
   return (
     <ScrollView
@@ -23,7 +23,7 @@ export function SortTabs({ orders, sorting, onChange }) {
       style={styles.track}
       contentContainerStyle={styles.tabs}
     >
-      {QUOTE_SORTS.map((sort, index) => {
+      {tabs.map(({ sort, leader }) => {
         const isOn = sort === chosen;
         return (
           <Touchable
@@ -34,11 +34,13 @@ export function SortTabs({ orders, sorting, onChange }) {
             onPress={() => onChange(sort)}
           >
             <Text variant="caption" color={isOn ? 'onHighlight' : 'onHeaderMuted'} {...FITTED}>
-              {t(`quotes.sorts.${sort}`)}
+              {sort === 'best' && !hasBest ? t('quotes.overall') : t(`quotes.sorts.${sort}`)}
             </Text>
-            <Text variant="strong" color={isOn ? 'onHighlight' : 'onHeader'} {...FITTED}>
-              {money(orders[index][0].totalMinor)}
-            </Text>
+            {showsPrices && (
+              <Text variant="strong" color={isOn ? 'onHighlight' : 'onHeader'} {...FITTED}>
+                {money(leader.totalMinor)}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -52,6 +54,7 @@ const useStyles = themedStyles(({ colors }) => ({
   track: { flexGrow: 0, borderRadius: radius.md, backgroundColor: colors.headerGlass },
   tabs: { flexGrow: 1, padding: 3 },
   tab: {
+    minHeight: TOUCH_SIZE,
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: space.xs,

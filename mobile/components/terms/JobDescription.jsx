@@ -1,18 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Photo, Row, Text, Touchable } from '../ui';
+import { Fact, Photo, Row, Text, Touchable } from '../ui';
+import { TaskList } from './TaskList';
 
 const THUMB = { width: 92, height: 92 };
 const FULL = { width: '100%', aspectRatio: 1 };
 
 // What the resident asked for, in their words and photos. A photo opens in place, since this may be in a sheet.
-export function JobDescription({ job: { description, photoUrls } }) {
+// `leftOut` marks the tasks that a quote does not cover.
+export function JobDescription({ job: { description, tasks, needsMaterials, photoUrls }, leftOut }) {
   const { t } = useTranslation();
   const [openUrl, setOpenUrl] = useState(null);
   const nameOf = (at) => t('common.photo.numbered', { number: at + 1 });
   return (
     <>
       <Text selectable>{description}</Text>
+      <TaskList tasks={tasks} leftOut={leftOut} />
+      {needsMaterials && <Fact icon="package-variant-closed" text={t('terms.needsMaterials')} />}
       {photoUrls.length > 0 && (
         <Row gap="sm" wrap>
           {photoUrls.map((url, at) => (

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { space, TOUCH_SIZE } from '../../styles/theme';
 import { Fact, Row, Text, Touchable } from '../ui';
-import { fitText, fitTone } from './wording';
+import { fitText, fitTone, workText } from './wording';
 
 const SHORT_NOTE = 120;
 
@@ -31,6 +31,13 @@ export function Materials({ isIncluded }) {
   );
 }
 
+// "Fixed price · about 2 h"
+export function Work({ terms: { kind, workMinutes } }) {
+  const { t } = useTranslation();
+  const span = workText(workMinutes, { t, format: useFormat() });
+  return <Fact icon="timer-outline" text={`${t(`terms.kinds.${kind}`)} · ${t('terms.work', { span })}`} />;
+}
+
 // A long note shows its start until it is tapped.
 export function Note({ text, isWhole }) {
   const { t } = useTranslation();
@@ -41,7 +48,7 @@ export function Note({ text, isWhole }) {
     <Touchable aria-expanded={isOpen} style={styles.note} onPress={() => setOpen(!isOpen)}>
       <Fact icon="message-text-outline" text={text} numberOfLines={isOpen ? undefined : 2} />
       <Text variant="label" color="primary" style={styles.pastIcon}>
-        {t(isOpen ? 'quotes.note.less' : 'quotes.note.more')}
+        {t(isOpen ? 'terms.note.less' : 'terms.note.more')}
       </Text>
     </Touchable>
   );

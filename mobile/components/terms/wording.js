@@ -1,35 +1,29 @@
-import { HOUR } from '@greenstoop/core/durations.js';
-import { tradeOff } from '@greenstoop/core/quote-comparison.js';
+import { DAY, HOUR, MINUTE } from '@greenstoop/core/durations.js';
 
-export const TAG_LOOKS = {
-  best: { icon: 'trophy', tone: 'lime' },
-  price: { icon: 'tag-outline', tone: 'brand' },
-  soonest: { icon: 'lightning-bolt', tone: 'info' },
-  rating: { icon: 'star', tone: 'warning' },
-};
+export const spanOf = ({ hours }, format) => format.duration(hours * HOUR);
 
-const spanOf = ({ hours }, format) => format.duration(hours * HOUR);
-
-export const fitText = (fit, { t, format }) => t(`quotes.fit.${fit.kind}`, { span: spanOf(fit, format) });
+export const fitText = (fit, { t, format }) => t(`terms.fit.${fit.kind}`, { span: spanOf(fit, format) });
 
 export const fitTone = ({ kind }) => (kind === 'inside' ? 'brand' : 'warning');
 
-// "$12.00 more than the cheapest, but inside your window and rated 4.8 by 40 customers."
-export function tradeOffText(quote, isAlone, { t, format }) {
-  const figures = {
-    amount: format.money(quote.extraMinor),
-    span: spanOf(quote.fit, format),
-    stars: format.rating(quote.ratingAvg),
-    customers: t('quotes.customers', { count: quote.reviewCount }),
-  };
-  const term = (kind) => t(`quotes.terms.${isAlone && kind === 'same_price' ? 'alone' : kind}`, figures);
-  function list(kinds) {
-    const [first, second, third] = kinds.map(term);
-    return second ? t(third ? 'quotes.why.three' : 'quotes.why.two', { first, second, third }) : first;
-  }
-  const { lead, but } = tradeOff(quote);
-  return t(but.length ? 'quotes.why.mixed' : 'quotes.why.plain', {
-    lead: list(lead),
-    but: but.length ? list(but) : '',
-  });
+// Unlike format.duration, it keeps the half of an hour and a half.
+export function workText(minutes, { t, format }) {
+  const ms = minutes * MINUTE;
+  return ms > HOUR && ms < DAY
+    ? t('common.units.hours', { count: Math.round((10 * ms) / HOUR) / 10 })
+    : format.duration(ms);
 }
+
+export const taskNames = (indexes, tasks, t) => indexes.map((index) => tasks[index]).join(t('terms.comma'));
+
+// What a total buys, to stand beside it.
+export function scopeText({ kind, leftOutTasks, includesMaterials }, { tasks, needsMaterials }, t) {
+  if (kind === 'visit') return t('terms.scope.visit');
+  if (leftOutTasks.length > 0) {
+    return t('terms.scope.part', { done: tasks.length - leftOutTasks.length, asked: tasks.length });
+  }
+  return t(needsMaterials && !includesMaterials ? 'terms.scope.labour' : 'terms.scope.whole');
+}
+
+export const leewayText = (hours, { t, format }) =>
+  t([`terms.leeway.${hours}`, 'terms.leeway.other'], { span: format.duration(hours * HOUR) });

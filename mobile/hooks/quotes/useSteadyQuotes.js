@@ -1,36 +1,41 @@
 import { useMemo, useState } from 'react';
-
-const isSameOffer = (one, other) => one.version === other.version && one.isLapsed === other.isLapsed;
-
-// What has happened to the quotes on screen: `stale` maps an id to "changed" or "withdrawn".
-function newsSince(shown, latest) {
-  const unmatched = new Map(latest.map((quote) => [quote.id, quote]));
-  const stale = new Map();
-  for (const quote of shown) {
-    const current = unmatched.get(quote.id);
-    if (!current || !isSameOffer(current, quote)) stale.set(quote.id, current ? 'changed' : 'withdrawn');
-    unmatched.delete(quote.id);
-  }
-  return { stale, added: unmatched.size };
-}
+import { useIsShown } from '../useIsShown';
 
 const NONE = [];
+const NO_NEWS = { added: 0, changed: 0 };
+const WITHDRAWN = { status: 'withdrawn', group: 'withdrawn', tags: NONE, isPriceLow: false };
 
-// Keeps the list as the resident saw it until they ask for the news, so that nothing moves under a finger.
-// It follows the server only until a saved copy is first replaced, and while there is nothing to compare:
-// an untouched first quote must not pass for the only one.
+function newsSince(placed, current) {
+  const hasChanged = ({ id, version, group }) => {
+    const now = current.get(id);
+    return now?.version !== version || now.group !== group;
+  };
+  const kept = placed.filter(({ id }) => current.has(id));
+  return { added: current.size - kept.length, changed: placed.filter(hasChanged).length };
+}
+
+// Keeps each quote's place until the resident asks for the news, so that nothing moves under a finger.
+// `placed` gives the order, and `factsOf` what is true of one of those now. Nothing is held of a saved copy,
+// of a screen that was left, or of a first quote that is untouched, which must not pass for the only one.
 export function useSteadyQuotes({ data, isFetchedAfterMount }) {
   const [held, setHeld] = useState(null);
   const latest = data?.items ?? NONE;
-  const isChoosing = data?.request.status === 'open';
-  const canHold = isChoosing && latest.length > 0;
-  if (canHold && latest.length > 1 && isFetchedAfterMount && !held) setHeld(latest);
+  const canHold = useIsShown() && data?.request.status === 'open' && latest.length > 0;
+  const current = useMemo(() => new Map(latest.map((quote) => [quote.id, quote])), [latest]);
+  const news = useMemo(() => (held ? newsSince(held.items, current) : NO_NEWS), [held, current]);
+  const hasNews = news.added + news.changed > 0;
 
-  const quotes = (isChoosing && held) || latest;
+  if (held && (!canHold || held.request.version !== data.request.version)) setHeld(null);
+  else if (held ? held !== data && !hasNews : canHold && latest.length > 1 && isFetchedAfterMount)
+    setHeld(data);
+
   return {
-    quotes,
-    news: useMemo(() => newsSince(quotes, latest), [quotes, latest]),
-    hold: () => canHold && setHeld(quotes),
-    catchUp: () => setHeld(null),
+    latest,
+    placed: held?.items ?? latest,
+    factsOf: (quote) => current.get(quote.id) ?? { ...quote, ...WITHDRAWN },
+    news,
+    hasNews,
+    hold: () => canHold && !held && setHeld(data),
+    release: () => setHeld(null),
   };
 }

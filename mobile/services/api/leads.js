@@ -7,3 +7,4 @@ export const quotedList = (scope) => ({ path: '/service-requests/quoted', params
 // Sending again revises the quote.
 export const sendQuote = (quote) => api.post('/quotes', quote);
 export const withdrawQuote = (id) => api.post(`/quotes/${id}/withdraw`);
+export const setJobsAtOnce = (jobsAtOnce) => api.put('/me/jobs-at-once', { jobsAtOnce });

@@ -6,4 +6,5 @@ export const requestRecord = (id) => ({ path: `/service-requests/${id}`, persist
 
 export const postRequest = (request, options) => api.post('/service-requests', request, options);
 export const cancelRequest = (id) => api.post(`/service-requests/${id}/cancel`);
-export const repostRequest = (id) => api.post(`/service-requests/${id}/repost`);
+export const changeRequest = (id, changes) => api.patch(`/service-requests/${id}`, changes);
+export const repostRequest = (id, changes) => api.post(`/service-requests/${id}/repost`, changes);
