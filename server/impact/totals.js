@@ -1,6 +1,5 @@
 // Impact is read from running totals, so it costs the same however many pickups lie behind it.
 import { sql } from 'kysely';
-import { extend } from '#core/records.js';
 import { toCo2Kg, toKg } from '#core/weights.js';
 import { cityDate } from '../city/time.js';
 import { compileFirst } from '../db/compiled.js';
@@ -49,7 +48,7 @@ const weights = ({ centiKg, co2Centigrams } = NOTHING) => ({
   co2Kg: toCo2Kg(co2Centigrams),
 });
 
-const summary = (lifetime = NOTHING) => extend(weights(lifetime), { pickups: lifetime.pickups });
+const summary = (lifetime = NOTHING) => ({ pickups: lifetime.pickups, ...weights(lifetime) });
 
 const selectLifetime = compileFirst((ctx, user) =>
   totalsOf(ctx, user).where('kind', '=', sql.lit('lifetime')),

@@ -32,6 +32,7 @@ export const Keypad = memo(function Keypad({ onKey }) {
           {keys.map((key) => (
             <Touchable
               key={key}
+              repeatable
               label={labels[key] ?? key}
               style={[styles.key, { height }]}
               onPress={() => press(key)}

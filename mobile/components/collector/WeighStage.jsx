@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useConfig, useFormat } from '../../context/AppContext';
 import { useKeptInView } from '../../hooks/collector/useKeptInView';
-import { useStableHandler } from '../../hooks/collector/useStableHandler';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { serverNow } from '../../services/api/config';
 import { changeDoor } from '../../services/outbox';
 import { space } from '../../styles/theme';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
-import { contestWeights } from '../../services/api/pickups';
+import { contestPickup } from '../../services/api/pickups';
 import { Button, Callout, Column, ReasonSheet, Text } from '../ui';
 
 const TONES = { open: 'warning', corrected: 'brand', upheld: 'neutral' };
@@ -13,7 +13,7 @@ export function Contest({ pickup: { id, contestStatus, contestUntil } }) {
   const format = useFormat();
   const [isAsking, setAsking] = useState(false);
   const isOpen = useNow() < Date.parse(contestUntil);
-  const contest = useAction(({ note }) => contestWeights(id, { reason: note }), {
+  const contest = useAction(({ note }) => contestPickup(id, { reason: note }), {
     inlineError: true,
     onSuccess: () => setAsking(false),
   });

@@ -65,12 +65,14 @@ export function WeightEditor({ material, estimate, line, showsProblems, onChange
     <>
       <IconButton
         icon="minus"
+        repeatable
         label={stepLabel('pickupForm.less')}
         disabled={centiKg <= step}
         onPress={() => set(centiKg - step)}
       />
       <IconButton
         icon="plus"
+        repeatable
         label={stepLabel('pickupForm.more')}
         disabled={centiKg + step > toCentiKg(maxKg)}
         onPress={() => set(centiKg + step)}

@@ -166,4 +166,12 @@ export default {
       other: 'Left out by the collector.',
     },
   },
+  follow: {
+    title_one: 'Update your booked pickup too?',
+    title_other: 'Update your {{count}} booked pickups too?',
+    text: 'What you booked still has the old details. If the pin has moved, we look for a collector again.',
+    confirm: 'Use the new details',
+    keep: 'Keep the old details',
+    done: 'Updated to the new details',
+  },
 };
