@@ -10,6 +10,7 @@ export const NO_SHOW_NOTICE = 2 * HOUR;
 export const EARLIEST_START = 2 * HOUR;
 export const RELEASE_AFTER = 48 * HOUR;
 export const STUCK_AFTER = 7 * DAY;
+export const MAX_PROPOSALS = 20;
 
 export const REQUEST_STATUSES = ['open', 'booked', 'expired', 'cancelled'];
 export const QUOTE_STATUSES = ['sent', 'accepted', 'declined', 'withdrawn'];
@@ -59,9 +60,17 @@ export const proposableKinds = (booking, role) => openTo(PROPOSAL_KINDS, booking
 // The operator can release a job that was disputed before its provider marked it complete.
 export const isJobDone = ({ status, completedAt }) => completedAt !== null || status === 'released';
 
-// For a booking cancelled unstarted at `now`. Agreeing on a new window counts as booking it afresh.
+// Agreeing on a new window counts as booking the job afresh.
 export const hasMissedWindow = ({ windowEnd, createdAt, movedAt }, now) =>
   now > toMs(windowEnd) && now >= toMs(movedAt ?? createdAt) + NO_SHOW_NOTICE;
+
+const hasDeclinedExtra = ({ proposals }) =>
+  proposals.some(({ kind, status }) => kind === 'extra' && status === 'declined');
+
+// For a booking that `by` cancels unstarted at `now`. A fixed price must not be a way in to a higher one.
+export const isNoShow = (booking, by, now) =>
+  hasMissedWindow(booking, now) ||
+  (by === 'provider' && booking.kind === 'fixed' && hasDeclinedExtra(booking));
 
 // Until when a transfer begun now holds a quote. If that is not after now, it is too late for one.
 export const transferHoldEnd = (quote, request, now) =>

@@ -1,70 +1,107 @@
-// What the operator can do about a disputed or stuck booking, a low rating and a failed refund.
+// What the operator can do about a disputed or stuck booking, and a contested no-show.
 import { z } from 'zod';
 import { STUCK_AFTER, VISIT_STATUSES } from '#core/booking-states.js';
-import { suspendUser } from '../accounts/suspension.js';
 import { amountMinor } from '../http/fields.js';
-import { bookingsInFull } from './views.js';
-import { announce, callOff, lockBooking } from './bookings.js';
-import { closeEscrow, updateBooking } from './escrow.js';
-import { presentWindow } from '../quotes/present.js';
-import { countOnRecord, showProvider } from './providers.js';
-import { failedRefundCase } from './refunds.js';
+import { diaryChanged, lockDiary } from '../quotes/diary.js';
+import { presentJob, presentTerms, presentWindow } from '../quotes/present.js';
+import { transcriptOf } from '../threads/store.js';
+import { callOff, lockBooking } from './bookings.js';
+import { closeEscrow } from './escrow.js';
+import { lapseOpenProposal, proposalsOf } from './proposal-endings.js';
+import { addToRecord } from './providers.js';
 import { refuse } from './refusals.js';
+import { PARTIES, announce, findRow, tellProvider, updateBooking } from './store.js';
+import { presentIssue } from './views.js';
 
-const FACTS = ['status', 'category', 'description', 'disputeReason', 'priceMinor', 'amountMinor'];
-const PARTIES = ['resident', 'provider'].flatMap((role) => [`${role}Id`, `${role}Name`, `${role}Phone`]);
+async function contactsOf(ctx, booking) {
+  const contacts = {};
+  for (const role of PARTIES) {
+    const { id, name, phone, email } = await findRow(ctx, 'users', booking[`${role}Id`]);
+    const fields = { Id: id, Name: name, Phone: phone, Email: email };
+    for (const [field, value] of Object.entries(fields)) contacts[role + field] = value;
+  }
+  return contacts;
+}
 
 async function describe(ctx, { refId }) {
-  const row = await bookingsInFull(ctx).where('bookings.id', '=', refId).executeTakeFirst();
+  const booking = await findRow(ctx, 'bookings', refId);
+  const job = presentJob(await findRow(ctx, 'serviceRequests', booking.requestId));
+  const quote = presentTerms(ctx, await findRow(ctx, 'quotes', booking.quoteId));
+  const extras = await proposalsOf(ctx, booking).where('kind', '=', 'extra').orderBy('id').execute();
   return {
-    ...Object.fromEntries([...FACTS, ...PARTIES].map((field) => [field, row[field]])),
-    ...presentWindow(ctx, row),
-    startedAt: ctx.iso(row.startedAt),
-    completedAt: ctx.iso(row.completedAt),
+    status: booking.status,
+    ...job,
+    ...presentIssue(booking),
+    priceMinor: booking.priceMinor,
+    amountMinor: booking.amountMinor,
+    ...(await contactsOf(ctx, booking)),
+    ...presentWindow(ctx, booking),
+    bookedAt: ctx.iso(booking.createdAt),
+    startedAt: ctx.iso(booking.startedAt),
+    completedAt: ctx.iso(booking.completedAt),
+    quote: { ...quote, leftOutTasks: quote.leftOutTasks.map((index) => job.tasks[index]) },
+    extras: extras.map(({ status, priceMinor, note }) => ({ status, priceMinor, note })),
+    thread: await transcriptOf(ctx, booking.requestId, booking.providerId),
   };
 }
 
-const onBooking =
+const onOpenBooking =
   (act) =>
-  async (ctx, { settled, input }) => {
+  async (ctx, { settled, input, note }) => {
     const booking = await lockBooking(ctx, settled.refId);
     if (![...VISIT_STATUSES, 'disputed'].includes(booking.status)) {
       throw refuse.booking_changed({ status: booking.status });
     }
-    await act(ctx, booking, input);
+    await act(ctx, booking, { ...input, note });
   };
 
-async function decide(ctx, booking, earnedMinor) {
+export async function decide(ctx, booking, earnedMinor, decisionNote) {
+  await lapseOpenProposal(ctx, booking, 'window');
+  await lockDiary(ctx, booking.providerId);
   const status = earnedMinor ? 'released' : 'refunded';
-  const shares = await closeEscrow(ctx, booking, { status, earnedMinor, closedBy: 'operator' });
+  const shares = await closeEscrow(ctx, booking, { status, earnedMinor, closedBy: 'operator', decisionNote });
+  await diaryChanged(ctx, booking.providerId);
   await announce(ctx, booking, 'booking_settled', { by: 'operator', ...shares });
 }
 
 const moneyActions = {
   release: {
-    summary: 'Pay the provider the whole quote',
-    run: onBooking((ctx, booking) => decide(ctx, booking, booking.priceMinor)),
+    summary: 'Pay the provider the whole price, extras included. Both sides see your note',
+    run: onOpenBooking((ctx, booking, { note }) => decide(ctx, booking, booking.priceMinor, note)),
   },
   refund: {
-    summary: 'Refund the resident in full',
-    run: onBooking(async (ctx, booking) => {
-      if (booking.status !== 'confirmed') return decide(ctx, booking, 0);
-      await callOff(ctx, booking, 'operator');
-      await countOnRecord(ctx, booking.providerId, 'noShows');
-    }),
+    summary: 'Refund the resident in full. Both sides see your note',
+    run: onOpenBooking((ctx, booking, { note }) =>
+      booking.status === 'confirmed'
+        ? callOff(ctx, booking, 'operator', note)
+        : decide(ctx, booking, 0, note),
+    ),
   },
   split: {
-    summary: 'Pay the provider part of the quote, and refund the rest with its share of fee and tax',
+    summary:
+      'Pay the provider part of the price, and refund the rest with its share of fee and tax. Both sides see your note',
     input: z.object({ providerMinor: amountMinor.describe("The provider's share, in minor units") }),
-    run: onBooking((ctx, booking, { providerMinor }) => {
+    run: onOpenBooking((ctx, booking, { providerMinor, note }) => {
       const { priceMinor } = booking;
       if (providerMinor >= priceMinor) throw refuse.split_out_of_range({ priceMinor });
-      return decide(ctx, booking, providerMinor);
+      return decide(ctx, booking, providerMinor, note);
     }),
   },
 };
 
-export const serviceCases = {
+const judgeNoShow =
+  (noShow) =>
+  async (ctx, { settled, note }) => {
+    const booking = await lockBooking(ctx, settled.refId);
+    await updateBooking(ctx, booking, { noShow, noShowNote: note });
+    if (noShow === 'overturned') {
+      const cancellations = Number(booking.closedBy === 'provider');
+      await addToRecord(ctx, booking.providerId, { noShows: -1, cancellations });
+    }
+    await tellProvider(ctx, booking, 'booking_no_show_decided', { reason: noShow });
+  };
+
+export const bookingCases = {
   booking_disputed: { summary: 'A resident raised an issue with a job', describe, actions: moneyActions },
   booking_stuck: {
     summary: 'A booking is unfinished a week after its arrival window',
@@ -73,27 +110,25 @@ export const serviceCases = {
       ...moneyActions,
       wait: {
         summary: 'Give the job another week',
-        run: onBooking((ctx, { id }) => updateBooking(ctx, id, { dueAt: ctx.clock.now() + STUCK_AFTER })),
+        run: onOpenBooking((ctx, booking) =>
+          updateBooking(ctx, booking, { dueAt: ctx.clock.now() + STUCK_AFTER }),
+        ),
       },
     },
   },
-  low_rating: {
-    summary: "A provider's average rating is low",
-    async describe(ctx, { refId }) {
-      const { name, ratingAvg, reviewCount, jobsDone, cancellations, noShows } = await showProvider(
-        ctx,
-        refId,
-      );
-      return { name, ratingAvg, reviewCount, jobsDone, cancellations, noShows };
+  no_show_contested: {
+    summary: 'A provider contests a no-show',
+    async describe(ctx, found) {
+      const { noShowContest, closedBy, closedAt } = await findRow(ctx, 'bookings', found.refId);
+      const contest = { reason: noShowContest, cancelledBy: closedBy, cancelledAt: ctx.iso(closedAt) };
+      return { ...contest, ...(await describe(ctx, found)) };
     },
     actions: {
-      suspend: {
-        summary: 'Suspend the provider, which withdraws their quotes and refunds unstarted jobs',
-        run: (ctx, { operator, settled }) =>
-          suspendUser(ctx, operator, settled.refId, { note: 'Low rating' }),
+      overturn: {
+        summary: 'Take it off the profile and out of the ranking. The provider sees your note',
+        run: judgeNoShow('overturned'),
       },
-      dismiss: { summary: 'Let the provider carry on' },
+      uphold: { summary: 'Let it stand. The provider sees your note', run: judgeNoShow('upheld') },
     },
   },
-  refund_failed: failedRefundCase,
 };

@@ -5,7 +5,7 @@ import { apiClient, noticeTypes, outcomeOf, sendOverHttp } from '../testing/clie
 import { scratchDatabase } from '../testing/database.js';
 import { peopleOf } from '../testing/people.js';
 import { startServer } from '../testing/process.js';
-import { quotedRequest, statementOf } from '../testing/services.js';
+import { allowTransfers, quotedRequest, statementOf } from '../testing/services.js';
 
 const statuses = async (scene) => (await scene.quotes()).map(({ status }) => status);
 const bookingsOf = async (person) => (await person.get('/bookings')).items;
@@ -63,13 +63,13 @@ const CHANGES = {
   quote_changed: ({ offer, provider }) => offer(provider, { priceMinor: 15_000 }),
   quote_withdrawn: ({ provider, quote }) => provider.post(`/quotes/${quote.id}/withdraw`),
   request_cancelled: ({ resident, request }) => resident.post(`/service-requests/${request.id}/cancel`),
-  provider_unavailable: async ({ city, provider }) =>
-    (await city.operator()).post(`/admin/users/${provider.id}/suspend`, { note: 'Complaints' }),
 };
 
 test.each(
   Object.entries({
     ...CHANGES,
+    provider_unavailable: async ({ city, provider }) =>
+      (await city.operator()).post(`/admin/users/${provider.id}/suspend`, { note: 'Complaints' }),
     quote_lapsed: ({ city }) => city.advance(26 * 60),
     request_expired: ({ city }) => city.advance(72 * 60),
   }),
@@ -86,6 +86,7 @@ test.each(Object.entries({ ...CHANGES, payment_lapsed: ({ city }) => city.advanc
   async (reason, change) => {
     const scene = await pendingPayment();
     await change(scene);
+    expect(await scene.poll()).toMatchObject({ status: 'lapsed', reason });
     await scene.city.setGateway({ payments: 'succeed' });
     expect(await scene.poll()).toMatchObject({ status: 'refunded', reason, bookingId: null });
     expect(await bookingsOf(scene.resident)).toEqual([]);
@@ -103,6 +104,58 @@ test('a pending payment books nothing until it succeeds, and paying again resume
   await scene.city.setGateway({ payments: 'succeed' });
   expect(await scene.poll()).toMatchObject({ status: 'succeeded', bookingId: scene.payment.id });
   expect(await statuses(scene)).toEqual(['accepted', 'declined']);
+});
+
+test('a decline is told however soon it comes, also for a payment that was given up', async () => {
+  const scene = await pendingPayment();
+  await scene.pay(scene.rivalQuote);
+  await scene.city.setGateway({ payments: 'fail' });
+  const declines = (await noticeTypes(scene.resident)).filter((type) => type === 'payment_failed');
+  expect(declines).toHaveLength(2);
+});
+
+test('ten declines in a day stop card payments, but not a transfer', async () => {
+  const city = await testCity();
+  const { pay, hold, quote } = await quotedRequest(city);
+  await city.setGateway({ payments: 'fail' });
+  for (let tries = 0; tries < 10; tries++) expect(outcomeOf(await pay(quote))).toBe('422 payment_failed');
+  await city.setGateway({ payments: 'succeed' });
+  expect(outcomeOf(await pay(quote))).toBe('429 too_many_declines');
+  await allowTransfers(city);
+  expect((await hold(quote)).body.status).toBe('pending');
+  await city.advance(24 * 60);
+  expect((await pay(quote)).body.status).toBe('confirmed');
+});
+
+test('twenty rounds of paying and cancelling in a day stop the next payment', async () => {
+  const { resident, provider, ask, offer, pay } = await quotedRequest(await testCity());
+  const book = async () => pay(await offer(provider, { requestId: (await ask()).id }));
+  for (let round = 0; round < 20; round++) await resident.post(`/bookings/${(await book()).body.id}/cancel`);
+  expect(outcomeOf(await book())).toBe('429 too_many_cancellations');
+});
+
+test("three residents pay at once for one provider's hour: one is booked, and the others keep their money", async () => {
+  const city = await testCity();
+  const provider = await city.provider();
+  const scenes = [];
+  for (let count = 0; count < 3; count++) {
+    const scene = await quotedRequest(city);
+    const quote = await scene.offer(provider, { ...scene.window(24, 25), workMinutes: 120 });
+    scenes.push({ ...scene, quote });
+  }
+  await city.setGateway({ payments: 'pending' });
+  const begun = await Promise.all(scenes.map(({ pay, quote }) => pay(quote)));
+  await city.setGateway({ payments: 'succeed' });
+
+  const ends = await Promise.all(
+    scenes.map(({ resident }, index) => resident.get(`/payments/${begun[index].body.id}`)),
+  );
+  expect(
+    ends.map(({ status, reason, refundStatus }) => `${status} ${reason} ${refundStatus}`).sort(),
+  ).toEqual(['refunded provider_busy sent', 'refunded provider_busy sent', 'succeeded null null']);
+  expect(await keptByGateway(city)).toBe(11_880);
+  const loser = scenes[ends.findIndex(({ reason }) => reason)];
+  expect(outcomeOf(await loser.pay(loser.quote))).toBe('409 provider_busy');
 });
 
 test('a pending payment gives way to one for another quote', async () => {

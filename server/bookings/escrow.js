@@ -1,32 +1,66 @@
-// A booking's money is held in its own ledger account, and leaves it once.
+// A booking's money, its extras included, is held in its own ledger account, and leaves it once.
 import { sql } from 'kysely';
+import { RELEASE_AFTER } from '#core/booking-states.js';
 import { shareOut } from '#core/quote-pricing.js';
-import { closeCases } from '../cases/cases.js';
-import { setColumns } from '../db/rows.js';
+import { spreadRefund } from '#core/refund-shares.js';
 import { account } from '../ledger/accounts.js';
 import { compareWithLedger } from '../ledger/audit.js';
 import { moveCash, postToLedger } from '../ledger/ledger.js';
 import { recordTxns } from '../ledger/wallet-txns.js';
+import { findPendingPayment } from './payments.js';
+import { lapseOpenProposal, proposalsOf } from './proposal-endings.js';
+import { addToRecord } from './providers.js';
 import { openRefund } from './refunds.js';
+import { findRow, updateBooking } from './store.js';
 
-export const updateBooking = (ctx, id, changes) => setColumns(ctx, 'bookings', id, changes);
-
-export const closeStuckCase = (ctx, { id }, resolution) =>
-  closeCases(ctx, { refId: id, kinds: ['booking_stuck'], resolution });
-
-export async function takeCharge(ctx, { id, residentId, amountMinor }, toAccount) {
-  await postToLedger(ctx, id, [moveCash(amountMinor, account.outside, toAccount)]);
-  await recordTxns(ctx, [
-    { userId: residentId, type: 'service_payment', amountMinor: -amountMinor, refId: id },
-  ]);
+// The release of a completed job waits for an extra that is being paid. Gives its time.
+export async function scheduleRelease(ctx, booking) {
+  if (booking.status !== 'completed') return undefined;
+  const paying = await findPendingPayment(ctx, booking.requestId);
+  const dueAt = Math.max(booking.completedAt + RELEASE_AFTER, paying?.dueAt ?? 0);
+  await updateBooking(ctx, booking, { dueAt });
+  return dueAt;
 }
 
-// Pays the provider earnedMinor of the quote and refunds the rest. The booking must be locked and open.
-export async function closeEscrow(ctx, booking, { status, earnedMinor, closedBy }) {
+// The payments whose money a booking holds, the quote's first.
+export async function chargesOf(ctx, booking) {
+  const extras = await proposalsOf(ctx, booking)
+    .where('kind', '=', 'extra')
+    .where('status', '=', 'accepted')
+    .orderBy('id')
+    .execute();
+  const charges = [];
+  for (const id of [booking.id, ...extras.map((extra) => extra.paymentId)]) {
+    charges.push(await findRow(ctx, 'payments', id));
+  }
+  return charges;
+}
+
+async function refundCharges(ctx, booking, refundedMinor) {
+  const charges = await chargesOf(ctx, booking);
+  const amounts = charges.map((charge) => charge.amountMinor);
+  for (const [index, amountMinor] of spreadRefund(refundedMinor, amounts).entries()) {
+    if (amountMinor) await openRefund(ctx, charges[index], { refId: booking.id, amountMinor });
+  }
+}
+
+async function recordRelease(ctx, { providerId, quoteId, completedAt, extraMinor }) {
+  const isFixed = (await findRow(ctx, 'quotes', quoteId)).kind === 'fixed';
+  await addToRecord(ctx, providerId, {
+    jobsDone: Number(completedAt === null),
+    fixedJobs: Number(isFixed),
+    fixedJobsKept: Number(isFixed && !extraMinor),
+  });
+}
+
+// Pays the provider earnedMinor of the price and refunds the rest. The booking must be locked and open.
+export async function closeEscrow(ctx, booking, { earnedMinor, ...ending }) {
   const { id, providerId } = booking;
   const { feeMinor, taxMinor, refundedMinor } = shareOut(booking, earnedMinor);
+  await lapseOpenProposal(ctx, booking, 'extra');
   const closedAt = ctx.clock.now();
-  await updateBooking(ctx, id, { status, earnedMinor, refundedMinor, closedBy, closedAt, dueAt: null });
+  await updateBooking(ctx, booking, { ...ending, earnedMinor, refundedMinor, closedAt, dueAt: null });
+  if (earnedMinor) await recordRelease(ctx, booking);
 
   const held = account.escrow(id);
   await postToLedger(ctx, id, [
@@ -40,7 +74,7 @@ export async function closeEscrow(ctx, booking, { status, earnedMinor, closedBy 
       { userId: providerId, type: 'service_earning', amountMinor: earnedMinor, refId: id },
     ]);
   }
-  if (refundedMinor) await openRefund(ctx, id, refundedMinor);
+  if (refundedMinor) await refundCharges(ctx, booking, refundedMinor);
   return { earnedMinor, refundedMinor };
 }
 
@@ -59,6 +93,12 @@ const CHECKS = [
     expected: sql`select ${sql.lit(account.refunds)} as account, "amountMinor" as amount from transfers
       where purpose = 'service_refund' and ("settledAt" is null
         or id in (select "refId" from cases where kind = 'refund_failed' and "closedAt" is null))`,
+  },
+  {
+    prefix: account.unmatched,
+    source: 'the transfers that wait for a decision',
+    expected: sql`select ${sql.lit(account.unmatched)} as account, "amountMinor" as amount from "bankCredits"
+      where status = 'unmatched'`,
   },
 ];
 

@@ -1,8 +1,22 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { testCity } from '../testing/city.js';
-import { quotedRequest, statementOf } from '../testing/services.js';
+import { noticeTypes } from '../testing/client.js';
+import { onPostgres } from '../testing/database.js';
+import { PAYOUT_ACCOUNT } from '../testing/wallets.js';
+import { uploadPhoto } from '../testing/people.js';
+import {
+  allowTransfers,
+  bookedJob,
+  proposeExtra,
+  quotedRequest,
+  receiveTransfer,
+  settleCaseOf,
+  statementOf,
+} from '../testing/services.js';
 import { sendQuote } from '../quotes/quotes.js';
-import { postRequest } from '../quotes/requests.js';
+import { postRequest } from '../quotes/posting.js';
+
+const DAYS = 24 * 60;
 
 const suspend = async (city, { id }) =>
   (await city.operator()).post(`/admin/users/${id}/suspend`, { note: 'Complaints' });
@@ -41,4 +55,98 @@ test.each([
       (await statementOf(resident)).sort(),
     );
   }
+});
+
+test('deletion refunds unstarted work, and erasure leaves stars but no words or address', async () => {
+  const city = await testCity();
+  const { resident, provider, booking, ask, offer, pay, window } = await bookedJob(city, 'completed');
+  await resident.post('/reviews', { bookingId: booking.id, stars: 4, text: 'Ask for Ada at number 1' });
+  const { body: unstarted } = await pay(
+    await offer(provider, { requestId: (await ask()).id, ...window(25, 26) }),
+  );
+  await ask();
+  expect(await resident.get('/me/deletion')).toMatchObject({ openRequests: 1, activeBookings: 2 });
+  await resident.post('/me/deletion');
+  expect((await provider.get(`/bookings/${unstarted.id}`)).status).toBe('cancelled');
+  expect((await provider.get('/service-requests/inbox')).items).toEqual([]);
+
+  await city.advance(31 * DAYS);
+  expect((await provider.get(`/providers/${provider.id}/reviews`)).items).toMatchObject([
+    { stars: 4, text: null, authorName: null },
+  ]);
+  const kept = JSON.stringify(await city.ctx.db.selectFrom('serviceRequests').selectAll().execute());
+  expect(kept).not.toMatch(/Test Street|Two rooms/);
+  expect(await provider.get(`/bookings/${booking.id}`)).toMatchObject({
+    status: 'released',
+    resident: { name: null },
+  });
+});
+
+test('a resident is told when their provider is suspended mid-job, and can raise an issue', async () => {
+  const city = await testCity();
+  const { resident, provider, path } = await bookedJob(city, 'in_progress');
+  await suspend(city, provider);
+  expect(await noticeTypes(resident)).toContain('booking_provider_left');
+  expect(await resident.get(path)).toMatchObject({ provider: { isActive: false }, actions: ['dispute'] });
+});
+
+test.each(['resident', 'provider'])(
+  "the %s's erasure takes all that was written about the job",
+  async (role) => {
+    const city = await testCity();
+    await allowTransfers(city);
+    const scene = await bookedJob(city, 'completed');
+    const { resident, provider, booking, path } = scene;
+    const words = 'Ada at number 1';
+    await receiveTransfer(city, (await proposeExtra(scene, 'transfer')).paid, { reference: 'From Ada' });
+    const photo = await uploadPhoto(resident);
+    await resident.post(`${path}/dispute`, { reason: words, photoIds: [photo.id] });
+    await provider.post(`${path}/answer`, { text: words });
+    await settleCaseOf(city, 'booking_disputed', 'release');
+    const review = await resident.post('/reviews', { bookingId: booking.id, stars: 4, text: words });
+    await provider.post(`/reviews/${review.id}/reply`, { text: words });
+    await provider.put('/wallet/payout-account', PAYOUT_ACCOUNT);
+    await provider.post('/wallet/withdraw', { amountMinor: 15_000 });
+
+    await scene[role].post('/me/deletion');
+    await city.advance(31 * DAYS);
+    const stored = async (table) => JSON.stringify(await city.ctx.db.selectFrom(table).selectAll().execute());
+    for (const table of ['bookings', 'proposals', 'reviews'])
+      expect(await stored(table)).not.toMatch(/Ada|balcony|Heard/);
+    for (const table of ['bankCredits', 'operatorActions'])
+      expect((await stored(table)).includes('From Ada')).toBe(role === 'provider');
+    expect((await (await city.operator()).attempt.get(photo.url)).status).toBe(404);
+  },
+);
+
+// A deadlock is retried, so it shows only in how often that was needed.
+test('closing accounts while their jobs are cancelled and paid for never deadlocks', async () => {
+  const city = await testCity();
+  const isLostRace = vi.spyOn(city.ctx.dialect, 'isLostRace');
+  const operator = await city.operator();
+  for (let round = 0; round < (onPostgres ? 4 : 1); round++) {
+    const scenes = [await quotedRequest(city), await quotedRequest(city)];
+    const providers = scenes.map((scene) => scene.provider);
+    const others = [];
+    let hour = 30;
+    for (const [index, { ask, offer, pay, window }] of scenes.entries()) {
+      for (const provider of index ? providers : providers.toReversed()) {
+        const quote = async () =>
+          offer(provider, { requestId: (await ask()).id, ...window((hour += 3), hour + 1) });
+        const [{ body }, unpaid] = [await pay(await quote()), await quote()];
+        others.push(
+          () => provider.attempt.post(`/bookings/${body.id}/cancel`),
+          () => pay(unpaid),
+        );
+      }
+    }
+    await Promise.all([
+      ...scenes.map(({ resident }) => resident.post('/me/deletion')),
+      ...providers.map(({ id }) => operator.post(`/admin/users/${id}/suspend`, { note: 'Complaints' })),
+      ...others.map((act) => act()),
+    ]);
+  }
+  expect(isLostRace).not.toHaveReturnedWith(true);
+  const bookings = await city.ctx.db.selectFrom('bookings').select('status').distinct().execute();
+  expect(bookings).toEqual([{ status: 'cancelled' }]);
 });

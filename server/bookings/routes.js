@@ -2,47 +2,68 @@ import { z } from 'zod';
 import { BOOKING_STEPS } from '#core/booking-states.js';
 import { limits } from '#core/limits.js';
 import { pageOf } from '../http/answers.js';
-import { id, optionalText, paging, text } from '../http/fields.js';
-import { bookingAnswer, paymentAnswer, providerAnswer, reviewAnswer } from './answers.js';
-import { listBookings, showBooking } from './views.js';
-import { takeStep } from './bookings.js';
-import { beginCheckout, finishCheckout, showPayment } from './checkout.js';
-import { showProvider } from './providers.js';
+import { amountMinor, id, optionalText, text, time } from '../http/fields.js';
+import { because } from '../input.js';
 import { scopedPaging } from '../quotes/routes.js';
-import { addReview, listReviews } from './reviews.js';
+import { bookingAnswer, paidAnswer, proposalAnswer } from './answers.js';
+import { takeStep } from './bookings.js';
+import { finishPayment } from './checkout.js';
+import { answerIssue, contestNoShow } from './issues.js';
+import { wayToPay } from './payment-routes.js';
+import { acceptProposal, propose, turnDownProposal } from './proposals.js';
+import { PARTIES } from './store.js';
+import { listBookings, showBooking } from './views.js';
 
-const PARTIES = ['resident', 'provider'];
+const photoIds = z.array(id).max(limits.photosPerRequest).optional();
 
-const stepRoute = (step, summary, body) => ({
+const proposal = z
+  .object({
+    windowStart: time.optional(),
+    windowEnd: time.optional(),
+    extraMinor: amountMinor.optional().describe('What the provider receives; fee and tax are added'),
+    note: optionalText(limits.note),
+  })
+  .refine(
+    ({ windowStart, windowEnd, extraMinor }) =>
+      extraMinor ? !windowStart && !windowEnd : windowStart && windowEnd,
+    because(
+      'Give either windowStart and windowEnd, or extraMinor.',
+      'أرسل إما windowStart وwindowEnd أو extraMinor.',
+    ),
+  )
+  .refine(
+    ({ extraMinor, note }) => !extraMinor || note,
+    because('An extra needs a note that says what it is for.', 'يحتاج المبلغ الإضافي إلى ملاحظة تبيّن سببه.'),
+  );
+
+// act(ctx, user, bookingId, body) gives nothing, or a refusal that keeps its writes.
+const actionRoute = (name, { act, ...route }) => ({
   method: 'POST',
-  url: `/bookings/:id/${step}`,
-  summary,
-  access: BOOKING_STEPS[step].by,
-  body,
+  url: `/bookings/:id/${name}`,
+  ...route,
   answer: bookingAnswer,
   handle: async (ctx, { user, params, body }) =>
-    (await takeStep(ctx, user, params.id, step, body)) ?? showBooking(ctx, user, params.id),
+    (await act(ctx, user, params.id, body)) ?? showBooking(ctx, user, params.id),
+});
+
+const stepRoute = (step, summary, body) =>
+  actionRoute(step, {
+    summary,
+    access: BOOKING_STEPS[step].by,
+    body,
+    act: (ctx, user, bookingId, input) => takeStep(ctx, user, bookingId, step, input),
+  });
+
+const turnDownRoute = (name, status, summary) => ({
+  method: 'POST',
+  url: `/proposals/:id/${name}`,
+  summary,
+  access: PARTIES,
+  answer: proposalAnswer,
+  handle: (ctx, { user, params }) => turnDownProposal(ctx, user, params.id, status),
 });
 
 export const bookingRoutes = [
-  {
-    method: 'POST',
-    url: '/checkout',
-    summary: 'Pay for a quote into escrow. Gives the booking, or the payment while its status is pending',
-    access: ['resident'],
-    body: z.object({ quoteId: id, version: z.int().min(0), paymentMethod: z.enum(['card']) }),
-    answer: z.union([bookingAnswer, paymentAnswer]),
-    handle: (ctx, { user, body }) => beginCheckout(ctx, user, body),
-    finish: (ctx, { user }, begun) => finishCheckout(ctx, user, begun),
-  },
-  {
-    method: 'GET',
-    url: '/payments/:id',
-    summary: 'A payment of yours; poll it while it is pending',
-    access: ['resident'],
-    answer: paymentAnswer,
-    handle: (ctx, { user, params, language }) => showPayment(ctx, user, params.id, language),
-  },
   {
     method: 'GET',
     url: '/bookings',
@@ -65,31 +86,44 @@ export const bookingRoutes = [
   stepRoute('complete', 'Mark the job done; the money is released 48 hours later'),
   stepRoute('release', 'Release the money to the provider'),
   stepRoute('cancel', 'Cancel before the start, with a full refund'),
-  stepRoute('dispute', 'Raise an issue, which freezes the money', z.object({ reason: text(limits.reason) })),
+  stepRoute(
+    'dispute',
+    'Raise an issue, which freezes the money',
+    z.object({ reason: text(limits.description), photoIds }),
+  ),
+  actionRoute('answer', {
+    summary: 'Answer the issue that the resident raised, once',
+    access: ['provider'],
+    body: z.object({ text: text(limits.description), photoIds }),
+    act: answerIssue,
+  }),
+  actionRoute('contest', {
+    summary: 'Contest a no-show, once',
+    access: ['provider'],
+    body: z.object({ reason: text(limits.description) }),
+    act: contestNoShow,
+  }),
   {
     method: 'POST',
-    url: '/reviews',
-    summary: 'Review a completed booking, once',
-    access: ['resident'],
-    body: z.object({ bookingId: id, stars: z.int().min(1).max(5), text: optionalText(limits.review) }),
-    answer: reviewAnswer.extend({ bookingId: z.string(), authorId: z.string() }),
-    handle: (ctx, { user, body }) => addReview(ctx, user, body),
+    url: '/bookings/:id/proposals',
+    summary: 'Propose a new arrival window or, as the provider, an extra',
+    access: PARTIES,
+    body: proposal,
+    answer: proposalAnswer,
+    handle: (ctx, { user, params, body }) => propose(ctx, user, params.id, body),
   },
   {
-    method: 'GET',
-    url: '/providers/:id',
-    summary: "A provider's rating and record",
-    access: [...PARTIES, 'admin'],
-    answer: providerAnswer,
-    handle: (ctx, { params }) => showProvider(ctx, params.id),
+    method: 'POST',
+    url: '/proposals/:id/accept',
+    summary:
+      'Accept a new window, or pay for an extra. Gives the booking, or the payment while it is pending',
+    access: PARTIES,
+    body: wayToPay.partial(),
+    answer: paidAnswer,
+    handle: (ctx, { user, params, body }) => acceptProposal(ctx, user, params.id, body),
+    finish: (ctx, { user }, { bookingId, paymentId }) =>
+      paymentId ? finishPayment(ctx, user, paymentId) : showBooking(ctx, user, bookingId),
   },
-  {
-    method: 'GET',
-    url: '/providers/:id/reviews',
-    summary: "A provider's reviews, newest first; each comes from a paid booking",
-    access: [...PARTIES, 'admin'],
-    query: paging,
-    answer: pageOf(reviewAnswer),
-    handle: (ctx, { params, query }) => listReviews(ctx, params.id, query),
-  },
+  turnDownRoute('decline', 'declined', "Decline the other side's proposal"),
+  turnDownRoute('withdraw', 'withdrawn', 'Take back a proposal of yours'),
 ];

@@ -4,7 +4,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { DAY, HOUR, SECOND } from '#core/durations.js';
-import { closeCases, isFrozen, openCase } from '../cases/cases.js';
+import { closeCases, isTransferHeld, openCase } from '../cases/cases.js';
 import { newId } from '../db/ids.js';
 import { transact } from '../db/transact.js';
 import { readAnswer } from './answers.js';
@@ -39,12 +39,14 @@ const openedIn = new WeakMap();
 
 // However many transfers a request opens, and whatever their answers open in turn, it waits for the gateway
 // once. Those that it has no time left for are the sweep's.
+const withDeadline = (ctx) => ({ gatewayDeadline: performance.now() + GATEWAY_TIMEOUT, ...ctx });
+
 function askAfterCommit(ctx, id) {
   if (openedIn.has(ctx.db)) return openedIn.get(ctx.db).push(id);
   const ids = [id];
   openedIn.set(ctx.db, ids);
   ctx.afterCommit((ctx) => {
-    const limited = { gatewayDeadline: performance.now() + GATEWAY_TIMEOUT, ...ctx };
+    const limited = withDeadline(ctx);
     return pLimit(ASKED_AT_ONCE).map(ids, (id) => askedTransfer(limited, id));
   });
 }
@@ -113,11 +115,10 @@ async function callGateway(ctx, { id, kind, userId, amountMinor, details }) {
 }
 
 async function ask(ctx, transfer) {
-  const { id, kind, status, userId } = transfer;
-  if (kind === 'payout' && status === 'created') {
-    // In this order: the correction that lifts a freeze may have called the payout back.
-    if ((await isFrozen(ctx, userId)) || (await findTransfer(ctx, id)).settledAt !== null) return;
-  }
+  const { id, kind, status } = transfer;
+  if (await isTransferHeld(ctx, transfer)) return;
+  // Read after the hold: the correction that lifts a freeze may have called the payout back.
+  if (kind === 'payout' && status === 'created' && (await findTransfer(ctx, id)).settledAt !== null) return;
 
   if (patienceOf(ctx) < LEAST_PATIENCE) return;
   const answer = await callGateway(ctx, transfer);
@@ -128,12 +129,11 @@ async function ask(ctx, transfer) {
   }
 }
 
-// The transfer as it stands once the gateway has been asked at least once. Call it outside a transaction.
+// Resolves once the gateway has been asked at least once, if the transfer is the gateway's to make.
+// Call it outside a transaction.
 export async function askedTransfer(ctx, id) {
   const transfer = await findTransfer(ctx, id);
-  if (transfer.status !== 'created') return transfer;
-  await ask(ctx, transfer);
-  return findTransfer(ctx, id);
+  if (transfer?.status === 'created') await ask(withDeadline(ctx), transfer);
 }
 
 export const unsettledTransfers = {
@@ -146,7 +146,7 @@ export const unsettledTransfers = {
     if (row.status === 'pending' && isOld(ctx, row)) {
       await openCase(ctx, { kind: STUCK_CASE, refId: row.id, userId: row.userId });
     }
-    ctx.afterCommit((ctx) => ask(ctx, withDetails(row)));
+    ctx.afterCommit((ctx) => ask(withDeadline(ctx), withDetails(row)));
   },
 };
 
@@ -167,6 +167,7 @@ export async function callBackHeldPayouts(ctx, { userId, createdAt: frozenAt }) 
     .where('settledAt', 'is', null)
     .where('kind', '=', 'payout')
     .where('status', 'in', ['created', 'manual'])
+    .where('batchId', 'is', null)
     .where('createdAt', '>', frozenAt)
     .execute();
   for (const { id } of held) await settleTransfer(ctx, id, { status: 'failed', reason: 'Weights corrected' });

@@ -1,6 +1,6 @@
 // A demo server that is killed the moment the gateway has taken a payment, before it can record the answer.
 import { readConfig } from '../config.js';
-import { openDemo } from '../demo/open.js';
+import { openDemo } from '../open-demo.js';
 import { serve } from '../serve.js';
 
 const ctx = await openDemo(readConfig(process.env, { isDemo: true }));

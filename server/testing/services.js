@@ -18,9 +18,11 @@ export async function quotedRequest(people, { residentOptions, providerOptions }
   const offer = (by, changes) => by.post('/quotes', terms(changes));
   const pay = ({ id, version }, headers) =>
     resident.attempt.post('/checkout', { quoteId: id, version, paymentMethod: 'card' }, headers);
+  const hold = ({ id, version }) =>
+    resident.attempt.post('/checkout', { quoteId: id, version, paymentMethod: 'transfer' });
 
   return {
-    ...{ resident, provider, rival, request, job, window, ask, terms, offer, pay },
+    ...{ resident, provider, rival, request, job, window, ask, terms, offer, pay, hold },
     quote: await offer(provider),
     rivalQuote: await offer(rival, { priceMinor: 12_000 }),
     quotes: async (query = '') =>
@@ -38,6 +40,26 @@ export async function bookedJob(people, status = 'confirmed', options) {
   }
   if (status === 'completed') await scene.provider.post(`${path}/complete`);
   return { ...scene, path, booking: await scene.resident.get(path) };
+}
+
+export const TRANSFER_INSTRUCTIONS = 'Sample Bank, account 0001 2345 6789';
+
+export const allowTransfers = async (people) =>
+  (await people.operator()).patch('/admin/settings', { transferInstructions: TRANSFER_INSTRUCTIONS });
+
+// The operator records that this much has arrived for a payment.
+export const receiveTransfer = async (people, { id, amountMinor }, credit) =>
+  (await people.operator()).attempt.post(`/admin/payments/${id}/received`, {
+    amountMinor,
+    reference: 'BANK-1',
+    ...credit,
+  });
+
+// The provider of a bookedJob proposes an extra. With a method, the resident accepts it, which gives `paid`.
+export async function proposeExtra({ resident, provider, path }, paymentMethod, extraMinor = 5000) {
+  const proposal = await provider.post(`${path}/proposals`, { extraMinor, note: 'The balcony too' });
+  const paid = paymentMethod && (await resident.post(`/proposals/${proposal.id}/accept`, { paymentMethod }));
+  return { ...proposal, paid };
 }
 
 export const cashOf = async (person) => (await person.get('/wallet')).cashBalanceMinor;
