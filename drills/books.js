@@ -20,6 +20,11 @@ const rowsOf = (db, table, match) =>
     .where((eb) => eb.and(match))
     .execute();
 
+const bookingLine = ({ id, status, windowStart, amountMinor }) =>
+  `${id} ${status} ${windowStart} ${amountMinor}`;
+
+const totalOf = (rows) => sum(rows.map((row) => row.amountMinor));
+
 // In the shape of a household's `acknowledged`, with each record as one line of text.
 async function stored(db, { resident, collector }) {
   const lines = async (table, match, line = (row) => row.id) =>
@@ -27,7 +32,7 @@ async function stored(db, { resident, collector }) {
   const withStatus = ({ id, status }) => `${id} ${status}`;
   return {
     pickups: await lines('pickups', { residentId: resident.id }, withStatus),
-    bookings: await lines('bookings', { residentId: resident.id }, withStatus),
+    bookings: await lines('bookings', { residentId: resident.id }, bookingLine),
     redemptions: await lines('walletTxns', { userId: resident.id, type: 'points_redeemed_cash' }),
     withdrawals: await lines('walletTxns', { userId: collector.id, type: 'withdrawal' }),
     posts: await lines('posts', { userId: resident.id }),
@@ -36,7 +41,9 @@ async function stored(db, { resident, collector }) {
 
 const expected = ({ pickups, bookings, redemptions, withdrawals, posts }) => ({
   pickups: pickups.map((id) => `${id} completed`).sort(),
-  bookings: bookings.map(({ id, status }) => `${id} ${status}`).sort(),
+  bookings: bookings
+    .map((booking) => bookingLine({ ...booking, amountMinor: totalOf(booking.charges) }))
+    .sort(),
   redemptions: redemptions.toSorted(),
   withdrawals: withdrawals.toSorted(),
   posts: posts.toSorted(),
@@ -53,8 +60,16 @@ async function checkMoney(db, { resident, collector, provider, acknowledged }) {
       .select('moves.amountMinor')
       .where((eb) => eb.and({ userId: id, 'moves.kind': kind, 'moves.status': 'succeeded' }))
       .execute();
-    return sum(moves.map((move) => move.amountMinor));
+    return totalOf(moves);
   }
+  const credits = await db
+    .selectFrom('bankCredits')
+    .innerJoin('payments', 'payments.id', 'bankCredits.paymentId')
+    .select('bankCredits.amountMinor')
+    .where('residentId', '=', resident.id)
+    .execute();
+  const paidBy = (method, paid) =>
+    totalOf(paid.flatMap(({ charges }) => charges).filter((charge) => charge.method === method));
 
   assert.deepEqual(
     {
@@ -63,14 +78,18 @@ async function checkMoney(db, { resident, collector, provider, acknowledged }) {
       providerCash: (await walletOf(provider)).cashBalanceMinor,
       charged: await movedByGateway(resident, 'charge'),
       refunded: await movedByGateway(resident, 'refund'),
+      received: totalOf(credits),
+      owedByHand: totalOf(await rowsOf(db, 'transfers', { userId: resident.id, status: 'manual' })),
       paidOut: (await movedByGateway(resident, 'payout')) + (await movedByGateway(collector, 'payout')),
     },
     {
       points: pickups.length * ROUND.points - redemptions.length * ROUND.redeemed,
       collectorCash: pickups.length * ROUND.feeMinor - withdrawals.length * ROUND.withdrawnMinor,
-      providerCash: (bookings.length - refunded.length) * ROUND.priceMinor,
-      charged: sum(bookings.map((booking) => booking.totalMinor)),
-      refunded: sum(refunded.map((booking) => booking.totalMinor)),
+      providerCash: (bookings.length - refunded.length) * (ROUND.priceMinor + ROUND.extraMinor),
+      charged: paidBy('card', bookings),
+      refunded: paidBy('card', refunded),
+      received: paidBy('transfer', bookings),
+      owedByHand: paidBy('transfer', refunded),
       // In dollars a point is a cent.
       paidOut: redemptions.length * ROUND.redeemed + withdrawals.length * ROUND.withdrawnMinor,
     },
@@ -80,10 +99,14 @@ async function checkMoney(db, { resident, collector, provider, acknowledged }) {
 export const requireCleanAudit = async (env) =>
   assert.deepEqual(await commandWith(env).json('audit'), { ok: true, problems: [] });
 
-// Every acknowledged write is there, none twice, and every transfer has settled once. A server must be running.
+// Every acknowledged write is there, none twice, and the gateway has settled each of its transfers once. A server must be running.
 export async function requireExactBooks(env, households) {
   await reading(env, async (db) => {
-    const unsettled = db.selectFrom('transfers').select('id').where('settledAt', 'is', null);
+    const unsettled = db
+      .selectFrom('transfers')
+      .select('id')
+      .where('settledAt', 'is', null)
+      .where('status', '<>', 'manual');
     await waitFor('transfers to settle', async () => !(await unsettled.executeTakeFirst()));
     const keys = db.selectFrom('transfers').select('id');
     const strays = await db

@@ -1,6 +1,6 @@
-// What people do in a drill. A household is { resident, collector, provider }.
+// What people do in a drill. A household is { resident, collector, provider }, with the city's operator.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR } from '#core/durations.js';
+import { HOUR, MINUTE } from '#core/durations.js';
 
 const POLL_MS = 20;
 const PATIENCE_MS = 60_000;
@@ -26,19 +26,44 @@ export async function collectAluminium({ resident, collector }, kg) {
   return id;
 }
 
-// Gives the quote that was accepted and the booking's id.
-export async function bookCleaning({ resident, provider }, priceMinor) {
-  const inHours = (hours) => new Date(Date.now() + hours * HOUR).toISOString();
-  const window = { windowStart: inHours(1), windowEnd: inHours(3) };
+const windowFrom = (minutes) => ({
+  windowStart: new Date(Date.now() + minutes * MINUTE).toISOString(),
+  windowEnd: new Date(Date.now() + minutes * MINUTE + 2 * HOUR).toISOString(),
+});
+
+// Takes the answer to a checkout or to an accepted extra. Gives the booking's id once the money has arrived.
+async function paidFor({ resident, operator }, { id, status, method, amountMinor }) {
+  if (status !== 'pending') return id;
+  if (method === 'transfer') {
+    await operator.post(`/admin/payments/${id}/received`, { amountMinor, reference: `BANK-${id}` });
+  }
+  // A charge that was cut short is pending until the sweep asks again.
+  return waitFor('a payment', async () => (await resident.get(`/payments/${id}`)).bookingId);
+}
+
+// Gives the booking's id and its charge, { method, amountMinor }.
+export async function bookCleaning(household, priceMinor, method) {
+  const { resident, provider } = household;
+  const window = windowFrom(60);
   const job = { category: 'cleaning', description: 'Clean the stairs', addressId: resident.address.id };
   const request = await resident.post('/service-requests', { ...job, ...window });
   const quote = await provider.post('/quotes', { requestId: request.id, priceMinor, ...window });
-  const { id } = await resident.post('/checkout', {
-    quoteId: quote.id,
-    version: quote.version,
-    paymentMethod: 'card',
-  });
-  // A charge that was cut short is pending until the sweep asks again.
-  const bookingId = await waitFor('a payment', async () => (await resident.get(`/payments/${id}`)).bookingId);
-  return { quote, bookingId };
+  const order = { quoteId: quote.id, version: quote.version, paymentMethod: method };
+  const id = await paidFor(household, await resident.post('/checkout', order));
+  return { id, charge: { method, amountMinor: quote.totalMinor } };
+}
+
+// Gives the start of the window that was agreed.
+export async function moveBooking({ resident, provider }, id) {
+  const proposal = await resident.post(`/bookings/${id}/proposals`, windowFrom(90));
+  await provider.post(`/proposals/${proposal.id}/accept`);
+  return Date.parse(proposal.windowStart);
+}
+
+// Gives its charge.
+export async function addExtra(household, id, extraMinor, method) {
+  const { resident, provider } = household;
+  const extra = await provider.post(`/bookings/${id}/proposals`, { extraMinor, note: 'The landing too' });
+  await paidFor(household, await resident.post(`/proposals/${extra.id}/accept`, { paymentMethod: method }));
+  return { method, amountMinor: extra.totalMinor };
 }

@@ -2,12 +2,25 @@
 import { randomUUID } from 'node:crypto';
 import { sendOverHttp } from '../server/testing/client.js';
 import { TEST_PIN, peopleOf } from '../server/testing/people.js';
-import { PAYOUT_ACCOUNT } from '../server/testing/wallets.js';
-import { bookCleaning, collectAluminium, waitFor } from './journeys.js';
+import { TRANSFER_INSTRUCTIONS } from '../server/testing/services.js';
+import { payoutAccountOf } from '../server/testing/wallets.js';
+import { addExtra, bookCleaning, collectAluminium, moveBooking, waitFor } from './journeys.js';
 
 const HOUSEHOLDS = 6;
 const MAX_POSTS = 50;
+// A person's requests in a day have a limit that is no setting.
+const MAX_BOOKINGS = 55;
 const NO_DAILY_LIMIT = 1_000_000;
+const DAILY_LIMITS = [
+  'heavyResidentKg',
+  'heavyCollectorKg',
+  'heavyMonthKg',
+  'maxPairCompletions',
+  'maxCollectorCompletions',
+  'maxPayoutsPerDay',
+  'maxCancellationsPerDay',
+];
+const METHODS = ['card', 'transfer'];
 
 // 40 kg of aluminium at the default rates.
 export const ROUND = {
@@ -15,6 +28,7 @@ export const ROUND = {
   points: 1200,
   feeMinor: 300,
   priceMinor: 5000,
+  extraMinor: 1500,
   redeemed: 1000,
   withdrawnMinor: 100,
 };
@@ -41,7 +55,7 @@ function stubbornSender(servers, counts) {
   };
 }
 
-async function moveIn(people, index) {
+async function moveIn(people, operator, index) {
   const pin = { lat: TEST_PIN.lat + index, lng: TEST_PIN.lng };
   const members = {
     resident: await people.resident({ address: pin }),
@@ -49,28 +63,37 @@ async function moveIn(people, index) {
     provider: await people.provider(pin),
   };
   for (const person of [members.resident, members.collector])
-    await person.put('/wallet/payout-account', PAYOUT_ACCOUNT);
+    await person.put('/wallet/payout-account', payoutAccountOf(person));
   return {
     ...members,
+    operator,
+    index,
     acknowledged: { pickups: [], bookings: [], redemptions: [], withdrawals: [], posts: [] },
   };
 }
 
+// In eight turns, each way of paying for the quote and for the extra meets each ending.
+async function playBooking(household, turn) {
+  const { resident, provider } = household;
+  const { id, charge } = await bookCleaning(household, ROUND.priceMinor, METHODS[(turn >> 1) % 2]);
+  const windowStart = await moveBooking(household, id);
+  const extra = await addExtra(household, id, ROUND.extraMinor, METHODS[(turn >> 2) % 2]);
+  const status = turn % 2 ? 'cancelled' : 'released';
+  if (status === 'released')
+    for (const step of ['start', 'complete']) await provider.post(`/bookings/${id}/${step}`);
+  await resident.post(`/bookings/${id}/${status === 'released' ? 'release' : 'cancel'}`);
+  return { id, status, windowStart, charges: [charge, extra] };
+}
+
 async function playRound(household, round) {
-  const { resident, collector, provider, acknowledged } = household;
+  const { resident, collector, acknowledged } = household;
   acknowledged.pickups.push(await collectAluminium(household, ROUND.kg));
   acknowledged.redemptions.push((await resident.post('/rewards/cash', { points: ROUND.redeemed })).id);
   acknowledged.withdrawals.push(
     (await collector.post('/wallet/withdraw', { amountMinor: ROUND.withdrawnMinor })).id,
   );
 
-  const { quote, bookingId: id } = await bookCleaning(household, ROUND.priceMinor);
-  const status = round % 2 ? 'cancelled' : 'released';
-  if (status === 'released')
-    for (const step of ['start', 'complete']) await provider.post(`/bookings/${id}/${step}`);
-  await resident.post(`/bookings/${id}/${status === 'released' ? 'release' : 'cancel'}`);
-  acknowledged.bookings.push({ id, status, totalMinor: quote.totalMinor });
-
+  if (round < MAX_BOOKINGS) acknowledged.bookings.push(await playBooking(household, round + household.index));
   if (round < MAX_POSTS)
     acknowledged.posts.push((await resident.post('/posts', { text: `Round ${round}` })).id);
 }
@@ -81,11 +104,11 @@ export async function startLoad(stage, servers) {
   const people = peopleOf(stubbornSender(servers, counts));
   const operator = await people.operator();
   await operator.patch('/admin/settings', {
-    heavyResidentKg: NO_DAILY_LIMIT,
-    heavyCollectorKg: NO_DAILY_LIMIT,
+    ...Object.fromEntries(DAILY_LIMITS.map((name) => [name, NO_DAILY_LIMIT])),
+    transferInstructions: TRANSFER_INSTRUCTIONS,
   });
   const households = await Promise.all(
-    Array.from({ length: HOUSEHOLDS }, (_, index) => moveIn(people, index)),
+    Array.from({ length: HOUSEHOLDS }, (_, index) => moveIn(people, operator, index)),
   );
 
   let isRunning = true;
