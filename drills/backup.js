@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { apiClient, sendOverHttp } from '../server/testing/client.js';
 import { commandWith } from '../server/testing/command.js';
+import { peopleOf } from '../server/testing/people.js';
 import { requireAtLeast, requireCleanAudit, requireExactBooks } from './books.js';
 import { startLoad } from './load.js';
 
@@ -28,9 +29,10 @@ export async function backupUnderLoad(stage) {
   assert.equal((await commandWith(restored).json('restore', file)).rows, rows);
   const records = await requireAtLeast(restored, before);
 
-  // The restored city serves the same people, with their sign-ins and photos.
-  const { origin } = await stage.server(restored);
-  const collector = apiClient(sendOverHttp(origin), before[0].collector.token);
+  // The restored city serves the same people with their photos, once they have signed in again.
+  const send = sendOverHttp((await stage.server(restored)).origin);
+  assert.equal((await apiClient(send, before[0].collector.token).attempt.get('/me')).status, 401);
+  const collector = await peopleOf(send).signIn(before[0].collector.contact);
   const { idPhotoUrl } = (await collector.get('/me')).profile;
   assert.deepEqual(await collector.get(idPhotoUrl), await before[0].collector.get(idPhotoUrl));
   await requireCleanAudit(restored);

@@ -1,3 +1,6 @@
+import { readFile, stat } from 'node:fs/promises';
+import { StartupError } from '../config.js';
+import { atDesk } from './desk.js';
 import { commandGroup, refuseUnknownVerb, routeCommand } from './route-command.js';
 
 const listAddSet = (program, name, description, others) =>
@@ -6,6 +9,17 @@ const listAddSet = (program, name, description, others) =>
     set: `PATCH /admin/${name}/${name === 'categories' ? ':code' : ':id'}`,
     ...others,
   });
+
+const MOST_MEGABYTES = 20;
+
+async function addCodes(desk, id, file, { column }) {
+  if ((await stat(file)).size > MOST_MEGABYTES * 2 ** 20) {
+    throw new StartupError(`A file of codes can have ${MOST_MEGABYTES} MB. Split this one.`);
+  }
+  const { readCodes } = await import('./codes-file.js');
+  const codes = readCodes(await readFile(file), column);
+  return desk.call('POST /admin/offers/:id/codes', { params: { id: id.trim() }, input: { codes } });
+}
 
 export function addCatalogCommands(program) {
   const settings = program.command('settings').description('Fees, tax, slot hours and limits');
@@ -25,7 +39,11 @@ export function addCatalogCommands(program) {
   listAddSet(program, 'categories', 'Kinds of home service');
   listAddSet(program, 'offers', "Partners' offers and their vouchers", {
     vouchers: 'GET /admin/offers/:id/vouchers',
-  });
+  })
+    .command('codes <id> <file>')
+    .description("Give an offer the partner's own codes, from a list or a sheet saved as CSV")
+    .option('--column <heading>', 'The column that holds them, if it is not headed "Code" or the like')
+    .action(atDesk(addCodes));
   listAddSet(program, 'charities', 'Charities and what each is owed', {
     paid: 'POST /admin/charities/:id/payments',
   });

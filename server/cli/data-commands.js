@@ -1,9 +1,11 @@
 import { resolve } from 'node:path';
+import { backUp, moveToPostgres, restore } from '../backups/backups.js';
 import { StartupError, postgresUrl } from '../config.js';
+import { auditBesideOthers } from '../ledger/audit.js';
 import { createLog } from '../log.js';
-import { backUp, moveToPostgres, restore } from '../operator/backups.js';
 import { atDesk, configFor, print } from './desk.js';
 import { recordText } from './output.js';
+import { withProgress } from './progress.js';
 import { routeCommand } from './route-command.js';
 
 const auditedText = ({ ok, problems, ...rest }) => recordText({ ...rest, audit: ok ? 'clean' : problems });
@@ -14,29 +16,45 @@ function readTarget(typed) {
   return data;
 }
 
+const restoredText = ({ caseId, ...restored }) =>
+  `${auditedText(restored)}\n\nEveryone is signed out, and no payout or refund leaves until you have recorded ` +
+  `what the bank shows since the backup.\nStart with "greenstoop cases show ${caseId}".`;
+
+// atDesk, for work(ctx, argument) that takes long enough to need a progress bar.
+const atLength = (work, asText) =>
+  atDesk(({ ctx }, argument) => withProgress((progress) => work({ ...ctx, progress }, argument)), asText);
+
 export function addDataCommands(program) {
-  routeCommand(program, 'audit', 'GET /admin/audit', { asText: auditedText });
+  program
+    .command('audit')
+    .description('Recompute every balance from the ledger')
+    .action(atLength(auditBesideOthers, auditedText));
   routeCommand(program, 'log', 'GET /admin/actions', { hidden: ['id', 'operatorId'] });
 
   program
     .command('backup <file>')
     .description('Copy the whole city to a file and audit the copy; the server can keep running')
-    .action(atDesk(({ ctx }, file) => backUp(ctx, resolve(file)), auditedText));
+    .action(atLength((ctx, file) => backUp(ctx, resolve(file)), auditedText));
 
   program
     .command('restore <file>')
-    .description('Fill a new DATA_DIR or an empty DATABASE_URL from a backup, and audit it')
+    .description('Fill a new DATA_DIR or an empty DATABASE_URL from a backup, audit it and hold its money')
     .action(async (file, options, command) => {
       const config = configFor(command);
-      print(command, await restore(config, resolve(file), createLog(config.logLevel)), auditedText);
+      const log = createLog(config.logLevel);
+      print(
+        command,
+        await withProgress((progress) => restore(config, resolve(file), { log, progress })),
+        restoredText,
+      );
     });
 
   program
     .command('move-to-postgres <url>')
     .description('Move a stopped SQLite city to an empty PostgreSQL database, and audit both')
     .action(
-      atDesk(
-        ({ ctx }, url) => moveToPostgres(ctx, readTarget(url)),
+      atLength(
+        (ctx, url) => moveToPostgres(ctx, readTarget(url)),
         (moved) => `${recordText(moved)}\nSet DATABASE_URL to it and start the server.`,
       ),
     );

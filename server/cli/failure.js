@@ -1,4 +1,5 @@
 import { StartupError } from '../config.js';
+import { outageBehind } from '../db/faults.js';
 import { Refusal } from '../refusals.js';
 import { flagOf } from './names.js';
 import { harmless } from './terminal.js';
@@ -10,7 +11,8 @@ function refusalText({ code, message, details }) {
 }
 
 // What an operator can put right gets a sentence. Anything else is our fault, and keeps its stack.
-export function reportFailure(error) {
+export function reportFailure(thrown) {
+  const error = outageBehind(thrown) ?? thrown;
   const isExpected = error instanceof StartupError || error instanceof Refusal || error.syscall;
   const text = error instanceof Refusal ? refusalText(error) : isExpected ? error.message : error.stack;
   console.error(text.split('\n').map(harmless).join('\n'));

@@ -47,20 +47,33 @@ function describe(name, value, city) {
 
 const isRecord = (value) => value !== null && typeof value === 'object' && !Array.isArray(value);
 
-const recordRows = (record, city, indent = '') =>
+const indented = (text) => text.replace(/^/gm, '  ');
+
+const isTable = (value) => Array.isArray(value) && isRecord(value[0]);
+
+const fieldRows = (record, city, indent = '') =>
   Object.entries(record).flatMap(([name, value]) => {
     const label = indent + flagOf(name);
-    if (isRecord(value)) return [[label, ''], ...recordRows(value, city, `${indent}  `)];
+    if (isTable(value)) return [];
+    if (isRecord(value)) return [[label, ''], ...fieldRows(value, city, `${indent}  `)];
     const lines = Array.isArray(value) && value.length ? value : [value];
     return lines.map((line, index) => [index ? '' : label, describe(name, line, city) || '-']);
   });
 
-export const recordText = (record, city) => grid(recordRows(record, city));
+const tablesIn = (record, city) =>
+  Object.entries(record).flatMap(([name, value]) => {
+    if (isTable(value)) return `${flagOf(name)}\n${indented(listText(value, city))}`;
+    return isRecord(value) ? tablesIn(value, city) : [];
+  });
+
+// Its fields, and under them a table for each of its lists of records.
+export const recordText = (record, city) =>
+  [grid(fieldRows(record, city)), ...tablesIn(record, city)].join('\n\n');
 
 // Columns that are empty in every row are left out.
 export function listText(items, city, hidden = []) {
   if (!items.length) return 'Nothing here.';
-  const columns = Object.keys(items[0]).filter(
+  const columns = [...new Set(items.flatMap(Object.keys))].filter(
     (name) => !hidden.includes(name) && items.some((item) => item[name] != null),
   );
   return grid([

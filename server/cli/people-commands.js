@@ -6,6 +6,7 @@ import { text } from '../http/fields.js';
 import { parseInput } from '../input.js';
 import { createOperator } from '../operator/operators.js';
 import { atDesk } from './desk.js';
+import { recordText } from './output.js';
 import { commandGroup, userIdOf } from './route-command.js';
 
 const newOperator = z.object({ contact: z.string().max(limits.contact), name: text(limits.name) });
@@ -25,6 +26,12 @@ async function saveIdPhoto(desk, user, file) {
   return savePhoto(desk, profile.idPhotoUrl, file);
 }
 
+async function findReceipts(desk, words) {
+  const found = await desk.call('GET /admin/receipts', { input: { number: words.join(' ') } });
+  if (!found.items.length) throw new StartupError('No receipt has that number.');
+  return found;
+}
+
 export function addPeopleCommands(program) {
   const notYetKnown = ['vetStatus', 'rejectionReason', 'backgroundCheckedAt', 'ratingAvg', 'reviewCount'];
   commandGroup(
@@ -41,11 +48,19 @@ export function addPeopleCommands(program) {
     .description("Save an applicant's ID photo as a JPEG")
     .action(atDesk(saveIdPhoto));
 
-  commandGroup(program, 'users', 'Find, suspend and reinstate accounts', ['GET /admin/users'], {
+  commandGroup(program, 'users', 'Find, suspend and rescue accounts', ['GET /admin/users'], {
     show: 'GET /admin/users/:userId',
     suspend: 'POST /admin/users/:userId/suspend',
     reinstate: 'POST /admin/users/:userId/reinstate',
+    'sign-out': 'POST /admin/users/:userId/sign-out',
+    contact: 'POST /admin/users/:userId/contact',
   });
+  program
+    .command('receipt <number...>')
+    .description('Find the pickup or booking that a receipt is for')
+    .action(
+      atDesk(findReceipts, ({ items }, city) => items.map((item) => recordText(item, city)).join('\n\n')),
+    );
 
   const listOperators = { summary: 'Operators, newest first', fixed: { role: 'admin' } };
   commandGroup(program, 'operators', 'Add and list operators', ['GET /admin/users', listOperators], {})

@@ -7,6 +7,7 @@ import { addGatewayCommand } from './gateway-command.js';
 import { addPaymentCommands } from './payment-commands.js';
 import { addPayoutCommands } from './payout-commands.js';
 import { addPeopleCommands } from './people-commands.js';
+import { addReportCommand } from './report-command.js';
 import { routeCommand } from './route-command.js';
 
 const SETTINGS_FILE = '.env';
@@ -56,6 +57,7 @@ export function buildProgram() {
   addCatalogCommands(program);
 
   program.commandsGroup('Books and data:');
+  addReportCommand(program);
   addDataCommands(program);
   addGatewayCommand(program);
   return program;

@@ -1,9 +1,9 @@
 import { readConfig } from '../config.js';
 import { placeOf } from '../db/connect.js';
-import { DEMO_CODE, openDemo } from '../demo/open.js';
 import { hasWebBuild } from '../http/web-app.js';
 import { readLiveConfig } from '../live/config.js';
-import { openLive } from '../live/open.js';
+import { DEMO_CODE, openDemo } from '../open-demo.js';
+import { openLive } from '../open-live.js';
 import { activeOperators } from '../operator/operators.js';
 import { serve } from '../serve.js';
 

@@ -21,15 +21,20 @@ async function describeTables(db) {
 }
 
 // Sees one moment, and holds up no writer.
-const inSnapshot = ({ db, dialect }, work) =>
-  db.connection().execute(async (connection) => {
-    await sql.raw(dialect.beginSnapshot).execute(connection);
-    try {
-      return await work(connection);
-    } finally {
-      await sql`rollback`.execute(connection);
-    }
-  });
+const inSnapshot = ({ dialect }, work) =>
+  dialect.withoutTimeLimits((db) =>
+    db.connection().execute(async (connection) => {
+      await sql.raw(dialect.beginSnapshot).execute(connection);
+      try {
+        return await work(connection);
+      } finally {
+        await sql`rollback`.execute(connection);
+      }
+    }),
+  );
+
+const inLongTransaction = ({ dialect }, work) =>
+  dialect.withoutTimeLimits((db) => db.transaction().execute(work));
 
 async function* inBatches(rows, size) {
   let batch = [];
@@ -41,23 +46,33 @@ async function* inBatches(rows, size) {
   if (batch.length) yield batch;
 }
 
+async function countRows(db, tables) {
+  let total = 0;
+  for (const { name } of tables) {
+    total += (await db.selectFrom(name).select(db.fn.countAll().as('count')).executeTakeFirst()).count;
+  }
+  return total;
+}
+
 // The target gets the source's version of the schema, then every row in one transaction, which
 // beforeCommit(db) can still undo by throwing. Gives the number of rows.
-export async function copyDatabase(source, target, beforeCommit) {
+export async function copyDatabase(source, target, { beforeCommit, progress } = {}) {
   await migrate(target, source.version);
   const tables = await describeTables((source.dialect.name === 'sqlite' ? source : target).db);
 
   return inSnapshot(source, (from) =>
-    target.db.transaction().execute(async (to) => {
+    inLongTransaction(target, async (to) => {
       // Migrations have put default materials and categories there.
       for (const { name } of tables.toReversed()) await to.deleteFrom(name).execute();
 
+      const total = await countRows(from, tables);
       let rowCount = 0;
       for (const { name, batchSize } of tables) {
         const insert = compileInsert(name);
         for await (const batch of inBatches(source.dialect.streamRows(from, name, batchSize), batchSize)) {
           await insert({ db: to, dialect: target.dialect }, batch);
           rowCount += batch.length;
+          progress?.('Copying', rowCount, total);
         }
       }
       await beforeCommit?.(to);

@@ -1,6 +1,5 @@
 // Every check is one statement, so that it sees one moment even while the city is busy.
 import { sql } from 'kysely';
-import { runHooks } from '../hooks.js';
 import { account } from './accounts.js';
 import { BALANCE_COLUMNS } from './ledger.js';
 import { CASH_BALANCE_TYPES } from './wallet-txns.js';
@@ -49,9 +48,17 @@ const userChecks = [
 ];
 
 export async function auditLedger(ctx) {
+  const checks = [
+    ...userChecks.map((check) => (ctx) => compareWithLedger(ctx, { ...check, prefix: userPrefix })),
+    ...ctx.features.hooks.audit,
+  ];
   const problems = [];
-  for (const check of userChecks)
-    problems.push(...(await compareWithLedger(ctx, { ...check, prefix: userPrefix })));
-  problems.push(...(await runHooks(ctx, 'audit')).flat());
+  for (const [done, check] of checks.entries()) {
+    ctx.progress?.('Auditing', done, checks.length);
+    problems.push(...(await check(ctx)));
+  }
   return { ok: problems.length === 0, problems };
 }
+
+export const auditBesideOthers = (ctx) =>
+  ctx.dialect.readAtLength(ctx.db, (db) => auditLedger({ ...ctx, db }));

@@ -1,57 +1,35 @@
 import { z } from 'zod';
-import { limits } from '#core/limits.js';
-import { userAnswer } from '../accounts/answers.js';
 import { instant, pageOf } from '../http/answers.js';
-import { id, paging, text } from '../http/fields.js';
-import { auditLedger } from '../ledger/audit.js';
-import { listActions, listUsers, showAccount } from './look-ups.js';
+import { id, paging } from '../http/fields.js';
+import { because } from '../input.js';
+import { auditBesideOthers } from '../ledger/audit.js';
+import { FLOW_NAMES } from '../ledger/flows.js';
+import { listActions } from './look-ups.js';
+import { cityReport } from './report.js';
 import { listWaiting } from './waiting.js';
 
+const day = z.iso
+  .date()
+  .refine((date) => /^(19[7-9]|2)/.test(date), because('is not a plausible day', 'ليس يومًا معقولًا'));
+const weights = { kg: z.number(), co2Kg: z.number() };
+const wholeNumbers = (names) => z.object(Object.fromEntries(names.map((name) => [name, z.int()])));
 const maybeText = z.string().nullable();
 
 export const deskRoutes = [
   {
     method: 'GET',
     url: '/admin/waiting',
-    summary: 'Applications, cases and payouts that wait for an operator, oldest first',
+    summary: 'Applications, cases, payouts and payments by transfer that wait for an operator, oldest first',
     query: paging,
     answer: pageOf(
       z.object({
-        kind: z.enum(['application', 'case', 'payout']),
+        kind: z.enum(['application', 'case', 'payout', 'payment']),
         id: z.string(),
         since: instant,
         summary: z.string(),
       }),
     ),
     handle: (ctx, { query }) => listWaiting(ctx, query),
-  },
-  {
-    method: 'GET',
-    url: '/admin/users',
-    summary: 'Find accounts, newest first',
-    query: paging.extend({
-      search: text(limits.contact).optional().describe('A whole contact, or part of a name'),
-      role: userAnswer.shape.role.unwrap().optional(),
-    }),
-    answer: pageOf(
-      userAnswer.pick({
-        id: true,
-        role: true,
-        status: true,
-        name: true,
-        phone: true,
-        email: true,
-        createdAt: true,
-      }),
-    ),
-    handle: (ctx, { query }) => listUsers(ctx, query),
-  },
-  {
-    method: 'GET',
-    url: '/admin/users/:userId',
-    summary: 'An account with its vetting, balances and unfinished work',
-    answer: userAnswer.extend({ isFrozen: z.boolean(), outstanding: z.record(z.string(), z.int()) }),
-    handle: (ctx, { params }) => showAccount(ctx, params.userId),
   },
   {
     method: 'GET',
@@ -74,9 +52,32 @@ export const deskRoutes = [
   },
   {
     method: 'GET',
+    url: '/admin/report',
+    summary: 'Weights, CO₂, pickups, households, points and money between two days',
+    query: z
+      .object({ from: day.describe('The first day'), to: day.describe('The last day, which counts too') })
+      .refine(({ from, to }) => from <= to, {
+        ...because('must not be before the first day', 'يجب ألا يسبق اليوم الأول'),
+        path: ['to'],
+      }),
+    answer: z.object({
+      from: z.iso.date(),
+      to: z.iso.date(),
+      materials: z.array(z.object({ code: z.string(), ...weights })),
+      ...weights,
+      pickups: z.int(),
+      households: z.int().describe('Residents with a completed pickup'),
+      points: wholeNumbers(FLOW_NAMES.points),
+      currency: z.string(),
+      money: wholeNumbers(FLOW_NAMES.money),
+    }),
+    handle: (ctx, { query }) => cityReport(ctx, query),
+  },
+  {
+    method: 'GET',
     url: '/admin/audit',
     summary: 'Recompute every balance from the ledger',
     answer: z.object({ ok: z.boolean(), problems: z.array(z.string()) }),
-    handle: (ctx) => ctx.dialect.readAtLength(ctx.db, (db) => auditLedger({ ...ctx, db })),
+    handle: auditBesideOthers,
   },
 ];

@@ -139,3 +139,14 @@ test('the audit does not need the connection that other requests use', async () 
   const audit = deskRoutes.find(({ url }) => url === '/admin/audit');
   expect(await city.inTransaction(() => audit.handle(city.ctx))).toEqual({ ok: true, problems: [] });
 });
+
+test('input to a case that is nested without end is refused', async () => {
+  const operator = await (await testCity()).operator();
+  const input = `{"items":${'['.repeat(20_000)}${']'.repeat(20_000)}}`;
+  const { status, body } = await operator.attempt.post(
+    '/admin/cases/any/settle',
+    `{"action":"correct","note":"Why","input":${input}}`,
+    { 'content-type': 'application/json', 'idempotency-key': 'deep' },
+  );
+  expect([status, body.message]).toEqual([400, 'input: is nested more than 4 levels deep']);
+});

@@ -1,7 +1,15 @@
 import { catalogRoutes } from './catalog-routes.js';
 import { deskRoutes } from './desk-routes.js';
+import { lookUpRoutes } from './look-up-routes.js';
+import { lostPurposes } from './lost-payments.js';
 import { payoutRoutes } from './payout-routes.js';
+import { restoreCases } from './restore-case.js';
+import { shortfallCases } from './shortfalls.js';
 
 const forOperators = (route) => ({ ...route, access: ['admin'] });
 
-export default { routes: [...deskRoutes, ...payoutRoutes, ...catalogRoutes].map(forOperators) };
+export default {
+  routes: [...deskRoutes, ...lookUpRoutes, ...payoutRoutes, ...catalogRoutes].map(forOperators),
+  caseKinds: { ...restoreCases, ...shortfallCases },
+  transferPurposes: lostPurposes,
+};

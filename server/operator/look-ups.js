@@ -5,6 +5,7 @@ import { hasInName } from '../accounts/name-search.js';
 import { showUser } from '../accounts/users.js';
 import { isFrozen } from '../cases/cases.js';
 import { presentPage, readPage } from '../db/page.js';
+import { recentRecords } from './history.js';
 
 // What has an @, or no letter at all, is meant as a contact.
 const isContact = (search) => search.includes('@') || !/\p{L}/u.test(search);
@@ -30,7 +31,12 @@ export async function listUsers(ctx, { search, role, ...paging }) {
 
 export async function showAccount(ctx, id) {
   const user = await showUser(ctx, id);
-  return { ...user, isFrozen: await isFrozen(ctx, id), outstanding: await outstandingFor(ctx, user) };
+  return {
+    ...user,
+    isFrozen: await isFrozen(ctx, id),
+    outstanding: await outstandingFor(ctx, user),
+    ...(await recentRecords(ctx, user)),
+  };
 }
 
 export async function listActions(ctx, { refId, ...paging }) {

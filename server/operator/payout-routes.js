@@ -100,7 +100,10 @@ export const payoutRoutes = [
       reason: text(limits.reason).default('Not paid by the bank').describe('Why they were not'),
     }),
     answer: batchAnswer,
-    handle: (ctx, { user, params, body }) => markBatchFailures(ctx, user, params.id, body),
-    finish: (ctx, { user, params, body }) => markRestPaid(ctx, user, params.id, body),
+    async handle(ctx, { user, params, body: { reference, note, ...failures } }) {
+      await markBatchFailures(ctx, user, params.id, failures);
+      return { reference, note };
+    },
+    finish: (ctx, { user, params }, outcome) => markRestPaid(ctx, user, params.id, outcome),
   },
 ];

@@ -1,9 +1,13 @@
 import { formatDecimal } from '#core/typed-numbers.js';
 import { listApplications } from '../accounts/vetting.js';
+import { listAwaitedTransfers } from '../bookings/bank-transfers.js';
 import { listOpenCases } from '../cases/settle.js';
 import { listPayouts } from './payouts.js';
 
 const PAYOUT_PREFIXES = { waiting: '', on_hold: 'On hold: ', exported: 'Exported, to be marked: ' };
+
+const amountOf = ({ amountMinor, currency }, { minorDigits }) =>
+  `${formatDecimal(amountMinor, minorDigits)} ${currency}`;
 
 const QUEUES = {
   application: {
@@ -20,10 +24,18 @@ const QUEUES = {
   },
   payout: {
     list: listPayouts,
-    describe: ({ id, createdAt, amountMinor, currency, name, status }, { minorDigits }) => ({
-      id,
-      since: createdAt,
-      summary: `${PAYOUT_PREFIXES[status]}${formatDecimal(amountMinor, minorDigits)} ${currency} to ${name}`,
+    describe: (payout, city) => ({
+      id: payout.id,
+      since: payout.createdAt,
+      summary: `${PAYOUT_PREFIXES[payout.status]}${amountOf(payout, city)} to ${payout.name}`,
+    }),
+  },
+  payment: {
+    list: listAwaitedTransfers,
+    describe: (payment, city) => ({
+      id: payment.id,
+      since: payment.createdAt,
+      summary: `${amountOf(payment, city)} from ${payment.name}, with the reference ${payment.reference}`,
     }),
   },
 };

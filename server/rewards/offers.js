@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { TZDate } from '@date-fns/tz';
 import { LOW_STOCK, offerProblem } from '#core/rewards.js';
 import { publishChange } from '../changes/publish.js';
+import { endOfDay } from '../city/days.js';
 import { cityDate } from '../city/time.js';
 import { newId } from '../db/ids.js';
 import { presentPage, readPage } from '../db/page.js';
@@ -103,11 +103,10 @@ export async function redeemOffer(ctx, user, offerId, { pointsCost: shownCost } 
   return presentVoucher(ctx, voucher);
 }
 
-function offerColumns(ctx, { expiresAt, ...terms }) {
-  if (!expiresAt) return terms;
-  const [year, month, day] = expiresAt.split('-').map(Number);
-  return { ...terms, endsAt: new TZDate(year, month - 1, day + 1, ctx.city.timeZone).getTime() };
-}
+const offerColumns = (ctx, { expiresAt, ...terms }) => ({
+  ...terms,
+  endsAt: expiresAt && endOfDay(ctx, expiresAt),
+});
 
 export async function createOffer(ctx, terms) {
   const row = { id: newId(), ...offerColumns(ctx, terms), createdAt: ctx.clock.now() };

@@ -201,3 +201,32 @@ test("the audit finds a charity's books that differ from the ledger", async () =
   const { problems } = await (await city.operator()).get('/admin/audit');
   expect(problems).toEqual([expect.stringMatching(/^charity:.* holds 100 cash in the ledger but 1 /)]);
 });
+
+test('cash-outs and donations each stop at their daily limit', async () => {
+  const city = await testCity();
+  await (await city.operator()).patch('/admin/settings', { maxPayoutsPerDay: 1, maxDonationsPerDay: 1 });
+  const [resident, charity] = [await residentWith(city, 5000), await addCharity(city)];
+  const spend = async () => [await cash(resident, 1000), await give(resident, charity, 100)].map(outcomeOf);
+  expect(await spend()).toEqual(['200', '200']);
+  expect(await spend()).toEqual(['429 too_many_payouts', '429 too_many_donations']);
+  expect(await pointsOf(resident)).toBe(3900);
+});
+
+test('a wallet row leads to its voucher, which keeps its end date, or to its charity, listed or not', async () => {
+  const city = await testCity();
+  const [operator, resident] = [await city.operator(), await residentWith(city, 400)];
+  const [offer, charity] = [await addOffer(city), await addCharity(city)];
+  const { body: voucher } = await redeem(resident, offer);
+  await give(resident, charity, 100);
+  await operator.patch(`/admin/offers/${offer.id}`, { expiresAt: '2027-01-01' });
+  await operator.patch(`/admin/charities/${charity.id}`, { isListed: false });
+
+  expect((await resident.get('/wallet/transactions?limit=2')).items.map(({ subject }) => subject)).toEqual([
+    { kind: 'charity', id: charity.id, name: 'Sample Trust' },
+    { kind: 'voucher', id: voucher.id, title: 'A free loaf', name: 'Sample Bakery' },
+  ]);
+  const path = `/rewards/vouchers/${voucher.id}`;
+  expect(await resident.get(path)).toEqual({ ...voucher, expiresAt: '2027-06-30' });
+  expect(outcomeOf(await (await city.resident()).attempt.get(path))).toBe('404 not_found');
+  expect((await resident.get(`/rewards/charities/${charity.id}`)).description).toBe('Plants trees.');
+});

@@ -1,7 +1,7 @@
 // What becomes of a wallet whose owner has asked for deletion.
 import { formatDecimal } from '#core/typed-numbers.js';
 import { lockWallet } from '../ledger/ledger.js';
-import { erasePayoutAccount, payoutDetails } from './payout-account.js';
+import { erasePayoutAccount, payoutDetails, toBeAgreed } from './payout-account.js';
 import { startPayout, withdrawalOf } from './payouts.js';
 import { findWallet, listTxns } from './statement.js';
 
@@ -48,11 +48,7 @@ async function payOutBalance(ctx, user) {
   if (wallet.payoutAccount && !(await lastIfFailed(ctx, user, owed.type))) {
     await startPayout(ctx, owed, payoutDetails(wallet));
   } else {
-    const details = {
-      holder: user.name,
-      account: `To be agreed with ${user.email ?? user.phone ?? 'the erased user'}`,
-    };
-    await startPayout({ ...ctx, gateway: null }, owed, details);
+    await startPayout({ ...ctx, gateway: null }, owed, toBeAgreed(user));
   }
 }
 

@@ -60,3 +60,9 @@ export function payoutDetails({ payoutHolder, payoutAccount }) {
   if (!payoutAccount) throw refuse.payout_account_missing();
   return { holder: payoutHolder, account: payoutAccount };
 }
+
+// For someone who has no account that works: the operator arranges it through their contact.
+export const toBeAgreed = ({ name, email, phone }) => ({
+  holder: name,
+  account: `To be agreed with ${email ?? phone ?? 'the erased user'}`,
+});

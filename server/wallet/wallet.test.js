@@ -3,6 +3,8 @@ import { closeCases, openCase } from '../cases/cases.js';
 import { settleTransfer } from '../gateways/transfers.js';
 import { testCity } from '../testing/city.js';
 import { outcomeOf } from '../testing/client.js';
+import { collect } from '../testing/pickups.js';
+import { bookedJob } from '../testing/services.js';
 import { PAYOUT_ACCOUNT, collectorWith, residentWith } from '../testing/wallets.js';
 
 const THIRTY_DAYS = 30 * 24 * 60;
@@ -48,6 +50,7 @@ test('a pending withdrawal is held, and returned exactly once when it fails', as
   await city.setGateway({ payouts: 'pending' });
   const { id, status } = await collector.post('/wallet/withdraw', { amountMinor: 1250 });
   expect([status, await cashOf(collector)]).toEqual(['pending', 0]);
+  expect(await collector.get('/me/deletion')).toMatchObject({ pendingPayoutMinor: 1250 });
   expect((await (await city.operator()).get('/admin/audit')).problems).toEqual([]);
 
   const fail = () => settleTransfer(city.ctx, id, { status: 'failed' });
@@ -175,4 +178,40 @@ test('a redemption that fails after its owner has left is still paid, and other 
 test('a blank filter is no filter', async () => {
   const collector = await collectorWith(await testCity(), 500);
   expect((await collector.get('/wallet/transactions?type=&cursor=')).items).toHaveLength(1);
+});
+
+test('the twenty-first payout of a day is refused, and refused ones do not count', async () => {
+  const city = await testCity();
+  const collector = await collectorWith(city, 1000);
+  const withdraw = (amountMinor) => collector.attempt.post('/wallet/withdraw', { amountMinor });
+  expect(outcomeOf(await withdraw(5000))).toBe('422 insufficient_funds');
+  const answers = await Promise.all(Array.from({ length: 22 }, () => withdraw(1)));
+  expect(answers.map(outcomeOf).sort().slice(19)).toEqual([
+    '200',
+    '429 too_many_payouts',
+    '429 too_many_payouts',
+  ]);
+  expect(await cashOf(collector)).toBe(980);
+  await city.advance(24 * 60);
+  expect(outcomeOf(await withdraw(1))).toBe('200');
+});
+
+test('a row names its pickup or job, as each side knows it', async () => {
+  const city = await testCity();
+  const { resident, provider, path, booking } = await bookedJob(city, 'completed');
+  await resident.post(`${path}/release`);
+  const job = { kind: 'booking', id: booking.id, category: 'cleaning' };
+  expect((await latestTxn(resident)).subject).toEqual({ ...job, name: 'Sample provider' });
+  expect((await latestTxn(provider)).subject).toEqual({ ...job, name: 'Sample resident' });
+
+  const collector = await city.collector();
+  const { id } = await collect(resident, collector, { plastic_pet: 2.5, glass: 1 });
+  for (const person of [resident, collector]) {
+    expect((await latestTxn(person)).subject).toEqual({
+      kind: 'pickup',
+      id,
+      kg: 3.5,
+      materialCodes: ['plastic_pet', 'glass'],
+    });
+  }
 });

@@ -7,36 +7,12 @@ import { useAction } from '../../hooks/useAction';
 import { useChosen } from '../../hooks/useChosen';
 import { usePagedList } from '../../hooks/useData';
 import { charityList, donate } from '../../services/api/rewards';
-import { Avatar, Button, Callout, Card, ConfirmSheet, ListRow, PagedList, Screen, Text } from '../ui';
+import { Button, Callout, ConfirmSheet, PagedList, Screen } from '../ui';
 import { ReviewNotice } from '../wallet/ReviewNotice';
+import { CharityCard } from './CharityCard';
 import { PointsField, readPoints } from './PointsField';
 
 const SHORTCUTS = [1, 2.5, 5].map((times) => times * MIN_DONATION_POINTS);
-
-function CharityCard({ charity: { name, description, logoUrl }, disabled, onDonate }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <ListRow
-        flush
-        icon="hand-heart-outline"
-        tone="info"
-        start={logoUrl ? <Avatar url={logoUrl} size={40} /> : undefined}
-        title={name}
-      />
-      <Text color="muted">{description}</Text>
-      <Button
-        small
-        variant="tinted"
-        title={t('rewards.tabs.donate')}
-        label={t('rewards.donate.to', { name })}
-        disabled={disabled}
-        needsNetwork
-        onPress={onDonate}
-      />
-    </Card>
-  );
-}
 
 export function DonateTab({ header, wallet }) {
   const { t } = useTranslation();
@@ -73,7 +49,17 @@ export function DonateTab({ header, wallet }) {
         query={charities}
         header={wallet.isUnderReview ? <ReviewNotice wallet={wallet} /> : shortNotice}
         renderItem={(item) => (
-          <CharityCard charity={item} disabled={isShort || wallet.isUnderReview} onDonate={() => ask(item)} />
+          <CharityCard charity={item}>
+            <Button
+              small
+              variant="tinted"
+              title={t('rewards.tabs.donate')}
+              label={t('rewards.donate.to', { name: item.name })}
+              disabled={isShort || wallet.isUnderReview}
+              needsNetwork
+              onPress={() => ask(item)}
+            />
+          </CharityCard>
         )}
         empty={{
           icon: 'hand-heart-outline',

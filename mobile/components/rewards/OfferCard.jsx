@@ -1,9 +1,7 @@
-import { offerProblem } from '@greenstoop/core/rewards.js';
+import { LOW_STOCK, offerProblem } from '@greenstoop/core/rewards.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { Beside, Button, Card, Column, ListRow, Pill, Row, Text } from '../ui';
-
-const LOW_STOCK = 10;
 
 export const OfferTitle = ({ offer, tone = 'lime' }) => (
   <ListRow flush icon="ticket-percent-outline" tone={tone} title={offer.title} subtitle={offer.partnerName} />

@@ -9,6 +9,7 @@ import { offerList, redeemOffer } from '../../services/api/rewards';
 import { Button, ConfirmSheet, ListRow, PagedList, RowGroup, Screen, Sheet, ValueRow } from '../ui';
 import { ReviewNotice } from '../wallet/ReviewNotice';
 import { OfferCard, OfferTitle } from './OfferCard';
+import { VoucherEnd } from './VoucherCard';
 import { VoucherCode } from './VoucherCode';
 
 export function OffersTab({ header, wallet }) {
@@ -69,6 +70,7 @@ export function OffersTab({ header, wallet }) {
           onHidden={() => bought && showing.choose(bought)}
         >
           <OfferTitle offer={offer} />
+          <VoucherEnd expiresAt={offer.expiresAt} />
           <ValueRow strong label={t('rewards.spend')} value={format.points(offer.pointsCost)} />
         </ConfirmSheet>
       )}
@@ -82,6 +84,7 @@ export function OffersTab({ header, wallet }) {
         >
           <OfferTitle offer={showing.item} />
           <VoucherCode code={showing.item.code} />
+          <VoucherEnd expiresAt={showing.item.expiresAt} />
         </Sheet>
       )}
     </Screen>

@@ -1,13 +1,26 @@
 import { limits } from '@greenstoop/core/limits.js';
-import { parsePayoutAccount } from '@greenstoop/core/payout-accounts.js';
+import { parsePayoutAccount, spaceAccount } from '@greenstoop/core/payout-accounts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
+import { useChosen } from '../../hooks/useChosen';
 import { useRecord } from '../../hooks/useData';
 import { savePayoutAccount, walletRecord } from '../../services/api/wallet';
 import { goBack } from '../../utils/navigation';
-import { Button, Callout, Card, Fact, Header, Screen, TextField, UnsavedGuard } from '../ui';
+import {
+  Button,
+  Callout,
+  Card,
+  ConfirmSheet,
+  Fact,
+  Header,
+  Screen,
+  Text,
+  TextField,
+  UnsavedGuard,
+} from '../ui';
 
 export default function PayoutAccountScreen() {
   const { t } = useTranslation();
@@ -16,10 +29,15 @@ export default function PayoutAccountScreen() {
   const [typedHolder, setHolder] = useState();
   const [account, setAccount] = useState('');
   const [wasSubmitted, setSubmitted] = useState(false);
-  const save = useAction(savePayoutAccount, { success: t('wallet.account.saved'), onSuccess: goBack });
+  const checking = useChosen();
+  const save = useAction(savePayoutAccount, {
+    inlineError: true,
+    success: t('wallet.account.saved'),
+    onSuccess: checking.close,
+  });
 
   const holder = typedHolder ?? current?.holder ?? name;
-  const { error } = parsePayoutAccount(account);
+  const { value, error } = parsePayoutAccount(account);
   const problems = {
     holder: holder.trim() === '' && 'empty',
     account: error && t(`wallet.account.invalid.${error}`),
@@ -28,7 +46,10 @@ export default function PayoutAccountScreen() {
 
   function submit() {
     setSubmitted(true);
-    if (!problems.holder && !problems.account) save.run({ holder, account });
+    if (problems.holder || problems.account) return;
+    Keyboard.dismiss();
+    save.reset();
+    checking.choose({ holder: holder.trim(), account: value });
   }
 
   return (
@@ -67,7 +88,30 @@ export default function PayoutAccountScreen() {
         />
       </Card>
       <Fact icon="lock-outline" text={t('wallet.account.privacy')} />
+      {checking.item && (
+        <ConfirmSheet
+          visible={checking.isOpen}
+          title={t('wallet.account.check.title')}
+          text={t('wallet.account.check.text')}
+          confirmTitle={t('wallet.account.check.confirm')}
+          cancelTitle={t('wallet.account.check.change')}
+          busy={save.isBusy}
+          error={save.errorText}
+          onConfirm={() => save.run(checking.item)}
+          onClose={() => !save.isBusy && checking.close()}
+          onHidden={() => save.isDone && goBack()}
+        >
+          <Card tone="brand" gap="xs">
+            <Text align="center">{checking.item.holder}</Text>
+            <Text variant="heading" align="center" style={styles.number}>
+              {spaceAccount(checking.item.account)}
+            </Text>
+          </Card>
+        </ConfirmSheet>
+      )}
       <UnsavedGuard isChanged={account !== '' || typedHolder !== undefined} save={save} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ number: { writingDirection: 'ltr' } });

@@ -10,7 +10,7 @@ export function ReviewNotice({ wallet }) {
     <Callout
       tone="warning"
       icon="scale-balance"
-      title={t('wallet.review.title')}
+      title={t(wallet.isCityOnHold ? 'wallet.review.city' : 'wallet.review.title')}
       text={t(role === 'resident' ? 'wallet.review.points' : 'wallet.review.cash')}
     />
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,16 +18,29 @@ const ICONS = {
   withdrawal: 'bank-transfer-out',
   refund: 'cash-refund',
 };
+const FOLDERS = { booking: 'bookings', request: 'requests', voucher: 'vouchers', charity: 'charities' };
 const STATUS_TONES = { pending: 'warning', failed: 'danger' };
 
+function nameOf({ kind, name, title, category, kg, materialCodes }, t, format) {
+  if (kind === 'pickup') return [format.kg(kg), materialCodes.map(format.material).join(t('wallet.comma'))];
+  return [category ? format.category(category) : title, name];
+}
+
+function pathOf({ kind, id }, type) {
+  if (kind === 'pickup') return `/${type === 'collector_fee' ? 'job' : 'pickups'}/${id}`;
+  return `/${FOLDERS[kind]}/${id}`;
+}
+
 export const TxnRow = memo(function TxnRow({
-  txn: { type, points, amountMinor, status, isCorrection, createdAt },
+  txn: { type, points, amountMinor, status, isCorrection, subject, createdAt },
 }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isIncoming = (points || amountMinor) > 0;
   const isCramped = useIsCramped();
   const hasFailed = status === 'failed';
+  const correction = subject === null ? 'adjustment' : 'correction';
+  const about = subject && nameOf(subject, t, format).filter(Boolean).join(' · ');
 
   const figures = (
     <Column gap="xxs" align={isCramped ? 'flex-start' : 'flex-end'}>
@@ -42,12 +56,17 @@ export const TxnRow = memo(function TxnRow({
   );
 
   return (
-    <Card accessible gap="none" style={[styles.card, isCramped && styles.stacked]}>
+    <Card
+      accessible
+      gap="none"
+      onPress={subject && (() => router.push(pathOf(subject, type)))}
+      style={[styles.card, isCramped && styles.stacked]}
+    >
       <ListRow
         icon={ICONS[type]}
         tone={isIncoming ? 'brand' : 'neutral'}
-        title={t(`wallet.types.${isCorrection ? 'correction' : type}`, { amount: format.money(amountMinor) })}
-        subtitle={format.dateTime(createdAt)}
+        title={t(`wallet.types.${isCorrection ? correction : type}`, { amount: format.money(amountMinor) })}
+        subtitle={[about, format.dateTime(createdAt)].filter(Boolean).join('\n')}
         end={!isCramped && figures}
       />
       {isCramped && figures}

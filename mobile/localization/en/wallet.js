@@ -26,8 +26,10 @@ export default {
     service_earning: 'Job payment',
     withdrawal: 'Withdrawal',
     refund: 'Refund',
+    adjustment: 'Balance correction',
     correction: 'Weight correction',
   },
+  comma: ', ',
   statuses: { pending: 'Pending', failed: 'Failed' },
   empty: 'No transactions',
   emptyHints: {
@@ -37,7 +39,8 @@ export default {
     filtered: 'There are none of this type. Choose All to see the rest.',
   },
   review: {
-    title: 'A large pickup is being checked',
+    title: 'Your account is being checked',
+    city: 'All balances are being checked against the bank',
     points: 'Your points are safe. You can spend them again once the check is done.',
     cash: 'Withdrawals stay pending until the check is done.',
   },
@@ -70,6 +73,12 @@ export default {
     numberHint: 'An IBAN, a bank account or a mobile-money number.',
     privacy: 'Once it is saved, the app shows only its last digits.',
     save: 'Save account',
+    check: {
+      title: 'Is this right?',
+      text: 'Compare every character with your statement. Money sent to a wrong account may not come back.',
+      confirm: 'Yes, save it',
+      change: 'Change it',
+    },
     saved: 'Payout account saved',
     invalid: {
       empty: 'Enter the account number.',

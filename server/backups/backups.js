@@ -9,8 +9,10 @@ import { connect, placeOf, withIdentity } from '../db/connect.js';
 import { copyDatabase } from '../db/copy.js';
 import { migrate } from '../db/migrate.js';
 import { openFile } from '../db/open.js';
-import { auditLedger } from '../ledger/audit.js';
+import { movableClock } from '../demo/clock.js';
+import { auditBesideOthers, auditLedger } from '../ledger/audit.js';
 import { contextOf } from '../open-city.js';
+import { holdRestoredCity } from '../operator/restore-case.js';
 
 async function using(database, work) {
   try {
@@ -39,7 +41,7 @@ export async function backUp(ctx, file) {
     const result = await using(openFile(partial), async (copy) => {
       // Without a write-ahead log, the file can be read from a disk that cannot be written.
       await sql`pragma journal_mode = delete`.execute(copy.db);
-      const rows = await copyDatabase(await withIdentity(ctx), copy);
+      const rows = await copyDatabase(await withIdentity(ctx), copy, { progress: ctx.progress });
       return { file, rows, ...(await auditCopy(ctx, copy)) };
     });
     await rename(partial, file);
@@ -64,25 +66,32 @@ async function openBackup(file) {
   }
 }
 
-export const restore = async (config, file, log) =>
-  using(await openBackup(file), async (backup) =>
+export async function restore(config, file, { log, progress }) {
+  progress?.('Checking the backup', 0, 1);
+  return using(await openBackup(file), async (backup) =>
     using(await connectToEmpty(config, log), async (target) => {
-      // The file that a move left behind is a backup too.
-      const forgetMove = (db) => db.deleteFrom('settings').where('name', '=', 'movedTo').execute();
-      const rows = await copyDatabase(backup, target, forgetMove);
+      let caseId;
+      async function beforeCommit(db) {
+        // The file that a move left behind is a backup too.
+        await db.deleteFrom('settings').where('name', '=', 'movedTo').execute();
+        caseId = await holdRestoredCity(db, (await movableClock({ ...target, db }, Date)).now());
+      }
+      const rows = await copyDatabase(backup, target, { beforeCommit, progress });
       await migrate(target);
       const ctx = contextOf({ ...target, city: backup.city }, { config, log });
-      return { restoredTo: placeOf(config), rows, ...(await auditLedger(ctx)) };
+      return {
+        restoredTo: placeOf(config),
+        rows,
+        caseId,
+        ...(await auditBesideOthers({ ...ctx, progress })),
+      };
     }),
   );
+}
 
-// SQLite grants this only while no other process has the file open, and keeps others out from then on.
-async function takeSoleUse({ db }) {
+function takeSoleUse({ dialect }) {
   try {
-    for (const statement of ['pragma busy_timeout = 500', 'pragma locking_mode = exclusive']) {
-      await sql.raw(statement).execute(db);
-    }
-    await sql`update settings set name = name where name = 'city'`.execute(db);
+    dialect.takeSoleUse();
   } catch (error) {
     if (error.code !== 'SQLITE_BUSY') throw error;
     throw new StartupError('The database is in use. Stop the server first, so that no write is left behind.');
@@ -99,12 +108,15 @@ export async function moveToPostgres(ctx, databaseUrl) {
       'DATABASE_URL is set already. Unset it, so that the city in DATA_DIR is the one moved.',
     );
   }
-  await takeSoleUse(ctx);
+  takeSoleUse(ctx);
   requireClean(await auditLedger(ctx), 'SQLite');
 
   return using(await connectToEmpty({ databaseUrl }, ctx.log), async (target) => {
-    const auditTarget = async (db) => requireClean(await auditCopy(ctx, { ...target, db }), 'PostgreSQL');
-    const rows = await copyDatabase(await withIdentity(ctx), target, auditTarget);
+    const beforeCommit = async (db) => requireClean(await auditCopy(ctx, { ...target, db }), 'PostgreSQL');
+    const rows = await copyDatabase(await withIdentity(ctx), target, {
+      beforeCommit,
+      progress: ctx.progress,
+    });
     const movedTo = placeOf({ databaseUrl });
     await store(ctx, 'movedTo', movedTo);
     return { movedTo, rows, sqliteAudit: 'clean', postgresAudit: 'clean' };

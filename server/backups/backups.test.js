@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../config.js';
-import { openDemo } from '../demo/open.js';
+import { openDemo } from '../open-demo.js';
 import { openExistingCity } from '../open-city.js';
 import { testCity } from '../testing/city.js';
 import { commandWith } from '../testing/command.js';
@@ -29,6 +29,13 @@ async function contentsAt(env) {
   return contentsOf(city).finally(() => city.db.destroy());
 }
 
+// A restore ends the sign-ins and adds its case.
+const apartFromTheHold = ({ cases, ...contents }) => ({
+  ...contents,
+  sessions: [],
+  cases: cases.filter((row) => !row.includes('"restored"')),
+});
+
 async function backedUpCity(options) {
   const { ctx } = await testCity(options);
   const { DATA_DIR: folder } = await newFolder();
@@ -45,21 +52,21 @@ test('a backup is one private file that restores every row into either database'
   ]);
   for (const postgres of new Set([false, onPostgres])) {
     const env = await emptyDatabase({ postgres });
-    expect(await restore(configOf(env), file, ctx.log)).toMatchObject({ ok: true, rows: result.rows });
-    expect(await contentsAt(env)).toEqual(await contentsOf(ctx));
+    expect(await restore(configOf(env), file, ctx)).toMatchObject({ ok: true, rows: result.rows });
+    expect(apartFromTheHold(await contentsAt(env))).toEqual(apartFromTheHold(await contentsOf(ctx)));
   }
 });
 
 test('nothing is overwritten, and a damaged file restores nothing', async () => {
   const { ctx, file } = await backedUpCity();
   await expect(backUp(ctx, file)).rejects.toThrow('exists already');
-  await expect(restore(ctx.config, file, ctx.log)).rejects.toThrow('already holds a city');
+  await expect(restore(ctx.config, file, ctx)).rejects.toThrow('already holds a city');
 
   const target = await newFolder();
   const whole = readFileSync(file);
   for (const damaged of [whole.subarray(0, whole.length / 2), 'Not a database', '']) {
     writeFileSync(file, damaged);
-    await expect(restore(configOf(target), file, ctx.log)).rejects.toThrow('not a readable backup');
+    await expect(restore(configOf(target), file, ctx)).rejects.toThrow('not a readable backup');
   }
   expect(readdirSync(target.DATA_DIR)).toEqual([]);
 });
@@ -98,6 +105,6 @@ test.runIf(onPostgres)(
 
     const back = await newFolder();
     await commandWith(back).json('restore', join(source.DATA_DIR, 'greenstoop.sqlite'));
-    expect(await contentsAt(back)).toEqual(contents);
+    expect(apartFromTheHold(await contentsAt(back))).toEqual(apartFromTheHold(contents));
   },
 );
