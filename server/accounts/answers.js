@@ -13,6 +13,7 @@ export const workerProfileAnswer = z.object({
   lat: z.number(),
   lng: z.number(),
   radiusKm: z.int().nullable(),
+  jobsAtOnce: z.int(),
   categories: z.array(z.string()),
   ratingAvg: z.number(),
   reviewCount: z.int(),

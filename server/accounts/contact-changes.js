@@ -1,10 +1,11 @@
-import { DAY } from '#core/durations.js';
+import { DAY, SECOND } from '#core/durations.js';
 import { logAction } from '../cases/action-log.js';
 import { defineAllowance } from '../limits/allowance.js';
 import { notify } from '../notices/notify.js';
 import { defineRefusals } from '../refusals.js';
+import { endAllSessions } from '../sessions/sessions.js';
+import { within } from '../within.js';
 import { CONTACT_KINDS, findHolder, readContact } from './contacts.js';
-import { endAllSessions } from './sessions.js';
 import { lockUser, showUser, updateUser } from './users.js';
 
 // In both languages, so that whoever made the change cannot choose one that the owner does not read.
@@ -17,6 +18,8 @@ const WARNING_MESSAGE = {
   short: `${WARNING.en}\n${WARNING.ar}`,
   long: `${WARNING.en}\n\n${WARNING.ar}\n`,
 };
+// A slower courier goes on after the answer.
+const WARNING_PATIENCE = 5 * SECOND;
 
 const refuse = defineRefusals({
   contact_unchanged: [
@@ -46,11 +49,12 @@ const contactCodes = defineAllowance({
   ar: (max) => `يمكنك طلب ${max} رموز في اليوم لوسيلة اتصال جديدة.`,
 });
 
-export async function admitNewContact(ctx, user, typed) {
+export async function sendContactCode(ctx, user, typed, caller) {
   const contact = await readContact(ctx, typed);
   if ((await findHolder(ctx, contact))?.id === user.id) throw refuse.contact_unchanged();
   await contactCodes.spend(ctx, user.id);
-  return contact;
+  await ctx.signInCodes.send(ctx, contact, caller);
+  return { contact: contact.value };
 }
 
 // Signing in with a new number opens an empty account. Until it has a role, it gives the number up.
@@ -68,10 +72,10 @@ async function releaseContact(ctx, contact, user) {
 
 const warnContacts = (ctx, user) =>
   Promise.all(
-    CONTACT_KINDS.filter((kind) => user[kind]).map((kind) =>
-      ctx.couriers?.[kind]
-        ?.deliver(user[kind], WARNING_MESSAGE)
-        .catch((err) => ctx.log.error({ err, kind }, 'an old contact was not told of its change')),
+    CONTACT_KINDS.filter((kind) => user[kind] && ctx.couriers?.[kind]).map((kind) =>
+      within(WARNING_PATIENCE, ctx.couriers[kind].deliver(user[kind], WARNING_MESSAGE)).catch((err) =>
+        ctx.log.error({ err, kind }, 'an old contact was not told of its change'),
+      ),
     ),
   );
 
@@ -85,9 +89,9 @@ async function setContact(ctx, userId, contact, cleared = {}) {
 }
 
 // Outside the transaction, so that a wrong try still counts.
-export async function checkContactCode(ctx, { contact: typed, code }, caller) {
+export async function checkContactCode(ctx, { contact: typed, code }) {
   const contact = await readContact(ctx, typed);
-  return { contact, isProven: await ctx.signInCodes.redeem(ctx, contact, code, caller) };
+  return { contact, isProven: await ctx.signInCodes.redeem(ctx, contact, code) };
 }
 
 // Only someone who has its code learns that a contact belongs to another account.

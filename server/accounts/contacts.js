@@ -1,8 +1,12 @@
-// Only the full metadata knows that an Egyptian mobile number with a digit missing is no number.
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { createRequire } from 'node:module';
 import { z } from 'zod';
 import { plainDigits } from '#core/typed-numbers.js';
 import { defineRefusals } from '../refusals.js';
+
+// Loaded at first use, since most commands read no number. Only the full metadata knows that an Egyptian
+// mobile number with a digit missing is no number.
+const require = createRequire(import.meta.url);
+const parsePhone = (...given) => require('libphonenumber-js/max').parsePhoneNumberFromString(...given);
 
 export const CONTACT_KINDS = ['phone', 'email'];
 
@@ -24,7 +28,7 @@ export function parseContact(typed, phoneCountry) {
     return { kind: 'email', value };
   }
   const international = plain.replace(/^00\s*/, '+').replace(/^\(\+/, '+(');
-  const phone = parsePhoneNumberFromString(international, { defaultCountry: phoneCountry, extract: false });
+  const phone = parsePhone(international, { defaultCountry: phoneCountry, extract: false });
   if (!phone?.isPossible()) throw refuse.invalid_contact();
   return { kind: 'phone', value: phone.number };
 }
@@ -36,7 +40,7 @@ export const findHolder = ({ db }, { kind, value }) =>
 // plans change, and that must lock nobody out.
 export async function readContact(ctx, typed) {
   const contact = parseContact(typed, ctx.config.phoneCountry);
-  const isUnplanned = contact.kind === 'phone' && !parsePhoneNumberFromString(contact.value).isValid();
+  const isUnplanned = contact.kind === 'phone' && !parsePhone(contact.value).isValid();
   if (isUnplanned && !(await findHolder(ctx, contact))) throw refuse.invalid_contact();
   return contact;
 }

@@ -3,9 +3,9 @@ import { eraseActionNotes } from '../cases/action-log.js';
 import { closeCases, openCase, openCases } from '../cases/cases.js';
 import { lockCurrent } from '../deadlines/deadlines.js';
 import { runHooks } from '../hooks.js';
-import { eraseStoredAnswers } from '../http/idempotency.js';
+import { eraseStoredAnswers } from '../outcomes/erasure.js';
 import { defineRefusals } from '../refusals.js';
-import { endAllSessions } from './sessions.js';
+import { endAllSessions } from '../sessions/sessions.js';
 import { changeStatus, lockUser, selectUser, showUser, updateUser } from './users.js';
 
 const GRACE_PERIOD = 30 * DAY;

@@ -1,4 +1,4 @@
-import { expiry } from '../deadlines/deadlines.js';
+import { expiredSessions } from '../sessions/sessions.js';
 import { addressRoutes } from './address-routes.js';
 import { accountAdminRoutes } from './admin-routes.js';
 import { deletionCases, erasures } from './deletion.js';
@@ -6,7 +6,7 @@ import { accountRoutes } from './routes.js';
 
 export default {
   routes: [...accountRoutes, ...addressRoutes, ...accountAdminRoutes],
-  deadlines: [erasures, expiry('sessions')],
+  deadlines: [erasures, expiredSessions],
   caseKinds: deletionCases,
   photoPurposes: { avatar: () => true, identity: () => false },
 };

@@ -3,10 +3,10 @@ import { limits } from '#core/limits.js';
 import { NOTICE_GROUPS } from '#core/notice-groups.js';
 import { MEMBERS } from '../http/access.js';
 import { code, id, pin, sixDigits, text } from '../http/fields.js';
+import { endOtherSessions, endSession } from '../sessions/sessions.js';
 import { userAnswer } from './answers.js';
-import { admitNewContact, changeOwnContact, checkContactCode } from './contact-changes.js';
+import { changeOwnContact, checkContactCode, sendContactCode } from './contact-changes.js';
 import { keepAccount, outstandingFor, requestDeletion } from './deletion.js';
-import { endOtherSessions, endSession } from './sessions.js';
 import { requestCode, verifyCode } from './sign-in.js';
 import { chooseRole, editUser, showUser } from './users.js';
 import { submitApplication } from './vetting.js';
@@ -38,7 +38,7 @@ export const accountRoutes = [
     access: 'anyone',
     body: z.object({ contact, code: z.string().max(64) }),
     answer: z.object({ token: z.string(), user: userAnswer }),
-    handle: (ctx, { body }) => verifyCode(ctx, body),
+    handle: (ctx, { body, language }) => verifyCode(ctx, body, { language }),
   },
   {
     method: 'DELETE',
@@ -62,11 +62,9 @@ export const accountRoutes = [
     allowsPending: true,
     body: z.object({ contact }),
     answer: z.object({ contact: z.string() }),
-    handle: (ctx, { user, body }) => admitNewContact(ctx, user, body.contact),
-    async finish(ctx, { ip, language }, admitted) {
-      await ctx.signInCodes.send(ctx, admitted, { ip, language });
-      return { contact: admitted.value };
-    },
+    prepare: (ctx, { user, body, ip, language }) =>
+      sendContactCode(ctx, user, body.contact, { ip, language }),
+    handle: (ctx, { prepared }) => prepared,
   },
   {
     method: 'PUT',
@@ -76,7 +74,7 @@ export const accountRoutes = [
     allowsPending: true,
     body: z.object({ contact, code: sixDigits }),
     answer: userAnswer,
-    prepare: (ctx, { body, ip }) => checkContactCode(ctx, body, { ip }),
+    prepare: (ctx, { body }) => checkContactCode(ctx, body),
     handle: (ctx, { user, prepared }) => changeOwnContact(ctx, user, prepared),
   },
   {

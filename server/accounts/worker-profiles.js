@@ -29,6 +29,7 @@ export const presentWorkerProfile = (ctx, profile) => ({
   lat: profile.lat,
   lng: profile.lng,
   radiusKm: profile.radiusKm,
+  jobsAtOnce: profile.jobsAtOnce,
   categories: JSON.parse(profile.categories),
   ...ratingOf(profile),
 });

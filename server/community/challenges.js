@@ -1,5 +1,4 @@
 import { HUNDREDTHS, challengeGain } from '#core/challenges.js';
-import { extend } from '#core/records.js';
 import { publishChange } from '../changes/publish.js';
 import { compileFirst, compileOnce } from '../db/compiled.js';
 import { compilePage, presentPage, readPage } from '../db/page.js';
@@ -22,7 +21,7 @@ export const presentTerms = (ctx, { id, title, metric, materialCode, goal, start
 });
 
 const presentChallenge = (ctx, row) =>
-  extend(presentTerms(ctx, row), {
+  Object.assign(presentTerms(ctx, row), {
     joined: row.joinedAt !== null,
     progress: (row.progress ?? 0) / HUNDREDTHS,
     completedAt: ctx.iso(row.completedAt),
