@@ -40,7 +40,7 @@ test('a screen whose code is slow to come shows that it is loading', async ({ op
   const page = await open(await people.resident());
   let send;
   const maySend = new Promise((resolve) => (send = resolve));
-  await page.route('**/wallet-*.js', (route) => maySend.then(() => route.continue()));
+  await page.route('**/laterScreens-*.js', (route) => maySend.then(() => route.continue()));
 
   await page.goto('/wallet', { waitUntil: 'commit' });
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();

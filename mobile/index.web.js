@@ -1,14 +1,12 @@
 // First, or Fast Refresh does not work.
 import '@expo/metro-runtime';
-import { renderRootComponent } from 'expo-router/build/renderRootComponent';
-import { fetchSharedChunkOnDemand } from './bundling/sharedChunk';
+import { registerRootComponent } from 'expo';
 import { WebApp } from './components/shell/WebApp';
 import { startApp } from './services/startup';
 
 // Libraries make errors as they load. Under a debugger or a test driver, a stack trace that reaches the
 // script's own body has the browser parse the whole file again.
 queueMicrotask(() => {
-  renderRootComponent(WebApp);
-  fetchSharedChunkOnDemand();
+  registerRootComponent(WebApp);
   startApp();
 });

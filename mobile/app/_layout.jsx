@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { Try } from 'expo-router/build/views/Try';
 import { AppRoot } from '../components/shell/AppRoot';
+import { CrashBoundary } from '../components/shell/CrashBoundary';
 import { Crashed } from '../components/ui/Failures';
 import { Guard } from '../components/shell/Guard';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -9,9 +9,9 @@ import { useTheme } from '../styles/theme';
 export { Crashed as ErrorBoundary };
 
 const guarded = ({ route, children }) => (
-  <Try catch={Crashed}>
-    <Guard routeName={route.name}>{children}</Guard>
-  </Try>
+  <CrashBoundary>
+    <Guard route={route}>{children}</Guard>
+  </CrashBoundary>
 );
 
 function Screens() {

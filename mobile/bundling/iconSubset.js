@@ -1,6 +1,7 @@
-const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const subsetFont = require('subset-font');
+const { writeGenerated } = require('./generated');
 
 const VENDORED = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const SOURCE_FOLDERS = ['app', 'components', 'hooks', 'services', 'utils'];
@@ -15,7 +16,7 @@ function quotedWords() {
 }
 
 // Cuts the icon font (1.3 MB) and its table of names (220 KB) down to the names that the code spells out.
-// Resolves to the new files' paths by their base names.
+// Resolves to the new files' paths by the names of those that they replace, for `phone` and for `web`.
 async function writeIconSubset() {
   const words = quotedWords();
   const glyphs = Object.entries(require(`${VENDORED}/glyphmaps/MaterialCommunityIcons.json`)).filter(
@@ -24,13 +25,19 @@ async function writeIconSubset() {
   const font = readFileSync(require.resolve(`${VENDORED}/Fonts/MaterialCommunityIcons.ttf`));
   const characters = String.fromCodePoint(...glyphs.map(([, codePoint]) => codePoint));
 
-  const folder = path.join(root, 'generated');
-  const table = path.join(folder, 'MaterialCommunityIcons.json');
-  const subset = path.join(folder, 'MaterialCommunityIcons.ttf');
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(table, JSON.stringify(Object.fromEntries(glyphs)));
-  writeFileSync(subset, await subsetFont(font, characters, { targetFormat: 'sfnt' }));
-  return new Map([table, subset].map((file) => [path.basename(file), file]));
+  const table = writeGenerated('icons.json', JSON.stringify(Object.fromEntries(glyphs)));
+  const filesWith = async (name, targetFormat) =>
+    new Map([
+      ['MaterialCommunityIcons.json', table],
+      [
+        'MaterialCommunityIcons.ttf',
+        writeGenerated(name, await subsetFont(font, characters, { targetFormat })),
+      ],
+    ]);
+  return {
+    phone: await filesWith('MaterialCommunityIcons.ttf', 'sfnt'),
+    web: await filesWith('icons.woff2', 'woff2'),
+  };
 }
 
 module.exports = { writeIconSubset };

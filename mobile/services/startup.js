@@ -1,6 +1,5 @@
 import { SECOND } from '@greenstoop/core/durations.js';
-import { loadAsync } from 'expo-font';
-import { fontFiles } from '../styles/fontFiles';
+import { loadFonts } from '../styles/loadFonts';
 import { goToStart } from '../utils/navigation';
 import { createStore } from '../utils/store';
 import { userQuery } from './api/account';
@@ -38,7 +37,7 @@ async function restore() {
 // Gathers what the first screen needs, so that it is drawn once.
 // Whatever cannot be restored, the app still opens: in English, signed out or in the system's font.
 export async function startApp() {
-  const [user] = await Promise.all([restore(), Promise.allSettled([loadAsync(fontFiles)])]);
+  const [user] = await Promise.all([restore(), Promise.allSettled([loadFonts()])]);
   started.set({ user });
   followOtherTabs(goToStart);
 }

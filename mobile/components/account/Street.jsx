@@ -1,5 +1,5 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
+import { Circle, G, Path, Rect, Svg } from './shapes';
 
 const GROUND = 120;
 const HOUSES = [

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
@@ -19,12 +18,11 @@ import {
   Row,
   Screen,
   Section,
-  Skeleton,
   Stat,
   Text,
 } from '../ui';
+import MonthlyChart from './MonthlyChart';
 
-const MonthlyChart = lazy(() => import('./MonthlyChart'));
 const CHART_HEIGHT = 190;
 
 function Lifetime({ impact }) {
@@ -87,9 +85,7 @@ function Breakdown({ impact: { materials, months } }) {
     <>
       <Card>
         <Section title={t('impact.monthly')} hint={t('impact.monthlyHint')}>
-          <Suspense fallback={<Skeleton height={CHART_HEIGHT} />}>
-            <MonthlyChart months={months} height={CHART_HEIGHT} />
-          </Suspense>
+          <MonthlyChart months={months} height={CHART_HEIGHT} />
         </Section>
       </Card>
       <Card>

@@ -1,14 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { Redirect } from 'expo-router';
-import { Fragment, lazy, Suspense, use } from 'react';
+import { Fragment, use } from 'react';
 import { AppContext } from '../../context/AppContext';
 import { isRouteFor, TABS_BY_ROLE } from '../../utils/navigation';
 import SignIn from '../account/SignInScreen';
+import { onDemand } from './onDemand';
 import { Waiting } from './Waiting';
 
-const Onboarding = lazy(() => import('../account/OnboardingScreen'));
-const AccountOnHold = lazy(() => import('../account/AccountOnHoldScreen'));
-const Operator = lazy(() => import('../account/OperatorScreen'));
+const Onboarding = onDemand((screens) => screens.Onboarding);
+const AccountOnHold = onDemand((screens) => screens.AccountOnHold);
+const Operator = onDemand((screens) => screens.Operator);
+
+// The one route that is open to anyone.
+const HELP = 'help';
 
 function gateFor({ awaited, user }) {
   if (awaited) return <Waiting query={awaited} />;
@@ -22,17 +26,21 @@ function Turnaway() {
   return useIsFocused() ? <Redirect href="/" /> : null;
 }
 
-function OnTop({ children }) {
-  return useIsFocused() ? <Suspense fallback={<Waiting />}>{children}</Suspense> : null;
+// A gate is drawn once, for the topmost route. It stays beneath Help, so that what was typed is kept.
+function OnTop({ routeKey, children }) {
+  const topKey = useNavigationState(({ routes }) => routes.filter(({ name }) => name !== HELP).pop()?.key);
+  return topKey === routeKey ? children : null;
 }
 
 // Stands in for a route until its user may see it. The address stays, so a link survives signing in.
-export function Guard({ routeName, children }) {
+export function Guard({ route, children }) {
   const app = use(AppContext);
-  const gate = gateFor(app);
-  if (gate) return <OnTop>{gate}</OnTop>;
+  if (route.name === HELP && app.config) return children;
 
-  return isRouteFor(app.user.role, routeName) ? (
+  const gate = gateFor(app);
+  if (gate) return <OnTop routeKey={route.key}>{gate}</OnTop>;
+
+  return isRouteFor(app.user.role, route.name) ? (
     <Fragment key={app.user.id}>{children}</Fragment>
   ) : (
     <Turnaway />

@@ -1,10 +1,14 @@
+import { SECOND } from '@greenstoop/core/durations.js';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { useOnline } from '../../hooks/useOnline';
 import { started } from '../../services/startup';
-import { loadedScreens, loadScreen, routeFiles } from '../../services/webScreens';
 import { startPath, TABS_BY_ROLE } from '../../utils/navigation';
 import { useStore } from '../../utils/store';
-import { Waiting } from './Waiting';
+import { loadModal } from '../ui/Modal.web';
+import { loadLaterScreens, onDemand } from './onDemand';
+
+const AFTER_FIRST_SCREEN = 2 * SECOND;
 
 // These come with the page, so that each role's first screen waits for no further code.
 const firstFiles = require.context(
@@ -13,23 +17,12 @@ const firstFiles = require.context(
   /^\.\/(\(tabs\)\/)?(_layout|index|home|queue|inbox)\.jsx$/,
 );
 
-// The router's own lazy routes always suspend, even once loaded, and React then holds the screen for 300 ms.
-const onDemand = (file) =>
-  function OnDemand(props) {
-    const [{ Screen, error }, setOutcome] = useState({ Screen: loadedScreens.get(file) });
-    useEffect(() => {
-      if (Screen) return;
-      loadScreen(file).then(
-        () => setOutcome({ Screen: loadedScreens.get(file) }),
-        (error) => setOutcome({ error }),
-      );
-    }, [Screen]);
-    if (error) throw error;
-    return Screen ? <Screen {...props} /> : <Waiting />;
-  };
-
-const routes = (file) => (firstFiles.keys().includes(file) ? firstFiles(file) : { default: onDemand(file) });
-routes.keys = () => routeFiles;
+// Stands where the router expects one `require.context`. docs/app.md says why.
+const routes = (file) =>
+  firstFiles.keys().includes(file)
+    ? firstFiles(file)
+    : { default: onDemand(({ routeModules }) => routeModules(file).default) };
+routes.keys = () => require('../../generated/routeFiles.json');
 
 // Spares the router a first screen whose only job is to redirect.
 function firstLocation(user) {
@@ -38,7 +31,23 @@ function firstLocation(user) {
   return new URL(location.href);
 }
 
+// Fetches the other screens in the background, so that they open at once, and offline.
+function Preload() {
+  const isOnline = useOnline();
+  useEffect(() => {
+    if (!isOnline) return;
+    const timer = setTimeout(() => Promise.allSettled([loadLaterScreens(), loadModal()]), AFTER_FIRST_SCREEN);
+    return () => clearTimeout(timer);
+  }, [isOnline]);
+}
+
 export function WebApp() {
   const start = useStore(started);
-  return start && <ExpoRoot context={routes} location={firstLocation(start.user)} />;
+  if (!start) return null;
+  return (
+    <>
+      <ExpoRoot context={routes} location={firstLocation(start.user)} />
+      <Preload />
+    </>
+  );
 }

@@ -1,0 +1,2 @@
+// On a phone the router reads the routes itself.
+export const routeModules = null;

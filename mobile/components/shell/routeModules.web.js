@@ -1,0 +1,1 @@
+export const routeModules = require.context('../../app', true, /\.jsx$/);

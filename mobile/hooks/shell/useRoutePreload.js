@@ -1,2 +1,0 @@
-// A phone's bundle already holds every screen.
-export function useRoutePreload() {}
