@@ -1,6 +1,6 @@
+import { noticePath, noticeText } from '@greenstoop/core/notices.js';
 import { i18n, switchLanguage } from '../localization';
 import { createFormat, dotted } from '../utils/format';
-import { noticePath, noticeText } from '../utils/notices';
 
 // Monday 18:00 in Los Angeles, when it is already Tuesday in UTC.
 const NOW = '2027-03-08T18:00:00-08:00';
@@ -30,6 +30,14 @@ test('figures drop needless zeros and keep needed ones', async () => {
   expect([2.5, 100, 1200.05].map((kg) => format.kg(kg))).toEqual(['2.5 kg', '100 kg', '1,200.05 kg']);
   expect([0.448, 0.999, 12.34].map(format.distance)).toEqual(['450 m', '1 km', '12.3 km']);
   expect([format.points(1), format.points(1200, { signed: true })]).toEqual(['1 point', '+1,200 points']);
+});
+
+test('the city’s clock is read rightly on both sides of a clock change, with no new word from the server', async () => {
+  const format = await formatFor('en', { nextClockChange: '2027-03-14T03:00:00-07:00' });
+  const read = (utc) => format.iso(Date.parse(utc)).slice(0, 16);
+  expect(read('2027-03-14T09:59:00Z')).toBe('2027-03-14T01:59');
+  expect(read('2027-03-14T10:00:00Z')).toBe('2027-03-14T03:00');
+  expect(read('2027-03-15T07:30:00Z')).toBe('2027-03-15T00:30');
 });
 
 test('days and times are the city’s, wherever the phone is', async () => {

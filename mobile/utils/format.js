@@ -19,6 +19,9 @@ const timeText = (iso) => iso.slice(11, 16);
 // Noon of that calendar day on this device: safe to count days with and to hand to a date picker.
 export const calendarDay = (iso) => new Date(`${dateText(iso)}T12:00:00`);
 
+// Keeps a number's signs and groups in their order inside Arabic.
+export const leftToRight = (text) => (isRightToLeft() ? `\u2066${text}\u2069` : text);
+
 // Joins what people typed. In Arabic each part keeps its own direction, so that "3B" cannot jump its neighbour.
 export function dotted(...parts) {
   const given = parts.filter(Boolean);
@@ -31,12 +34,15 @@ export function createFormat({ t, language, config, now }) {
   const sign = currencySign(config.currency).replace(/[A-Z]$/, '$&\u00a0');
   const weekdays = t('common.time.weekdays').split(',');
   const months = t('common.time.months').split(',');
-  const leftToRight = (text) => (isRtl ? `\u2066${text}\u2069` : text);
   const signOf = (value, signed) => (value < 0 ? '−' : signed && value > 0 ? '+' : '');
-  const zoneShift = -Date.parse(`1970-01-01T00:00:00${config.utcOffset}`);
+  const clockChangeAt = Date.parse(config.nextClockChange);
 
-  // Uses today's offset: right for times near now, and an hour off beyond a clock change.
-  const toIso = (ms) => new Date(ms + zoneShift).toISOString().replace('Z', config.utcOffset);
+  // The server gives the city's offset and its next change, so the phone's own zone data plays no part.
+  function toIso(ms) {
+    const offset = ms >= clockChangeAt ? config.nextClockChange.slice(-6) : config.utcOffset;
+    return new Date(ms - Date.parse(`1970-01-01T00:00:00${offset}`)).toISOString().replace('Z', offset);
+  }
+
   const today = () => dateText(toIso(now()));
   const month = (iso) => months[Number(iso.slice(5, 7)) - 1];
   const weekday = (iso) => weekdays[calendarDay(iso).getDay()];

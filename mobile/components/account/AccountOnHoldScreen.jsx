@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useRecord } from '../../hooks/useData';
 import { keepAccount } from '../../services/api/account';
-import { outstandingRecord } from '../../services/api/profile';
-import { DeletionButton } from './DeletionButton';
+import { HelpButton } from '../help/HelpButton';
 import { Button, EmptyState, Header, Screen } from '../ui';
+import { DeletionButton } from './DeletionButton';
 import { SignOutButton } from './SignOutButton';
 
 // All that a suspended account, or one on its way to deletion, can see.
@@ -15,15 +14,15 @@ export default function AccountOnHoldScreen() {
   const { status, eraseAt } = useUser();
   const keep = useAction(keepAccount, { success: t('account.leaving.kept') });
   const isLeaving = status === 'deletion_requested';
-  const outstanding = useRecord(outstandingRecord, { enabled: !isLeaving }).data;
 
   const footer = (
     <>
       {isLeaving && (
         <Button title={t('account.leaving.keep')} busy={keep.isBusy} needsNetwork onPress={keep.run} />
       )}
+      <HelpButton variant={isLeaving ? 'outline' : 'primary'} />
       <SignOutButton />
-      {!isLeaving && outstanding && <DeletionButton outstanding={outstanding} variant="dangerPlain" />}
+      {!isLeaving && <DeletionButton variant="dangerPlain" />}
     </>
   );
 

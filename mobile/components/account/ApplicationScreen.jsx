@@ -11,7 +11,7 @@ import { WorkAreaFields } from './WorkAreaFields';
 
 const DEFAULT_RADIUS_KM = 10;
 
-export default function ApplicationScreen({ onBack, onSent }) {
+export default function ApplicationScreen({ onBack, onSent, children }) {
   const { t } = useTranslation();
   const { role, profile } = useUser();
   const config = useConfig();
@@ -71,6 +71,7 @@ export default function ApplicationScreen({ onBack, onSent }) {
             onChange={(photos) => update({ photos })}
           />
           <WorkAreaFields value={draft} onChange={update} errors={errors} />
+          {children}
         </>
       )}
     </Screen>

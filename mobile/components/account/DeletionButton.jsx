@@ -1,34 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat, useUser } from '../../context/AppContext';
+import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { forgetUser, requestDeletion } from '../../services/api/profile';
-import { toast } from '../../services/toast';
-import { goToStart } from '../../utils/navigation';
-import { Button, Callout, ConfirmSheet } from '../ui';
+import { useRecord } from '../../hooks/useData';
+import { closeSignIn } from '../../services/api/account';
+import { outstandingRecord, requestDeletion } from '../../services/api/profile';
+import { Button, Callout, ConfirmSheet, Fact } from '../ui';
 
-export function DeletionButton({ outstanding: { pointsBalance, cashBalanceMinor }, variant = 'danger' }) {
+export function DeletionButton({ variant = 'danger' }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id } = useUser();
+  const outstanding = useRecord(outstandingRecord).data;
+  const { pointsBalance, cashBalanceMinor, pendingPayoutMinor } = outstanding ?? {};
   const [step, setStep] = useState('closed');
-  const request = useAction(() => requestDeletion(id), {
-    refresh: false,
-    onSuccess: () => setStep('requested'),
-  });
-
-  async function leave() {
-    if (step !== 'requested') return;
-    await forgetUser(id);
-    goToStart();
-    toast.success(t('profile.deletion.done'));
-  }
+  const request = useAction(requestDeletion, { refresh: false, onSuccess: () => setStep('requested') });
 
   return (
     <>
       <Button
         title={t('profile.deletion.title')}
         variant={variant}
+        disabled={!outstanding}
         needsNetwork
         onPress={() => setStep('asking')}
       />
@@ -41,7 +33,7 @@ export function DeletionButton({ outstanding: { pointsBalance, cashBalanceMinor 
         busy={request.isBusy}
         onConfirm={request.run}
         onClose={() => !request.isBusy && setStep('closed')}
-        onHidden={leave}
+        onHidden={() => step === 'requested' && closeSignIn({ isDeleted: true })}
       >
         {cashBalanceMinor > 0 && (
           <Callout
@@ -50,9 +42,16 @@ export function DeletionButton({ outstanding: { pointsBalance, cashBalanceMinor 
             text={t('profile.deletion.cashText')}
           />
         )}
+        {pendingPayoutMinor > 0 && (
+          <Callout
+            title={t('profile.deletion.payout', { amount: format.money(pendingPayoutMinor) })}
+            text={t('profile.deletion.payoutText')}
+          />
+        )}
         {pointsBalance > 0 && (
           <Callout tone="warning" title={format.points(pointsBalance)} text={t('profile.deletion.points')} />
         )}
+        <Fact icon="timer-sand" text={t('profile.deletion.stages.delay.text')} />
       </ConfirmSheet>
     </>
   );

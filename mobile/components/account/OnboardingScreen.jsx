@@ -1,14 +1,14 @@
+import { isBlank } from '@greenstoop/core/blank-text.js';
 import { limits } from '@greenstoop/core/limits.js';
-import { lazy, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { chooseRole } from '../../services/api/account';
 import { Button, Field, Header, RadioRow, RowGroup, Screen, TextField, Column } from '../ui';
+import Application from './ApplicationScreen';
 import { ROLE_LOOKS } from './roleLooks';
-import { SignOutButton } from './SignOutButton';
-
-const Application = lazy(() => import('./ApplicationScreen'));
+import { WaysOut } from './WaysOut';
 
 const ROLES = ['resident', 'collector', 'provider'];
 
@@ -22,7 +22,7 @@ function RoleChoice({ onChosen }) {
 
   function submit() {
     setSubmitted(true);
-    if (name.trim()) save.run({ name, role });
+    if (!isBlank(name)) save.run({ name, role });
   }
 
   return (
@@ -33,7 +33,7 @@ function RoleChoice({ onChosen }) {
       <TextField
         label={t('account.role.name')}
         hint={t('account.role.nameHint')}
-        error={wasSubmitted && !name.trim() && t('account.role.nameMissing')}
+        error={wasSubmitted && isBlank(name) && t('account.role.nameMissing')}
         value={name}
         onChangeText={setName}
         maxLength={limits.name}
@@ -56,7 +56,7 @@ function RoleChoice({ onChosen }) {
           </RowGroup>
         </Column>
       </Field>
-      <SignOutButton variant="plain" />
+      <WaysOut />
     </Screen>
   );
 }
@@ -66,7 +66,9 @@ export default function OnboardingScreen() {
   const { role } = useUser();
   const [isChoosingAgain, setChoosingAgain] = useState(false);
   return role && !isChoosingAgain ? (
-    <Application onBack={() => setChoosingAgain(true)} />
+    <Application onBack={() => setChoosingAgain(true)}>
+      <WaysOut />
+    </Application>
   ) : (
     <RoleChoice onChosen={() => setChoosingAgain(false)} />
   );

@@ -4,11 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { requestCode, signIn } from '../../services/api/account';
 import { Button, Column, Row, Text, TextField } from '../ui';
 import { CodeField } from './CodeField';
 
-export function ContactForm({ value, onChange, onSent }) {
+export const CONTACT_KINDS = {
+  either: { icon: 'account-outline', inputMode: 'email', autoComplete: 'username' },
+  phone: { icon: 'phone-outline', inputMode: 'tel', autoComplete: 'tel' },
+  email: { icon: 'email-outline', inputMode: 'email', autoComplete: 'email' },
+};
+
+export function ContactForm({ kind = 'either', requestCode, value, onChange, onSent }) {
   const { t } = useTranslation();
   const [isMissing, setMissing] = useState(false);
   const send = useAction(requestCode, {
@@ -27,16 +32,14 @@ export function ContactForm({ value, onChange, onSent }) {
   return (
     <>
       <TextField
-        label={t('account.contact.label')}
-        icon="account-outline"
+        {...CONTACT_KINDS[kind]}
+        label={t(`account.contact.${kind}`)}
         hint={t('account.contact.hint')}
         error={isMissing ? t('account.contact.missing') : send.errorText}
         value={value}
         onChangeText={type}
         onSubmitEditing={submit}
         maxLength={limits.contact}
-        inputMode="email"
-        autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
@@ -46,12 +49,17 @@ export function ContactForm({ value, onChange, onSent }) {
   );
 }
 
-export function CodeForm({ contact, onBack }) {
+// `outcome` holds useAction's options for the right code.
+export function CodeForm({ contact, submitTitle, requestCode, redeemCode, outcome, onBack }) {
   const { t } = useTranslation();
   const { demo } = useConfig();
   const [typed, setTyped] = useState('');
   const [cause, setCause] = useState();
-  const verify = useAction((code) => signIn({ contact, code }), { inlineError: true, refresh: false });
+  const verify = useAction((code) => redeemCode({ contact, code }), {
+    inlineError: true,
+    refresh: false,
+    ...outcome,
+  });
   const resend = useAction(() => requestCode(contact), { success: t('account.code.resent'), refresh: false });
 
   function submit() {
@@ -66,6 +74,11 @@ export function CodeForm({ contact, onBack }) {
     if (verify.error) verify.reset();
     const { value } = parseCode(text);
     if (value) verify.run(value);
+  }
+
+  function sendAgain() {
+    type('');
+    resend.run();
   }
 
   return (
@@ -87,7 +100,7 @@ export function CodeForm({ contact, onBack }) {
         autoComplete="one-time-code"
         autoFocus
       />
-      <Button title={t('account.code.submit')} busy={verify.isBusy} needsNetwork onPress={submit} />
+      <Button title={submitTitle} busy={verify.isBusy} needsNetwork onPress={submit} />
       <Row gap="none" justify="space-between" wrap>
         <Button title={t('account.code.change')} variant="plain" small onPress={onBack} />
         <Button
@@ -96,7 +109,7 @@ export function CodeForm({ contact, onBack }) {
           small
           busy={resend.isBusy}
           needsNetwork
-          onPress={resend.run}
+          onPress={sendAgain}
         />
       </Row>
     </>

@@ -4,9 +4,11 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfig } from '../../context/AppContext';
 import { languages } from '../../localization';
+import { requestCode, signIn } from '../../services/api/account';
 import { chooseLanguage } from '../../services/preferences';
 import { radius, space } from '../../styles/theme';
 import { DemoMark } from '../demo/DemoMark';
+import { HelpButton } from '../help/HelpButton';
 import { Button, Card, Column, Gradient, IconButton, Row, Screen, Text } from '../ui';
 import { HEADER_OVERLAP } from '../ui/Header';
 import { SampleUsers } from './SampleUsers';
@@ -67,6 +69,7 @@ function Welcome({ overlap, isBrief }) {
 }
 
 export default function SignInScreen() {
+  const { t } = useTranslation();
   const { demo } = useConfig();
   const [typed, setTyped] = useState('');
   const [sentTo, setSentTo] = useState(null);
@@ -75,12 +78,19 @@ export default function SignInScreen() {
     <Screen overlap header={<Welcome isBrief={Boolean(sentTo)} />}>
       <Card gap="lg">
         {sentTo ? (
-          <CodeForm contact={sentTo} onBack={() => setSentTo(null)} />
+          <CodeForm
+            contact={sentTo}
+            submitTitle={t('account.code.submit')}
+            requestCode={requestCode}
+            redeemCode={signIn}
+            onBack={() => setSentTo(null)}
+          />
         ) : (
-          <ContactForm value={typed} onChange={setTyped} onSent={setSentTo} />
+          <ContactForm requestCode={requestCode} value={typed} onChange={setTyped} onSent={setSentTo} />
         )}
       </Card>
       {demo && !sentTo && <SampleUsers />}
+      <HelpButton />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat, useUser } from '../../context/AppContext';
+import { HelpButton } from '../help/HelpButton';
 import { Beside, Button, Callout, Card, Column, IconDisc, Text, Timeline } from '../ui';
 
 // Where a collector's or provider's application stands. Draws nothing once it is approved.
-export function VettingNotice() {
+export function VettingNotice({ hasHelp = true }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { demo } = useConfig();
@@ -42,6 +43,7 @@ export function VettingNotice() {
         <Button title={t('account.vetting.again')} onPress={() => router.push('/application')} />
       )}
       {demo && !isRejected && <Callout text={t('demo.vetting')} />}
+      {hasHelp && <HelpButton />}
     </Card>
   );
 }

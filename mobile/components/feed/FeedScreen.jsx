@@ -5,12 +5,14 @@ import { useChosen } from '../../hooks/useChosen';
 import { usePagedList } from '../../hooks/useData';
 import { deletePost, postList, reportPost } from '../../services/api/posts';
 import { Button, ConfirmSheet, Header, PagedList, ReasonSheet, Screen } from '../ui';
+import { PhotoSheet } from '../ui/PhotoSheet';
 import { PostCard } from './PostCard';
 
 // The sheets live here, because the card that opens one is gone before it has closed.
 export default function FeedScreen() {
   const { t } = useTranslation();
   const posts = usePagedList(postList);
+  const viewing = useChosen();
   const deleting = useChosen();
   const reporting = useChosen();
   const remove = useAction(() => deletePost(deleting.item.id), {
@@ -32,8 +34,21 @@ export default function FeedScreen() {
     >
       <PagedList
         query={posts}
-        renderItem={(post) => <PostCard post={post} onDelete={deleting.choose} onReport={reporting.choose} />}
+        renderItem={(post) => (
+          <PostCard
+            post={post}
+            onShowPhoto={viewing.choose}
+            onDelete={deleting.choose}
+            onReport={reporting.choose}
+          />
+        )}
         empty={{ icon: 'account-group-outline', title: t('feed.empty'), hint: t('feed.emptyHint') }}
+      />
+      <PhotoSheet
+        visible={viewing.isOpen}
+        url={viewing.item?.photoUrl}
+        label={t('feed.photoBy', { name: viewing.item?.author.name })}
+        onClose={viewing.close}
       />
       <ConfirmSheet
         danger

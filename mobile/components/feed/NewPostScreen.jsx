@@ -1,5 +1,6 @@
 import { limits } from '@greenstoop/core/limits.js';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -14,12 +15,13 @@ import { ImpactCard } from './ImpactCard';
 export default function NewPostScreen() {
   const { t } = useTranslation();
   const { role } = useUser();
-  const params = useLocalSearchParams();
+  // Coming from Impact brings the card, whatever a saved draft says.
+  const [isSharing, setSharing] = useState(Boolean(useLocalSearchParams().impact));
   const impact = useRecord(impactRecord, { enabled: role === 'resident' }).data;
   const { draft, update, send, isReady } = useDraft('post', {
     text: '',
     photos: [],
-    includeImpact: Boolean(params.impact),
+    includeImpact: false,
   });
   const publish = useAction((post) => send((options) => createPost(post, options)), {
     success: t('feed.new.done'),
@@ -27,11 +29,17 @@ export default function NewPostScreen() {
   });
 
   const hasImpact = impact?.kg > 0;
+  const wantsImpact = isSharing || draft.includeImpact;
   const post = {
     text: draft.text.trim(),
     photoId: draft.photos[0]?.id,
-    includeImpact: hasImpact && draft.includeImpact,
+    includeImpact: impact ? hasImpact && wantsImpact : isSharing,
   };
+
+  function chooseImpact(includeImpact) {
+    setSharing(false);
+    update({ includeImpact });
+  }
 
   return (
     <Screen
@@ -68,10 +76,10 @@ export default function NewPostScreen() {
               <SwitchRow
                 icon="leaf"
                 title={t('feed.new.impact')}
-                value={draft.includeImpact}
-                onChange={(includeImpact) => update({ includeImpact })}
+                value={wantsImpact}
+                onChange={chooseImpact}
               />
-              {draft.includeImpact && <ImpactCard impact={impact} />}
+              {wantsImpact && <ImpactCard impact={impact} />}
             </Card>
           )}
         </>

@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat, useUser } from '../../context/AppContext';
@@ -5,7 +6,8 @@ import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
 import { setLike } from '../../services/api/posts';
 import { space, TOUCH_SIZE } from '../../styles/theme';
-import { Avatar, Card, Icon, ListRow, Photo, Row, Text, Touchable } from '../ui';
+import { Avatar, Card, FoldedText, Icon, ListRow, Row, Text, Touchable } from '../ui';
+import { PhotoButton } from '../ui/PhotoSheet';
 import { ImpactCard } from './ImpactCard';
 
 function PostAction({ icon, text, color = 'muted', ...props }) {
@@ -29,21 +31,33 @@ function Like({ post }) {
   const { t } = useTranslation();
   const format = useFormat();
   const like = useAction((liked) => setLike(post.id, liked), { refresh: false });
-  // The heart answers the tap at once, and goes back if the server says no.
-  const liked = like.isBusy ? like.input : post.liked;
+  const sending = useRef();
+  // The heart answers each tap at once, and goes back if the server says no.
+  const [lastTap, setLastTap] = useState(null);
+  const { liked } = lastTap ?? post;
   const likes = format.number(post.likes + liked - post.liked);
+
+  async function toggle() {
+    const tap = { liked: !liked };
+    setLastTap(tap);
+    sending.current = Promise.resolve(sending.current).then(() => like.run(tap.liked));
+    await sending.current;
+    setLastTap((last) => (last === tap ? null : last));
+  }
+
   return (
     <PostAction
+      repeatable
       icon={liked ? 'heart' : 'heart-outline'}
       color={liked ? 'danger' : 'muted'}
       text={likes}
       label={t(liked ? 'feed.unlike' : 'feed.like', { likes })}
-      onPress={() => like.run(!liked)}
+      onPress={toggle}
     />
   );
 }
 
-export function PostCard({ post, onDelete, onReport }) {
+export function PostCard({ post, onShowPhoto, onDelete, onReport }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { author, text, photoUrl, impactSnapshot, createdAt } = post;
@@ -58,9 +72,14 @@ export function PostCard({ post, onDelete, onReport }) {
         title={author.name}
         subtitle={format.relative(createdAt)}
       />
-      {text ? <Text selectable>{text}</Text> : null}
+      {text ? <FoldedText>{text}</FoldedText> : null}
       {photoUrl && (
-        <Photo url={photoUrl} label={t('feed.photoBy', { name: author.name })} style={styles.photo} />
+        <PhotoButton
+          onPress={() => onShowPhoto(post)}
+          url={photoUrl}
+          label={t('feed.photoBy', { name: author.name })}
+          style={styles.photo}
+        />
       )}
       {impactSnapshot && <ImpactCard impact={impactSnapshot} />}
       <Row justify="space-between" style={styles.actions}>

@@ -6,7 +6,7 @@ import { Header, ListRow, RecordScreen, RowGroup, Section } from '../ui';
 import { DeletionButton } from '../account/DeletionButton';
 import { Outstanding } from './Outstanding';
 
-const STAGES = { now: 'logout', meanwhile: 'undo-variant', later: 'eraser' };
+const STAGES = { now: 'logout', meanwhile: 'undo-variant', later: 'eraser', delay: 'timer-sand' };
 
 export default function DeletionScreen() {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export default function DeletionScreen() {
     <RecordScreen
       query={query}
       header={<Header title={t('profile.deletion.header')} />}
-      footer={(outstanding) => <DeletionButton outstanding={outstanding} />}
+      footer={() => <DeletionButton />}
     >
       {(outstanding) => (
         <>

@@ -1,3 +1,4 @@
+import { isBlank } from '@greenstoop/core/blank-text.js';
 import { limits } from '@greenstoop/core/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ export default function EditProfileScreen() {
     success: t('common.saved'),
   });
   const upload = usePhotoUpload((photo) => setPhoto.run(photo.id));
-  const isBlank = name.trim() === '';
+  const isMissing = isBlank(name);
 
   return (
     <Screen
@@ -25,7 +26,7 @@ export default function EditProfileScreen() {
       footer={
         <Button
           title={t('common.save')}
-          disabled={isBlank || upload.isBusy}
+          disabled={isMissing || upload.isBusy}
           busy={save.isBusy}
           needsNetwork
           onPress={() => save.run({ name })}
@@ -59,7 +60,7 @@ export default function EditProfileScreen() {
         <TextField
           label={t('account.role.name')}
           hint={t('profile.edit.audience')}
-          error={isBlank && t('account.role.nameMissing')}
+          error={isMissing && t('account.role.nameMissing')}
           autoComplete="name"
           maxLength={limits.name}
           value={name}

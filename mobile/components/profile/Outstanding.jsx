@@ -38,13 +38,13 @@ function Points({ balance }) {
 export function Outstanding({ outstanding, wallet }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { pointsBalance, cashBalanceMinor } = outstanding;
+  const { pointsBalance, cashBalanceMinor, pendingPayoutMinor } = outstanding;
   const work = Object.keys(WORK_ICONS).filter((kind) => outstanding[kind]);
   // Stays once it has shown, so that its sheet is not torn away when the withdrawal empties the wallet.
   const [hadCash, setHadCash] = useState(false);
   if (cashBalanceMinor > 0 && !hadCash) setHadCash(true);
 
-  if (!pointsBalance && !hadCash && work.length === 0) {
+  if (!pointsBalance && !hadCash && !pendingPayoutMinor && work.length === 0) {
     return <Callout tone="brand" text={t('profile.deletion.nothing')} />;
   }
   return (
@@ -58,6 +58,16 @@ export function Outstanding({ outstanding, wallet }) {
             subtitle={cashBalanceMinor > 0 && t('profile.deletion.cashText')}
           />
           {wallet && <WithdrawButton wallet={wallet} />}
+        </Card>
+      )}
+      {pendingPayoutMinor > 0 && (
+        <Card>
+          <ListRow
+            icon="bank-outline"
+            tone="info"
+            title={t('profile.deletion.payout', { amount: format.money(pendingPayoutMinor) })}
+            subtitle={t('profile.deletion.payoutText')}
+          />
         </Card>
       )}
       {pointsBalance > 0 && <Points balance={pointsBalance} />}

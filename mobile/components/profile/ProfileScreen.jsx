@@ -6,6 +6,7 @@ import { walletRecord } from '../../services/api/wallet';
 import { refreshData } from '../../services/cache';
 import { SignOutButton } from '../account/SignOutButton';
 import { VettingNotice } from '../account/VettingNotice';
+import { HelpButton } from '../help/HelpButton';
 import { Button, Header, ListRow, RowGroup, Screen, Section } from '../ui';
 import { PayoutAccountRow } from '../wallet/PayoutAccountRow';
 import { Preferences } from './Preferences';
@@ -56,17 +57,17 @@ const SETTINGS = [
   },
   {
     path: '/settings/notices',
-    title: 'profile.choices.title',
+    title: 'inbox.choices.title',
     icon: 'bell-outline',
     tone: 'warning',
-    isFor: () => true,
   },
+  { path: '/settings/sign-in', title: 'profile.signIn.title', icon: 'shield-key-outline', tone: 'info' },
 ];
 
 function Menu({ links, children }) {
   const { t } = useTranslation();
   const user = useUser();
-  const shown = links.filter(({ isFor }) => isFor(user));
+  const shown = links.filter(({ isFor }) => !isFor || isFor(user));
   if (shown.length === 0) return null;
   return (
     <RowGroup>
@@ -85,7 +86,7 @@ export default function ProfileScreen() {
   return (
     <Screen overlap header={<Header title={t('common.tabs.profile')} />} onRefresh={refreshData}>
       <ProfileCard wallet={wallet} />
-      <VettingNotice />
+      <VettingNotice hasHelp={false} />
       <Menu links={PLACES} />
       <Section title={t('profile.menu.settings')}>
         <Menu links={SETTINGS}>
@@ -93,6 +94,7 @@ export default function ProfileScreen() {
         </Menu>
         <Preferences />
       </Section>
+      <HelpButton variant="outline" />
       <SignOutButton />
       <Button
         title={t('profile.deletion.title')}

@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { changeWorkArea } from '../../services/api/profile';
 import { goBack } from '../../utils/navigation';
 import { WorkAreaFields } from '../account/WorkAreaFields';
+import { JobsAtOnce } from '../provider/JobsAtOnce';
 import { Button, Header, Screen, UnsavedGuard } from '../ui';
 
 function Editor({ isProvider, profile }) {
@@ -43,6 +44,7 @@ function Editor({ isProvider, profile }) {
         errors={errors}
         onChange={(change) => setArea((before) => ({ ...before, ...change }))}
       />
+      {isProvider && <JobsAtOnce />}
       <UnsavedGuard isChanged={JSON.stringify(area) !== JSON.stringify(saved)} save={save} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { isBlank } from '@greenstoop/core/blank-text.js';
 import { limits } from '@greenstoop/core/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,7 @@ export function ReasonSheet({ reasons, optional, placeholder, onConfirm, childre
   const [typed, setTyped] = useState('');
   const note = typed.trim();
   const needsNote = !optional && (!reasons || reason === 'other');
-  const isComplete = (optional || !reasons || reason !== undefined) && (!needsNote || note !== '');
+  const isComplete = (optional || !reasons || reason !== undefined) && (!needsNote || !isBlank(note));
 
   return (
     <ConfirmSheet disabled={!isComplete} onConfirm={() => onConfirm({ reason, note })} {...sheet}>

@@ -12,18 +12,21 @@ import { Text } from './Text';
 const CAUSE_CODE = /^[a-z_]+$/;
 
 // A label and an error around any control. `error` is a sentence, or a cause code from core's parsers.
-export function Field({ label, optional, hint, error, grow, children }) {
+// A `bare` field shows no label.
+export function Field({ label, optional, hint, error, grow, bare, children }) {
   const { t } = useTranslation();
   return (
     <Column gap="sm" grow={grow}>
-      <Row gap="xxs" justify="space-between" wrap>
-        <Text variant="label">{label}</Text>
-        {optional && (
-          <Text variant="small" color="muted">
-            {t('common.optional')}
-          </Text>
-        )}
-      </Row>
+      {!bare && (
+        <Row gap="xxs" justify="space-between" wrap>
+          <Text variant="label">{label}</Text>
+          {optional && (
+            <Text variant="small" color="muted">
+              {t('common.optional')}
+            </Text>
+          )}
+        </Row>
+      )}
       {children}
       {error ? (
         <Fact
@@ -59,6 +62,7 @@ export function TextField({
   hint,
   error,
   grow,
+  bare,
   icon,
   unit,
   end,
@@ -79,7 +83,7 @@ export function TextField({
   };
 
   return (
-    <Field label={label} optional={optional} hint={hint} error={error} grow={grow}>
+    <Field label={label} optional={optional} hint={hint} error={error} grow={grow} bare={bare}>
       <Row gap="sm">
         <Column grow>
           <InputBox icon={icon} isFocused={isFocused} isInvalid={Boolean(error)}>

@@ -8,7 +8,8 @@ import { Text } from './Text';
 const AVATAR_TONES = ['brand', 'info', 'lime', 'warning'];
 
 // `url` is a photo's URL or id from our server. Without a `label` it is decorative. `style` gives its size.
-export function Photo({ url, label = '', thumb, fit = 'cover', style }) {
+// An `unsaved` one is kept off the device's disk.
+export function Photo({ url, label = '', thumb, unsaved, fit = 'cover', style }) {
   const backgroundColor = useTheme().colors.sunken;
   const source = useMemo(() => photoSource(url, thumb), [url, thumb]);
   return (
@@ -16,6 +17,7 @@ export function Photo({ url, label = '', thumb, fit = 'cover', style }) {
       source={source}
       label={label}
       fit={fit}
+      unsaved={unsaved}
       style={[{ borderRadius: radius.md, backgroundColor }, style]}
     />
   );

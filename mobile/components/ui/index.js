@@ -1,4 +1,4 @@
-// DateField, PhotoPicker and PinMap bring libraries with them: import those by their own paths.
+// All of these are in the first load. Import DateField, PhotoPicker and PhotoSheet by their own paths.
 export { Button, IconButton } from './Button';
 export { Callout } from './Callout';
 export { Card, RowGroup, Section } from './Card';
@@ -6,6 +6,7 @@ export { Chips, RadioRow, Segmented, SwitchRow } from './Choices';
 export { ConfirmSheet, ReasonSheet } from './ConfirmSheet';
 export { Directed } from './Directed';
 export { Field, TextField } from './Field';
+export { FoldedText } from './FoldedText';
 export { Gradient, Header, HeaderPanel } from './Header';
 export { Icon, IconDisc } from './Icon';
 export { Beside, Column, Divider, Row } from './Layout';

@@ -4,7 +4,9 @@ export default {
     text: 'Doorstep pickups, and vetted help at home.',
   },
   contact: {
-    label: 'Phone or e-mail',
+    either: 'Phone or e-mail',
+    phone: 'Phone number',
+    email: 'E-mail address',
     hint: 'We send you a one-time code. No password.',
     missing: 'Enter your phone number or e-mail address.',
     send: 'Send code',
@@ -58,7 +60,7 @@ export default {
   },
   suspended: {
     title: 'Your account is suspended',
-    text: 'Your balance is kept. Contact the operator of Greenstoop in your city to learn why and how to return.',
+    text: 'Your balance is kept. Reach our team under Help to learn why and how to return.',
   },
   leaving: {
     title: 'This account is being deleted',
@@ -73,10 +75,13 @@ export default {
   },
   operator: {
     command: 'Run the city from a terminal',
-    commandText: 'Vetting, cases, payouts and rates are managed with the greenstoop command.',
+    commandText: 'Cases, payouts and rates are managed with the greenstoop command.',
     waiting: 'Waiting applications',
+    waitingHint: 'Approving records today as the day of the background check.',
+    id: 'ID of {{name}}',
     empty: 'Nobody is waiting',
-    emptyHint: 'Sign up as a new collector or provider in another window to try vetting.',
+    emptyHint: 'New applications appear here.',
+    demoHint: 'Sign up as a new collector or provider in another window to try vetting.',
     approve: 'Approve',
     approveName: 'Approve {{name}}',
     approved: '{{name}} is approved',

@@ -13,6 +13,7 @@ export default {
   saved: 'Saved',
   seeAll: 'See all',
   showMore: 'Show more',
+  showLess: 'Show less',
   loading: 'Loading',
   optional: 'Optional',
   reason: 'Reason',
@@ -51,8 +52,6 @@ export default {
     busy: 'Too many tries. Wait a moment and try again.',
     signedOut: 'Sign in again to continue.',
     refused: 'That could not be done.',
-    alreadySent:
-      'Your earlier try did reach us, before these changes. Look for it before you send this one too.',
     unexpected: 'Something went wrong. Try again.',
   },
   unsaved: {
@@ -76,12 +75,12 @@ export default {
     too_large: 'That number is too large.',
     other_currency: 'That is another currency. Enter the amount in this city’s.',
     not_six_digits: 'The code has six digits.',
-    not_coordinates: 'Enter a latitude and a longitude, such as 40.68, -73.94.',
   },
   stars: { rated: 'Rated {{value}} out of 5', count_one: '{{count}} star', count_other: '{{count}} stars' },
   photo: {
     name: 'Photo',
     numbered: 'Photo {{number}}',
+    open: '{{name}}. Show it whole',
     add: 'Add photo',
     sending: 'Sending the photo…',
     take: 'Take a photo',
@@ -90,20 +89,6 @@ export default {
     cameraDenied:
       'The camera is turned off for Greenstoop. Allow it in Settings, or choose from your library.',
     unreadable: 'That file could not be read as a photo. Choose a JPEG or PNG.',
-  },
-  map: {
-    name: 'Map',
-    hint: 'Tap the map to move the pin.',
-    unset: 'Use your location, tap the map or paste coordinates.',
-    myLocation: 'Use my location',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
-    coordinates: 'Coordinates',
-    coordinatesHint: 'Or paste coordinates or a link from a maps app.',
-    north: 'N',
-    rings: 'Rings every {{distance}}',
-    denied: 'Location is off for Greenstoop. Tap the map or paste coordinates instead.',
-    unavailable: 'Your position could not be found. Tap the map or paste coordinates instead.',
   },
   units: {
     points_one: '{{value}} point',

@@ -12,15 +12,22 @@ export default {
     removePhoto: 'Remove photo',
     audience: 'Your name and photo show on your posts, and to the people you work with.',
   },
-  choices: {
-    title: 'Notification choices',
-    hint: 'What you turn off makes no alert, and still waits behind the bell. News about your account always alerts you.',
-    groups: {
-      pickups: { title: 'Pickups', text: 'Progress, changes and reminders' },
-      services: { title: 'Home services', text: 'Requests, quotes and bookings' },
-      money: { title: 'Money', text: 'Payments, payouts and refunds' },
-      community: { title: 'Community', text: 'Badges and your posts' },
-    },
+  signIn: {
+    title: 'Sign-in and devices',
+    contacts: 'You sign in with',
+    contactsHint: 'With both, you can still get in if you lose one.',
+    none: 'Not added',
+    new: { phone: 'New phone number', email: 'New e-mail address' },
+    kept: 'Your wallet and history stay. We tell your old contact of the change.',
+  },
+  devices: {
+    title: 'Other devices',
+    hint: 'For a phone that you lost, sold or borrowed.',
+    signOut: 'Sign out other devices',
+    question: 'Sign out everywhere else?',
+    text: 'You stay signed in here. Any other device needs a new code.',
+    confirm: 'Sign them out',
+    done: 'Your other devices are signed out',
   },
   deletion: {
     title: 'Request data deletion',
@@ -29,6 +36,8 @@ export default {
     nothing: 'You have no balance and no unfinished work.',
     cash: '{{amount}} in your wallet',
     cashText: 'Withdraw it now, or the operator pays it to you before your data is erased.',
+    payout: '{{amount}} is being paid out',
+    payoutText: 'It still goes to your payout account.',
     points: 'Points that you leave behind are lost when your data is erased.',
     donate: 'Donate them',
     work: {
@@ -46,6 +55,10 @@ export default {
       later: {
         title: 'After 30 days',
         text: 'Your name, contact, addresses, text and photos are erased. Payment records stay, without your name.',
+      },
+      delay: {
+        title: 'What can delay it',
+        text: 'Erasure waits for money owed to you, a pending payout or refund, work under way or an open dispute.',
       },
     },
     question: 'Delete your account?',

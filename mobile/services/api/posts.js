@@ -17,7 +17,7 @@ const dropPost = (id) => editFeed((posts) => posts.filter((post) => post.id !== 
 export const createPost = (post, options) => api.post('/posts', post, options);
 
 export async function setLike(id, liked) {
-  const likes = await api[liked ? 'post' : 'delete'](`/posts/${id}/like`);
+  const likes = await api[liked ? 'post' : 'delete'](`/posts/${id}/like`, {}, { isSilent: true });
   editFeed((posts) => posts.map((post) => (post.id === id ? { ...post, ...likes } : post)));
 }
 

@@ -1,6 +1,3 @@
-import { clearPhotoCache } from '../photoCache';
-import { endSession } from '../session';
-import { removeUserData } from '../storage';
 import { storeUser } from './account';
 import { api } from './client';
 
@@ -9,14 +6,9 @@ export const outstandingRecord = { path: '/me/deletion' };
 export const editProfile = (changes) => api.patch('/me', changes).then(storeUser);
 export const changeWorkArea = (area) => api.patch('/me/work-area', area).then(storeUser);
 
-// Drafts go too, which a plain sign-out keeps. They go at once: the next poll's 401 can close the screen.
-export async function requestDeletion(userId) {
-  await api.post('/me/deletion');
-  await Promise.allSettled([removeUserData(userId), clearPhotoCache()]);
-}
+export const requestContactCode = (contact) =>
+  api.post('/me/contact/request-code', { contact }, { isSilent: true });
+export const changeContact = (proof) => api.put('/me/contact', proof).then(storeUser);
+export const signOutOtherDevices = () => api.delete('/me/other-sessions');
 
-// The server has ended every sign-in by now.
-export async function forgetUser(userId) {
-  await endSession();
-  await removeUserData(userId);
-}
+export const requestDeletion = () => api.post('/me/deletion', {}, { endsSignIn: true });
