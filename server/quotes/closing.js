@@ -8,7 +8,7 @@ import { spreadNews } from './news.js';
 import { aboutRequest, presentOffer, presentRequest } from './present.js';
 import { isSent, offersOn, sentQuotesOn, updateQuote, updateRequest } from './rows.js';
 
-export async function endBidding(ctx, request, changes) {
+async function endBidding(ctx, request, changes) {
   await updateRequest(ctx, request.id, { ...changes, dueAt: null });
   const declined = await sentQuotesOn(ctx, request);
   await ctx.db

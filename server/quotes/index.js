@@ -1,6 +1,6 @@
 import { addressChanged, addressRemoved } from './editing.js';
 import { quoteLapse } from './lapses.js';
-import { eraseAccount, outstanding, stopWork } from './leaving.js';
+import { eraseAccount, outstanding } from './leaving.js';
 import { lateNews } from './news.js';
 import { canSeeRequestPhotos } from './provider-views.js';
 import { requestDeadline } from './requests.js';
@@ -10,5 +10,5 @@ export default {
   routes: requestRoutes,
   deadlines: [requestDeadline, quoteLapse, lateNews],
   photoPurposes: { service_request: canSeeRequestPhotos },
-  hooks: { outstanding, stopWork, eraseAccount, addressChanged, addressRemoved },
+  hooks: { outstanding, eraseAccount, addressChanged, addressRemoved },
 };

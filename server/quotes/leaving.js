@@ -9,6 +9,7 @@ export const isParty = ({ role }) => ['resident', 'provider'].includes(role);
 export const outstanding = async (ctx, user) =>
   isParty(user) ? { openRequests: (await openRequestsOf(ctx, user.id)).length } : {};
 
+// The bookings feature calls this, once it holds every lock that the user's work needs.
 export async function stopWork(ctx, user) {
   for (const { id } of await openRequestsOf(ctx, user.id)) {
     const request = await lockRequest(ctx, id);

@@ -9,6 +9,7 @@ import { SHORTEST_NOTICE } from '#core/windows.js';
 import { findAddress, listAddresses } from '../accounts/addresses.js';
 import { lockActiveUser } from '../accounts/suspension.js';
 import { isWorkingAs } from '../accounts/worker-profiles.js';
+import { publishChange } from '../changes/publish.js';
 import { requireCategories } from '../city/catalog.js';
 import { newId } from '../db/ids.js';
 import { notify } from '../notices/notify.js';
@@ -19,7 +20,6 @@ import { reaches } from './reach.js';
 import { postings, refuse, requireUsableWindow } from './refusals.js';
 import { firstDeadline, lockOwnRequest } from './requests.js';
 import { openRequestsOf, updateRequest } from './rows.js';
-import { publishChange } from '../changes/publish.js';
 
 const MAX_OPEN_REQUESTS = 50;
 

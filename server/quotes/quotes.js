@@ -19,8 +19,6 @@ import { refuse, refuseWinner, requireOpen, requireUsableWindow, revisions } fro
 import { lockRequest } from './requests.js';
 import { heldQuoteId, quotesBy, updateQuote } from './rows.js';
 
-export { updateQuote };
-
 const MAX_QUOTES_PER_REQUEST = 500;
 
 const findOwnQuote = (ctx, user, id) => quotesBy(ctx, user).where('id', '=', id).executeTakeFirst();

@@ -1,5 +1,6 @@
 import { DAY } from '#core/durations.js';
 import { FURTHEST_WINDOW, LONGEST_WINDOW, windowProblem } from '#core/windows.js';
+import { readSettings } from '../city/settings.js';
 import { defineAllowance } from '../limits/allowance.js';
 import { defineRefusals } from '../refusals.js';
 
@@ -103,7 +104,7 @@ export const refuseWinner = defineRefusals({
 // Each of these sends notices to other people.
 export const postings = defineAllowance({
   code: 'too_many_requests_posted',
-  max: 60,
+  max: async (ctx) => (await readSettings(ctx)).maxRequestsPerDay,
   per: DAY,
   en: (most) => `You can post ${most} requests a day, cancelled ones included.`,
   ar: (most) => `يمكنك نشر ${most} طلبًا في اليوم، بما فيها الملغاة.`,

@@ -8,10 +8,6 @@ import { aboutRequest } from './present.js';
 import { requireOpen } from './refusals.js';
 import { updateRequest } from './rows.js';
 
-export { endBidding as closeRequest } from './closing.js';
-export { postRequest } from './posting.js';
-export { findRequest, updateRequest } from './rows.js';
-
 export const firstDeadline = ({ windowEnd, expiresAt }) => Math.min(windowEnd, expiresAt);
 
 export const requestDeadline = {

@@ -32,7 +32,14 @@ export function useRequestEdit(request) {
   };
   const values = { ...saved, ...changes };
 
-  const save = useAction(async () => (isOpen ? changeRequest : repostRequest)(id, await bodyOf(values)), {
+  // Only what differs is sent, so that a change made elsewhere meanwhile is not undone.
+  async function send() {
+    const [body, stored] = await Promise.all([values, { ...saved, window: request }].map(bodyOf));
+    const differing = Object.entries(body).filter(([name, value]) => !isSame(value, stored[name]));
+    return isOpen ? changeRequest(id, Object.fromEntries(differing)) : repostRequest(id, body);
+  }
+
+  const save = useAction(send, {
     inlineError: true,
     success: t(isOpen ? 'requests.edit.saved' : 'requests.edit.reposted'),
     onSuccess: (answer) => (isOpen ? goBack() : router.replace(`/requests/${answer.id}`)),

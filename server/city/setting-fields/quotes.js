@@ -6,5 +6,12 @@ export default {
     taxBasisPoints: whole(0, 10_000, 0, 'Tax on quote plus fee'),
     minQuoteMilli: whole(0, 1e9, 5000, 'The lowest price of a quote'),
   },
-  operatorOnly: {},
+  operatorOnly: {
+    maxRequestsPerDay: whole(
+      1,
+      1_000_000,
+      60,
+      "A resident's service requests in 24 h, cancelled ones included",
+    ),
+  },
 };

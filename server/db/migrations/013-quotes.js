@@ -1,5 +1,36 @@
+import { sql } from 'kysely';
+import { distanceKm, snapPin } from '#core/distances.js';
+
 const flag = 'integer not null default 0';
 const list = "text not null default '[]'";
+
+const SAME_PLACE_KM = 0.2;
+
+// Open requests kept their address as it was when they were posted.
+async function followAddresses(db) {
+  const open = await db
+    .selectFrom('serviceRequests')
+    .selectAll()
+    .where('status', '=', sql.lit('open'))
+    .execute();
+  for (const request of open) {
+    const address = await db
+      .selectFrom('addresses')
+      .select(['label', 'line', 'floor', 'gate', 'landmark', 'lat', 'lng'])
+      .where('id', '=', request.addressId)
+      .executeTakeFirst();
+    const place = address ? { address: JSON.stringify(address), ...snapPin(address) } : { address: null };
+    await db.updateTable('serviceRequests').set(place).where('id', '=', request.id).execute();
+    if (address && distanceKm(address, JSON.parse(request.address)) > SAME_PLACE_KM) {
+      await db
+        .updateTable('quotes')
+        .set({ unconfirmed: '["place"]' })
+        .where('requestId', '=', request.id)
+        .where('status', '=', 'sent')
+        .execute();
+    }
+  }
+}
 
 export async function up({ db, table, index, addColumns }) {
   await addColumns('serviceRequests', {
@@ -26,6 +57,12 @@ export async function up({ db, table, index, addColumns }) {
     .set((eb) => ({ dueAt: eb.ref('windowEnd') }))
     .where('status', '=', 'sent')
     .execute();
+  await db
+    .updateTable('serviceRequests')
+    .set((eb) => ({ dueAt: eb.ref('windowEnd') }))
+    .whereRef('windowEnd', '<', 'dueAt')
+    .execute();
+  await followAddresses(db);
 
   // Apart from the quotes, so that a booking never waits for the lock of another request.
   await table('pausedQuotes', { id: 'id primary key references quotes', providerId: 'id not null' });
