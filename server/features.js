@@ -5,6 +5,7 @@ import city from './city/index.js';
 import community from './community/index.js';
 import demo from './demo/index.js';
 import gateways from './gateways/index.js';
+import health from './health/index.js';
 import home from './home/index.js';
 import writes from './http/writes-feature.js';
 import impact from './impact/index.js';
@@ -21,6 +22,7 @@ import wallet from './wallet/index.js';
 // Deadlines and hooks run in this order: work settles before an account is erased.
 const everywhere = [
   city,
+  health,
   home,
   gateways,
   pickups,

@@ -7,8 +7,9 @@ const PRIVATE_TEXT = [
   /\+?\d(?:[ ()-]{0,2}\d){5,}/g,
 ];
 const MAX_TEXT_LENGTH = 1000;
+const MOST_UNWRITTEN_BYTES = 2 ** 20;
 
-const scrub = (text) =>
+export const scrub = (text) =>
   PRIVATE_TEXT.reduce(
     (rest, pattern) => rest.replace(pattern, '[hidden]'),
     String(text).slice(0, MAX_TEXT_LENGTH),
@@ -26,8 +27,12 @@ const describeError = (error, depth = 0) => ({
   cause: error?.cause && depth < 2 ? describeError(error.cause, depth + 1) : undefined,
 });
 
+// A log on a full disk loses lines, and must not end the server.
+const standardError = () =>
+  pino.destination({ dest: 2, maxLength: MOST_UNWRITTEN_BYTES }).on('error', () => {});
+
 // JSON lines on standard error, which leaves standard output to a command's answer.
-export const createLog = (level, destination = pino.destination(2)) =>
+export const createLog = (level, destination = standardError()) =>
   pino(
     {
       level,

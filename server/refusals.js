@@ -25,6 +25,11 @@ export function defineRefusals(table) {
 
 export const commonRefusals = defineRefusals({
   not_found: [404, 'We could not find that.', 'لم نعثر على ما تبحث عنه.'],
+  photos_busy: [
+    503,
+    'We are busy with other photos. Try again in a moment, or send a smaller one.',
+    'نعالج صورًا أخرى الآن. حاول مجددًا بعد قليل أو أرسل صورة أصغر.',
+  ],
   too_many_requests: [
     429,
     'Too many requests. Wait a moment and try again.',

@@ -3,9 +3,12 @@ import { SECOND } from '#core/durations.js';
 import { StartupError } from './config.js';
 import { startSweeping } from './deadlines/deadlines.js';
 import { buildApp } from './http/app.js';
+import { within } from './within.js';
 
 // Inside the 30 s that most process managers allow. Whatever is cut off then is as safe as after a crash.
 const LONGEST_STOP = 25 * SECOND;
+// The app has given up by then, and a stalled sender must not hold up the stop.
+const LONGEST_REQUEST = 15 * SECOND;
 
 // Listens and sweeps until SIGINT or SIGTERM, then finishes the requests in flight. Gives the address.
 export async function serve(ctx, { servesWebApp }) {
@@ -24,9 +27,12 @@ export async function serve(ctx, { servesWebApp }) {
     // Ctrl+C under npm arrives twice: from the terminal, and passed on by npm.
     if (isStopping) return;
     isStopping = true;
-    setTimeout(() => process.exit(1), LONGEST_STOP);
-    await Promise.all([app.close(), stopSweeping()]);
-    await ctx.db.destroy();
+    setTimeout(() => app.server.closeAllConnections(), LONGEST_REQUEST);
+    const finishing = Promise.all([app.close(), stopSweeping()]).then(() => ctx.db.destroy());
+    await within(LONGEST_STOP, finishing).catch((err) => {
+      ctx.log.fatal({ err }, 'stopped with work unfinished: the database or the gateway does not answer');
+      process.exit(1);
+    });
     process.exit(0);
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);

@@ -1,18 +1,12 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { expiry } from '../deadlines/deadlines.js';
 import { instant } from '../http/answers.js';
-import { defineRefusals } from '../refusals.js';
 import { offeredCodes, presentMaterial, readCategories, readMaterials } from './catalog.js';
 import { nextClockChange } from './clock-change.js';
 import { shownFields } from './setting-fields/all.js';
 import { readSettings } from './settings.js';
 import { supportAnswer, supportOf } from './support.js';
 import { windowRoute } from './wall-clock.js';
-
-const refuse = defineRefusals({
-  database_down: [503, 'The database does not answer.', 'قاعدة البيانات لا تستجيب.'],
-});
 
 export const materialAnswer = z.object({
   code: z.string(),
@@ -24,20 +18,6 @@ export const materialAnswer = z.object({
 const publicSettings = z.object(shownFields);
 
 const routes = [
-  {
-    method: 'GET',
-    url: '/health',
-    summary: '200 while the database answers, and 503 while it does not',
-    access: 'anyone',
-    answer: z.object({ ok: z.boolean() }),
-    async handle({ db, log }) {
-      await sql`select 1`.execute(db).catch((err) => {
-        log.warn({ err }, 'database does not answer');
-        throw refuse.database_down();
-      });
-      return { ok: true };
-    },
-  },
   {
     method: 'GET',
     url: '/config',

@@ -20,6 +20,18 @@ test('a transaction reads its own writes, however many', async () => {
   expect([last, await readStored(city.ctx, 'n8')]).toEqual([19, 8]);
 });
 
+test('a compiled query throws on a missing or misspelt value', async () => {
+  const { ctx } = await testCity();
+  const read = compileOnce(({ db }, { name }) =>
+    db.selectFrom('settings').selectAll().where('name', '=', name),
+  );
+  await expect(read(ctx, { nmae: 'city' })).rejects.toThrow('needs a value for name');
+  await expect(insertSettings(ctx, [{ name: 'a', value: '1' }, { name: 'b' }])).rejects.toThrow(
+    'settings.value',
+  );
+  expect(await read(ctx, { name: null })).toEqual([]);
+});
+
 const circular = {};
 circular.self = circular;
 

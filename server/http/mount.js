@@ -4,7 +4,7 @@ import { admit } from './access.js';
 import { EMPTY, passAnswers, refusalAnswer } from './answers.js';
 import { languageOf } from './errors.js';
 import { id } from './fields.js';
-import { readUpload } from './upload.js';
+import { withUpload } from './upload.js';
 import { performWrite } from './write.js';
 
 // `?type=` is how a form says that it has no filter.
@@ -53,9 +53,11 @@ export function mountRoute(api, ctx, declared) {
     },
     async handler(request, reply) {
       const { user, params, query, body, ip } = request;
-      const file = route.takesFile ? await readUpload(request) : undefined;
-      const call = { user, params, query, body, file, ip, language: languageOf(request) };
-      if (isSignedInWrite(route)) return performWrite(ctx, route, call, request.headers['idempotency-key']);
+      const call = { user, params, query, body, ip, language: languageOf(request) };
+      const key = request.headers['idempotency-key'];
+      if (route.takesFile)
+        return withUpload(request, (file) => performWrite(ctx, route, { file, ...call }, key));
+      if (isSignedInWrite(route)) return performWrite(ctx, route, call, key);
 
       const answer = await route.handle(ctx, call);
       return route.sendsFile ? reply.headers(answer.headers).send(answer.content) : answer;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { expiry } from '../deadlines/deadlines.js';
 import { MEMBERS } from '../http/access.js';
 import { encodePhoto } from './encode.js';
-import { erasePhotos, readPhoto, requireUploadAllowance, storePhoto } from './photos.js';
+import { dailyUploads, erasePhotos, readPhoto, storePhoto } from './photos.js';
 
 const routes = [
   {
@@ -14,10 +14,13 @@ const routes = [
     takesFile: true,
     answer: z.object({ id: z.string(), url: z.string() }),
     async prepare(ctx, { user, file }) {
-      await requireUploadAllowance(ctx, user);
+      await dailyUploads.requireLeft(ctx, user.id);
       return encodePhoto(file);
     },
-    handle: (ctx, { user, prepared }) => storePhoto(ctx, user, prepared),
+    async handle(ctx, { user, prepared }) {
+      await dailyUploads.spend(ctx, user.id);
+      return storePhoto(ctx, user, prepared);
+    },
   },
   {
     method: 'GET',

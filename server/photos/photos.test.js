@@ -1,14 +1,16 @@
 import { crc32, deflateSync } from 'node:zlib';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { limits } from '#core/limits.js';
 import { testCity } from '../testing/city.js';
+import { outcomeOf } from '../testing/client.js';
 import { photoForm, samplePhoto, uploadPhoto } from '../testing/people.js';
+import { attachPhoto, dailyUploads, deletePhoto } from './photos.js';
 
 const solid = (width, height, background) => sharp({ create: { width, height, channels: 3, background } });
 
 // A few bytes that claim to be a huge picture.
-function pngClaiming(width, height) {
+function pngClaiming(width, height, { bits = 8, interlace = 0 } = {}) {
   const word = (number) => Buffer.from(number.toString(16).padStart(8, '0'), 'hex');
   const chunk = (type, data) => {
     const body = Buffer.concat([Buffer.from(type), data]);
@@ -16,7 +18,7 @@ function pngClaiming(width, height) {
   };
   return Buffer.concat([
     Buffer.from('89504e470d0a1a0a', 'hex'),
-    chunk('IHDR', Buffer.concat([word(width), word(height), Buffer.from([8, 2, 0, 0, 0])])),
+    chunk('IHDR', Buffer.concat([word(width), word(height), Buffer.from([bits, 2, 0, 0, interlace])])),
     chunk('IDAT', deflateSync(Buffer.alloc(100))),
     chunk('IEND', Buffer.alloc(0)),
   ]);
@@ -56,6 +58,12 @@ test.each([
   ['half a JPEG', async () => (await samplePhoto()).subarray(0, 150), 'unsupported_photo'],
   ['nothing', () => Buffer.alloc(0), 'unsupported_photo'],
   ['2,500 megapixels', () => pngClaiming(50_000, 50_000), 'photo_too_large'],
+  [
+    'an interlaced PNG of 380 MB',
+    () => pngClaiming(9000, 7000, { bits: 16, interlace: 1 }),
+    'photo_too_large',
+  ],
+  ['a strip of a million pixels', () => pngClaiming(1_000_000, 60), 'photo_too_large'],
   ['too many bytes', () => Buffer.alloc(limits.photoBytes + 1), 'file_too_large'],
 ])('%s named .jpg is refused with the cause', async (name, make, code) => {
   const resident = await (await testCity()).resident();
@@ -77,4 +85,44 @@ test('a photo is private until it is an avatar, and goes when it is replaced or 
 
   await ada.patch('/me', { avatarPhotoId: null });
   expect(await statusFor(ada, avatar)).toBe(404);
+});
+
+test('a decoder that runs out of memory does not blame the photo', async () => {
+  const resident = await (await testCity()).resident();
+  const form = photoForm(await samplePhoto());
+  const decoding = vi.spyOn(sharp.prototype, 'toBuffer');
+  onTestFinished(() => decoding.mockRestore());
+  decoding.mockRejectedValueOnce(new Error('VipsJpeg: Insufficient memory (case 4)'));
+  expect(outcomeOf(await resident.attempt.post('/photos', form))).toBe('503 photos_busy');
+});
+
+test('a photo attached to many things is stored once, and lasts until the last of them goes', async () => {
+  const city = await testCity();
+  const resident = await city.resident();
+  const uploaded = await uploadPhoto(resident);
+  const bytes = await resident.get(uploaded.url);
+  const storedBytes = async () =>
+    Buffer.concat((await city.ctx.db.selectFrom('photos').select('full').execute()).map(({ full }) => full));
+
+  const ids = [];
+  for (const refId of ['a', 'b', 'c', 'd']) {
+    const attach = (ctx) => attachPhoto(ctx, resident, ids.at(-1) ?? uploaded.id, { purpose: 'post', refId });
+    ids.push(await city.inTransaction(attach));
+  }
+  while (ids.length) {
+    expect(await storedBytes()).toEqual(bytes);
+    for (const id of ids) expect(await resident.get(`/photos/${id}`)).toEqual(bytes);
+    await city.inTransaction((ctx) => deletePhoto(ctx, ids.shift()));
+  }
+  expect(await storedBytes()).toHaveLength(0);
+});
+
+test("a deleted photo still counts among the day's 200", async () => {
+  const city = await testCity();
+  const resident = await city.resident();
+  await city.inTransaction(async (ctx) => {
+    for (let count = 0; count < 199; count++) await dailyUploads.spend(ctx, resident.id);
+  });
+  await deletePhoto(city.ctx, (await uploadPhoto(resident)).id);
+  await expect(uploadPhoto(resident)).rejects.toThrow('too_many_photos');
 });

@@ -25,13 +25,7 @@ function requireDeclared(answer, schema) {
 
 // A demo-mode city for one test, with an operator and nobody else, whose clock moves only when told to.
 // When the test ends, its audit must be clean and its log free of errors.
-export async function testCity({
-  now = START,
-  env,
-  routes = [],
-  isSeeded = false,
-  expectsProblems = false,
-} = {}) {
+export async function testCity({ now = START, env, isSeeded = false, expectsProblems = false } = {}) {
   const database = await scratchDatabase();
   const config = readConfig({ LOG_LEVEL: 'silent', ...database.env, ...env }, { isDemo: true });
   const ctx = await openDemo(config, { timeSource: { now: () => Date.parse(now) }, isSeeded });
@@ -51,10 +45,7 @@ export async function testCity({
     child: () => ctx.log,
   };
 
-  ctx.features.routes = [
-    ...ctx.features.routes.map((route) => passAnswers(route, requireDeclared)),
-    ...routes,
-  ];
+  ctx.features.routes = ctx.features.routes.map((route) => passAnswers(route, requireDeclared));
   const app = buildApp(ctx);
 
   onTestFinished(async () => {

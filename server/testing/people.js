@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { apiClient } from './client.js';
 
@@ -7,6 +7,12 @@ export const TEST_PIN = { lat: 51.5072, lng: -0.1276 };
 
 export const samplePhoto = () =>
   sharp({ create: { width: 24, height: 16, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+
+// Noise does not compress, so this one takes room.
+export const noisyPhoto = (edge) =>
+  sharp(randomBytes(edge * edge * 3), { raw: { width: edge, height: edge, channels: 3 } })
     .jpeg()
     .toBuffer();
 

@@ -11,11 +11,18 @@ export async function up({ db, table, index, addColumns }) {
     .execute();
   await index('signInCodes', ['contactHash']);
 
-  // The id is the table's name and the row's id.
+  await addColumns('photos', { sourceId: 'id' });
+  await index('photos', ['sourceId'], { where: '"sourceId" is not null' });
+
   await table('deadlineFailures', {
     id: 'id primary key',
-    count: 'integer not null',
+    tableName: 'text not null',
+    rowId: 'id not null',
+    tries: 'integer not null',
+    cause: 'text not null',
+    failedAt: 'bigint not null',
     retryAt: 'bigint not null',
     dueAt: 'bigint',
   });
+  await index('deadlineFailures', ['tableName', 'rowId'], { unique: true });
 }
