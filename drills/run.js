@@ -1,10 +1,13 @@
 // node drills/run.js [NAME…] runs the drills whose names start with one of these, or all of them.
 import { onPostgres } from '../server/testing/database.js';
 import { backupUnderLoad } from './backup.js';
+import { frozenPostgres } from './frozen-postgres.js';
+import { fullDisk } from './full-disk.js';
 import { killsUnderLoad } from './kills.js';
 import { liveCity } from './live-city.js';
 import { postgresRestart } from './postgres-restart.js';
 import { newStage } from './stage.js';
+import { uploadFloods } from './uploads.js';
 
 const GIVE_UP_MS = 240_000;
 
@@ -18,6 +21,9 @@ const DRILLS = [
   ...onBoth('kills', killsUnderLoad),
   { name: 'restart-postgres', run: postgresRestart },
   ...onBoth('backup', backupUnderLoad),
+  ...onBoth('uploads', uploadFloods),
+  { name: 'disk-sqlite', run: fullDisk, postgres: false },
+  { name: 'freeze-postgres', run: frozenPostgres, postgres: true },
 ];
 
 const wanted = process.argv.slice(2);

@@ -18,16 +18,19 @@ export const accessRefusals = defineRefusals({
   ],
 });
 
-export async function admit(ctx, { access, allowsPending, allowsEnded }, authorization = '') {
-  if (access === 'anyone') return null;
-
+// Gives the signed-in user, { sessionId } for a token that is no sign-in, or null without a token.
+export async function identify(ctx, authorization = '') {
   const token = authorization.match(/^Bearer +(\S+)$/i)?.[1];
-  const user = token && (await findSessionUser(ctx, token));
-  if (!user && token && allowsEnded) return { sessionId: sessionIdOf(token) };
-  if (!user) throw accessRefusals.signed_out();
-  if (access === 'account') return user;
+  if (!token) return null;
+  return (await findSessionUser(ctx, token)) ?? { sessionId: sessionIdOf(token) };
+}
+
+export function admit({ access, allowsPending, allowsEnded }, user) {
+  if (access === 'anyone' || (allowsEnded && user && !user.id)) return;
+  if (!user?.id) throw accessRefusals.signed_out();
+  if (access === 'account') return;
 
   if (!access.includes(user.role)) throw accessRefusals.wrong_role();
-  if (user.status === 'active' || (user.status === 'pending' && allowsPending)) return user;
+  if (user.status === 'active' || (user.status === 'pending' && allowsPending)) return;
   throw accessRefusals[`account_${user.status}`]();
 }

@@ -4,10 +4,11 @@ import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import helmet from 'helmet';
 import { commonRefusals } from '../refusals.js';
+import { identify } from './access.js';
 import { answerError } from './errors.js';
 import { mountRoute, validatorCompiler } from './mount.js';
 import { swaggerOptions } from './openapi.js';
-import { limitByAddress } from './rate-limit.js';
+import { limitCalls, trustLocalProxy } from './rate-limit.js';
 import { attachSockets } from './sockets.js';
 import { uploadLimits } from './upload.js';
 import { isScreenRequest, serveWebApp } from './web-app.js';
@@ -58,7 +59,7 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
-    trustProxy: ctx.config.trustedProxies,
+    trustProxy: ctx.config.trustedProxies ?? trustLocalProxy,
     return503OnClosing: false,
   });
   app.decorateRequest('user', null);
@@ -82,7 +83,10 @@ export function buildApp(ctx, { servesWebApp = false } = {}) {
   app.register(swagger, swaggerOptions);
   app.register(
     async (api) => {
-      if (!ctx.city.isDemo) await limitByAddress(api, ctx.config);
+      api.addHook('onRequest', async (request) => {
+        request.user = await identify(ctx, request.headers.authorization);
+      });
+      if (!ctx.city.isDemo) await limitCalls(api, ctx.config);
       await api.register(compress, {
         encodings: ['gzip'],
         threshold: GZIP_FROM_BYTES,

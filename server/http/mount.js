@@ -47,9 +47,9 @@ export function mountRoute(api, ctx, declared) {
     schema: schemaOf(route),
     config: { route },
     // Before the body is read, so that a stranger learns nothing and costs little.
-    async onRequest(request, reply) {
+    async onRequest({ user }, reply) {
       reply.header('cache-control', 'no-store');
-      request.user = await admit(ctx, route, request.headers.authorization);
+      admit(route, user);
     },
     async handler(request, reply) {
       const { user, params, query, body, ip } = request;

@@ -3,13 +3,13 @@ import { SECOND } from '#core/durations.js';
 import { testCity } from '../testing/city.js';
 import { outcomeOf } from '../testing/client.js';
 import { photoForm, samplePhoto } from '../testing/people.js';
-import { stallUpload } from '../testing/uploads.js';
+import { beginUpload } from '../testing/uploads.js';
 
 async function listeningCity() {
   const city = await testCity();
   const origin = await city.app.listen({ host: '127.0.0.1' });
   function stall(person, bytes) {
-    const upload = stallUpload(origin, person.token, Buffer.alloc(bytes));
+    const upload = beginUpload(origin, person.token, Buffer.alloc(bytes));
     onTestFinished(upload.hangUp);
     return upload.outcome;
   }

@@ -10,7 +10,7 @@ import { createLog } from '../log.js';
 import { createOperator } from '../operator/operators.js';
 import { apiClient, sendInProcess } from './client.js';
 import { scratchDatabase } from './database.js';
-import { startMailServer } from './mail-server.js';
+import { startMailServer, withMailedCodes } from './mail-server.js';
 import { peopleOf } from './people.js';
 
 export async function emptyDatabase(options) {
@@ -42,14 +42,6 @@ export async function smsGateway() {
   });
 }
 
-// Lets the demo's test people sign up in a live city, by reading their mail.
-const withMailedCodes = (send, mail) => async (request) => {
-  if (request.path !== '/api/auth/verify') return send(request);
-  const { contact } = request.body;
-  await apiClient(send).post('/auth/request-code', { contact });
-  return send({ ...request, body: { contact, code: mail.codeFor(contact) } });
-};
-
 // One live process for a test, with a clock that moves by `pass`. Two with the same `settings` share a city.
 export async function liveCity({ settings, env: changes } = {}) {
   const { env, mail } = settings ?? (await liveSettings());
@@ -67,6 +59,7 @@ export async function liveCity({ settings, env: changes } = {}) {
     addOperator: () => createOperator(ctx, { contact: 'operator@example.com', name: 'Sample Operator' }),
     inTransaction: (work) => transact(ctx, work),
     pass: (ms) => (now += ms),
+    app,
     ctx,
     env,
     mail,

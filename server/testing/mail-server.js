@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { apiClient } from './client.js';
 
 const decoders = {
   base64: (body) => Buffer.from(body, 'base64').toString(),
@@ -47,3 +48,11 @@ export async function startMailServer() {
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }
+
+// Lets the demo's test people sign up in a live city, by reading their mail.
+export const withMailedCodes = (send, mail) => async (request) => {
+  if (request.path !== '/api/auth/verify') return send(request);
+  const { contact } = request.body;
+  await apiClient(send).post('/auth/request-code', { contact });
+  return send({ ...request, body: { contact, code: mail.codeFor(contact) } });
+};

@@ -3,8 +3,8 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { outcomeOf } from './client.js';
 
-// Sends the start of a photo and then nothing. `outcome` is what the server answers meanwhile, if it does.
-export function stallUpload(origin, token, bytes) {
+// Sends these bytes of a photo and then nothing, until finish(). `outcome` is what the server answers.
+export function beginUpload(origin, token, bytes) {
   const sending = request(`${origin}/api/photos`, {
     method: 'POST',
     headers: {
@@ -21,5 +21,9 @@ export function stallUpload(origin, token, bytes) {
     async ([response]) => outcomeOf({ status: response.statusCode, body: await json(response) }),
     () => 'no answer',
   );
-  return { outcome, hangUp: () => void sending.destroy() };
+  function finish() {
+    sending.end('\r\n--sample-boundary--\r\n');
+    return outcome;
+  }
+  return { outcome, finish, hangUp: () => void sending.destroy() };
 }
