@@ -71,7 +71,11 @@ export async function frozenPostgres(stage) {
   assert.deepEqual(new Set(await piled), new Set([DOWN, '200']));
 
   relay.setFrozen(true);
-  assert.deepEqual(await answersTo([health(), other.attempt.get('/home'), rename(other)]), [DOWN, DOWN, DOWN]);
+  assert.deepEqual(await answersTo([health(), other.attempt.get('/home'), rename(other)]), [
+    DOWN,
+    DOWN,
+    DOWN,
+  ]);
   relay.setFrozen(false);
   await waitFor('health', async () => (await health()).status === 200);
   assert.deepEqual(await answersTo([rename(held), rename(other)]), ['200', '200']);

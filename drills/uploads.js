@@ -56,11 +56,16 @@ export async function uploadFloods(stage) {
   const mail = await startMailServer();
   stage.atEnd(mail.stop);
   const city = { CURRENCY: 'GBP', TIME_ZONE: 'Europe/London', CODES_PER_ADDRESS: '1000' };
-  const server = await stage.server({ ...(await stage.database()), ...mail.env, ...city }, [GREENSTOOP, 'serve']);
+  const server = await stage.server({ ...(await stage.database()), ...mail.env, ...city }, [
+    GREENSTOOP,
+    'serve',
+  ]);
   await limitProcess(server, 'data', MOST_MEGABYTES * 1e6);
 
   const people = peopleOf(withMailedCodes(sendOverHttp(server.origin), mail));
-  const [bystander, ...flooders] = await Promise.all(Array.from({ length: 1 + FLOODERS }, () => people.resident()));
+  const [bystander, ...flooders] = await Promise.all(
+    Array.from({ length: 1 + FLOODERS }, () => people.resident()),
+  );
   const stopReading = keepDoing(() => bystander.get('/home'), 25);
   const stopSigningIn = keepDoing(() => people.signIn(), 500);
 
@@ -79,7 +84,8 @@ export async function uploadFloods(stage) {
 
   const unexpected = outcomes.filter((outcome) => !['200', 'stalled', ...REFUSALS].includes(outcome));
   assert.deepEqual(unexpected, []);
-  for (const { bytes } of [rounds[0][0], rounds[2][0], rounds[3][0]]) await bystander.post('/photos', photoForm(bytes));
+  for (const { bytes } of [rounds[0][0], rounds[2][0], rounds[3][0]])
+    await bystander.post('/photos', photoForm(bytes));
   const peak = await peakMegabytes(server);
   assert.ok(peak < MOST_MEGABYTES, `the server took ${peak} MB`);
 

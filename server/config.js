@@ -32,7 +32,7 @@ export const urlSetting = (protocol, example) =>
 
 export const postgresUrl = urlSetting(/^postgres(ql)?:$/, 'postgres://user:password@host/database');
 
-const THIS_MACHINE = /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/i;
+const THIS_MACHINE = /^(localhost|(::ffff:)?127(\.\d{1,3}){3}|\[?::1\]?)$/i;
 
 export const isLoopback = (host) => THIS_MACHINE.test(host);
 

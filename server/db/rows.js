@@ -24,7 +24,7 @@ export function compileInsert(table, finish = (insert) => insert) {
     for (let first = 0; first < rows.length; first += MOST_ROWS_COMPILED) {
       const [part, columns] = [rows.slice(first, first + MOST_ROWS_COMPILED), Object.keys(rows[0])];
       const values = part.flatMap((row) => columns.map((column) => row[column]));
-      const missing = columns[values.indexOf(undefined) % columns.length];
+      const missing = columns.find((column) => part.some((row) => row[column] === undefined));
       if (missing) throw new TypeError(`The row needs a value for ${table}.${missing}. Give null for none.`);
       returned.push(...(await run(ctx, values, part.length, columns)));
     }

@@ -8,7 +8,7 @@ const REMEMBERED_CALLERS = 50_000;
 export const addressKey = (ip) => rateLimit.normalizeIP(ip);
 
 // A proxy on this machine adds the last entry of X-Forwarded-For. The caller may have written the others.
-export const trustLocalProxy = (address, hop) => hop === 0 && isLoopback(addressKey(address));
+export const trustLocalProxy = (address, hop) => hop === 0 && isLoopback(address);
 
 // A carrier puts thousands of phones behind one address, so whoever is signed in is counted alone.
 // Each process counts for itself.
@@ -26,7 +26,9 @@ export async function limitCalls(api, { requestsPerMinute }) {
   api.addHook('onRequest', (request, reply, done) => {
     if (!hasWarned && request.headers['x-forwarded-for'] && request.ips.length === 1) {
       hasWarned = true;
-      api.log.warn('Everyone behind your proxy shares one address. Set TRUSTED_PROXIES to that of the proxy.');
+      api.log.warn(
+        'Everyone behind your proxy shares one address. Set TRUSTED_PROXIES to that of the proxy.',
+      );
     }
     done();
   });

@@ -39,10 +39,12 @@ test('people who are signed in are counted each alone, and made-up tokens by the
   const city = await liveCity({ env: { REQUESTS_PER_MINUTE: '6' } });
   const [ada, ben] = [await city.signIn('ada@example.org'), await city.signIn('ben@example.org')];
   const carrier = via('203.0.113.1');
-  const madeUp = (n) => city.stranger.attempt.get('/me', undefined, { ...carrier, authorization: `Bearer x${n}` });
+  const madeUp = (n) =>
+    city.stranger.attempt.get('/me', undefined, { ...carrier, authorization: `Bearer x${n}` });
   expect((await statusesOf(7, madeUp)).slice(-2)).toEqual([401, 429]);
 
   const roaming = (n) => ada.attempt.get('/me', undefined, via(`203.0.113.${n}`));
   expect((await statusesOf(7, roaming)).slice(-2)).toEqual([200, 429]);
-  for (const path of ['/me', '/config']) expect((await ben.attempt.get(path, undefined, carrier)).status).toBe(200);
+  for (const path of ['/me', '/config'])
+    expect((await ben.attempt.get(path, undefined, carrier)).status).toBe(200);
 });

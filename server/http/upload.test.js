@@ -7,7 +7,7 @@ import { beginUpload } from '../testing/uploads.js';
 
 async function listeningCity() {
   const city = await testCity();
-  const origin = await city.app.listen({ host: '127.0.0.1' });
+  const origin = await city.app.listen({ host: '127.0.0.1', port: 0 });
   function stall(person, bytes) {
     const upload = beginUpload(origin, person.token, Buffer.alloc(bytes));
     onTestFinished(upload.hangUp);
