@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { bookingRecord } from '../../services/api/bookings';
 import { storeRecord } from '../../services/api/queries';
-import { Fact, Pill } from '../ui';
+import { UnreadMessages } from '../messages/UnreadMessages';
 import { JobCard } from '../terms/JobCard';
+import { Fact, Pill } from '../ui';
 
 const LOOKS = {
   confirmed: { tone: 'info', icon: 'calendar-check-outline' },
@@ -16,9 +17,22 @@ const LOOKS = {
   cancelled: { tone: 'neutral', icon: 'close' },
 };
 
-export function BookingStatus({ status }) {
+// "Refunded" is said only once the money has gone back.
+export function BookingStatus({ booking: { status, refundStatus } }) {
   const { t } = useTranslation();
-  return <Pill {...LOOKS[status]} text={t(`bookings.status.${status}`)} />;
+  const text = t(status === 'refunded' ? `bookings.refund.${refundStatus}` : `bookings.status.${status}`);
+  return <Pill {...LOOKS[status]} text={text} />;
+}
+
+// What on this booking waits for the reader, or has gone wrong.
+function newsOf({ proposals, actions, refundStatus }, role, t) {
+  const toAnswer = proposals.filter(({ status, proposedBy }) => status === 'open' && proposedBy !== role);
+  const isRefundStuck = role === 'resident' && ['failed', 'needs_account'].includes(refundStatus);
+  return [
+    ...toAnswer.map(({ kind }) => t(`bookings.${kind}.received`)),
+    actions.includes('answer') && t('bookings.issue.answer.action'),
+    isRefundStuck && t(`bookings.refund.${refundStatus}`),
+  ].filter(Boolean);
 }
 
 // What the booking costs the resident or earns the provider; nothing once it is all refunded.
@@ -44,7 +58,7 @@ export function BookingCard({ booking, controls }) {
     <JobCard
       job={booking}
       controls={controls}
-      status={<BookingStatus status={booking.status} />}
+      status={<BookingStatus booking={booking} />}
       amount={amount && format.money(amount)}
       onPress={open}
     >
@@ -58,6 +72,10 @@ export function BookingCard({ booking, controls }) {
       {booking.actions.includes('review') && (
         <Fact icon="star-outline" color="primary" text={t('bookings.review.prompt')} />
       )}
+      {newsOf(booking, role, t).map((text) => (
+        <Fact key={text} icon="alert-circle-outline" color="warning" text={text} />
+      ))}
+      <UnreadMessages requestId={booking.requestId} providerId={booking.provider.id} />
     </JobCard>
   );
 }

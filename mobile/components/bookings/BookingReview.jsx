@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
-import { postReview } from '../../services/api/bookings';
-import { Button, Card, Row, StarPicker, Stars, Text, TextField } from '../ui';
+import { postReview } from '../../services/api/reviews';
+import { ReviewReply } from '../reputation/ReviewReply';
+import { Button, Card, Fact, Row, StarPicker, Stars, Text, TextField } from '../ui';
 
 function ReviewForm({ bookingId }) {
   const { t } = useTranslation();
-  const { draft, update, discard } = useDraft(`review:${bookingId}`, { stars: 0, text: '' });
-  const post = useAction(() => postReview({ bookingId, ...draft }), {
+  const { draft, update, send } = useDraft(`review:${bookingId}`, { stars: 0, text: '' });
+  const post = useAction(() => send((options) => postReview({ bookingId, ...draft }, options)), {
     success: t('bookings.review.posted'),
-    onSuccess: discard,
   });
   return (
     <Card gap="sm">
@@ -55,6 +55,11 @@ export function BookingReview({ booking: { id, review, actions } }) {
         <Stars value={review.stars} size={20} />
       </Row>
       {review.text ? <Text selectable>{review.text}</Text> : null}
+      {review.isRemoved ? (
+        <Fact icon="eye-off-outline" text={t('bookings.review.removed')} />
+      ) : (
+        <ReviewReply review={review} isOwn={role === 'provider'} />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 // A booking in words: where its money is, and the steps that led there.
+import { toMs } from '@greenstoop/core/windows.js';
 
 const MONEY_LOOKS = {
   held: { tone: 'info', icon: 'shield-lock-outline' },
@@ -15,14 +16,14 @@ function moneyState({ status, closedAt, earnedMinor, refundedMinor }) {
   return refundedMinor ? 'split' : 'paid';
 }
 
-// Gives a Callout's props.
+// Gives a Callout's props, or nothing to a resident whose refund is the whole story.
 export function moneyStory(booking, role, { t, format }) {
   const state = moneyState(booking);
+  if (state === 'refunded' && role === 'resident') return undefined;
   const figures = {
     total: format.money(booking.amountMinor),
     price: format.money(booking.priceMinor),
     earned: format.money(booking.earnedMinor),
-    refunded: format.money(booking.refundedMinor),
     deadline: booking.releaseAt && format.dateTime(booking.releaseAt),
     left: booking.releaseAt && format.relative(booking.releaseAt),
   };
@@ -43,14 +44,18 @@ export function timelineOf(booking, role, { t, format }) {
     ...more,
   });
   const ending = { released: booking.refundedMinor ? 'split' : 'released' }[status] ?? status;
-  const steps = [
-    step('booked', booking.createdAt),
-    step('started', booking.startedAt),
-    step('completed', booking.completedAt),
-  ].filter(({ state }) => state === 'done' || !(closedAt || disputedAt));
+  const agreed = booking.proposals.filter((proposal) => proposal.status === 'accepted');
+  const moments = [
+    ['booked', booking.createdAt],
+    ...agreed.map(({ kind, endedAt }) => [kind, endedAt]),
+    ['started', booking.startedAt],
+    ['completed', booking.completedAt],
+  ];
+  const past = moments.filter(([, at]) => at).sort(([, one], [, other]) => toMs(one) - toMs(other));
+  const ahead = closedAt || disputedAt ? [] : moments.filter(([, at]) => !at);
+  const steps = [...past, ...ahead].map(([name, at]) => step(name, at));
 
-  if (disputedAt)
-    steps.push(step('disputed', disputedAt, { state: 'failed', detail: booking.disputeReason }));
+  if (disputedAt) steps.push(step('disputed', disputedAt, { state: 'failed' }));
   if (closedAt) {
     const detail = t(`bookings.timeline.by.${closedBy === role ? 'you' : closedBy}`);
     return [...steps, step(ending, closedAt, { detail, ...(status === 'cancelled' && { state: 'failed' }) })];

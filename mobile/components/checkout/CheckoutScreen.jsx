@@ -1,41 +1,51 @@
 import { RELEASE_AFTER } from '@greenstoop/core/booking-states.js';
 import { HOUR } from '@greenstoop/core/durations.js';
 import { windowFit } from '@greenstoop/core/windows.js';
-import { openURL } from 'expo-linking';
-import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfig, useFormat } from '../../context/AppContext';
+import { useFormat } from '../../context/AppContext';
 import { useCheckout } from '../../hooks/checkout/useCheckout';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { MethodChoice } from '../payments/MethodChoice';
+import { PaymentProgress } from '../payments/PaymentProgress';
 import { ProviderLine } from '../quotes/ProviderLine';
-import { Arrival, Materials, Note } from '../terms/QuoteFacts';
 import { PriceBreakdown } from '../terms/PriceBreakdown';
-import { Button, Callout, Card, Column, Divider, Fact, Header, ListRow, RecordScreen, RowGroup } from '../ui';
+import { Arrival, Materials, Note, Work } from '../terms/QuoteFacts';
+import { Revision } from '../terms/Revision';
+import { Shortfalls } from '../terms/Shortfalls';
+import { Callout, Card, Column, Divider, Fact, Header, RecordScreen } from '../ui';
+import { NextStep } from './NextStep';
 
-function Order({ quote }) {
+function Order({ quote, earlierTerms }) {
   const { t } = useTranslation();
-  const { demo } = useConfig();
+  const { request } = quote;
+  return (
+    <Card>
+      <ProviderLine quote={quote} />
+      {earlierTerms && <Revision before={earlierTerms} after={quote} tasks={request.tasks} />}
+      <Shortfalls quote={quote} request={request} />
+      <Column gap="xs">
+        <Arrival quote={quote} fit={windowFit(quote, request)} />
+        {request.address && <Fact icon="map-marker-outline" text={request.address.line} numberOfLines={2} />}
+        <Work terms={quote} />
+        <Materials isIncluded={quote.includesMaterials} />
+        <Note text={quote.note} />
+      </Column>
+      <Divider />
+      <PriceBreakdown
+        price={quote}
+        totalLabel={quote.kind === 'visit' ? t('checkout.visitTotal') : undefined}
+      />
+    </Card>
+  );
+}
+
+function WayToPay({ checkout: { way, holdEnd } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const until = format.dateTime(format.iso(holdEnd));
   return (
     <>
-      <Card>
-        <ProviderLine quote={quote} />
-        <Column gap="xs">
-          <Arrival quote={quote} fit={windowFit(quote, quote.request)} />
-          <Fact icon="map-marker-outline" text={quote.request.address.line} numberOfLines={2} />
-          <Materials isIncluded={quote.includesMaterials} />
-          <Note text={quote.note} />
-        </Column>
-        <Divider />
-        <PriceBreakdown price={quote} />
-      </Card>
-      <RowGroup>
-        <ListRow
-          icon="credit-card-outline"
-          tone="info"
-          title={t('checkout.card')}
-          subtitle={t(demo ? 'checkout.cardDemo' : 'checkout.cardHint')}
-        />
-      </RowGroup>
+      <MethodChoice way={way} transferHint={t('checkout.transfer.holds', { until })} />
       <Callout
         tone="brand"
         icon="shield-lock-outline"
@@ -46,82 +56,34 @@ function Order({ quote }) {
   );
 }
 
-function NextStep({ quote, checkout }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const hasRoom = !useIsCramped();
-  const { pending, obstacle, failure } = checkout;
-  const amount = format.money(quote.totalMinor);
-  const toQuotes = {
-    title: t('checkout.toQuotes'),
-    onPress: () => router.dismissTo(`/requests/${quote.requestId}`),
-  };
-
-  if (obstacle) {
-    const refundNote = pending && t('checkout.refundNote');
-    return (
-      <>
-        <Callout tone="warning" title={t(`checkout.gone.${obstacle}`)} text={refundNote} />
-        <Button {...toQuotes} />
-      </>
-    );
-  }
-  // Under large text this says less, so that the new terms stay in sight above it.
-  if (checkout.isRevised) {
-    return (
-      <>
-        <Callout
-          tone="warning"
-          title={t('checkout.revised')}
-          text={hasRoom && t('checkout.revisedHint', { amount })}
-        />
-        <Button variant="tinted" title={t('checkout.useRevision')} onPress={checkout.agreeToRevision} />
-        {hasRoom && <Button variant="plain" {...toQuotes} />}
-      </>
-    );
-  }
-  if (pending) {
-    const hint = pending.expiresAt && t('checkout.pendingHint', { time: format.time(pending.expiresAt) });
-    return (
-      <Column gap="sm" role="status">
-        <Callout icon="bank-outline" title={t('checkout.pending')} text={hint} />
-        {pending.actionUrl ? (
-          <Button
-            icon="open-in-new"
-            title={t('checkout.approve')}
-            onPress={() => openURL(pending.actionUrl)}
-          />
-        ) : null}
-        <Button variant="plain" {...toQuotes} />
-      </Column>
-    );
-  }
-  return (
-    <>
-      {failure ? <Callout tone="danger" text={failure} /> : null}
-      <Button
-        icon="lock-outline"
-        needsNetwork
-        title={t('checkout.pay', { amount })}
-        busy={checkout.isPaying}
-        onPress={checkout.pay}
-      />
-    </>
-  );
-}
-
 export default function CheckoutScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const checkout = useCheckout();
-  const category = checkout.query.data?.request.category;
+  const { query, payment, obstacle } = checkout;
+  const category = query.data?.request.category;
+  const isPending = payment?.status === 'pending';
+
+  // The steps of a payment appear at the top, which the choice of a method may have scrolled away.
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (isPending) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [isPending]);
+
   return (
     <RecordScreen
-      query={checkout.query}
+      query={query}
+      scrollRef={scroller}
       header={<Header title={t('checkout.title')} subtitle={category && format.category(category)} />}
       footer={(quote) => <NextStep quote={quote} checkout={checkout} />}
     >
-      {(quote) => <Order quote={quote} />}
+      {(quote) => (
+        <>
+          {payment && !(isPending && obstacle) && <PaymentProgress payment={payment} Frame={Card} />}
+          <Order quote={quote} earlierTerms={checkout.earlierTerms} />
+          {!isPending && !obstacle && <WayToPay checkout={checkout} />}
+        </>
+      )}
     </RecordScreen>
   );
 }

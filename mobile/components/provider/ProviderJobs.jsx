@@ -14,7 +14,7 @@ export default function ProviderJobs() {
   const { t } = useTranslation();
   const active = usePagedList(bookingList('active'));
   const past = usePagedList(bookingList('past'));
-  const { ask, sheet } = useBookingSteps();
+  const { ask, sheet } = useBookingSteps(active.items);
   const renderItem = (booking) => (
     <BookingCard
       booking={booking}

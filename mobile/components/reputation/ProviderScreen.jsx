@@ -1,13 +1,16 @@
+import { limits } from '@greenstoop/core/limits.js';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../context/AppContext';
+import { useFormat, useUser } from '../../context/AppContext';
 import { usePagedList, useRecord } from '../../hooks/useData';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { providerRecord, reviewList } from '../../services/api/comparison';
+import { providerRecord, reviewList, saveIntroduction } from '../../services/api/reviews';
 import {
   Avatar,
   Beside,
+  Button,
   Callout,
   Card,
   Column,
@@ -26,10 +29,12 @@ import {
   ValueRow,
 } from '../ui';
 import { Verified } from '../quotes/ProviderLine';
+import { ReviewReply } from './ReviewReply';
+import { WordsSheet } from './WordsSheet';
 
 const RECORD = ['jobsDone', 'cancellations', 'noShows'];
 
-function Histogram({ provider: { ratingAvg, reviewCount, histogram } }) {
+function Histogram({ provider: { ratingAvg, reviewCount, customerCount, histogram } }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -62,6 +67,7 @@ function Histogram({ provider: { ratingAvg, reviewCount, histogram } }) {
           ))}
         </Column>
       </Beside>
+      <Fact icon="account-multiple-outline" text={t('reputation.customers', { count: customerCount })} />
     </Card>
   );
 }
@@ -83,7 +89,32 @@ function Record({ provider }) {
   );
 }
 
-function Overview({ provider }) {
+function IntroductionButton({ provider: { id, introduction } }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        title={t(introduction ? 'reputation.introduction.edit' : 'reputation.introduction.add')}
+        icon="pencil-outline"
+        variant="tinted"
+        small
+        onPress={() => setOpen(true)}
+      />
+      <WordsSheet
+        name="introduction"
+        draftId={id}
+        saved={introduction ?? ''}
+        maxLength={limits.note}
+        write={saveIntroduction}
+        visible={isOpen}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
+function Overview({ provider, isOwn }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -97,8 +128,16 @@ function Overview({ provider }) {
           title={provider.name}
           subtitle={t('reputation.since', { date: format.date(provider.joinedAt) })}
         />
+        {provider.introduction ? <Text selectable>{provider.introduction}</Text> : null}
+        {isOwn && <IntroductionButton provider={provider} />}
         <Verified checkedAt={provider.backgroundCheckedAt} color="brand" />
         <Fact icon="toolbox-outline" text={provider.categories.map(format.category).join(' · ')} />
+        {provider.fixedJobs > 0 && (
+          <Fact
+            icon="tag-check-outline"
+            text={t('reputation.pricesKept', { kept: provider.fixedJobsKept, all: provider.fixedJobs })}
+          />
+        )}
         <Divider />
         <Record provider={provider} />
       </Card>
@@ -109,7 +148,7 @@ function Overview({ provider }) {
   );
 }
 
-function Review({ review }) {
+function Review({ review, isOwn }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -124,6 +163,7 @@ function Review({ review }) {
         <Stars value={review.stars} />
       </Beside>
       {review.text ? <Text>{review.text}</Text> : null}
+      <ReviewReply review={review} isOwn={isOwn} />
     </Card>
   );
 }
@@ -133,18 +173,22 @@ export default function ProviderScreen() {
   const { id } = useLocalSearchParams();
   const { data: provider } = useRecord(providerRecord(id));
   const reviews = usePagedList(reviewList(id));
+  const isOwn = useUser().id === id;
 
   return (
-    <Screen scroll={false} header={<Header title={t('common.roles.provider')} />}>
+    <Screen
+      scroll={false}
+      header={<Header title={t(isOwn ? 'reputation.own.title' : 'common.roles.provider')} />}
+    >
       <PagedList
         query={reviews}
-        header={provider && <Overview provider={provider} />}
-        renderItem={(review) => <Review review={review} />}
+        header={provider && <Overview provider={provider} isOwn={isOwn} />}
+        renderItem={(review) => <Review review={review} isOwn={isOwn} />}
         empty={{
           icon: 'sprout',
           tone: 'info',
           title: t('reputation.none'),
-          hint: t('reputation.noneHint'),
+          hint: t(isOwn ? 'reputation.own.noneHint' : 'reputation.noneHint'),
         }}
       />
     </Screen>
