@@ -1,13 +1,48 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 
 const TESTS = ['**/*.test.js', 'server/testing/**', 'mobile/tests/**'];
-const SERVER_BASE = 'db,ledger,deadlines,gateways,cases,changes,threads,notices,photos,city';
-const SERVER_FEATURES =
-  'home|pickups|quotes|bookings|messages|wallet|rewards|impact|community|operator|demo|live|cli';
 const SERVER_ROUTE_FILES = ['server/**/{index,*routes,answers,inputs}.js', 'server/{http,cli,bin}/**'];
+
+// A folder imports only those listed before it, so no cycle can form. A new folder needs a place here.
+const FOLDER_ORDER = {
+  server: `
+    db changes deadlines limits ledger outcomes sessions http
+    city photos live notices threads impact cases accounts gateways health
+    community wallet pickups quotes bookings messages rewards
+    home operator demo backups cli bin`,
+  'mobile/components': `
+    ui calendar map terms help messages notices demo wallet payments impact challenges feed rewards
+    account addresses pickup pickupForm collector requests quotes checkout reputation bookings provider
+    profile home shell`,
+  'mobile/hooks': `
+    notices messages wallet payments addresses pickup collector requests quotes checkout provider shell`,
+};
+
+const folderZones = Object.entries(FOLDER_ORDER).flatMap(([root, names]) => {
+  const order = names.trim().split(/\s+/);
+  const all = readdirSync(join(import.meta.dirname, root), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => name);
+  return all.map((folder) => ({
+    target: `${root}/${folder}`,
+    from: all
+      .filter((other) => other !== folder && !order.slice(0, order.indexOf(folder) + 1).includes(other))
+      .map((other) => `${root}/${other}`),
+    message: 'Only folders listed before this one in FOLDER_ORDER may be imported.',
+  }));
+});
+
+const assemblyZone = {
+  target: 'server/!(backups|cli|bin)/**/*.js',
+  from: 'server/{features,serve,open-*}.js',
+  message: 'These files put the features together. Reach another feature through a hook.',
+};
 
 // Imports run one way. A later entry replaces an earlier one for the same file, so each lists all that it bans.
 const ban = (files, patterns, ignores = []) => ({
@@ -36,11 +71,6 @@ const importDirections = [
     ],
   ),
   ban(['server/*/**'], [noRouteFiles], SERVER_ROUTE_FILES),
-  ban(
-    [`server/{${SERVER_BASE}}/**`],
-    [noRouteFiles, folders(SERVER_FEATURES, 'Features stand on this layer. Reach them through a hook.')],
-    SERVER_ROUTE_FILES,
-  ),
   ban(['mobile/{app,components}/**'], [noServer, noRoutes, noTransport]),
   ban(
     ['mobile/{hooks,context}/**'],
@@ -77,6 +107,22 @@ export default defineConfig([
     },
   },
   importDirections,
+  {
+    files: Object.keys(FOLDER_ORDER).map((root) => `${root}/**`),
+    ignores: TESTS,
+    // Expo's rules hold the name "import".
+    plugins: { folders: importPlugin },
+    settings: { 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
+    rules: {
+      'folders/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [...folderZones.filter(({ from }) => from.length > 0), assemblyZone],
+        },
+      ],
+    },
+  },
   {
     files: ['core/**'],
     ignores: TESTS,

@@ -14,7 +14,10 @@ export function noticeText({ type, payload }, { t, format }) {
   const replace = Object.fromEntries(
     Object.entries(payload).map(([name, value]) => [name, worded(name, value, format)]),
   );
-  return t([`notices.${type}`, 'notices.update'], { replace, count: payload.count, context: payload.reason });
+  const options = { replace, count: payload.count, context: payload.reason };
+  const text = t([`notices.${type}`, 'notices.update'], options);
+  // A pickup has no name but its time.
+  return payload.when ? t('notices.about_pickup', { replace: { when: replace.when, text } }) : text;
 }
 
 export function noticePath(payload, role) {

@@ -1,7 +1,5 @@
 import { noticeGroup } from '@greenstoop/core/notice-groups.js';
 
-export { noticePath, noticeText } from '@greenstoop/core/notices.js';
-
 const LOOKS = {
   pickups: { icon: 'recycle', tone: 'brand' },
   nearby: { icon: 'map-marker-outline', tone: 'brand' },

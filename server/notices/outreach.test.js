@@ -48,7 +48,7 @@ test('unread quotes and a message go out once, in one e-mail with links and noth
   await wait(60);
   expect(letters()).toEqual([
     `2 new quotes for Cleaning.\n${APP}/requests/${request.id}\n\n` +
-      `New message about the Cleaning job.\n${APP}/messages/request/${request.id}/${provider.id}\n\n` +
+      `Cleaning: you have a new message.\n${APP}/messages/request/${request.id}/${provider.id}\n\n` +
       `To stop these e-mails, or choose which you get: ${APP}/settings/notices\n`,
   ]);
 });
@@ -102,7 +102,7 @@ test('quiet hours and the daily cap put an e-mail off until the morning', async 
   expect(letters()).toHaveLength(1);
   // 08:00, or an hour either way on the night of a clock change.
   await wait(3 * 60);
-  expect(letters()[1]).toMatch(/New message/);
+  expect(letters()[1]).toMatch(/a new message/);
 });
 
 test("someone with only a phone gets a text in their app's language, also after the gateway failed", async () => {

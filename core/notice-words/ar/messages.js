@@ -1,5 +1,6 @@
 export default {
   update: 'لديك تحديث جديد.',
-  message_received_request: 'رسالة جديدة بشأن طلب {{category}}.',
-  message_received_pickup: 'رسالة جديدة بشأن عملية الجمع ({{when}}).',
+  about_pickup: 'عملية الجمع ({{when}}): {{text}}',
+  message_received_request: '{{category}}: لديك رسالة جديدة.',
+  message_received_pickup: 'لديك رسالة جديدة.',
 };

@@ -1,5 +1,6 @@
 export default {
   update: 'You have an update.',
-  message_received_request: 'New message about the {{category}} job.',
-  message_received_pickup: 'New message about the pickup of {{when}}.',
+  about_pickup: 'Pickup ({{when}}): {{text}}',
+  message_received_request: '{{category}}: you have a new message.',
+  message_received_pickup: 'You have a new message.',
 };
