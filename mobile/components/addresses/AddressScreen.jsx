@@ -10,6 +10,7 @@ import { renderCoverage } from './CoverageNote';
 import { NotFound } from '../ui/Failures';
 import { Button, ConfirmSheet, Header, RecordScreen, Screen, UnsavedGuard } from '../ui';
 import { AddressFields } from './AddressFields';
+import { UpdatePickupsSheet } from './UpdatePickupsSheet';
 
 function Removal({ address }) {
   const { t } = useTranslation();
@@ -46,7 +47,8 @@ function Removal({ address }) {
 
 function Editor({ address }) {
   const { t } = useTranslation();
-  const form = useAddressForm(address, goBack);
+  const [edited, setEdited] = useState(null);
+  const form = useAddressForm(address, (saved) => (saved.outdatedPickups > 0 ? setEdited(saved) : goBack()));
   return (
     <Screen
       header={<Header title={t(address ? 'addresses.edit' : 'addresses.new')} />}
@@ -56,6 +58,7 @@ function Editor({ address }) {
     >
       <AddressFields form={form} renderPinNote={renderCoverage} />
       {address && <Removal address={address} />}
+      {edited && <UpdatePickupsSheet address={edited} onDone={goBack} />}
       <UnsavedGuard isChanged={form.isChanged} save={form.save} onDiscard={form.discard} />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { MAX_WIDTH, radius, space, themedStyles, useTheme } from '../../styles/theme';
@@ -9,6 +8,7 @@ import { IconButton } from './Button';
 import { Directed } from './Directed';
 import { KeepsFocusInView, ShrinksForKeyboard } from './keyboard';
 import { Column, Row } from './Layout';
+import { Modal } from './Modal';
 import { admitPress } from './tapGuard';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';

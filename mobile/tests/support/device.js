@@ -15,6 +15,19 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// The preset's stand-in never says that iOS has dismissed a sheet.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { Component, createElement } = require('react');
+  class Modal extends Component {
+    componentDidUpdate(before) {
+      if (before.visible && !this.props.visible) this.props.onDismiss?.();
+    }
+    render() {
+      return this.props.visible ? createElement('Modal', this.props) : null;
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
