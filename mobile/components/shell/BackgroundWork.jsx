@@ -3,6 +3,7 @@ import { useUser } from '../../context/AppContext';
 import { useNoticeAlerts } from '../../hooks/notices/useNoticeAlerts';
 import { useUpcomingPickups } from '../../hooks/pickup/useUpcomingPickups';
 import { recoverPhoto } from '../../services/photoPicking';
+import { keepSendingMessages } from '../../services/unsentMessages';
 import CollectorWork from '../collector/CollectorWork';
 
 // What runs for a signed-in user whichever screen is open. Remounted for each user.
@@ -11,5 +12,6 @@ export function BackgroundWork() {
   useNoticeAlerts();
   useUpcomingPickups();
   useEffect(() => void recoverPhoto(id), [id]);
+  useEffect(() => keepSendingMessages(id), [id]);
   return role === 'collector' && <CollectorWork />;
 }
