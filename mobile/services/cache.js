@@ -38,6 +38,8 @@ export async function markAsOld({ queryKey, state }) {
 
 export const findAnswers = (predicate) => queryClient.getQueryCache().findAll({ predicate });
 
+export const pagesOf = ({ state: { data } }) => data?.pages ?? (data ? [data] : []);
+
 // The same for every answer under these paths, or for all that are the user's own.
 export function refreshData(pathPrefixes) {
   const isListed = ({ queryKey }) => pathPrefixes.some((prefix) => queryKey[0].startsWith(prefix));
@@ -72,13 +74,17 @@ export function serializeBounded({ clientState, ...stamp }) {
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }
 
+// A record that is gone, or no longer this user's, must not come back offline.
+const keptAnswer = ({ meta, state }) =>
+  meta?.persist && state.error?.status !== 404 ? state.data : undefined;
+
 // Calls `save` now, and whenever a kept answer changes or goes. Most reloads bring the same answer again.
 function onNewAnswer(save) {
   const saved = new WeakMap();
   save();
   return queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (!query.meta?.persist || (type !== 'removed' && saved.get(query) === query.state.data)) return;
-    saved.set(query, query.state.data);
+    if (!query.meta?.persist || (type !== 'removed' && saved.get(query) === keptAnswer(query))) return;
+    saved.set(query, keptAnswer(query));
     save();
   });
 }
@@ -98,9 +104,7 @@ export async function openCache(userId) {
     persister,
     maxAge: KEPT_FOR,
     buster: version,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persist) && state.data !== undefined,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: (query) => keptAnswer(query) !== undefined },
   };
   // The library discards a cache that it cannot read; the app then starts from the server.
   await Promise.allSettled([persistQueryClientRestore(options)]);

@@ -1,50 +1,18 @@
 // Keeps answers fresh: the server pushes what changed, and the app reloads whatever shows it.
-import { MINUTE, SECOND } from '@greenstoop/core/durations.js';
+import { SECOND } from '@greenstoop/core/durations.js';
+import { POLL_WITH_SOCKET } from '@greenstoop/core/sync.js';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reloadSaved } from './api/queries';
 import { closeSignIn } from './api/signOut';
 import { findAnswers, markAsOld } from './cache';
 import { checkConnection, network } from './connection';
-
-// The paths whose answers show each of core's CHANGE_KINDS.
-export const SHOWN_BY = {
-  user: /^\/me(\/|$)/,
-  config: /^\/(config|pickups\/slots)$/,
-  address: /^\/addresses/,
-  pickup: /^\/(home|impact|threads|pickups(?!\/(queue|slots|coverage)))/,
-  queue: /^\/pickups\/(queue|.*\/offer)$/,
-  request: /^\/(home|quotes|service-requests)/,
-  inbox: /^\/service-requests\/(?!quoted)[^/]*$/,
-  booking: /^\/(home|bookings)/,
-  payment: /^\/payments/,
-  provider: /^\/providers|\/quotes/,
-  thread: /^\/threads|\/(threads|messages)$/,
-  wallet: /^\/(home|wallet|rewards\/vouchers|me\/deletion)/,
-  rewards: /^\/(home|rewards)/,
-  challenge: /^\/(home|challenges)/,
-  post: /^\/posts/,
-  notice: /^\/notices/,
-  application: /^\/admin\/applications/,
-};
-
-// A user's own records, which must be right when they are next opened offline.
-const KEPT_FRESH = ['address', 'pickup', 'request', 'booking', 'wallet'];
-const RECORD_ID = /[\da-f]{8}-[\da-f-]{27}/;
+import { isSavedCopy, shows } from './shownBy';
 
 // How long a socket gets to connect before the app does without.
 const PATIENCE = 2 * SECOND;
 const POLL_WITHOUT_SOCKET = 30 * SECOND;
-// For what changes with the time alone, and for a server that died between a commit and its push.
-const POLL_WITH_SOCKET = 15 * MINUTE;
 // A screen that ended the sign-in itself first closes its sheet.
 const FAREWELL = SECOND;
-
-const shows = ({ queryKey: [path] }, { kind }) => SHOWN_BY[kind]?.test(path);
-
-function isSavedCopy({ queryKey: [path], meta }, { kind, id }) {
-  const ownId = path.match(RECORD_ID)?.[0];
-  return meta?.persist && KEPT_FRESH.includes(kind) && (!ownId || ownId === id);
-}
 
 async function reload(query, changes) {
   await markAsOld(query);

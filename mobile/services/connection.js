@@ -1,6 +1,6 @@
 // "Online" means that our own server answers. NetInfo only says when to look again: on Android it reports the
 // system's own test of the network, whatever it is configured to do, and that knows nothing of our server.
-import { SECOND } from '@greenstoop/core/durations.js';
+import { CHECK_TIMEOUT, waitAfterSilence } from '@greenstoop/core/sync.js';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -8,34 +8,29 @@ import { createStore } from '../utils/store';
 import { revokeTokens } from './api/signOut';
 import { http, send } from './api/transport';
 
-const CHECK_TIMEOUT = 6 * SECOND;
-const FIRST_WAIT = SECOND;
-const LONGEST_WAIT = 8 * SECOND;
-
 // The kind of network that the device has joined, such as wifi.
 export const network = createStore(null);
 
-let isReached = true;
 let answerCount = 0;
-let wait = FIRST_WAIT;
+let silences = 0;
 let nextCheck;
 let checking;
 
 function noteAnswer() {
   answerCount++;
-  if (isReached) return;
-  [isReached, wait] = [true, FIRST_WAIT];
+  if (!silences) return;
+  silences = 0;
   clearTimeout(nextCheck);
   onlineManager.setOnline(true);
   revokeTokens();
 }
 
 function noteSilence() {
-  isReached = false;
+  silences++;
   onlineManager.setOnline(false);
   clearTimeout(nextCheck);
-  if (focusManager.isFocused()) nextCheck = setTimeout(checkConnection, wait * (0.5 + Math.random() / 2));
-  wait = Math.min(wait * 1.5, LONGEST_WAIT);
+  if (focusManager.isFocused())
+    nextCheck = setTimeout(checkConnection, waitAfterSilence(silences, Math.random()));
 }
 
 async function check() {
@@ -82,7 +77,7 @@ export function watchConnection() {
   const stops = [hearEveryCall(), hearNetInfo()];
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') (isReached ? revokeTokens : checkConnection)();
+    if (state === 'active') (silences ? checkConnection : revokeTokens)();
   });
   revokeTokens();
 

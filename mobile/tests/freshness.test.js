@@ -4,14 +4,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { homeRecord } from '../services/api/home';
-import { activePickups, bookPickup, cancelPickup, pastPickups, pickupRecord } from '../services/api/pickups';
+import { queueNear } from '../services/api/jobs';
+import {
+  activePickups,
+  bookPickup,
+  cancelPickup,
+  pastPickups,
+  pickupRecord,
+  storePickup,
+} from '../services/api/pickups';
 import { postList } from '../services/api/posts';
 import { listQuery, recordQuery } from '../services/api/queries';
 import { redeemOffer, voucherList } from '../services/api/rewards';
 import * as sockets from '../services/api/socket';
 import { queryClient } from '../services/cache';
-import { followChanges, SHOWN_BY } from '../services/changes';
+import { followChanges } from '../services/changes';
 import { endSession, session, startSession } from '../services/session';
+import { SHOWN_BY } from '../services/shownBy';
 import { userKey } from '../services/storage';
 import { forgetMemory, line } from './support/line';
 
@@ -28,7 +37,9 @@ const order = () => ({
 });
 const detailOf = ({ id }) => recordQuery(pickupRecord(id));
 const load = (query) =>
-  query.getNextPageParam ? queryClient.fetchInfiniteQuery(query) : queryClient.fetchQuery({ ...query, staleTime: 0 });
+  query.getNextPageParam
+    ? queryClient.fetchInfiniteQuery(query)
+    : queryClient.fetchQuery({ ...query, staleTime: 0 });
 const saved = ({ queryKey }) => queryClient.getQueryData(queryKey);
 const idsIn = (list) => saved(list).pages.flatMap(({ items }) => items.map(({ id }) => id));
 
@@ -46,7 +57,9 @@ async function follow() {
 }
 
 async function reopenOfflineOnceStored(text) {
-  await waitFor(async () => expect(await AsyncStorage.getItem(userKey(resident.id, 'cache'))).toContain(text));
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(userKey(resident.id, 'cache'))).toContain(text),
+  );
   await forgetMemory();
   line.isDown = true;
   await resume();
@@ -104,6 +117,32 @@ describe('saved copies', () => {
     expect(saved(detailOf(pickup)).status).toBe('cancelled');
   });
 
+  test('storing a copy again does not undo the read that is under way', async () => {
+    const pickup = await bookPickup(order());
+    await takeTo(['accept'], pickup);
+    line.intercept('GET /pickups', (pass) => pass().finally(() => storePickup({ ...pickup })));
+    await load(ACTIVE);
+    expect(saved(detailOf(pickup)).status).toBe('accepted');
+  });
+
+  test('a pickup that ended while the app was closed is put right by the list that lacks it', async () => {
+    await load(HOME);
+    const pickup = await bookPickup(order());
+    await resident.post(`/pickups/${pickup.id}/cancel`);
+    await load(ACTIVE);
+    await waitFor(() => expect(saved(detailOf(pickup)).status).toBe('cancelled'));
+    expect(saved(HOME).nextPickup).toBeNull();
+  });
+
+  test('a record that the server no longer shows is not kept', async () => {
+    const gone = { ...(await bookPickup(order())), id: crypto.randomUUID() };
+    storePickup(gone);
+    await load(ACTIVE);
+    await waitFor(() => expect(queryClient.getQueryState(detailOf(gone).queryKey).status).toBe('error'));
+    await reopenOfflineOnceStored((await bookPickup(order())).id);
+    expect(saved(detailOf(gone))).toBeUndefined();
+  });
+
   test('a voucher that was just bought is there offline', async () => {
     resident = await people.signIn('resident@example.com');
     await resume();
@@ -131,6 +170,31 @@ describe('pushed changes', () => {
     expect(line.tried.filter((request) => /posts/.test(request) || request.includes(other.id))).toEqual([]);
   });
 
+  test('reload a collector’s queue only for a request within its reach', async () => {
+    const [here, far] = [
+      { lat: 10, lng: 10 },
+      { lat: 10.2, lng: 10 },
+    ];
+    const [neighbour, outsider] = [
+      await people.resident({ address: here }),
+      await people.resident({ address: far }),
+    ];
+    const book = (person) => person.post('/pickups', { ...order(), addressId: person.address.id });
+    resident = { ...resident, ...(await people.collector(here)) };
+    await resume();
+    const queue = listQuery(queueNear(here));
+    await show(queue);
+    await follow();
+    line.tried = [];
+
+    await book(outsider);
+    const { id } = await book(neighbour);
+    await waitFor(() => expect(idsIn(queue)).toEqual([id]));
+    await neighbour.post(`/pickups/${id}/cancel`);
+    await waitFor(() => expect(idsIn(queue)).toEqual([]));
+    expect(line.tried).toEqual(['GET /pickups/queue', 'GET /pickups/queue']);
+  });
+
   test('take a deleted post out of an open feed', async () => {
     const author = await people.resident();
     const post = await author.post('/posts', { type: 'tip', text: 'Rinse jars' });
@@ -146,7 +210,9 @@ describe('pushed changes', () => {
     await show(ACTIVE);
     await follow();
     const pushed = () => new Promise((resolve) => setTimeout(resolve, 300));
-    line.intercept('GET /pickups', (pass) => pass().finally(() => resident.post('/pickups', order()).then(pushed)));
+    line.intercept('GET /pickups', (pass) =>
+      pass().finally(() => resident.post('/pickups', order()).then(pushed)),
+    );
     await resident.post('/pickups', order());
     await waitFor(() => expect(idsIn(ACTIVE)).toHaveLength(2));
   });

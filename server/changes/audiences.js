@@ -2,12 +2,15 @@
 // A listener is { user: { id, role, status }, tell(changes) }.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#core/durations.js';
+import { NARROW_KINDS } from '#core/sync.js';
 
 // Every app that is told may ask at once, so a crowd is told in slices, and then left in peace for a while.
 const SLICE = 50;
 const MS_PER_SLICE = 50;
 const REST_MS_PER_LISTENER = 5;
 const LONGEST_REST = 5 * SECOND;
+// A narrow change makes few of them ask, so it may go this much faster.
+const NARROW_SPEED = 10;
 
 const pause = (ms) => sleep(ms, undefined, { ref: false });
 
@@ -37,29 +40,30 @@ export function createAudiences() {
   }
 
   async function tellCrowd(audience, kind, changes) {
+    const speed = NARROW_KINDS.includes(kind) ? NARROW_SPEED : 1;
     let told = 0;
     for (const listeners of byUser.values()) {
       for (const listener of listeners) {
         if (!isAmong(listener.user, audience, kind)) continue;
         listener.tell(changes);
-        if (++told % SLICE === 0) await pause(MS_PER_SLICE);
+        if (++told % SLICE === 0) await pause(MS_PER_SLICE / speed);
       }
     }
-    await pause(Math.min(told * REST_MS_PER_LISTENER, LONGEST_REST));
+    await pause(Math.min(told * REST_MS_PER_LISTENER, LONGEST_REST) / speed);
   }
 
-  // Gives the set of ids that wait. Those that change during one round share the next.
+  // Gives the changes that wait, by id. Those that come during one round share the next.
   function startRounds(name, audience, kind) {
-    const ids = new Set();
+    const waiting = new Map();
     setImmediate(async () => {
-      while (ids.size) {
-        const changes = [...ids].map((id) => ({ kind, id }));
-        ids.clear();
+      while (waiting.size) {
+        const changes = [...waiting.values()];
+        waiting.clear();
         await tellCrowd(audience, kind, changes);
       }
       rounds.delete(name);
     });
-    return ids;
+    return waiting;
   }
 
   return {
@@ -70,14 +74,15 @@ export function createAudiences() {
       listeners.delete(listener);
       if (!listeners.size) byUser.delete(listener.user.id);
     },
-    deliver({ to, kind, id }) {
+    deliver({ to, ...change }) {
+      const { kind, id } = change;
       if (!Array.isArray(to)) {
         const name = `${to.role ?? to} ${kind}`;
-        return void entryOf(rounds, name, () => startRounds(name, to, kind)).add(id);
+        return void entryOf(rounds, name, () => startRounds(name, to, kind)).set(id, change);
       }
       for (const userId of to.filter((userId) => byUser.has(userId))) {
         if (!untold.size) setImmediate(tellUsers);
-        entryOf(untold, userId, () => new Map()).set(`${kind} ${id}`, { kind, id });
+        entryOf(untold, userId, () => new Map()).set(`${kind} ${id}`, change);
       }
     },
   };

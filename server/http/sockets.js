@@ -11,7 +11,6 @@ const MOST_SOCKETS_PER_USER = 20;
 const OPTIONS = {
   path: `/api${SOCKET_PATH}`,
   serveClient: false,
-  // Long polling would need each app to stay with one process.
   transports: ['websocket'],
   // An app sends its token and nothing else.
   maxHttpBufferSize: 1024,
@@ -80,6 +79,7 @@ export function attachSockets(app, ctx) {
       },
     };
     audiences.add(listener);
+    socket.onAny(() => socket.conn.close());
     socket.on('disconnect', () => audiences.remove(listener));
     // The sign-in may have ended during the handshake, when nobody was here to be told.
     listener.review();

@@ -1,16 +1,9 @@
 import { io } from 'socket.io-client';
-import { SOCKET_PATH } from '#core/sync.js';
+import { socketOptions } from '#core/sync.js';
 
 // Connects as an app does. Gives the socket, with `heard`: every change so far, as "kind id" or "kind".
 export async function openSocket(origin, { token }, options) {
-  const socket = io(origin, {
-    path: `/api${SOCKET_PATH}`,
-    auth: { token },
-    transports: ['websocket'],
-    forceNew: true,
-    reconnection: false,
-    ...options,
-  });
+  const socket = io(origin, { ...socketOptions('/api', token), reconnection: false, ...options });
   socket.heard = [];
   socket.on('changed', (changes) =>
     socket.heard.push(...changes.map(({ kind, id }) => (id ? `${kind} ${id}` : kind))),

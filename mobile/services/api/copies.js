@@ -1,8 +1,9 @@
 // A pickup, booking or request is held in several answers: its own, two lists and Home. Whichever of them is
 // asked last has the truth, and the others follow it without waiting for the server.
-import { findAnswers, queryClient } from '../cache';
+import { findAnswers, pagesOf, queryClient } from '../cache';
 
 const HOME = '/home';
+const MOST_ON_HOME = 3;
 
 const by = (timeOf) => (a, b) => Date.parse(timeOf(a)) - Date.parse(timeOf(b));
 const NEAREST_DOOR = ['arrived', 'en_route'];
@@ -25,7 +26,8 @@ const amongActive = (items, { family, record }) =>
 
 const listedOnHome = (field) => ({
   onHome: (home) => home[field],
-  intoHome: (home, news) => ({ [field]: amongActive(home[field], news).slice(0, 3) }),
+  intoHome: (home, news) => ({ [field]: amongActive(home[field], news).slice(0, MOST_ON_HOME) }),
+  isAllOnHome: (home) => home[field].length < MOST_ON_HOME,
 });
 
 const FAMILIES = [
@@ -34,6 +36,7 @@ const FAMILIES = [
     isActive: ({ endedAt }) => !endedAt,
     order: soonestPickup,
     onHome: ({ nextPickup, lastPickup }) => [nextPickup, lastPickup].filter(Boolean),
+    isAllOnHome: ({ nextPickup }) => !nextPickup,
     intoHome({ nextPickup, lastPickup }, news) {
       const isLast = !lastPickup || lastPickup.id === news.record.id || oldest(lastPickup, news.record) < 0;
       const others = nextPickup?.id === news.record.id ? savedActive(news.family) : [];
@@ -52,22 +55,44 @@ const FAMILIES = [
     path: '/service-requests',
     isActive: ({ status }) => status === 'open',
     order: (a, b) => oldest(b, a),
+    // The comparison brings its request along.
+    inside: { ending: '/quotes', field: 'request' },
     ...listedOnHome('requests'),
   },
 ];
 
 const sourceOf = ({ queryKey: [path, params] }) => ({ path, params });
-const pagesOf = ({ state: { data } }) => data?.pages ?? (data ? [data] : []);
 
 function savedActive({ path }) {
   const lists = findAnswers(({ queryKey }) => queryKey[0] === path && queryKey[1].scope === 'active');
   return lists.flatMap(pagesOf).flatMap(({ items }) => items);
 }
 
+const outerPath = ({ path, inside }, record) => inside && `${path}/${record?.id}${inside.ending}`;
+
 function recordsIn(family, path, answer) {
+  const inner = answer[family.inside?.field];
+  if (path === outerPath(family, inner)) return [inner];
   if (path === HOME) return family.onHome(answer);
   if (path === family.path) return answer.items;
   return path === `${family.path}/${answer.id}` ? [answer] : [];
+}
+
+function hasAllActive(family, { path, params }, answer) {
+  if (path === HOME) return family.isAllOnHome(answer);
+  return path === family.path && params?.scope === 'active' && !params.cursor && !answer.nextCursor;
+}
+
+// The paths of records that are saved as active, although this answer shows that they have ended somehow.
+export function endedUnseen(source, answer) {
+  return FAMILIES.filter((family) => hasAllActive(family, source, answer)).flatMap((family) => {
+    const named = recordsIn(family, source.path, answer).map(({ id }) => id);
+    const saved = findAnswers().flatMap((query) =>
+      pagesOf(query).flatMap((page) => recordsIn(family, query.queryKey[0], page)),
+    );
+    const unnamed = saved.filter((record) => family.isActive(record) && !named.includes(record.id));
+    return [...new Set(unnamed.map(({ id }) => `${family.path}/${id}`))];
+  });
 }
 
 // The answer, or one page of it, as it would be with this record.
@@ -75,6 +100,7 @@ function withNews({ path, params }, answer, news) {
   const { family, record, hasJustEnded } = news;
   if (path === HOME) return { ...answer, ...family.intoHome(answer, news) };
   if (path === `${family.path}/${record.id}`) return record;
+  if (path === outerPath(family, record)) return { ...answer, [family.inside.field]: record };
   if (path !== family.path) return answer;
 
   const isThere = answer.items.some(({ id }) => id === record.id);
@@ -122,7 +148,9 @@ export function shareAnswer(source, answer, turn = ++askedCount) {
   for (const read of reads) if (read.turn < turn) read.newer.push(...allNews);
 
   const paths = new Set([HOME]);
-  for (const { family, record } of allNews) paths.add(family.path).add(`${family.path}/${record.id}`);
+  for (const { family, record } of allNews) {
+    paths.add(family.path).add(`${family.path}/${record.id}`).add(outerPath(family, record));
+  }
   const holders = findAnswers(({ queryKey, state }) => state.data && paths.has(queryKey[0]));
   for (const query of holders) patch(query, allNews);
 }

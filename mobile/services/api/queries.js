@@ -1,10 +1,18 @@
 import { queryClient } from '../cache';
 import { api } from './client';
-import { shareAnswer, whileAsking } from './copies';
+import { endedUnseen, shareAnswer, whileAsking } from './copies';
 
 // A source is `{ path, params, persist }`: what to GET, and whether to keep the answer on the device.
 
-const read = (path, params) => whileAsking({ path, params }, () => api.get(path, params));
+const isGone = (path) => queryClient.getQueryState([path, {}])?.error?.status === 404;
+
+async function read(path, params) {
+  const answer = await whileAsking({ path, params }, () => api.get(path, params));
+  for (const ended of endedUnseen({ path, params }, answer)) {
+    if (!isGone(ended)) reloadSaved({ queryKey: [ended] });
+  }
+  return answer;
+}
 
 export const recordQuery = ({ path, params, persist, staleTime = 0 }) => ({
   staleTime,
@@ -31,13 +39,15 @@ export function reloadSaved({ queryKey: [path, params, isList] }) {
 
 function store({ queryKey, meta }, update) {
   queryClient.setQueryDefaults(queryKey, { meta });
-  queryClient.setQueryData(queryKey, update);
+  return queryClient.setQueryData(queryKey, update);
 }
 
 // Puts a write's answer where its screen will look, and into every other copy of it, such as lists and Home.
 export function storeRecord(source, record) {
-  store(recordQuery(source), record);
-  shareAnswer(source, record);
+  const query = recordQuery(source);
+  const before = queryClient.getQueryData(query.queryKey);
+  // The same again is no news, and must not overrule a read that is under way.
+  if (store(query, record) !== before) shareAnswer(source, record);
 }
 
 // Puts a new record at the top of a list, which need not have been loaded yet.

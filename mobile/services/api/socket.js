@@ -1,5 +1,4 @@
-import { SECOND } from '@greenstoop/core/durations.js';
-import { SOCKET_PATH } from '@greenstoop/core/sync.js';
+import { socketOptions } from '@greenstoop/core/sync.js';
 import { io } from 'socket.io-client';
 import { API_URL } from './baseUrl';
 
@@ -7,14 +6,7 @@ import { API_URL } from './baseUrl';
 export function createSocket({ token }, events) {
   // The web build's address is a path alone.
   const [, origin = '/', apiPath] = API_URL.match(/^(\w+:\/\/[^/]+)?(.*?)\/?$/);
-  const socket = io(origin, {
-    path: apiPath + SOCKET_PATH,
-    auth: { token },
-    transports: ['websocket'],
-    forceNew: true,
-    autoConnect: false,
-    reconnectionDelayMax: 20 * SECOND,
-  });
+  const socket = io(origin, { ...socketOptions(apiPath, token), autoConnect: false });
   for (const [name, listener] of Object.entries(events)) socket.on(name, listener);
   return socket;
 }
