@@ -3,27 +3,20 @@ import './support/server';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { api } from '../services/api/client';
 import { watchConnection } from '../services/connection';
 import { endSession, restoreSession, session } from '../services/session';
 import { line } from './support/line';
 
-const mockSystem = { network: null, keychain: new Map() };
+const mockKeychain = new Map();
 
-jest.mock('@react-native-community/netinfo', () => {
-  require('react-native').NativeModules.RNCNetInfo = {
-    getCurrentState: async () => mockSystem.network,
-    ...{ configure() {}, addListener() {}, removeListeners() {} },
-  };
-  return jest.requireActual('@react-native-community/netinfo');
-});
-
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo'));
 jest.mock('expo-secure-store', () => jest.requireActual('expo-secure-store'));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
-  getValueWithKeyAsync: async (key) => mockSystem.keychain.get(key) ?? null,
-  setValueWithKeyAsync: async (value, key) => void mockSystem.keychain.set(key, value),
-  deleteValueWithKeyAsync: async (key) => void mockSystem.keychain.delete(key),
+  getValueWithKeyAsync: async (key) => mockKeychain.get(key) ?? null,
+  setValueWithKeyAsync: async (value, key) => void mockKeychain.set(key, value),
+  deleteValueWithKeyAsync: async (key) => void mockKeychain.delete(key),
 }));
 
 describe('being online', () => {
@@ -32,8 +25,9 @@ describe('being online', () => {
 
   // As Android reports it: with its own verdict on the network.
   function join(type, isInternetReachable) {
-    mockSystem.network = { type, isConnected: type !== 'none', isInternetReachable, details: {} };
-    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', mockSystem.network);
+    const network = { type, isConnected: type !== 'none', isInternetReachable, details: {} };
+    NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(network);
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', network);
   }
 
   async function startOn(...network) {
@@ -80,14 +74,14 @@ describe('a sign-in in the keychain', () => {
 
   beforeEach(async () => {
     await AsyncStorage.clear();
-    mockSystem.keychain.set('session', JSON.stringify(signIn));
+    mockKeychain.set('session', JSON.stringify(signIn));
   });
   afterEach(endSession);
 
   test('is removed after a reinstall, which empties all but the keychain', async () => {
     await restoreSession();
     expect(session.get()).toBeNull();
-    expect(mockSystem.keychain.size).toBe(0);
+    expect(mockKeychain.size).toBe(0);
   });
 
   test('outlasts an upgrade from 0.2.0, which always stored a cache beside it', async () => {

@@ -97,7 +97,7 @@ describe('saved copies', () => {
   });
 
   test('a pickup opens as its list last had it, and Home leads with the one at the door', async () => {
-    await load(HOME);
+    await Promise.all([HOME, ACTIVE].map(load));
     const [, pickup] = [await bookPickup(order()), await bookPickup(order())];
     const collector = await takeTo(['accept', 'en-route', 'arrive'], pickup);
     await load(detailOf(pickup));

@@ -5,6 +5,7 @@ import { useAction } from '../hooks/useAction';
 import { signIn, signOut } from '../services/api/account';
 import { api } from '../services/api/client';
 import { lostIntents, resumeIntents, settleIntents, storedIntents } from '../services/api/intents';
+import { requestDeletion } from '../services/api/profile';
 import { revokeTokens } from '../services/api/signOut';
 import { queryClient } from '../services/cache';
 import { endSession, session, startSession } from '../services/session';
@@ -171,7 +172,8 @@ test('every sign-out ends its token, one made offline once the server can be tol
 test('a deletion request whose answer is lost still reads as made, and clears the device', async () => {
   await writeStored(userKey(resident.id, 'draft:post'), { text: 'Typed' });
   line.loseAnswer('POST /me/deletion');
-  await Promise.allSettled([api.post('/me/deletion', {}, { endsSignIn: true })]);
+  await requestDeletion();
+  await expect(api.get('/me')).rejects.toMatchObject({ kind: 'signedOut' });
 
   expect(session.get()).toBeNull();
   expect(currentToast.get()).toMatchObject({ kind: 'success' });

@@ -1,7 +1,6 @@
 // NOTIFY inside a transaction holds one lock on the whole database until its commit is on the disk, so that
 // commits could no longer share a flush. A transaction's changes go in one statement just after it instead.
 import { sql } from 'kysely';
-import pg from 'pg';
 import { SECOND } from '#core/durations.js';
 import { compileOnce } from '../db/compiled.js';
 
@@ -32,7 +31,9 @@ export async function send(ctx, change) {
 }
 
 export async function follow({ config }, { onChange, onBreak }) {
-  const client = new pg.Client({
+  // Every command loads this file, and most never need the driver.
+  const { Client } = await import('pg');
+  const client = new Client({
     connectionString: config.databaseUrl,
     application_name: CHANNEL,
     connectionTimeoutMillis: PATIENCE,

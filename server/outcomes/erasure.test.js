@@ -25,7 +25,7 @@ test('erasure takes a user’s own stored answers and those that name them, and 
 
 test('answers that release 0.2.0 stored about someone who is leaving are erased too', async () => {
   const { env, remove } = await scratchDatabase();
-  const database = openDatabase(readConfig(env, { isDemo: true }), console);
+  const database = await openDatabase(readConfig(env, { isDemo: true }), console);
   onTestFinished(() => database.db.destroy().then(remove));
   await migrate(database, 9);
   const leaver = { id: 'leaver', status: 'deletion_requested', createdAt: 1 };

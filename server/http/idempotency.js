@@ -1,2 +1,0 @@
-export * from '../outcomes/outcomes.js';
-export * from '../outcomes/erasure.js';
