@@ -2,6 +2,7 @@
 // screens need no other code.
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { MAX_KB } from './first-load.js';
 import { ROOT, run } from './run.js';
 
 run('Checking the web build', 'node scripts/ensure-web.js');
@@ -19,9 +20,9 @@ const scripts = readFileSync(join(web, 'index.html'), 'utf8').match(/(?<=<script
 const pageAndFonts = filesLike(/^(index\.html|favicon\.svg)$|(-latin|icons)\.\w+\.woff2$/);
 
 const BUDGETS = [
-  { what: 'JavaScript to a first screen in English', maxKb: 480, files: scripts },
-  { what: 'The same in Arabic', maxKb: 520, files: [...scripts, ...filesLike(/arabic-\w+\.js$/)] },
-  { what: 'Everything until Home in English, with fonts', maxKb: 520, files: [...scripts, ...pageAndFonts] },
+  { what: 'JavaScript to a first screen in English', maxKb: MAX_KB.english, files: scripts },
+  { what: 'The same in Arabic', maxKb: MAX_KB.arabic, files: [...scripts, ...filesLike(/arabic-\w+\.js$/)] },
+  { what: 'Everything until Home in English, with fonts', maxKb: MAX_KB.withFonts, files: [...scripts, ...pageAndFonts] },
 ];
 
 for (const { what, maxKb, files } of BUDGETS) {
