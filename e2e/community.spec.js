@@ -20,12 +20,14 @@ test('check 11: own posts', async ({ open, people }) => {
   const seen = postWith(neighbour, 'My first bag of bottles');
   await expect(seen.getByRole('img', { name: 'Photo by Sample resident' })).toBeVisible();
   await expect(button(seen, 'Delete')).toBeHidden();
+  await button(post, /Show it whole/).click();
+  await expect(sheet(page).locator('img')).toHaveCSS('object-fit', 'contain');
+  await button(sheet(page), 'Close').click();
 
   await button(post, 'Delete').click();
   await expectAccessible(page);
   await button(sheet(page), 'Delete post').click();
   await expect(post).toBeHidden();
-  await neighbour.reload();
   await expect(postWith(neighbour, 'It adds up faster')).toBeVisible();
   await expect(seen).toBeHidden();
 });

@@ -1,16 +1,13 @@
 // Sweeps over every screen of every role. A new screen or list gets a line in support/screens.js.
+import { readdirSync } from 'node:fs';
 import { MINUTE } from '#core/durations.js';
 import { button, expect, expectAccessible, radio, sheet, test, text } from './support/fixtures.js';
 import { arabic, latin, longNames } from './support/longNames.js';
-import { DEMO_PIN, LISTS, screensOf } from './support/screens.js';
+import { DEMO_PIN, LISTS, outsidersTours, tourOf } from './support/screens.js';
 
 const RAW_WORDS = /\b[a-z]+(\.[a-z]\w+){2,}|\b[a-z]+\.[a-z]+[A-Z_]\w*|\{\{|undefined|NaN/;
 const SMALL = { width: 320, height: 568 };
-const LOOKS = {
-  light: { theme: 'light' },
-  dark: { theme: 'dark' },
-  'Arabic at 320 wide': { language: 'ar', viewport: SMALL },
-};
+const ROLES = ['resident', 'collector', 'provider'];
 
 // Runs in the page. A skeleton is the only progress bar that has no value.
 const isDrawn = () =>
@@ -53,6 +50,7 @@ for (const [language, words] of Object.entries({ en: latin, ar: arabic })) {
       `/bookings/${booking.id}`,
       `/providers/${provider.id}`,
       `/checkout/${quote.id}`,
+      `/messages/pickup/${coming.id}`,
       `/requests/${request.id}`,
     ]) {
       await test.step(path, () => page.goto(path).then(() => expectInOrder(page)));
@@ -65,37 +63,73 @@ for (const [language, words] of Object.entries({ en: latin, ar: arabic })) {
   });
 }
 
-for (const role of ['resident', 'collector', 'provider']) {
-  for (const [look, options] of Object.entries(LOOKS)) {
+async function expectAccessibleInBothThemes(page) {
+  await expectAccessible(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.waitForFunction(() => document.documentElement.style.colorScheme === 'dark');
+  await expectAccessible(page, ['color-contrast']);
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+const LOOKS = {
+  'light and dark': { check: expectAccessibleInBothThemes },
+  'Arabic at 320 wide': { device: { language: 'ar', viewport: SMALL } },
+};
+
+for (const [look, { device, check }] of Object.entries(LOOKS)) {
+  async function sweep(open, { person, paths: [first, ...others] }) {
+    const page = await open(person, first, { at: DEMO_PIN, ...device });
+    for (const path of [first, ...others]) {
+      await test.step(path, async () => {
+        if (path !== first) await page.goto(path);
+        await expectInOrder(page);
+        await check?.(page);
+      });
+    }
+    await page.close();
+  }
+
+  for (const role of ROLES) {
     test(`every screen of a ${role} is in order: ${look}`, async ({ open, people }) => {
       test.setTimeout(10 * MINUTE);
-      const person = await people.signIn(`${role}@example.com`);
-      const page = await open(person, '/', { at: DEMO_PIN, ...options });
-      for (const path of await screensOf(person, role)) {
-        await test.step(path, async () => {
-          await page.goto(path);
-          await expectInOrder(page);
-          if (options.theme) await expectAccessible(page);
-        });
-      }
+      await sweep(open, await tourOf(people, role));
     });
   }
 
+  test(`the screens of those who cannot use the app yet are in order: ${look}`, async ({ open, people }) => {
+    test.slow();
+    for (const tour of await outsidersTours(people)) await sweep(open, tour);
+  });
+}
+
+test('the sweep visits every route', async ({ people }) => {
+  const tours = await outsidersTours(people);
+  for (const role of ROLES) tours.push(await tourOf(people, role));
+  const paths = tours.flatMap((tour) => tour.paths.map((path) => path.split('?')[0]));
+  const isVisited = (file) => {
+    const route = file.replace(/\(\w+\)\/|\/?(index)?\.jsx$/g, '').replace(/\[\w+\]/g, '[^/]+');
+    return paths.some((path) => new RegExp(`^/${route}$`).test(path));
+  };
+  const files = readdirSync(new URL('../mobile/app', import.meta.url), { recursive: true });
+  const routes = files.filter((file) => file.endsWith('.jsx') && !/_layout|\+not-found/.test(file));
+  expect(routes.filter((file) => !isVisited(file))).toEqual([]);
+});
+
+for (const role of ROLES) {
   test(`every list of a ${role} has its loading, error and offline state`, async ({ open, people }) => {
     test.slow();
     const person = await people.signIn(`${role}@example.com`);
     for (const { path, segment, reads } of LISTS[role]) {
       await test.step(`${path} ${segment ?? ''}`, async () => {
-        const page = await open(person, '/settings/notices', { at: DEMO_PIN });
-        const failure = text(page, 'That did not load');
         let fail;
         const mayFail = new Promise((resolve) => (fail = resolve));
-        await page.route(
-          ({ pathname }) => pathname === `/api${reads}`,
-          (route) => mayFail.then(() => route.fulfill({ status: 500, json: {} })),
-        );
-        await page.evaluate(() => localStorage.clear());
-        await page.goto(path);
+        const prepare = (page) =>
+          page.route(
+            ({ pathname }) => pathname === `/api${reads}`,
+            (route) => mayFail.then(() => route.fulfill({ status: 500, json: {} })),
+          );
+        const page = await open(person, path, { at: DEMO_PIN, prepare });
+        const failure = text(page, 'That did not load');
         if (segment) await radio(page, segment).click();
         await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
         fail();

@@ -1,5 +1,6 @@
 import { book } from '#server/testing/pickups.js';
-import { button, expect, heading, tab, test, text } from './support/fixtures.js';
+import { button, expect, field, heading, tab, test, text } from './support/fixtures.js';
+import { DEMO_PIN } from './support/screens.js';
 
 test('the keyboard reaches only the tab that is on show', async ({ open, people }) => {
   const page = await open(await people.resident());
@@ -55,9 +56,24 @@ test('a notice is announced unless it is about the open screen', async ({ open, 
   await Promise.all([page.waitForResponse('**/api/notices'), page.goto(`/pickups/${shown.id}`)]);
   await expect(heading(page, 'Finding you a collector')).toBeVisible();
 
-  // One banner shows at a time, so the later notice would replace the earlier.
-  await collector.post(`/pickups/${other.id}/accept`);
+  // Banners take turns, so one about the open screen would come first.
   await collector.post(`/pickups/${shown.id}/accept`);
+  await collector.post(`/pickups/${other.id}/accept`);
   await button(page.getByRole('status'), 'Open').click();
   await expect(page).toHaveURL(`/pickups/${other.id}`);
+});
+
+test('no first screen waits for code beyond the page’s own', async ({ open, people }) => {
+  const prepare = async (page) => {
+    const html = await (await page.request.get('/')).text();
+    await page.route(
+      ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname),
+      () => {},
+    );
+  };
+  await expect(field(await open(null, '/', { prepare }), 'Phone or e-mail')).toBeVisible();
+  for (const role of ['resident', 'collector', 'provider']) {
+    const page = await open(await people.signIn(`${role}@example.com`), '/', { prepare, at: DEMO_PIN });
+    await expect(text(page, /\d\d:\d\d/).first()).toBeVisible();
+  }
 });

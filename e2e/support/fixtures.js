@@ -26,13 +26,14 @@ export const test = base.extend({
   people: ({ server }, use) => use(peopleOf(sendOverHttp(server.origin))),
 
   // Opens one person's phone: `open(person, '/path', options)`, or `open()` for a stranger's.
-  // Without `at` the browser refuses its location. Other options go to the browser context.
+  // Without `at` the browser refuses its location. `prepare(page)` runs before the first load.
+  // Other options go to the browser context.
   async open({ browser, server }, use) {
     const contexts = [];
     const faults = [];
     const isOurs = (url) => url.startsWith(`${server.origin}/`) || /^(data|blob):/.test(url);
 
-    await use(async (person, startAt = '/', { at, language, theme = 'system', ...options } = {}) => {
+    await use(async (person, startAt = '/', { at, language, theme = 'system', prepare, ...options } = {}) => {
       const located = at && {
         geolocation: { latitude: at.lat, longitude: at.lng },
         permissions: ['geolocation'],
@@ -54,6 +55,7 @@ export const test = base.extend({
       const page = await context.newPage();
       const session = person && { token: person.token, userId: person.id };
       await page.addInitScript(presetDevice, { session, preferences: { language, theme } });
+      await prepare?.(page);
       await page.goto(startAt);
       return page;
     });
@@ -102,9 +104,11 @@ function wordsOutsideText() {
 }
 
 // Tries again for a moment, because a colour caught in a fade fails the contrast rule.
-export async function expectAccessible(page) {
+export async function expectAccessible(page, runOnly) {
+  // The app has no frames, and the usual mode opens a second page for them at each check.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ runOnly, resultTypes: ['violations'] });
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    const { violations } = await axe.analyze();
     const serious = violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
       .flatMap(({ id, nodes }) =>

@@ -75,14 +75,14 @@ test.each([
 });
 
 test('the operator sees an ID whole, without saving it, and approves', async () => {
-  const applicant = await people.provider({ name: 'Sample Applicant', isApproved: false });
+  const applicant = await people.provider({ name: 'Sample Newcomer', isApproved: false });
   await openApp(await people.operator());
   expect(await screen.findByText(applicant.contact)).toBeOnTheScreen();
-  await press('ID of Sample Applicant. Show it whole');
-  const photos = await screen.findAllByLabelText('ID of Sample Applicant');
+  await press('ID of Sample Newcomer. Show it whole');
+  const photos = await screen.findAllByLabelText('ID of Sample Newcomer');
   expect(photos.map(({ props }) => props.cachePolicy)).not.toContain('disk');
   await press('Close');
-  await press('Approve Sample Applicant');
-  await screen.findAllByText('Sample Applicant is approved');
+  await press('Approve Sample Newcomer');
+  await screen.findAllByText('Sample Newcomer is approved');
   expect((await applicant.get('/me')).status).toBe('active');
 });

@@ -1,5 +1,5 @@
 import { openApp, people } from './support/app';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as posts from '../services/api/posts';
 import { userKey, writeStored } from '../services/storage';
 import { press, type } from './support/gestures';
@@ -41,12 +41,11 @@ test('a post of many lines is folded, and quick likes and unlikes all count', as
   await press('Show more');
   expect(screen.getByText(/18 19$/)).toBeOnTheScreen();
 
-  const post = within(screen.getAllByRole('article')[0]);
-  const tapHeart = () => fireEvent.press(post.getByRole('button', { name: /like/i }));
+  const heart = () => screen.getAllByRole('button', { name: /like/i })[0];
   const setLike = jest.spyOn(posts, 'setLike');
-  tapHeart();
-  tapHeart();
-  expect(post.getByRole('button', { name: 'Like. Likes: 0' })).toBeOnTheScreen();
+  fireEvent.press(heart());
+  fireEvent.press(heart());
+  expect(heart()).toHaveAccessibleName('Like. Likes: 0');
   await waitFor(() => expect(setLike.mock.calls).toEqual([[id, true], [id, false]]));
   await setLike.mock.results[1].value;
   expect((await resident.get('/posts')).items[0]).toMatchObject({ liked: false, likes: 0 });

@@ -34,12 +34,12 @@ test('Arabic asks for no value that English does not get', () => {
 });
 
 // A key is used if the code spells it out, or has a template such as `wallet.types.${type}` that gives it.
-// It may end in a plural form or a variant.
+// It may end in a plural form or a variant. The server names the notices.
 test('every string is used by the code', () => {
   const patterns = foundInSources(/['"`]([a-z]\w*\.(?:[\w.]|\$\{[^}]*\})+)['"`]/g).map((key) =>
     key.replace(/\$\{[^}]*\}$/, '.+').replace(/\$\{[^}]*\}/g, '\\w+'),
   );
-  const used = new RegExp(`^(${patterns.join('|')})(_\\w+)?$`);
+  const used = new RegExp(`^(notices\\..+|${patterns.join('|')})(_\\w+)?$`);
   expect([...en.keys()].filter((key) => !used.test(key))).toEqual([]);
 });
 
