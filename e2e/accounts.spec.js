@@ -184,6 +184,7 @@ test('the demo panel moves the clock and sets the gateway', async ({ open, peopl
   const now = async () => Date.parse((await people.stranger.get('/config')).now);
   const before = await now();
   const page = await open(await people.resident(), '/profile');
+  await expect(heading(page, 'Profile')).toBeVisible();
   await button(page, 'Demo controls').click();
   await button(page, 'Skip 48 h').click();
   await expect.poll(now).toBeGreaterThan(before + 48 * 3_600_000);

@@ -51,6 +51,7 @@ test('12.50 left in the wallet is shown before confirming deletion, and can be t
   await button(page, 'Withdraw').click();
   await field(page, 'Account number').fill('+254 712 345678');
   await button(page, 'Save account').click();
+  await button(sheet(page), 'Yes, save it').click();
   await button(page, 'Withdraw').click();
   await expectAccessible(page);
   await button(sheet(page), 'Withdraw $12.50').click();

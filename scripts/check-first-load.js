@@ -22,7 +22,11 @@ const pageAndFonts = filesLike(/^(index\.html|favicon\.svg)$|(-latin|icons)\.\w+
 const BUDGETS = [
   { what: 'JavaScript to a first screen in English', maxKb: MAX_KB.english, files: scripts },
   { what: 'The same in Arabic', maxKb: MAX_KB.arabic, files: [...scripts, ...filesLike(/arabic-\w+\.js$/)] },
-  { what: 'Everything until Home in English, with fonts', maxKb: MAX_KB.withFonts, files: [...scripts, ...pageAndFonts] },
+  {
+    what: 'Everything until Home in English, with fonts',
+    maxKb: MAX_KB.withFonts,
+    files: [...scripts, ...pageAndFonts],
+  },
 ];
 
 for (const { what, maxKb, files } of BUDGETS) {

@@ -108,7 +108,11 @@ export async function tourOf(people, role) {
 }
 
 export async function outsidersTours(people) {
-  const [operator, suspended, leaver] = [await people.operator(), await people.resident(), await people.resident()];
+  const [operator, suspended, leaver] = [
+    await people.operator(),
+    await people.resident(),
+    await people.resident(),
+  ];
   await operator.post(`/admin/users/${suspended.id}/suspend`, { note: 'A test' });
   await leaver.post('/me/deletion');
   return [

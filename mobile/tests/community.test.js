@@ -46,14 +46,23 @@ test('a post of many lines is folded, and quick likes and unlikes all count', as
   fireEvent.press(heart());
   fireEvent.press(heart());
   expect(heart()).toHaveAccessibleName('Like. Likes: 0');
-  await waitFor(() => expect(setLike.mock.calls).toEqual([[id, true], [id, false]]));
+  await waitFor(() =>
+    expect(setLike.mock.calls).toEqual([
+      [id, true],
+      [id, false],
+    ]),
+  );
   await setLike.mock.results[1].value;
   expect((await resident.get('/posts')).items[0]).toMatchObject({ liked: false, likes: 0 });
 });
 
 test('sharing brings the impact card, even with a draft that has none', async () => {
   const resident = await people.signIn('resident@example.com');
-  await writeStored(userKey(resident.id, 'draft:post'), { text: 'Begun before', photos: [], includeImpact: false });
+  await writeStored(userKey(resident.id, 'draft:post'), {
+    text: 'Begun before',
+    photos: [],
+    includeImpact: false,
+  });
   await openApp(resident, '/impact');
   await press('Share with the community');
   expect(await screen.findByLabelText('Your post')).toHaveDisplayValue('Begun before');

@@ -14,7 +14,7 @@ import { ProfileCard } from './ProfileCard';
 
 const isResident = ({ role }) => role === 'resident';
 
-const PLACES = [
+const placesOf = ({ id }) => [
   { path: '/rewards', title: 'rewards.title', icon: 'gift-outline', tone: 'warning', isFor: isResident },
   {
     path: '/vouchers',
@@ -30,6 +30,12 @@ const PLACES = [
     icon: 'trophy-outline',
     tone: 'warning',
     isFor: isResident,
+  },
+  {
+    path: `/providers/${id}`,
+    title: 'reputation.own.title',
+    icon: 'account-star-outline',
+    isFor: ({ role, status }) => role === 'provider' && status === 'active',
   },
   {
     path: '/feed',
@@ -81,13 +87,14 @@ function Menu({ links, children }) {
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
+  const user = useUser();
   const wallet = useRecord(walletRecord).data;
 
   return (
     <Screen overlap header={<Header title={t('common.tabs.profile')} />} onRefresh={refreshData}>
       <ProfileCard wallet={wallet} />
       <VettingNotice hasHelp={false} />
-      <Menu links={PLACES} />
+      <Menu links={placesOf(user)} />
       <Section title={t('profile.menu.settings')}>
         <Menu links={SETTINGS}>
           <PayoutAccountRow account={wallet?.payoutAccount} />
