@@ -1,6 +1,7 @@
 // Households that book, collect, pay, cash out and post without pause, and note what the server acknowledged.
 import { randomUUID } from 'node:crypto';
 import { sendOverHttp } from '../server/testing/client.js';
+import { NO_LIMITS } from '../server/testing/no-limits.js';
 import { TEST_PIN, peopleOf } from '../server/testing/people.js';
 import { TRANSFER_INSTRUCTIONS } from '../server/testing/services.js';
 import { payoutAccountOf } from '../server/testing/wallets.js';
@@ -8,18 +9,6 @@ import { addExtra, bookCleaning, collectAluminium, moveBooking, waitFor } from '
 
 const HOUSEHOLDS = 6;
 const MAX_POSTS = 50;
-// A person's requests in a day have a limit that is no setting.
-const MAX_BOOKINGS = 55;
-const NO_DAILY_LIMIT = 1_000_000;
-const DAILY_LIMITS = [
-  'heavyResidentKg',
-  'heavyCollectorKg',
-  'heavyMonthKg',
-  'maxPairCompletions',
-  'maxCollectorCompletions',
-  'maxPayoutsPerDay',
-  'maxCancellationsPerDay',
-];
 const METHODS = ['card', 'transfer'];
 
 // 40 kg of aluminium at the default rates.
@@ -93,7 +82,7 @@ async function playRound(household, round) {
     (await collector.post('/wallet/withdraw', { amountMinor: ROUND.withdrawnMinor })).id,
   );
 
-  if (round < MAX_BOOKINGS) acknowledged.bookings.push(await playBooking(household, round + household.index));
+  acknowledged.bookings.push(await playBooking(household, round + household.index));
   if (round < MAX_POSTS)
     acknowledged.posts.push((await resident.post('/posts', { text: `Round ${round}` })).id);
 }
@@ -104,7 +93,7 @@ export async function startLoad(stage, servers) {
   const people = peopleOf(stubbornSender(servers, counts));
   const operator = await people.operator();
   await operator.patch('/admin/settings', {
-    ...Object.fromEntries(DAILY_LIMITS.map((name) => [name, NO_DAILY_LIMIT])),
+    ...NO_LIMITS,
     transferInstructions: TRANSFER_INSTRUCTIONS,
   });
   const households = await Promise.all(

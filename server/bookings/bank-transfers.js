@@ -4,42 +4,20 @@ import { plainDigits } from '#core/typed-numbers.js';
 import { logAction } from '../cases/action-log.js';
 import { closeCases, openCase, openCases } from '../cases/cases.js';
 import { newId } from '../db/ids.js';
-import { presentPage, readPage } from '../db/page.js';
 import { insertRow, setColumns } from '../db/rows.js';
 import { account } from '../ledger/accounts.js';
 import { moveCash, postToLedger } from '../ledger/ledger.js';
 import { orNotFound } from '../refusals.js';
+import { presentTransfer } from './awaited-transfers.js';
 import { unmatchedOf } from './payment-views.js';
-import {
-  awaitedTransfers,
-  findByReference,
-  publishPayment,
-  setPaymentStatus,
-  tellPayer,
-} from './payments.js';
+import { findByReference, publishPayment, setPaymentStatus, tellPayer } from './payments.js';
 import { deliver, giveBack, lockPurchase, obstacleTo } from './purchases.js';
 import { refuse } from './refusals.js';
 import { findRow } from './store.js';
 
 const CASE_KIND = 'transfer_unmatched';
 
-const presentTransfer = (ctx, payment, { name }) => ({
-  id: payment.id,
-  reference: payment.reference,
-  status: payment.status,
-  amountMinor: payment.amountMinor,
-  currency: ctx.city.currency,
-  userId: payment.residentId,
-  name,
-  createdAt: ctx.iso(payment.createdAt),
-  expiresAt: ctx.iso(payment.dueAt),
-});
-
-export async function listAwaitedTransfers(ctx, paging) {
-  const query = awaitedTransfers(ctx).innerJoin('users', 'users.id', 'payments.residentId').select('name');
-  const order = { by: 'payments.createdAt', id: 'payments.id', direction: 'asc' };
-  return presentPage(await readPage(query, paging, order), (row) => presentTransfer(ctx, row, row));
-}
+export { listAwaitedTransfers } from './awaited-transfers.js';
 
 const creditsOf = ({ db }, payment) =>
   db.selectFrom('bankCredits').selectAll().where('paymentId', '=', payment.id).where('status', '<>', 'void');

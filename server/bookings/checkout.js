@@ -5,11 +5,11 @@ import { askedTransfer } from '../gateways/transfers.js';
 import { quoteObstacle } from '../quotes/availability.js';
 import { lockRequest } from '../quotes/requests.js';
 import { orNotFound } from '../refusals.js';
+import { awaitedTransfers } from './awaited-transfers.js';
 import { scheduleRelease } from './escrow.js';
 import { showPayment } from './payment-views.js';
 import {
   abandonPayment,
-  awaitedTransfers,
   dropPayment,
   lockPendingPayment,
   openPayment,

@@ -4,7 +4,8 @@ import { limits } from '#core/limits.js';
 import { pageOf } from '../http/answers.js';
 import { amountMinor, id, optionalText, paging, text } from '../http/fields.js';
 import { awaitedTransferAnswer, paidAnswer, paymentAnswer, receivedTransferAnswer } from './answers.js';
-import { listAwaitedTransfers, receiveTransfer } from './bank-transfers.js';
+import { listAwaitedTransfers } from './awaited-transfers.js';
+import { receiveTransfer } from './bank-transfers.js';
 import { beginCheckout, cancelPayment, finishPayment } from './checkout.js';
 import { showPayment } from './payment-views.js';
 

@@ -38,13 +38,6 @@ export const undonePayments = defineAllowance({
 
 export const isHold = ({ method, proposalId }) => method === 'transfer' && !proposalId;
 
-export const awaitedTransfers = ({ db }) =>
-  db
-    .selectFrom('payments')
-    .selectAll('payments')
-    .where('payments.status', '=', sql.lit('pending'))
-    .where('method', '=', sql.lit('transfer'));
-
 export const findByReference = ({ db }, reference) =>
   db.selectFrom('payments').selectAll().where('reference', '=', reference).executeTakeFirst();
 

@@ -13,7 +13,7 @@ const SIMULTANEOUS_CALLS = 4;
 const isText = (value) => typeof value === 'string' && value !== '';
 
 async function ask(gateway, kind, request) {
-  const answer = await gateway[kind]({ ...request });
+  const answer = await gateway[kind]({ ...request }, { signal: AbortSignal.timeout(PATIENCE) });
   assert.ok(STATUSES.includes(answer?.status), `status must be one of ${STATUSES.join(', ')}`);
   if (answer.status === 'succeeded') assert.ok(isText(answer.ref), 'a success must have a ref');
   for (const field of ['ref', 'reason', 'actionUrl']) {
@@ -33,7 +33,7 @@ async function finalAnswer(gateway, kind, request) {
 }
 
 async function detailsFor(subject, kind) {
-  if (kind === 'charge') return { paymentMethod: 'card' };
+  if (kind === 'charge') return { paymentMethod: 'card', returnUrl: 'https://example.org/checkout' };
   if (kind === 'payout') return { holder: 'Sample Holder', account: 'GB82WEST12345698765432' };
   const charge = await arranged(subject, 'charge', 'succeeded');
   const { ref } = await finalAnswer(subject.gateway, 'charge', charge);
