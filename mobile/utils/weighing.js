@@ -24,6 +24,7 @@ function readLine(job, materialCode, { text = '', leftOutReason, confirmed }) {
     centiKg,
     leftOutReason,
     isDone: !fault,
+    needsReason: value === 0 && !leftOutReason,
     error: fault === 'empty' ? undefined : fault,
     isDoubtful: confirmed !== centiKg && isFarFromEstimate(centiKg, estimate),
   };
@@ -42,9 +43,14 @@ export function readWeights(job, weights = {}, minorDigits) {
   };
 }
 
-export const itemsOf = (lines) =>
-  lines.map(({ materialCode, centiKg, leftOutReason }) => ({
+// The step that hands the weights in, as [action, body].
+export function weighingStep(job, { code, collectedAt }, lines) {
+  const items = lines.map(({ materialCode, centiKg, leftOutReason }) => ({
     materialCode,
     verifiedKg: toKg(centiKg),
     leftOutReason,
   }));
+  return code
+    ? ['complete', { pickupId: job.id, code, items, collectedAt }]
+    : ['without_code', { items, collectedAt }];
+}

@@ -12,7 +12,9 @@ const activeIds = async (ctx, user) =>
   (await activePickupsOf(ctx, user).select('id').orderBy('id').execute()).map(({ id }) => id);
 
 // A job at the door is left to finish, or to become a case.
+// Pickups are locked before their series, as a completion locks them.
 async function stopWork(ctx, user) {
+  for (const id of await activeIds(ctx, user)) await lockPickup(ctx, id);
   const running = liveSeriesOf(ctx, user.id).selectAll();
   for (const series of await running.$call(ctx.dialect.lock).execute()) {
     await haltSeries(ctx, series, 'paused', 'account_closed');

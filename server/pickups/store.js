@@ -55,8 +55,13 @@ async function publishPickup(ctx, before, after) {
   const formers = after.formerCollectors.map(({ collectorId }) => collectorId);
   const audience = new Set([after.residentId, before.collectorId, after.collectorId, ...formers]);
   await publishChange(ctx, [...audience].filter(Boolean), 'pickup', after.id);
-  if ([before.status, after.status].includes('requested'))
-    await publishChange(ctx, { role: 'collector' }, 'queue');
+  const areas = new Map(
+    [before, after]
+      .filter(({ status }) => status === 'requested')
+      .map(({ areaLat: lat, areaLng: lng }) => [`${lat} ${lng}`, { lat, lng }]),
+  );
+  for (const area of areas.values())
+    await publishChange(ctx, { role: 'collector' }, 'queue', after.id, { area });
 
   // The others on today's round now have another number of stops before theirs.
   const [collectorId, until] = [after.collectorId ?? before.collectorId, endOfToday(ctx)];

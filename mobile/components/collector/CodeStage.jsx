@@ -1,12 +1,14 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHandoverCode } from '../../hooks/collector/useHandoverCode';
-import { CODE_PROBLEMS } from '../../services/outbox';
+import { changeEntry, CODE_PROBLEMS } from '../../services/outbox';
 import { toast } from '../../services/toast';
 import { CodeField } from '../account/CodeField';
-import { Button, Callout, Card, Column, Screen, Text } from '../ui';
+import { Beside, Button, Callout, Card, Column, Screen, Text } from '../ui';
 import { Doorstep, ResidentRow, StageHeader, SyncNote } from './JobParts';
+import { LoadPhoto } from './LoadPhoto';
 import { problemTitle } from './problemText';
+import { takeStep } from './steps';
 
 function CodeNote({ job, entry }) {
   const { t } = useTranslation();
@@ -15,8 +17,8 @@ function CodeNote({ job, entry }) {
       <Callout
         tone="danger"
         icon="lock-outline"
-        title={t('collector.problems.code_locked')}
-        text={t('collector.code.lockedText')}
+        title={t('collector.code.locked')}
+        text={t(job.leftOutside ? 'collector.outside.lockedText' : 'collector.code.lockedText')}
       />
     );
   }
@@ -28,7 +30,42 @@ function CodeNote({ job, entry }) {
   return <SyncNote job={job} entry={entry} />;
 }
 
-export function CodeStage({ job, entry, query, isFinishing, onReject }) {
+// The other ways to leave a door, while the materials are still the resident's.
+function WaysOut({ job, onReject, onMissingBag, onGiveBack }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <Column gap="none">
+        <Text variant="small" color="muted" align="center">
+          {t(job.leftOutside ? 'collector.outside.when' : 'collector.reject.when')}
+        </Text>
+        {job.leftOutside && (
+          <Button title={t('collector.outside.missing')} variant="dangerPlain" onPress={onMissingBag} />
+        )}
+        <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />
+      </Column>
+      <Beside gap="sm" align="stretch">
+        <Button
+          small
+          grow
+          variant="outline"
+          title={t('collector.travel.undoArrival')}
+          onPress={() => takeStep(job, 'undo_arrival')}
+        />
+        <Button
+          small
+          grow
+          needsNetwork
+          variant="outline"
+          title={t('collector.giveBack.atDoor')}
+          onPress={onGiveBack}
+        />
+      </Beside>
+    </Column>
+  );
+}
+
+export function CodeStage({ job, entry, query, isFinishing, onTakePhoto, ...waysOut }) {
   const { t } = useTranslation();
   const code = useHandoverCode(job);
   const [camera, setCamera] = useState(null);
@@ -45,7 +82,7 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
     code.submitScanned(value);
   }
 
-  const footer = camera ? (
+  const scanButton = camera ? (
     <Button
       title={t('collector.code.typeInstead')}
       variant="tinted"
@@ -61,10 +98,22 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
     />
   );
 
+  const hint = job.leftOutside ? 'collector.outside.codeHint' : 'collector.code.hint';
+  const unreadableButton = (
+    <Button
+      title={t('collector.outside.unreadable')}
+      variant="tinted"
+      busy={code.isBusy || isFinishing}
+      onPress={() =>
+        changeEntry(job, ({ door }) => ({ problem: null, door: { ...door, isWithoutCode: true } }))
+      }
+    />
+  );
+
   return (
     <Screen
       header={<StageHeader stage="code" title={t('collector.code.title')} />}
-      footer={footer}
+      footer={job.leftOutside ? unreadableButton : scanButton}
       onRefresh={query.refetch}
     >
       <CodeNote job={job} entry={entry} />
@@ -74,7 +123,7 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
         <Card>
           <CodeField
             label={t(code.isRepeating ? 'collector.code.again' : 'collector.code.label')}
-            hint={t(code.isRepeating ? 'collector.code.againText' : 'collector.code.hint')}
+            hint={t(code.isRepeating ? 'collector.code.againText' : hint)}
             error={code.error}
             value={code.typed}
             onChangeText={code.type}
@@ -83,16 +132,12 @@ export function CodeStage({ job, entry, query, isFinishing, onReject }) {
           />
         </Card>
       )}
+      {job.leftOutside && <LoadPhoto photo={entry?.photo} onTake={onTakePhoto} />}
       <Card>
         <Doorstep job={job} />
         <ResidentRow job={job} />
       </Card>
-      <Column gap="none">
-        <Text variant="small" color="muted" align="center">
-          {t('collector.reject.when')}
-        </Text>
-        <Button title={t('collector.reject.action')} variant="dangerPlain" onPress={onReject} />
-      </Column>
+      <WaysOut job={job} {...waysOut} />
     </Screen>
   );
 }

@@ -1,56 +1,56 @@
-import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../context/AppContext';
-import { usePagedList, useRecord } from '../../hooks/useData';
-import { useOutbox } from '../../hooks/collector/useOutbox';
-import { activeJobList } from '../../services/api/jobs';
-import { pastPickups, storePickup } from '../../services/api/pickups';
-import { isFinal, statusOnPhone } from '../../services/outbox';
-import { MaterialMix } from '../pickup/MaterialMix';
-import { PickupStatusPill } from '../pickup/PickupStatusPill';
-import { Card, Divider, Header, Icon, PagedList, Pill, Row, Screen, Segmented } from '../ui';
-import { JobHead } from './JobSummary';
-import { problemTitle } from './problemText';
+import { useUser } from '../../context/AppContext';
+import { useJobs, useRound } from '../../hooks/collector/useJobs';
+import { usePhonePlace } from '../../hooks/collector/usePhonePlace';
+import { usePagedList } from '../../hooks/useData';
+import { pastPickups } from '../../services/api/pickups';
+import { Card, Header, PagedList, Screen, Section, Segmented } from '../ui';
+import { JobCard, PastCard, StopCard } from './JobCards';
+import { Earnings, RoundSummary, useEarnings } from './RoundSummary';
 
-function ActiveCard({ job, entry }) {
-  const { t } = useTranslation();
-  return (
-    <Card onPress={() => router.push(`/job/${job.id}`)}>
-      <JobHead job={job} detail={job.address?.line} />
-      <MaterialMix items={job.estItems} />
-      <Divider />
-      <Row>
-        <Row gap="xs" wrap grow>
-          {!entry?.problem && !entry?.steps.some(isFinal) && (
-            <PickupStatusPill status={statusOnPhone(job, entry)} />
-          )}
-          {entry?.steps.length > 0 && (
-            <Pill tone="warning" icon="cloud-upload-outline" text={t('collector.outbox.saved')} />
-          )}
-          {entry?.problem && (
-            <Pill tone="danger" icon="alert-circle-outline" text={problemTitle(entry.problem, t)} />
-          )}
-        </Row>
-        <Icon name="chevron-right" color="muted" size={22} />
-      </Row>
-    </Card>
-  );
+// A row of the list. The first of a group carries its title.
+const rowsOf = (jobs, title) => jobs.map((job, place) => ({ id: job.id, job, title: place === 0 && title }));
+
+function renderRow({ stop, number, job, title }) {
+  if (stop) return <StopCard stop={stop} number={number} />;
+  const card = <JobCard job={job} />;
+  return title ? <Section title={title}>{card}</Section> : card;
 }
 
 function ActiveJobs() {
   const { t } = useTranslation();
-  const query = useRecord(activeJobList);
-  const entries = useOutbox(useIsFocused()) ?? {};
-  const listed = query.data?.items ?? [];
-  // Work in hand comes first, also where the server no longer lists its job.
-  const inHand = Object.values(entries).map(({ job }) => listed.find(({ id }) => id === job.id) ?? job);
+  const { profile } = useUser();
+  const { query, stopped, waiting, today, later } = useJobs();
+  const { place } = usePhonePlace(today.length > 0);
+  const from = place ?? profile;
+  const stops = useRound(today, from);
+  const earnings = useEarnings(waiting);
+  const hasEarned = earnings.earnedMinor + earnings.savedMinor > 0;
+
+  const header = [
+    ...stopped.map((job) => <JobCard key={job.id} job={job} />),
+    stops.length > 0 && (
+      <RoundSummary key="round" stops={stops} from={from} isFromBase={!place} earnings={earnings} />
+    ),
+    stops.length === 0 && hasEarned && (
+      <Card key="earned">
+        <Earnings {...earnings} />
+      </Card>
+    ),
+  ].filter(Boolean);
+
   return (
     <PagedList
       query={query}
-      items={[...inHand, ...listed.filter(({ id }) => !entries[id])]}
-      renderItem={(job) => <ActiveCard job={job} entry={entries[job.id]} />}
+      header={header.length > 0 && header}
+      items={[
+        ...stops.map((stop, place) => ({ id: stop.job.id, stop, number: place + 1 })),
+        ...rowsOf(waiting, t('collector.jobs.waiting')),
+        ...rowsOf(later, t('collector.jobs.later')),
+      ]}
+      renderItem={renderRow}
       empty={{
         icon: 'briefcase-outline',
         title: t('collector.jobs.noActive'),
@@ -58,25 +58,6 @@ function ActiveJobs() {
         action: { title: t('collector.toQueue'), onPress: () => router.navigate('/queue') },
       }}
     />
-  );
-}
-
-function PastCard({ job }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { receipt, cancelReason } = job;
-  const detail = receipt
-    ? `${format.kg(receipt.kg)} · ${format.points(receipt.points)}`
-    : t(`collector.reasons.${cancelReason}`);
-  return (
-    <Card onPress={() => router.push(`/job/${storePickup(job).id}`)}>
-      <JobHead job={job} title={format.dateTime(receipt?.collectedAt ?? job.endedAt)} detail={detail} />
-      {!receipt && (
-        <Row>
-          <PickupStatusPill status={job.status} />
-        </Row>
-      )}
-    </Card>
   );
 }
 

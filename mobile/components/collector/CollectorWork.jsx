@@ -1,17 +1,18 @@
 import { MINUTE, SECOND } from '@greenstoop/core/durations.js';
-import { POSITION_INTERVAL } from '@greenstoop/core/pickup-states.js';
 import { router, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat, useUser } from '../../context/AppContext';
-import { useRecord } from '../../hooks/useData';
-import { useLocation } from '../../hooks/useLocation';
-import { useNotifier } from '../../hooks/notices/useNotifier';
-import { useOnline } from '../../hooks/useOnline';
 import { useOutbox } from '../../hooks/collector/useOutbox';
-import { activeJobList, sharePosition } from '../../services/api/jobs';
-import { outbox, readOutbox, statusOnPhone } from '../../services/outbox';
+import { useReminders } from '../../hooks/notices/useNotifier';
+import { useRecord } from '../../hooks/useData';
+import { useFollowedLocation } from '../../hooks/useLocation';
+import { useOnline } from '../../hooks/useOnline';
+import { activeJobList, earningsRecord, sharePosition } from '../../services/api/jobs';
+import { pickupRecord } from '../../services/api/pickups';
+import { findPosition } from '../../services/location';
+import { forgetJob, outbox, readOutbox, statusOnPhone } from '../../services/outbox';
 import { lastOutcome, sendOutbox } from '../../services/outboxSender';
 import { prepareQrDecoder } from '../../services/qrDecoder';
 import { toast } from '../../services/toast';
@@ -19,11 +20,11 @@ import { problemTitle } from './problemText';
 
 const RETRY_INTERVAL = 5 * SECOND;
 const REMINDER_LEAD = 30 * MINUTE;
-const NO_JOBS = [];
 
 function useOutboxSending(entries) {
-  const { id: userId } = useUser();
-  const canSend = useOnline() && Object.values(entries ?? {}).some(({ steps }) => steps.length);
+  const { id: userId, status } = useUser();
+  const hasSteps = Object.values(entries ?? {}).some(({ steps }) => steps.length);
+  const canSend = useOnline() && hasSteps && status === 'active';
 
   useEffect(() => {
     let isSignedIn = true;
@@ -72,52 +73,63 @@ function useScannerPreload(hasJob) {
   }, [isWanted]);
 }
 
-// Mounted anew for each trip, so that a refusal of location is not remembered beyond it.
-function PositionSharing({ jobIds }) {
-  const { status, locate } = useLocation();
-  const isSharing = useOnline() && status !== 'denied';
+function usePositionSharing(jobIds) {
+  const { t } = useTranslation();
+  const shownPath = usePathname();
+  const isOnline = useOnline();
+  const { status, position } = useFollowedLocation(jobIds.length > 0);
 
+  // A position that does not arrive shows as stale, and the next one replaces it.
+  const share = useEffectEvent(() => Promise.allSettled(jobIds.map((id) => sharePosition(id, position))));
   useEffect(() => {
-    if (!isSharing) return;
-    let timer;
-    async function report() {
-      const position = await locate();
-      // A position that does not arrive shows as stale, and the next one replaces it.
-      if (position && timer)
-        await Promise.allSettled(jobIds.split(' ').map((id) => sharePosition(id, position)));
-      timer &&= setTimeout(report, POSITION_INTERVAL);
-    }
-    timer = setTimeout(report);
-    return () => (timer = clearTimeout(timer));
-  }, [isSharing, jobIds, locate]);
+    if (isOnline && status === 'found') share();
+  }, [isOnline, status, position]);
+
+  // The job's own screen says so beside its button.
+  const warn = useEffectEvent(() => {
+    if (jobIds.some((id) => shownPath === `/job/${id}`)) return;
+    const resume = { label: t('collector.travel.resume'), onPress: () => findPosition() };
+    toast.error(t('collector.travel.sharingStopped'), resume);
+  });
+  const hasStopped = ['denied', 'unavailable'].includes(status);
+  useEffect(() => {
+    if (hasStopped) warn();
+  }, [hasStopped]);
+}
+
+const reminderOf = ({ id, slotStart }) => ({
+  id,
+  at: Date.parse(slotStart) - REMINDER_LEAD,
+  type: 'pickup_job_reminder',
+  payload: { pickupId: id },
+});
+
+// What the phone still holds of a job goes once the operator, or the collector's other phone, has settled it.
+function Leftover({ job }) {
+  const status = useRecord(pickupRecord(job.id)).data?.status;
+  useEffect(() => {
+    if (['completed', 'rejected'].includes(status)) forgetJob(job);
+  }, [status, job]);
   return null;
 }
 
-function Reminder({ job: { id, slotStart } }) {
-  const { remind, cancelReminder } = useNotifier();
-  useEffect(() => {
-    remind(`job-${id}`, Date.parse(slotStart) - REMINDER_LEAD, 'pickup_job_reminder', { pickupId: id });
-    return () => void cancelReminder(`job-${id}`);
-  }, [id, slotStart, remind, cancelReminder]);
-  return null;
-}
-
-// Runs for a collector whichever screen is open. It also keeps their active jobs on the phone.
+// Runs for a collector whichever screen is open. It also keeps their jobs and today's earnings on the phone.
 export default function CollectorWork() {
-  const jobs = useRecord(activeJobList).data?.items ?? NO_JOBS;
+  const listed = useRecord(activeJobList).data?.items;
+  const jobs = listed ?? [];
   const entries = useOutbox();
+  useRecord(earningsRecord);
   useOutboxSending(entries);
   useOutcomeToasts();
   useScannerPreload(jobs.length > 0);
-
-  const idsOnTheWay = jobs
-    .filter((job) => job.status === 'en_route' && statusOnPhone(job, entries?.[job.id]) === 'en_route')
-    .map(({ id }) => id)
-    .join(' ');
-  return (
-    <>
-      {idsOnTheWay !== '' && <PositionSharing key={idsOnTheWay} jobIds={idsOnTheWay} />}
-      {jobs.map((job) => job.status === 'accepted' && job.slotStart && <Reminder key={job.id} job={job} />)}
-    </>
+  useReminders('job', listed?.filter((job) => job.status === 'accepted' && job.slotStart).map(reminderOf));
+  usePositionSharing(
+    jobs
+      .filter((job) => job.status === 'en_route' && statusOnPhone(job, entries?.[job.id]) === 'en_route')
+      .map(({ id }) => id),
   );
+
+  return Object.values(entries ?? {})
+    .filter(({ job, steps }) => !steps.length && listed && !listed.some(({ id }) => id === job.id))
+    .map(({ job }) => <Leftover key={job.id} job={job} />);
 }

@@ -3,6 +3,7 @@ import { useIsCramped } from '../../hooks/useIsCramped';
 import { useOnline } from '../../hooks/useOnline';
 import { dial } from '../../services/reach';
 import { accessNotes } from '../addresses/addressText';
+import { ThreadButton } from '../messages/ThreadButton';
 import { Avatar, Callout, Column, Fact, Header, IconButton, Photo, Row, Text } from '../ui';
 import { problemTitle } from './problemText';
 
@@ -40,7 +41,7 @@ export function Doorstep({ job: { address } }) {
   );
 }
 
-export function ResidentRow({ job: { resident, note, photoUrl }, showsPhoto }) {
+export function ResidentRow({ job: { id, resident, note, photoUrl }, showsPhoto, isLost }) {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
   return (
@@ -53,6 +54,7 @@ export function ResidentRow({ job: { resident, note, photoUrl }, showsPhoto }) {
             {resident.phone ? `\u2066${resident.phone}\u2069` : t('collector.noPhone')}
           </Text>
         </Column>
+        {!isLost && <ThreadButton pickupId={id} name={resident.name} />}
         {resident.phone && (
           <IconButton
             icon="phone-outline"

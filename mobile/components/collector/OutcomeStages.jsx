@@ -1,19 +1,20 @@
-import { toKg } from '@greenstoop/core/weights.js';
-import { useEffect } from 'react';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfig, useFormat } from '../../context/AppContext';
+import { useFormat } from '../../context/AppContext';
+import { useJobs, useRound } from '../../hooks/collector/useJobs';
 import { useOnline } from '../../hooks/useOnline';
-import { forgetJob, isFinal } from '../../services/outbox';
+import { isFinal } from '../../services/outbox';
+import { dotted } from '../../utils/format';
 import { goBack } from '../../utils/navigation';
-import { readWeights } from '../../utils/weighing';
 import { PickupReceipt } from '../pickup/PickupReceipt';
 import {
   Button,
   Callout,
   Card,
   Column,
-  Divider,
   EmptyState,
+  Fact,
   Header,
   IconDisc,
   Row,
@@ -22,33 +23,52 @@ import {
   Text,
   ValueRow,
 } from '../ui';
-import { problemTitle } from './problemText';
-import { Totals } from './Totals';
+import { SavedWeights } from './Totals';
 
-const doneButton = (t, onPress = goBack) => <Button title={t('common.done')} onPress={onPress} />;
+function Done(look) {
+  const { t } = useTranslation();
+  return <Button title={t('common.done')} onPress={goBack} {...look} />;
+}
 
-function SavedWeights({ job, weights }) {
+function NextStop({ job, doorstep }) {
+  const { t } = useTranslation();
   const format = useFormat();
-  const { lines, ...totals } = readWeights(job, weights, useConfig().minorDigits);
+  const { today } = useJobs({ enabled: false });
+  const others = useMemo(() => today.filter(({ id }) => id !== job.id), [today, job.id]);
+  const [next] = useRound(others, doorstep);
+  if (!next) return <Done />;
   return (
-    <Card>
-      {lines.map(({ materialCode, centiKg }) => (
-        <ValueRow key={materialCode} label={format.material(materialCode)} value={format.kg(toKg(centiKg))} />
-      ))}
-      <Divider />
-      <Totals {...totals} />
-    </Card>
+    <>
+      <Fact
+        icon="map-marker-path"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        text={dotted(format.distance(next.legKm), next.job.address.line)}
+      />
+      <Row gap="sm">
+        <Done variant="outline" />
+        <Button
+          grow
+          title={t('collector.round.next')}
+          icon="arrow-right"
+          onPress={() => router.replace(`/job/${next.job.id}`)}
+        />
+      </Row>
+    </>
   );
 }
 
-export function SavedStage({ job, entry }) {
+// A job that was finished earlier has no `doorstep` to ride on from.
+const Onwards = (props) => (props.doorstep ? <NextStop {...props} /> : <Done />);
+
+export function SavedStage({ job, entry, doorstep }) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const { action, body } = entry.steps.find(isFinal);
   return (
     <Screen
       header={<Header title={t('collector.job')} subtitle={job.address?.line} />}
-      footer={doneButton(t)}
+      footer={<Onwards job={job} doorstep={doorstep} />}
     >
       <EmptyState
         icon="cloud-upload-outline"
@@ -56,13 +76,30 @@ export function SavedStage({ job, entry }) {
         title={t('collector.outbox.saved')}
         hint={t(isOnline ? 'collector.outbox.sending' : 'collector.outbox.waiting')}
       />
-      {action === 'complete' ? (
-        <SavedWeights job={job} weights={entry.door.weights} />
+      {action !== 'reject' ? (
+        <SavedWeights job={job} weights={entry.door?.weights} />
       ) : (
         <Card>
           <ValueRow label={t('collector.ended.rejected')} value={t(`collector.reasons.${body.reason}`)} />
         </Card>
       )}
+    </Screen>
+  );
+}
+
+export function ReviewStage({ job, doorstep }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={<Header title={t('collector.job')} subtitle={job.address.line} />}
+      footer={<Onwards job={job} doorstep={doorstep} />}
+    >
+      <EmptyState
+        icon="timer-sand"
+        tone="warning"
+        title={t('collector.review.title')}
+        hint={t('collector.review.hint')}
+      />
     </Screen>
   );
 }
@@ -78,7 +115,9 @@ function Completed({ job }) {
           {t('collector.ended.earned', { fee: format.money(job.receipt.feeMinor) })}
         </Text>
         <Text color="muted" align="center">
-          {t('collector.ended.residentGot', { points: format.points(job.receipt.points) })}
+          {job.isFeeOnly
+            ? t('collector.ended.feeOnly')
+            : t('collector.ended.residentGot', { points: format.points(job.receipt.points) })}
         </Text>
       </Column>
       {job.contestStatus === 'open' && <Callout tone="warning" text={t('collector.ended.contested')} />}
@@ -95,18 +134,12 @@ function Completed({ job }) {
   );
 }
 
-export function EndedStage({ job, entry, query }) {
+export function EndedStage({ job, query, doorstep }) {
   const { t } = useTranslation();
-  // The operator, or this collector's other phone, got there first.
-  const hasLeftovers = Boolean(entry) && entry.steps.length === 0;
-  useEffect(() => {
-    if (hasLeftovers) forgetJob(job);
-  }, [hasLeftovers, job]);
-
   return (
     <Screen
       header={<Header title={t(`collector.ended.${job.status}`)} />}
-      footer={doneButton(t)}
+      footer={<Onwards job={job} doorstep={doorstep} />}
       onRefresh={query.refetch}
     >
       {job.receipt ? (
@@ -125,45 +158,11 @@ export function EndedStage({ job, entry, query }) {
             title={t(`collector.reasons.${job.cancelReason}`)}
             text={job.reasonNote}
           />
+          {job.contestStatus === 'open' && (
+            <Callout tone="warning" text={t('collector.ended.rejectionContested')} />
+          )}
         </>
       )}
-    </Screen>
-  );
-}
-
-function lossHint({ problem, door }, loss) {
-  if (problem?.weightsKept) return 'weightsKept';
-  if (problem?.weightsKept === false) return 'weightsNotKept';
-  if (door?.code) return 'sendAnyway';
-  return loss === 'not_found' ? 'backInQueue' : 'nothingToDo';
-}
-
-export function LostStage({ job, entry, loss, onInsist }) {
-  const { t } = useTranslation();
-  const hint = lossHint(entry ?? {}, loss);
-
-  function dismiss() {
-    if (entry) forgetJob(job);
-    goBack();
-  }
-
-  const footer =
-    hint === 'sendAnyway' ? (
-      <>
-        <Button title={t('collector.lost.finishWeighing')} onPress={onInsist} />
-        <Button title={t('collector.lost.drop')} variant="dangerPlain" onPress={dismiss} />
-      </>
-    ) : (
-      doneButton(t, dismiss)
-    );
-  return (
-    <Screen header={<Header title={t('collector.job')} />} footer={footer}>
-      <EmptyState
-        icon="calendar-remove-outline"
-        tone="warning"
-        title={problemTitle({ code: loss }, t)}
-        hint={t(`collector.lost.${hint}`)}
-      />
     </Screen>
   );
 }

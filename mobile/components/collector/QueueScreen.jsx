@@ -1,47 +1,21 @@
-import { QUEUE_RADIUS_KM } from '@greenstoop/core/pickup-states.js';
-import { useIsFocused } from '@react-navigation/native';
+import { QUEUE_RADIUS_KM, QUEUE_TIMES } from '@greenstoop/core/pickup-states.js';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
-import { useAction } from '../../hooks/useAction';
-import { useRecord } from '../../hooks/useData';
-import { useOutbox } from '../../hooks/collector/useOutbox';
+import { useAccept } from '../../hooks/collector/useAccept';
+import { useDetours, useJobs, useRound } from '../../hooks/collector/useJobs';
 import { useQueue } from '../../hooks/collector/useQueue';
-import { acceptJob, activeJobList } from '../../services/api/jobs';
-import { haptics } from '../../services/haptics';
-import { changeEntry, isFinal, statusOnPhone } from '../../services/outbox';
 import { VettingNotice } from '../account/VettingNotice';
 import { WorkAreaHelp } from '../account/WorkAreaHelp';
-import { MaterialMix } from '../pickup/MaterialMix';
-import { Button, Card, Fact, Header, Icon, ListRow, PagedList, RowGroup, Screen, Segmented } from '../ui';
-import { JobHead, whenText } from './JobSummary';
+import { Card, Chips, Fact, Header, Icon, ListRow, PagedList, RowGroup, Screen, Segmented } from '../ui';
+import { RequestCard } from './RequestCard';
 
-function RequestCard({ request, accept }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const distance = format.distance(Math.max(request.distanceKm, 0.1));
-  const detail = request.slotStart
-    ? t('collector.queue.away', { distance })
-    : t('collector.queue.awaySince', { distance, since: format.relative(request.createdAt) });
-  return (
-    <Card>
-      <JobHead job={request} detail={detail} />
-      <MaterialMix items={request.estItems} />
-      <Button
-        small
-        needsNetwork
-        title={t('collector.queue.accept')}
-        label={t('collector.queue.acceptThis', { when: whenText(request, { t, format }), distance })}
-        busy={accept.isBusy && accept.input === request.id}
-        onPress={() => accept.run(request.id)}
-      />
-    </Card>
-  );
-}
+const ANY_TIME = 'any';
 
-function UnsentWork({ entries }) {
+function UnsentWork({ isStopped }) {
   const { t } = useTranslation();
-  const look = entries.some(({ problem }) => problem)
+  const look = isStopped
     ? { icon: 'alert-circle-outline', tone: 'danger', title: t('collector.outbox.needsYou') }
     : { icon: 'cloud-upload-outline', tone: 'warning', title: t('collector.outbox.saved') };
   return (
@@ -68,32 +42,21 @@ function JobInHand({ job }) {
   );
 }
 
-// The job to get back to: one that is under way, or else one that is wanted now.
-function jobInHand(jobs, entries) {
-  const open = jobs.filter(({ id }) => !entries[id]?.problem && !entries[id]?.steps.some(isFinal));
-  return (
-    open.find((job) => statusOnPhone(job, entries[job.id]) !== 'accepted') ??
-    open.find((job) => !job.slotStart)
-  );
-}
-
 function OpenQueue() {
   const { t } = useTranslation();
+  const { profile } = useUser();
   const radius = useFormat().distance(QUEUE_RADIUS_KM);
-  const { query, origin, fallback, choose } = useQueue();
-  const entries = useOutbox(useIsFocused()) ?? {};
-  const unsent = Object.values(entries).filter(({ steps, problem }) => steps.length || problem);
-  // CollectorWork keeps this list fresh.
-  const inHand = jobInHand(useRecord(activeJobList, { enabled: false }).data?.items ?? [], entries);
-  const accept = useAction(acceptJob, {
-    refresh: ['/pickups'],
-    onSuccess(job) {
-      haptics.success();
-      // It may have been theirs, and lost, before.
-      changeEntry(job, () => ({ job, problem: null }));
-      router.push(`/job/${job.id}`);
-    },
-  });
+  const [time, setTime] = useState(ANY_TIME);
+  const { query, origin, place, caveat, choose } = useQueue(time === ANY_TIME ? undefined : time);
+  // CollectorWork keeps them fresh.
+  const jobs = useJobs({ enabled: false });
+  const detourOf = useDetours(jobs, place);
+  const accept = useAccept((job) => router.push(`/job/${job.id}`));
+
+  const first = useRound(jobs.today, place ?? profile)[0]?.job;
+  const isPressing = first && (first.status !== 'accepted' || !first.slotStart);
+  const isStopped = jobs.stopped.length > 0;
+  const hasUnsent = isStopped || jobs.waiting.some(({ entry }) => entry);
 
   const header = (
     <Header title={t('common.tabs.queue')} subtitle={t('collector.queue.subtitle', { radius })}>
@@ -109,23 +72,38 @@ function OpenQueue() {
       />
     </Header>
   );
-  const notes = [
-    unsent.length > 0 && <UnsentWork key="unsent" entries={unsent} />,
-    inHand && <JobInHand key="inHand" job={inHand} />,
-    fallback && <Fact key="fallback" icon="crosshairs-question" text={t(`collector.queue.${fallback}`)} />,
-  ].filter(Boolean);
+  const notes = (
+    <>
+      {hasUnsent && <UnsentWork isStopped={isStopped} />}
+      {isPressing && <JobInHand job={first} />}
+      <Chips
+        scroll
+        label={t('pickupForm.when')}
+        options={[ANY_TIME, ...QUEUE_TIMES].map((value) => ({
+          value,
+          label: t(`collector.queue.times.${value}`),
+        }))}
+        value={time}
+        onChange={setTime}
+      />
+      {caveat && <Fact icon="crosshairs-question" text={t(`collector.queue.${caveat}`)} />}
+    </>
+  );
+  const from = origin === 'device' ? place : profile;
 
   return (
     <Screen header={header} scroll={false}>
       <PagedList
         query={query}
-        header={notes.length > 0 && notes}
-        renderItem={(request) => <RequestCard request={request} accept={accept} />}
+        header={notes}
+        renderItem={(request) => (
+          <RequestCard request={request} from={from} detour={detourOf(request)} accept={accept} />
+        )}
         empty={{
           icon: 'map-marker-radius-outline',
-          title: t('collector.queue.empty', { radius }),
+          title: t(time === ANY_TIME ? 'collector.queue.empty' : 'collector.queue.emptyThen', { radius }),
           hint: t('collector.queue.emptyHint'),
-          children: <WorkAreaHelp />,
+          children: time === ANY_TIME && <WorkAreaHelp />,
         }}
       />
     </Screen>

@@ -58,13 +58,14 @@ export function DoubtSheet({ line: { materialCode, centiKg, estimate }, maxKg, o
   };
   const footer = (
     <>
+      <Button title={t('collector.doubt.keep', words)} onPress={() => onAnswer(centiKg)} />
       <Button
         title={
           likely ? t('collector.doubt.use', { kg: format.kg(toKg(likely)) }) : t('collector.doubt.change')
         }
+        variant="outline"
         onPress={likely ? () => onAnswer(likely) : sheet.onClose}
       />
-      <Button title={t('collector.doubt.keep', words)} variant="outline" onPress={() => onAnswer(centiKg)} />
     </>
   );
   return (

@@ -5,13 +5,14 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useConfig, useFormat } from '../../context/AppContext';
 import { useKeptInView } from '../../hooks/collector/useKeptInView';
 import { useStableHandler } from '../../hooks/useStableHandler';
-import { serverNow } from '../../services/api/config';
 import { changeDoor } from '../../services/outbox';
 import { space } from '../../styles/theme';
-import { afterKey, itemsOf, readWeights } from '../../utils/weighing';
+import { afterKey, readWeights, weighingStep } from '../../utils/weighing';
 import { Button, Header, Screen } from '../ui';
 import { SyncNote } from './JobParts';
 import { Keypad } from './Keypad';
+import { LoadPhoto } from './LoadPhoto';
+import { stepTime } from './steps';
 import { Totals } from './Totals';
 import { AddMaterialSheet, DoubtSheet, LeaveOutSheet } from './WeighSheets';
 import { WeightRow } from './WeightRow';
@@ -41,13 +42,14 @@ const OtherActions = memo(function OtherActions({ onAdd, onChangeCode, onReject 
   );
 });
 
-const WeighHeader = memo(function WeighHeader({ isCodeChecked }) {
+const WeighHeader = memo(function WeighHeader({ isCodeChecked, isWithoutCode }) {
   const { t } = useTranslation();
-  const subtitle = t(isCodeChecked ? 'collector.weigh.codeChecked' : 'collector.weigh.codeSaved');
+  const withCode = isCodeChecked ? 'collector.weigh.codeChecked' : 'collector.weigh.codeSaved';
+  const subtitle = t(isWithoutCode ? 'collector.outside.noCode' : withCode);
   return <Header title={t('collector.weigh.title')} subtitle={subtitle} />;
 });
 
-export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject }) {
+export function WeighStage({ job, entry, loss, isFinishing, onFinish, onReject, onTakePhoto }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { height, fontScale } = useWindowDimensions();
@@ -67,21 +69,22 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
   const closeSheet = () => setSheet({ ...sheet, isClosed: true });
   const sheetProps = { visible: !sheet.isClosed, line: sheet.line, onClose: closeSheet };
 
+  const leaveOut = (line) =>
+    line.estimate ? setSheet({ name: 'leaveOut', line }) : changeWeight(job, line.materialCode, () => null);
+
   const { scrollProps, onChildLayout } = useKeptInView(selected.materialCode);
   const rowHandlers = {
     onSelect: setSelectedCode,
     onLayout: useStableHandler(onChildLayout),
     onType: useStableHandler((code, text) => changeWeight(job, code, () => ({ text }))),
-    onLeaveOut: useStableHandler((line) =>
-      line.estimate ? setSheet({ name: 'leaveOut', line }) : changeWeight(job, line.materialCode, () => null),
-    ),
+    onLeaveOut: useStableHandler(leaveOut),
   };
   const pressKey = useStableHandler((key) => {
     if (!isFinishing)
       changeWeight(job, selected.materialCode, ({ text = '' }) => ({ text: afterKey(text, key) }));
   });
   const add = useStableHandler(() => setSheet({ name: 'add' }));
-  const changeCode = useStableHandler(() => changeDoor(job, () => ({ code: null })));
+  const changeCode = useStableHandler(() => changeDoor(job, () => ({ code: null, isWithoutCode: false })));
   const reject = useStableHandler(onReject);
 
   function answerSheet(materialCode, typed, thenSelect) {
@@ -93,15 +96,38 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
     );
   }
 
-  function proceed() {
-    const doubtful = lines.find((line) => line.isDoubtful);
-    if (doubtful) return setSheet({ name: 'doubt', line: doubtful });
-    if (next) return setSelectedCode(next.materialCode);
+  function complete() {
     // A completion that is sent again with a corrected code keeps its first time.
-    const collectedAt = door.collectedAt ?? new Date(serverNow()).toISOString();
+    const collectedAt = door.collectedAt ?? stepTime();
     changeDoor(job, () => ({ collectedAt }));
-    onComplete({ pickupId: job.id, code: door.code, items: itemsOf(lines), collectedAt });
+    onFinish(...weighingStep(job, { ...door, collectedAt }, lines));
   }
+
+  // The main button's next task.
+  function nextTask() {
+    const unexplained = [selected, ...lines].find((line) => line.needsReason && (line === selected || !next));
+    if (unexplained) {
+      const title = t('collector.weigh.leaveOutThis', {
+        material: format.material(unexplained.materialCode),
+      });
+      return { title, variant: 'tinted', onPress: () => leaveOut(unexplained) };
+    }
+    const doubtful = lines.find((line) => line.isDoubtful);
+    const unlessInDoubt = (task) => (doubtful ? () => setSheet({ name: 'doubt', line: doubtful }) : task);
+    if (next) {
+      const title = t('collector.weigh.next', { material: format.material(next.materialCode) });
+      const onPress = unlessInDoubt(() => setSelectedCode(next.materialCode));
+      return { title, variant: 'tinted', icon: 'arrow-down', onPress };
+    }
+    const disabled = totals.kg === 0;
+    if (job.leftOutside && !entry.photo) {
+      const onPress = unlessInDoubt(() => onTakePhoto());
+      return { title: t('collector.outside.addPhoto'), icon: 'camera-outline', disabled, onPress };
+    }
+    const title = t(door.isWithoutCode ? 'collector.outside.send' : 'collector.weigh.complete');
+    return { title, icon: 'check', disabled, onPress: unlessInDoubt(complete) };
+  }
+  const task = nextTask();
 
   const footer = (
     <>
@@ -110,24 +136,17 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
       {isAllLeftOut ? (
         <Button title={t('collector.reject.action')} variant="danger" busy={isFinishing} onPress={onReject} />
       ) : (
-        <Button
-          title={
-            next
-              ? t('collector.weigh.next', { material: format.material(next.materialCode) })
-              : t('collector.weigh.complete')
-          }
-          variant={next ? 'tinted' : 'primary'}
-          icon={next ? 'arrow-down' : 'check'}
-          busy={isFinishing}
-          disabled={!selected.isDone || (!next && totals.kg === 0)}
-          onPress={proceed}
-        />
+        <Button {...task} busy={isFinishing} disabled={!selected.isDone || task.disabled} />
       )}
     </>
   );
 
   return (
-    <Screen header={<WeighHeader isCodeChecked={door.isCodeChecked} />} footer={footer} scroll={false}>
+    <Screen
+      header={<WeighHeader isCodeChecked={door.isCodeChecked} isWithoutCode={door.isWithoutCode} />}
+      footer={footer}
+      scroll={false}
+    >
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -145,6 +164,7 @@ export function WeighStage({ job, entry, loss, isFinishing, onComplete, onReject
           />
         ))}
         {!pinsTotals && <Totals {...totals} />}
+        {job.leftOutside && <LoadPhoto photo={entry.photo} onTake={onTakePhoto} />}
         <OtherActions
           onAdd={addable.length > 0 && add}
           onChangeCode={!door.isCodeChecked && !loss && changeCode}

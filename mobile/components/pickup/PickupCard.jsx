@@ -34,7 +34,7 @@ export const PickupCard = memo(function PickupCard({ pickup, caption = pickup.ad
         <Text variant="heading">{isNow ? t('pickup.soonest') : whenText(pickup, format)}</Text>
       </Column>
       {isActive(status) ? (
-        <MaterialMix items={pickup.estItems} />
+        <MaterialMix pickup={pickup} />
       ) : (
         <Fact
           icon="weight-kilogram"

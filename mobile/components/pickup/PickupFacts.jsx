@@ -42,14 +42,15 @@ export function PickupProgress({ pickup }) {
   );
 }
 
-export function PickupFacts({ pickup: { status, estItems, estimate, address, note, photoUrl } }) {
+export function PickupFacts({ pickup }) {
+  const { status, estimate, address, note, photoUrl } = pickup;
   const { t } = useTranslation();
   const format = useFormat();
   const access = address && accessNotes(address, t);
   return (
     <Section title={t('pickup.booked')}>
       <Card>
-        <MaterialMix items={estItems} />
+        <MaterialMix pickup={pickup} />
         {isActive(status) && (
           <Fact
             icon="star-four-points-outline"

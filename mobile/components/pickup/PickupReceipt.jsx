@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { printDocument, shareDocument } from '../../services/documents';
 import { materialLook } from '../../utils/catalogue';
-import { Beside, Button, Card, Column, Divider, Fact, IconDisc, Row, Text, ValueRow } from '../ui';
+import { Beside, Button, Card, Column, Divider, Fact, IconDisc, Photo, Row, Text, ValueRow } from '../ui';
 import { receiptDocument } from './receiptDocument';
 import { receiptWords } from './receiptWords';
 
@@ -49,6 +49,14 @@ function Line({ materialCode, name, points, figures, zeroReason }) {
   );
 }
 
+const PHOTO_SHAPE = { height: 200 };
+
+// The collector's photo of a load that was left outside, or of the place where it should have been.
+export function LoadPicture({ pickup: { loadPhotoUrl } }) {
+  const { t } = useTranslation();
+  return loadPhotoUrl ? <Photo url={loadPhotoUrl} label={t('pickup.loadPhoto')} style={PHOTO_SHAPE} /> : null;
+}
+
 // The same for both sides. Only the collector's answer carries the fee.
 export function PickupReceipt({ pickup }) {
   const { t } = useTranslation();
@@ -72,6 +80,7 @@ export function PickupReceipt({ pickup }) {
       <Rows rows={words.totals} />
       <Divider />
       <Rows rows={words.facts} />
+      <LoadPicture pickup={pickup} />
       <Beside gap="sm">
         <Button
           variant="tinted"

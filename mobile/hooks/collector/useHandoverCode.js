@@ -52,7 +52,9 @@ export function useHandoverCode(job) {
     },
     onError(failure) {
       if (CODE_PROBLEMS.includes(entryOf(job.id)?.problem?.code)) changeEntry(job, () => ({ problem: null }));
-      startOver(failure.message);
+      // The job itself says that its code is locked, and for how long.
+      const isLocked = failure.code === 'code_locked' || failure.body?.triesLeft === 0;
+      startOver(isLocked ? null : failure.message);
     },
   });
 

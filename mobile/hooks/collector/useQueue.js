@@ -1,58 +1,53 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useUser } from '../../context/AppContext';
-import { queueNear } from '../../services/api/jobs';
+import { forgetQueuesExceptAt, queueNear } from '../../services/api/jobs';
+import { findPosition } from '../../services/location';
 import { usePagedList } from '../useData';
 import { useDraft } from '../useDraft';
-import { useLocation } from '../useLocation';
+import { usePhonePlace } from './usePhonePlace';
 
 // A new position is a new list; the old one stays until it comes, so that no card goes from under a finger.
-const STEADY = { placeholderData: keepPreviousData };
+const steadyFor = (when) => ({
+  placeholderData: (data, query) => (query?.queryKey[1].when === when ? keepPreviousData(data) : undefined),
+});
 
-// About 100 m, so that standing still keeps the same list and its offline copy.
-const coarse = (degrees) => Math.round(degrees * 1000) / 1000;
-
-// Open pickups around the phone's last position. Those around the base show by choice, or stand in
+// Open pickups around the phone, for `when` or any time. Those around the base show by choice, or stand in
 // for as long as there is no position or nothing near it.
-export function useQueue() {
+export function useQueue(when) {
   const { profile } = useUser();
-  const { status, position, locate } = useLocation();
-  const { draft, update, isReady } = useDraft('queue', { choice: 'device', lastPosition: null });
+  const { draft, update, isReady } = useDraft('queue', { choice: 'device' });
   const wantsDevice = isReady && draft.choice === 'device';
-  const isDenied = status === 'denied';
+  const { status, place } = usePhonePlace(wantsDevice);
 
-  useEffect(() => {
-    const found = position && { lat: coarse(position.lat), lng: coarse(position.lng) };
-    if (found && JSON.stringify(found) !== JSON.stringify(draft.lastPosition))
-      update({ lastPosition: found });
+  const nearMe = usePagedList(queueNear(place ?? profile, when), {
+    ...steadyFor(when),
+    enabled: Boolean(place),
   });
+  const hasWorkNearMe = Boolean(place) && nearMe.items.length > 0;
+  const nearBase = usePagedList(queueNear(profile, when), { enabled: isReady && !hasWorkNearMe });
+  const isFromBase = !place || (!hasWorkNearMe && nearBase.items.length > 0);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (wantsDevice && !isDenied) locate();
-    }, [wantsDevice, isDenied, locate]),
-  );
+  const isLoadedHere = nearMe.isSuccess && !nearMe.isPlaceholderData;
+  useEffect(() => {
+    if (place && isLoadedHere) forgetQueuesExceptAt([place, profile]);
+  }, [place, profile, isLoadedHere]);
 
-  const hasPosition = wantsDevice && !isDenied && Boolean(draft.lastPosition);
-  const nearMe = usePagedList(queueNear(draft.lastPosition ?? profile), { ...STEADY, enabled: hasPosition });
-  const hasWorkNearMe = hasPosition && nearMe.items.length > 0;
-  const nearBase = usePagedList(queueNear(profile), { ...STEADY, enabled: isReady && !hasWorkNearMe });
-  const isFromBase = !hasPosition || (!hasWorkNearMe && nearBase.items.length > 0);
-
-  function whyFromBase() {
-    if (hasPosition) return nearMe.data ? 'nothingNear' : 'locating';
+  function caveat() {
+    if (!isFromBase) return status === 'unavailable' && 'lastKnown';
+    if (place) return nearMe.data ? 'nothingNear' : 'locating';
     return ['idle', 'found'].includes(status) ? 'locating' : status;
   }
 
   return {
     query: isFromBase ? nearBase : nearMe,
     origin: isFromBase ? 'base' : 'device',
-    // Why the base stands in: locating, denied, unavailable or nothingNear.
-    fallback: wantsDevice && isFromBase && whyFromBase(),
+    place,
+    // Why the list is not around the phone: locating, denied, unavailable, nothingNear or lastKnown.
+    caveat: wantsDevice && caveat(),
     choose(choice) {
       update({ choice });
-      if (choice === 'device' && (wantsDevice || isDenied)) locate();
+      if (choice === 'device') findPosition();
     },
   };
 }

@@ -174,4 +174,7 @@ export default {
     keep: 'Keep the old details',
     done: 'Updated to the new details',
   },
+  outside: 'Left outside',
+  loadPhoto: 'The collector’s photo at the door',
+  series: { every: { 1: 'Every week', 2: 'Every two weeks' } },
 };
