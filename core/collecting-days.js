@@ -18,6 +18,15 @@ export function nextInRhythm(day, weeks, today) {
 export const isClosedOn = (day, { closedDates, closedWeekdays }) =>
   closedDates.includes(day) || closedWeekdays.includes(weekdayOf(day));
 
+// The day on which to repeat a pickup: its weekday, in the first later week that can be booked.
+export function dayToRepeat(day, today, settings) {
+  const first = nextInRhythm(day, 1, today);
+  const bookable = [first, daysAfter(first, WEEKDAYS.length)].filter(
+    (other) => other !== day && !isClosedOn(other, settings),
+  );
+  return bookable.find((other) => other > day) ?? bookable[0] ?? first;
+}
+
 export const collectingHours = ({ firstSlotHour, lastSlotHour }) => [
   firstSlotHour,
   lastSlotHour + SLOT_HOURS,

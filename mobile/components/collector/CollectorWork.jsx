@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@greenstoop/core/durations.js';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat, useUser } from '../../context/AppContext';
@@ -9,6 +9,7 @@ import { useReminders } from '../../hooks/notices/useNotifier';
 import { useRecord } from '../../hooks/useData';
 import { useFollowedLocation } from '../../hooks/useLocation';
 import { useOnline } from '../../hooks/useOnline';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { activeJobList, earningsRecord, sharePosition } from '../../services/api/jobs';
 import { pickupRecord } from '../../services/api/pickups';
 import { findPosition } from '../../services/location';
@@ -80,13 +81,13 @@ function usePositionSharing(jobIds) {
   const { status, position } = useFollowedLocation(jobIds.length > 0);
 
   // A position that does not arrive shows as stale, and the next one replaces it.
-  const share = useEffectEvent(() => Promise.allSettled(jobIds.map((id) => sharePosition(id, position))));
+  const share = useStableHandler(() => Promise.allSettled(jobIds.map((id) => sharePosition(id, position))));
   useEffect(() => {
     if (isOnline && status === 'found') share();
-  }, [isOnline, status, position]);
+  }, [isOnline, status, position, share]);
 
   // The job's own screen says so beside its button.
-  const warn = useEffectEvent(() => {
+  const warn = useStableHandler(() => {
     if (jobIds.some((id) => shownPath === `/job/${id}`)) return;
     const resume = { label: t('collector.travel.resume'), onPress: () => findPosition() };
     toast.error(t('collector.travel.sharingStopped'), resume);
@@ -94,7 +95,7 @@ function usePositionSharing(jobIds) {
   const hasStopped = ['denied', 'unavailable'].includes(status);
   useEffect(() => {
     if (hasStopped) warn();
-  }, [hasStopped]);
+  }, [hasStopped, warn]);
 }
 
 const reminderOf = ({ id, slotStart }) => ({

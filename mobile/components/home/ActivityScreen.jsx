@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../hooks/useData';
 import { activePickups, pastPickups } from '../../services/api/pickups';
 import { PickupCard } from '../pickup/PickupCard';
+import { SeriesCard, useSeries } from '../pickup/SeriesCard';
 import { ServiceActivity } from './ServiceActivity';
 import { Header, Screen, SectionedList, Segmented } from '../ui';
 
@@ -13,8 +14,10 @@ function PickupActivity() {
   const { t } = useTranslation();
   const upcoming = usePagedList(activePickups);
   const past = usePagedList(pastPickups);
+  const series = useSeries();
   return (
     <SectionedList
+      header={series.length > 0 && series.map((one) => <SeriesCard key={one.id} series={one} />)}
       sections={[
         { title: t('home.activity.upcoming'), query: upcoming, renderItem },
         { title: t('home.activity.past'), query: past, renderItem },

@@ -1,38 +1,41 @@
-import { pointsToMinor } from '@greenstoop/core/money.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
 import { space } from '../../styles/theme';
+import { rewardWords } from '../pickup/rewardWords';
 import { Button, Column, Row, Text } from '../ui';
 
 const FITTED = { maxWidth: '100%' };
 const INDENT = { paddingStart: space.xs };
 
-// Keeps its height while `points` is unknown, so that nothing jumps.
-export function Balance({ points }) {
+// Keeps its height while `home` is unknown, so that nothing jumps.
+export function Balance({ home }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { minorDigits } = useConfig();
-  const isKnown = points !== undefined;
-  const cash = isKnown && format.money(pointsToMinor(points, minorDigits));
 
   return (
-    <Row wrap justify="space-between" style={INDENT}>
-      <Column gap="none" accessible style={FITTED}>
-        <Text variant="figure" color="onHeader">
-          {isKnown ? format.number(points) : '–'}
-        </Text>
-        <Text variant="label" color="onHeaderMuted">
-          {isKnown ? t('home.pointsWorth', { cash }) : t('home.points')}
-        </Text>
-      </Column>
-      <Button
-        title={t('home.rewards')}
-        icon="gift-outline"
-        variant="highlight"
-        small
-        onPress={() => router.push('/rewards')}
-      />
-    </Row>
+    <Column gap="none" style={INDENT}>
+      <Row wrap justify="space-between">
+        <Row gap="sm" align="baseline" wrap accessible style={FITTED}>
+          <Text variant="figure" color="onHeader">
+            {home ? format.number(home.pointsBalance) : '–'}
+          </Text>
+          <Text variant="label" color="onHeaderMuted">
+            {t('home.points')}
+          </Text>
+        </Row>
+        <Button
+          title={t('home.rewards')}
+          icon="gift-outline"
+          variant="highlight"
+          small
+          onPress={() => router.push('/rewards')}
+        />
+      </Row>
+      <Text variant="label" color="onHeaderMuted">
+        {home ? rewardWords(home, minorDigits, { t, format }) : ' '}
+      </Text>
+    </Column>
   );
 }

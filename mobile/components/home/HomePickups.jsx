@@ -49,6 +49,11 @@ function Invitation({ isFirst }) {
 export function HomePickups({ next, last }) {
   const { t } = useTranslation();
   const format = useFormat();
+  // A pickup that repeats by itself is not booked once more.
+  const again =
+    last?.seriesId && last.cancelReason !== 'series_stopped'
+      ? { title: t('home.series'), onPress: () => router.navigate('/activity') }
+      : { title: t('home.repeat'), onPress: () => repeatPickup(last) };
   return (
     <Column>
       {next ? <NextPickup pickup={next} /> : <Invitation isFirst={!last} />}
@@ -57,13 +62,7 @@ export function HomePickups({ next, last }) {
           {next && (
             <ListRow icon="plus" title={t('home.book')} subtitle={t('home.bookHint')} onPress={book} />
           )}
-          <ListRow
-            icon="repeat"
-            tone="info"
-            title={t('home.repeat')}
-            subtitle={mixText(last.estItems, { t, format })}
-            onPress={() => repeatPickup(last)}
-          />
+          <ListRow icon="repeat" tone="info" subtitle={mixText(last.estItems, { t, format })} {...again} />
         </RowGroup>
       )}
     </Column>

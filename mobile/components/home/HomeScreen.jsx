@@ -74,7 +74,7 @@ export default function HomeScreen() {
       overlap={!query.isError || Boolean(query.data)}
       header={
         <Header title={t('home.greeting', { name: firstName })}>
-          <Balance points={query.data?.pointsBalance} />
+          <Balance home={query.data} />
         </Header>
       }
     >

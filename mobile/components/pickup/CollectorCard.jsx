@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { rateCollector } from '../../services/api/pickups';
+import { ThreadButton } from '../messages/ThreadButton';
 import { Avatar, Button, Card, Column, Divider, Icon, Row, StarPicker, Stars, Text } from '../ui';
 
 // A rating cannot be changed, so a tap on a star only chooses it.
@@ -59,6 +60,7 @@ export function CollectorCard({ pickup }) {
             </Text>
           </Row>
         </Column>
+        <ThreadButton pickupId={pickup.id} name={name} />
       </Row>
       {pickup.status === 'completed' && (
         <>

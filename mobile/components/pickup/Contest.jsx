@@ -6,12 +6,14 @@ import { useNow } from '../../hooks/useNow';
 import { contestPickup } from '../../services/api/pickups';
 import { Button, Callout, Column, ReasonSheet, Text } from '../ui';
 
-const TONES = { open: 'warning', corrected: 'brand', upheld: 'neutral' };
+const TONES = { open: 'warning', corrected: 'brand', overturned: 'brand', upheld: 'neutral' };
 
-export function Contest({ pickup: { id, contestStatus, contestUntil } }) {
+export function Contest({ pickup: { id, status, contestStatus, contestUntil } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isAsking, setAsking] = useState(false);
+  const subject = status === 'rejected' || contestStatus === 'overturned' ? 'rejection' : 'weights';
+  const words = (name) => t(`pickup.contest.${subject}.${name}`);
   const isOpen = useNow() < Date.parse(contestUntil);
   const contest = useAction(({ note }) => contestPickup(id, { reason: note }), {
     inlineError: true,
@@ -21,16 +23,12 @@ export function Contest({ pickup: { id, contestStatus, contestUntil } }) {
   return (
     <>
       {contestStatus && (
-        <Callout
-          tone={TONES[contestStatus]}
-          icon="scale-balance"
-          text={t(`pickup.contest.${contestStatus}`)}
-        />
+        <Callout tone={TONES[contestStatus]} icon="scale-balance" text={words(contestStatus)} />
       )}
       {isOpen && (
         <Column gap="xs">
           <Button
-            title={t('pickup.contest.title')}
+            title={words('title')}
             icon="scale-balance"
             variant="outline"
             needsNetwork
@@ -43,9 +41,9 @@ export function Contest({ pickup: { id, contestStatus, contestUntil } }) {
       )}
       <ReasonSheet
         visible={isAsking}
-        title={t('pickup.contest.title')}
-        text={t('pickup.contest.text')}
-        placeholder={t('pickup.contest.placeholder')}
+        title={words('title')}
+        text={words('text')}
+        placeholder={words('placeholder')}
         confirmTitle={t('pickup.contest.send')}
         busy={contest.isBusy}
         error={contest.errorText}

@@ -25,36 +25,38 @@ function Locked({ id }) {
 
 export function HandoverCode({ pickup }) {
   const { t } = useTranslation();
-  const { id, status, handoverCode, codeTriesLeft } = pickup;
+  const { id, status, handoverCode, codeTriesLeft, leftOutside } = pickup;
   if (codeTriesLeft === 0) return <Locked id={id} />;
 
   return (
     <Card selected={status === 'arrived'} gap="sm">
       <Text variant="strong" align="center" role="heading" aria-level={2}>
-        {t('pickup.code.title')}
+        {t(leftOutside ? 'pickup.code.onBag' : 'pickup.code.title')}
       </Text>
       <Directed ltr>
         <Column gap="xs" align="center">
-          <View
-            accessible
-            role="img"
-            aria-label={t('pickup.code.qr', { digits: [...handoverCode].join(' ') })}
-            style={styles.paper}
-          >
-            <QRCode
-              value={handoverPayload(pickup)}
-              size={status === 'arrived' ? 200 : 150}
-              color={light.colors.text}
-              backgroundColor={light.colors.card}
-            />
-          </View>
+          {!leftOutside && (
+            <View
+              accessible
+              role="img"
+              aria-label={t('pickup.code.qr', { digits: [...handoverCode].join(' ') })}
+              style={styles.paper}
+            >
+              <QRCode
+                value={handoverPayload(pickup)}
+                size={status === 'arrived' ? 200 : 150}
+                color={light.colors.text}
+                backgroundColor={light.colors.card}
+              />
+            </View>
+          )}
           <Text variant="figure" align="center" maxFontSizeMultiplier={1.2} selectable style={styles.digits}>
             {handoverCode}
           </Text>
         </Column>
       </Directed>
       <Text variant="small" color="muted" align="center">
-        {t('pickup.code.hint')}
+        {t(leftOutside ? 'pickup.code.onBagHint' : 'pickup.code.hint')}
       </Text>
     </Card>
   );

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
+import { UnreadMessages } from '../messages/UnreadMessages';
 import { Card, Column, Fact, Row, Text } from '../ui';
 import { MaterialMix } from './MaterialMix';
 import { openPickup } from './pickupLinks';
@@ -18,7 +19,7 @@ const weighedItems = ({ items }) =>
 export const PickupCard = memo(function PickupCard({ pickup, caption = pickup.address?.line, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, mode, receipt, isOverdue } = pickup;
+  const { status, mode, receipt, isOverdue, isDayClosed } = pickup;
   const isCramped = useIsCramped();
   const isNow = mode === 'now' && isActive(status);
 
@@ -41,10 +42,11 @@ export const PickupCard = memo(function PickupCard({ pickup, caption = pickup.ad
           text={mixText(receipt ? weighedItems(receipt) : pickup.estItems, { t, format })}
         />
       )}
+      {isActive(status) && <UnreadMessages pickupId={pickup.id} />}
       {children ?? (
         <Fact
           icon={receipt ? 'star-four-points-outline' : 'information-outline'}
-          color={receipt ? 'brand' : isOverdue ? 'warning' : 'muted'}
+          color={receipt ? 'brand' : isOverdue || isDayClosed ? 'warning' : 'muted'}
           text={situationWords(pickup, { t, format }).title}
         />
       )}

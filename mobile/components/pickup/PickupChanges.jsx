@@ -5,8 +5,9 @@ import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useSlots } from '../../hooks/pickup/useSlots';
 import { cancelPickup, reschedulePickup } from '../../services/api/pickups';
+import { Beside, Button, Column, ConfirmSheet, ReasonSheet } from '../ui';
+import { openEditor } from './pickupLinks';
 import { SlotPicker } from './SlotPicker';
-import { Beside, Button, ConfirmSheet, ReasonSheet } from '../ui';
 
 function RescheduleSheet({ pickup, ...sheet }) {
   const { t } = useTranslation();
@@ -38,19 +39,22 @@ function RescheduleSheet({ pickup, ...sheet }) {
   );
 }
 
+const cancelTitle = ({ seriesId }, t) => t(seriesId ? 'pickup.series.skip' : 'pickup.cancel');
+
 function CancelSheet({ pickup, ...sheet }) {
   const { t } = useTranslation();
   const cancel = useAction(({ note }) => cancelPickup(pickup.id, { reason: note }), {
     inlineError: true,
     onSuccess: sheet.onClose,
   });
+  const onceText = pickup.collector ? 'pickup.cancelTellsCollector' : 'pickup.cancelText';
   return (
     <ReasonSheet
       optional
       danger
-      title={t('pickup.cancelQuestion')}
-      text={t(pickup.collector ? 'pickup.cancelTellsCollector' : 'pickup.cancelText')}
-      confirmTitle={t('pickup.cancel')}
+      title={t(pickup.seriesId ? 'pickup.series.skipQuestion' : 'pickup.cancelQuestion')}
+      text={t(pickup.seriesId ? 'pickup.series.skipText' : onceText)}
+      confirmTitle={cancelTitle(pickup, t)}
       cancelTitle={t('pickup.keep')}
       busy={cancel.isBusy}
       error={cancel.errorText}
@@ -69,24 +73,32 @@ export function PickupChanges({ pickup }) {
   return (
     <>
       {allows(pickup.status, 'cancel') && (
-        <Beside gap="sm" align="stretch">
-          {allows(pickup.status, 'reschedule') && (
-            <Button
-              title={t('pickup.reschedule')}
-              variant="outline"
-              grow
-              needsNetwork
-              onPress={open(RescheduleSheet)}
-            />
+        <Column gap="sm">
+          {allows(pickup.status, 'edit') && (
+            <Beside gap="sm" align="stretch">
+              <Button
+                title={t('pickup.edit')}
+                variant="outline"
+                grow
+                needsNetwork
+                onPress={() => openEditor(pickup)}
+              />
+              <Button
+                title={t('pickup.reschedule')}
+                variant="outline"
+                grow
+                needsNetwork
+                onPress={open(RescheduleSheet)}
+              />
+            </Beside>
           )}
           <Button
-            title={t('pickup.cancel')}
+            title={cancelTitle(pickup, t)}
             variant="dangerPlain"
-            grow
             needsNetwork
             onPress={open(CancelSheet)}
           />
-        </Beside>
+        </Column>
       )}
       {sheet && (
         <sheet.Sheet

@@ -6,6 +6,7 @@ import { useFormat } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { pickupRecord } from '../../services/api/pickups';
+import { SampleCollectorOffer } from '../demo/SampleCollectorOffer';
 import { NotFound } from '../ui/Failures';
 import { Button, Header, RecordScreen } from '../ui';
 import { CollectorCard } from './CollectorCard';
@@ -15,13 +16,14 @@ import { LivePosition } from './LivePosition';
 import { PickupChanges } from './PickupChanges';
 import { PickupFacts, PickupProgress } from './PickupFacts';
 import { repeatPickup } from './pickupLinks';
-import { PickupReceipt } from './PickupReceipt';
+import { LoadPicture, PickupReceipt } from './PickupReceipt';
 import { whenText } from './pickupWords';
+import { SeriesCard, useSeries } from './SeriesCard';
 import { SituationCard } from './SituationCard';
 
-function Pickup({ pickup }) {
+function Pickup({ pickup, series }) {
   const { status, collector, receipt } = pickup;
-  const code = isActive(status) && <HandoverCode pickup={pickup} />;
+  const code = isActive(status) && !pickup.isInReview && <HandoverCode pickup={pickup} />;
   // At the door the code is in sight without scrolling, however large the text.
   const isCodeFirst = useIsCramped() && status === 'arrived';
   return (
@@ -29,13 +31,16 @@ function Pickup({ pickup }) {
       {isCodeFirst && code}
       <SituationCard pickup={pickup}>
         {status === 'en_route' && <LivePosition pickup={pickup} />}
+        {!receipt && <LoadPicture pickup={pickup} />}
+        <SampleCollectorOffer pickup={pickup} />
       </SituationCard>
       {status === 'arrived' && !isCodeFirst && code}
       {collector && <CollectorCard pickup={pickup} />}
       {status !== 'arrived' && code}
       {receipt && <PickupReceipt pickup={pickup} />}
-      {receipt && <Contest pickup={pickup} />}
+      <Contest pickup={pickup} />
       <PickupChanges pickup={pickup} />
+      {series && <SeriesCard series={series} />}
       <PickupProgress pickup={pickup} />
       <PickupFacts pickup={pickup} />
     </>
@@ -48,6 +53,7 @@ export default function PickupScreen() {
   const { id } = useLocalSearchParams();
   const query = useRecord(pickupRecord(id));
   const { data: shown } = query;
+  const series = useSeries({ enabled: Boolean(shown?.seriesId) }).find(({ id }) => id === shown?.seriesId);
   const scroller = useRef(null);
 
   // The news, and the code once it is needed, are at the top.
@@ -63,12 +69,11 @@ export default function PickupScreen() {
       scrollRef={scroller}
       header={<Header title={t('pickup.title')} subtitle={subtitle} />}
       footer={(pickup) =>
-        !isActive(pickup.status) && (
-          <Button title={t('pickup.bookAgain')} icon="repeat" onPress={() => repeatPickup(pickup)} />
-        )
+        !isActive(pickup.status) &&
+        !series && <Button title={t('pickup.bookAgain')} icon="repeat" onPress={() => repeatPickup(pickup)} />
       }
     >
-      {(pickup) => <Pickup pickup={pickup} />}
+      {(pickup) => <Pickup pickup={pickup} series={series} />}
     </RecordScreen>
   );
 }

@@ -1,13 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../context/AppContext';
+import { useConfig, useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useData';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { homeRecord } from '../../services/api/home';
-import { reschedulePickup } from '../../services/api/pickups';
+import { pickupTurn, reschedulePickup } from '../../services/api/pickups';
 import { Button, Callout, Card, Column, Fact, IconDisc, Row, Text } from '../ui';
 import { STATUS_LOOKS } from './PickupStatusPill';
 import { situationWords } from './pickupWords';
+import { rewardWords } from './rewardWords';
 
 const OVERDUE_LOOK = { icon: 'clock-alert-outline', tone: 'warning' };
 
@@ -20,11 +22,33 @@ function SlotOffer({ pickup: { id, slotOffer } }) {
   return <Button title={t('pickup.moveTo', { time })} busy={move.isBusy} needsNetwork onPress={move.run} />;
 }
 
-function ReviewNote() {
+function RewardNote() {
   const { t } = useTranslation();
-  return useRecord(homeRecord).data?.isUnderReview ? (
-    <Callout tone="warning" text={t('pickup.underReview')} />
-  ) : null;
+  const format = useFormat();
+  const { minorDigits } = useConfig();
+  const home = useRecord(homeRecord).data;
+  if (!home) return null;
+  if (home.isUnderReview) return <Callout tone="warning" text={t('pickup.underReview')} />;
+  return <Fact icon="gift-outline" color="brand" text={rewardWords(home, minorDigits, { t, format })} />;
+}
+
+function Turn({ id }) {
+  const { t } = useTranslation();
+  const count = useRecord(pickupTurn(id)).data?.stopsBefore;
+  if (!Number.isInteger(count)) return null;
+  const text = count === 0 ? t('pickup.nextStop') : t('pickup.stopsBefore', { count });
+  return <Fact icon="map-marker-path" color="info" variant="label" text={text} />;
+}
+
+// A collector without a signal may have come anyway, and needs the code to have it credited.
+function LateCode({ pickup: { handoverCode } }) {
+  const { t } = useTranslation();
+  const [isShown, setShown] = useState(false);
+  return isShown ? (
+    <Callout title={handoverCode} text={t('pickup.alreadyCollected')} />
+  ) : (
+    <Button small variant="plain" title={t('pickup.collectedAnyway')} onPress={() => setShown(true)} />
+  );
 }
 
 // Where the pickup stands, and what happens next. Children go at the foot.
@@ -32,12 +56,12 @@ export function SituationCard({ pickup, children }) {
   const { t } = useTranslation();
   const { title, text } = situationWords(pickup, { t, format: useFormat() });
   const hasRoom = !useIsCramped();
-  const { status, isOverdue, reasonNote, cancelReason, enRouteAt } = pickup;
+  const { status, isOverdue, isDayClosed, reasonNote, hadCollector } = pickup;
 
   return (
     <Card>
       <Row align="flex-start" aria-live="polite">
-        {hasRoom && <IconDisc {...(isOverdue ? OVERDUE_LOOK : STATUS_LOOKS[status])} />}
+        {hasRoom && <IconDisc {...(isOverdue || isDayClosed ? OVERDUE_LOOK : STATUS_LOOKS[status])} />}
         <Column gap="xxs" grow>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
@@ -48,9 +72,10 @@ export function SituationCard({ pickup, children }) {
         </Column>
       </Row>
       {reasonNote ? <Fact icon="message-text-outline" color="text" text={reasonNote} /> : null}
-      {cancelReason === 'resident_cancelled' && enRouteAt && <Callout text={t('pickup.alreadyCollected')} />}
+      {status === 'accepted' && <Turn id={pickup.id} />}
+      {status === 'cancelled' && hadCollector && <LateCode pickup={pickup} />}
       {pickup.wasReturned && <Callout icon="backup-restore" text={t('pickup.returned')} />}
-      {status === 'completed' && <ReviewNote />}
+      {status === 'completed' && <RewardNote />}
       {pickup.slotOffer && <SlotOffer pickup={pickup} />}
       {children}
     </Card>

@@ -10,4 +10,5 @@ function openWith(pickup, path) {
 }
 
 export const openPickup = (pickup) => openWith(pickup, `/pickups/${pickup.id}`);
+export const openEditor = (pickup) => openWith(pickup, `/book-pickup?edit=${pickup.id}`);
 export const repeatPickup = (pickup) => openWith(pickup, `/book-pickup?repeat=${pickup.id}`);

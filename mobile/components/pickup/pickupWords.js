@@ -1,4 +1,8 @@
+import { daysAfter, WEEKDAYS } from '@greenstoop/core/collecting-days.js';
+
 const NO_BREAK = '\u00a0';
+
+export const clockOf = (hour) => `${String(hour).padStart(2, '0')}:00`;
 
 export const mixText = (items, { t, format }) =>
   items
@@ -9,10 +13,26 @@ export const whenText = ({ slotStart, slotEnd, createdAt, receipt }, format) =>
   slotStart ? format.window(slotStart, slotEnd) : format.dateTime(receipt?.collectedAt ?? createdAt);
 
 // The key of a pickup's words under `pickup.situation`: its status, told apart wherever what follows differs.
-function situationOf({ status, mode, isOverdue, cancelReason }) {
+function situationOf({
+  status,
+  mode,
+  isOverdue,
+  isInReview,
+  isDayClosed,
+  cancelReason,
+  leftOutside,
+  seriesId,
+}) {
+  if (isDayClosed) return 'needs_another_day';
   if (status === 'requested') return `${isOverdue ? 'unclaimed' : 'requested'}_${mode}`;
   if (status === 'accepted') return `accepted_${mode}`;
-  return isOverdue ? 'stuck' : (cancelReason ?? status);
+  if (isInReview) return 'in_review';
+  if (isOverdue) return 'stuck';
+  if (cancelReason === 'resident_cancelled' && seriesId) return 'skipped';
+  const situation = cancelReason ?? status;
+  return leftOutside && ['en_route', 'arrived', 'nobody_home'].includes(situation)
+    ? `${situation}_outside`
+    : situation;
 }
 
 const LONGEST_NAME = 24;
@@ -31,4 +51,12 @@ export function situationWords(pickup, { t, format }) {
       due && (due.startsWith(format.today()) ? format.time(due) : `${format.time(due)} (${format.day(due)})`),
   };
   return { title: t(`${key}.title`, values), text: t(`${key}.text`, values) };
+}
+
+// A weekday is named through any date that falls on it.
+const A_SUNDAY = '2023-01-01';
+
+export function seriesWords({ repeatWeeks, weekday, hour }, { t, format }) {
+  const day = format.weekday(daysAfter(A_SUNDAY, WEEKDAYS.indexOf(weekday)));
+  return `${t(`pickup.series.every.${repeatWeeks}`)} · ${t('common.time.dayAndTime', { day, time: clockOf(hour) })}`;
 }

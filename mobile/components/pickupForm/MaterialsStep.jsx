@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useConfig, useFormat } from '../../context/AppContext';
+import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { haptics } from '../../services/haptics';
 import { space } from '../../styles/theme';
@@ -52,9 +52,8 @@ function MaterialCard({ material, estimate, onChange, ...editor }) {
   );
 }
 
-export function MaterialsStep({ form: { draft, update, lines }, showsProblems }) {
+export function MaterialsStep({ form: { draft, update, lines, materials, maxKg }, showsProblems }) {
   const { t } = useTranslation();
-  const { materials } = useConfig();
   const change = (code) => (estimate) =>
     update(({ estimates }) => ({ step: 'materials', estimates: { ...estimates, [code]: estimate } }));
 
@@ -66,6 +65,7 @@ export function MaterialsStep({ form: { draft, update, lines }, showsProblems })
           material={material}
           estimate={draft.estimates[material.code]}
           line={lines.find(({ materialCode }) => materialCode === material.code)}
+          maxKg={maxKg}
           showsProblems={showsProblems}
           onChange={change(material.code)}
         />

@@ -1,4 +1,5 @@
 import { pointsToMinor } from '@greenstoop/core/money.js';
+import { allows } from '@greenstoop/core/pickup-states.js';
 import { toKg } from '@greenstoop/core/weights.js';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useFormat } from '../../context/AppContext';
@@ -31,20 +32,28 @@ function Totals({ totals: { points, centiKg } }) {
   );
 }
 
-function BookButton({ form: { draft, slots, book, isCheckingCoverage }, onPress }) {
+function bookingTitle({ draft, slots: { slot } }, { t, format }) {
+  if (draft.mode === 'now') return t('pickupForm.bookNow');
+  if (!slot) return t('pickupForm.bookScheduled');
+  const time = format.window(slot.start, slot.end);
+  return draft.repeatWeeks
+    ? t(`pickupForm.bookEvery.${draft.repeatWeeks}`, { time })
+    : t('pickupForm.bookFor', { time });
+}
+
+function SaveButton({ form, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useOnline();
-  const scheduled = slots.slot
-    ? t('pickupForm.bookFor', { time: format.window(slots.slot.start, slots.slot.end) })
-    : t('pickupForm.bookScheduled');
+  const { save, edited, isCheckingCoverage, opensOnLastStep } = form;
   return (
     <>
-      {isOnline && book.error && <Callout tone="danger" text={book.errorText} />}
-      {!isOnline && <Fact icon="content-save-outline" text={t('pickupForm.offline')} />}
+      {save.errorText && (isOnline || !save.error) && <Callout tone="danger" text={save.errorText} />}
+      {!isOnline && !opensOnLastStep && <Fact icon="content-save-outline" text={t('pickupForm.offline')} />}
       <Button
-        title={draft.mode === 'now' ? t('pickupForm.bookNow') : scheduled}
-        busy={book.isBusy || (isOnline && isCheckingCoverage)}
+        title={edited ? t('pickupForm.saveChanges') : bookingTitle(form, { t, format })}
+        busy={save.isBusy || (isOnline && isCheckingCoverage)}
+        disabled={edited && !allows(edited.status, 'edit')}
         needsNetwork
         onPress={onPress}
       />
@@ -70,7 +79,7 @@ export function PickupFormFooter({ form, onNext }) {
     <>
       {form.lines.length > 0 && <Totals totals={form.totals} />}
       {step === 'time' ? (
-        <BookButton form={form} onPress={onNext} />
+        <SaveButton form={form} onPress={onNext} />
       ) : (
         <Button title={t('common.continue')} disabled={isUnanswered} onPress={onNext} />
       )}

@@ -2,7 +2,7 @@ import { presetsFor } from '@greenstoop/core/pickup-estimates.js';
 import { isBelowMinimum } from '@greenstoop/core/pickup-points.js';
 import { toCentiKg, toKg } from '@greenstoop/core/weights.js';
 import { useTranslation } from 'react-i18next';
-import { useConfig, useFormat } from '../../context/AppContext';
+import { useFormat } from '../../context/AppContext';
 import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles } from '../../styles/theme';
 import { estimateOf } from '../../utils/estimates';
@@ -45,10 +45,9 @@ function Preset({ container, centiKg, count, onPress }) {
 }
 
 // `line` is what readEstimate makes of `estimate`.
-export function WeightEditor({ material, estimate, line, showsProblems, onChange }) {
+export function WeightEditor({ material, estimate, line, maxKg, showsProblems, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const maxKg = useConfig().settings.maxKgPerMaterial;
   const { centiKg = 0, step, count, problem } = line;
   const name = format.material(material.code);
   const presets = presetsFor(material.code);

@@ -12,10 +12,18 @@ export function useSlots({ day: chosenDay, time }) {
   const today = format.today();
   const open = query.data?.items.filter((slot) => dayOf(slot) > today) ?? [];
   const days = [...new Set(open.map(dayOf))];
-  const day = days.includes(chosenDay) ? chosenDay : days[0];
+  const isOpen = days.includes(chosenDay);
+  const day = isOpen ? chosenDay : days[0];
   const ofDay = open.filter((slot) => dayOf(slot) === day);
-  // A draft whose day has passed is asked again, and never moved to another unnoticed.
-  const hasPassed = chosenDay && chosenDay !== day;
-  const slot = hasPassed ? undefined : ofDay.find(({ start }) => format.time(start) === time);
-  return { query, days, day, ofDay, slot };
+  // A day that has passed or is closed is asked again, and never changed for another unnoticed.
+  const slot = chosenDay && !isOpen ? undefined : ofDay.find(({ start }) => format.time(start) === time);
+  return {
+    query,
+    days,
+    day,
+    ofDay,
+    slot,
+    first: open[0],
+    closedDay: !isOpen && chosenDay > today && chosenDay,
+  };
 }

@@ -1,7 +1,6 @@
 export default {
   greeting: 'مرحبًا، {{name}}',
-  points: 'نقاطك',
-  pointsWorth: 'نقاطك، وقيمتها {{cash}}',
+  points: 'نقطة',
   rewards: 'المكافآت',
   nextPickup: 'الجمع القادم',
   showCode: 'اعرض الرمز',
@@ -27,5 +26,13 @@ export default {
     past: 'السابقة',
     empty: 'لا عمليات جمع بعد — احجز الأولى',
     emptyHint: 'نجمع من عند بابك، وتكسب نقاطًا عمّا نزنه.',
+  },
+  series: 'طلباتك المتكررة',
+  reward: {
+    has_cash: 'تكفي لـ {{cash}} نقدًا',
+    has_offer: 'تكفي لعرض شريك، وبقيت {{points}} للنقد',
+    next_offer: 'بقيت {{points}} لعرض شريك',
+    next_cash: 'بقيت {{points}} لتحصل على {{cash}} نقدًا',
+    held: 'معلّقة ريثما يراجع فريقنا حسابك',
   },
 };

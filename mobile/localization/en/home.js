@@ -1,7 +1,6 @@
 export default {
   greeting: 'Hi, {{name}}',
-  points: 'Your points',
-  pointsWorth: 'Your points, worth {{cash}}',
+  points: 'points',
   rewards: 'Rewards',
   nextPickup: 'Next pickup',
   showCode: 'Show code',
@@ -27,5 +26,13 @@ export default {
     past: 'Past',
     empty: 'No pickups yet — book your first',
     emptyHint: 'We collect at your door, and you earn points for what we weigh.',
+  },
+  series: 'Your repeating pickups',
+  reward: {
+    has_cash: 'Enough for {{cash}} in cash',
+    has_offer: 'Enough for a partner offer; {{points}} to cash',
+    next_offer: '{{points}} to go for a partner offer',
+    next_cash: '{{points}} to go for {{cash}} in cash',
+    held: 'On hold while our team checks your account',
   },
 };

@@ -25,11 +25,11 @@ export default {
     },
     accepted_now: {
       title: '{{name}} accepted',
-      text: 'You can follow them here once they set off. If they have not by {{time}}, we look for someone else.',
+      text: 'You can follow them here once they set off. If they are held up for long, we look for someone else.',
     },
     accepted_scheduled: {
       title: '{{name}} accepted',
-      text: 'Have everything ready for your slot. If they have not set off by {{time}}, we look for someone else.',
+      text: 'Have everything ready for your slot. If they are held up for long, we look for someone else.',
     },
     en_route: {
       title: '{{name}} is on the way',
@@ -76,12 +76,41 @@ export default {
       title: 'The collector could not take this',
       text: 'Nothing was collected, so no points were added. You can book again.',
     },
+    needs_another_day: {
+      title: 'There are no collections that day',
+      text: 'The day was closed after you booked. Sorry. Move to another slot, or the pickup is cancelled.',
+    },
+    day_closed: {
+      title: 'No collections that day',
+      text: 'The day was closed, so this pickup was called off. Sorry.',
+    },
+    skipped: { title: 'You skipped this pickup', text: 'The other dates are not affected.' },
+    series_paused: {
+      title: 'Called off by a pause',
+      text: 'Your repeating pickup was paused before this one was due.',
+    },
+    series_stopped: { title: 'You stopped repeating', text: 'Book again whenever you are ready.' },
+    in_review: {
+      title: 'Collected, and being checked',
+      text: 'The code on the bag could not be used. Our team checks the photo and weights, and then adds your points.',
+    },
+    en_route_outside: {
+      title: '{{name}} is on the way',
+      text: 'Make sure that the bag is outside, with your code on it.',
+    },
+    arrived_outside: {
+      title: '{{name}} is at your door',
+      text: 'They are weighing the bag that you left. There is no need to come out.',
+    },
+    nobody_home_outside: {
+      title: 'The bag was not found',
+      text: 'The collector came, but found no bag outside.',
+    },
   },
   returned: 'Your earlier collector could not come, so this pickup went back to the queue.',
   alreadyCollected:
-    'If the collector had already taken your materials with your code, our team can still add your points.',
-  underReview:
-    'That is a lot for one day, so our team is checking it. You can spend your points once they finish.',
+    'If the collector has taken your materials and asks for the code, give them this one. Our team can then add your points.',
+  underReview: 'Our team is checking your recent pickups. You can spend your points once they finish.',
   code: {
     title: 'Handover code',
     qr: 'QR code for {{digits}}',
@@ -90,6 +119,8 @@ export default {
     lockedText: 'A wrong code was entered five times. Get a new one and show it to your collector.',
     renew: 'Get a new code',
     renewed: 'Your new code is ready',
+    onBag: 'Write this code on the bag',
+    onBagHint: 'Large and waterproof. Each pickup has its own code.',
   },
   position: {
     away: '{{distance}} away',
@@ -120,14 +151,24 @@ export default {
     yours: 'Your rating',
   },
   contest: {
-    title: 'Contest the weights',
     until: 'Open until {{time}}',
-    text: 'Tell us what looks wrong. Our team will correct the weights or confirm them.',
-    placeholder: 'For example: the paper weighed 5 kg, not 0.5',
     send: 'Send to our team',
-    open: 'You contested the weights. Our team will correct or confirm them, and tell you.',
-    corrected: 'Our team corrected the weights. The receipt and your points are up to date.',
-    upheld: 'Our team checked the weights and confirmed them.',
+    weights: {
+      title: 'Contest the weights',
+      text: 'Tell us what looks wrong. Our team will correct the weights or confirm them.',
+      placeholder: 'For example: the paper weighed 5 kg, not 0.5',
+      open: 'You contested the weights. Our team will correct or confirm them, and tell you.',
+      corrected: 'Our team corrected the weights. The receipt and your points are up to date.',
+      upheld: 'Our team checked the weights and confirmed them.',
+    },
+    rejection: {
+      title: 'Contest the rejection',
+      text: 'Tell us what happened. Our team will look into it.',
+      placeholder: 'For example: I was home, and nobody rang',
+      open: 'You contested the rejection. Our team will look into it, and tell you.',
+      overturned: 'Our team agrees that this pickup should not have been rejected.',
+      upheld: 'Our team checked the rejection and confirmed it.',
+    },
   },
   status: {
     requested: 'Requested',
@@ -176,5 +217,33 @@ export default {
   },
   outside: 'Left outside',
   loadPhoto: 'The collector’s photo at the door',
-  series: { every: { 1: 'Every week', 2: 'Every two weeks' } },
+  series: {
+    every: { 1: 'Every week', 2: 'Every two weeks' },
+    skip: 'Skip this one',
+    skipQuestion: 'Skip this pickup?',
+    skipText: 'It costs nothing, and the other dates go ahead.',
+    paused: {
+      resident: 'Paused until you resume it',
+      nobody_home: 'Paused, because nobody was home twice in a row',
+      account_closed: 'Paused when your account was put on hold',
+    },
+    pause: {
+      action: 'Pause',
+      question: 'Pause these pickups?',
+      text: 'The coming ones are called off, and none is booked until you resume.',
+      done: 'Paused',
+    },
+    resume: { action: 'Resume', done: 'Your pickups are booked again' },
+    stop: {
+      action: 'Stop repeating',
+      question: 'Stop for good?',
+      text: 'The coming pickups are called off. To take a break, pause them instead.',
+      done: 'It no longer repeats',
+    },
+  },
+  collectedAnyway: 'Was it collected anyway?',
+  nextStop: 'Yours is their next stop',
+  stopsBefore_one: '{{count}} stop before yours',
+  stopsBefore_other: '{{count}} stops before yours',
+  edit: 'Edit',
 };

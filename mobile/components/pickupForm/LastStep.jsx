@@ -1,21 +1,27 @@
 import { limits } from '@greenstoop/core/limits.js';
+import { allows } from '@greenstoop/core/pickup-states.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { addressIcon } from '../../utils/places';
-import { mixText } from '../pickup/pickupWords';
-import { Column, Fact, ListRow, RowGroup, Section, Segmented, Text, TextField } from '../ui';
-import { PhotoPicker } from '../ui/PhotoPicker';
 import { CoverageNote } from '../addresses/CoverageNote';
-import { SlotPicker } from '../pickup/SlotPicker';
+import { mixText } from '../pickup/pickupWords';
+import { Callout, ListRow, RowGroup, Section, SwitchRow, Text, TextField } from '../ui';
+import { PhotoPicker } from '../ui/PhotoPicker';
+import { WhenFields } from './WhenFields';
 
-export function TimeStep({ form: { draft, update, address, estItems, slots }, showsProblems }) {
+function EditNote({ pickup, address: { lat, lng } }) {
+  const { t } = useTranslation();
+  if (!allows(pickup.status, 'edit')) return <Callout tone="warning" text={t('pickupForm.tooLateToEdit')} />;
+  const isPinMoved = lat !== pickup.address.lat || lng !== pickup.address.lng;
+  return isPinMoved && pickup.collector && <Callout text={t('pickupForm.pinMoved')} />;
+}
+
+// When it is wanted, unless it is being edited, and all the rest in short.
+export function LastStep({ form, showsProblems }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const modes = [
-    { value: 'now', label: t('pickupForm.now'), icon: 'lightning-bolt-outline' },
-    { value: 'scheduled', label: t('pickupForm.scheduled'), icon: 'calendar-blank-outline' },
-  ];
+  const { draft, update, address, estItems, edited } = form;
   // Under large text the row's own chevron says it in less room.
   const change = useIsCramped() ? undefined : (
     <Text variant="label" color="primary">
@@ -26,23 +32,11 @@ export function TimeStep({ form: { draft, update, address, estItems, slots }, sh
   return (
     <>
       <CoverageNote pin={address} />
-      <Column>
-        <Segmented
-          label={t('pickupForm.when')}
-          options={modes}
-          value={draft.mode}
-          onChange={(mode) => update({ mode })}
-        />
-        {draft.mode === 'now' ? (
-          <Fact icon="truck-fast-outline" text={t('pickupForm.nowHint')} />
-        ) : (
-          <SlotPicker
-            slots={slots}
-            onChange={update}
-            error={showsProblems && !slots.slot && t('pickupForm.slotMissing')}
-          />
-        )}
-      </Column>
+      {edited ? (
+        <EditNote pickup={edited} address={address} />
+      ) : (
+        <WhenFields form={form} showsProblems={showsProblems} />
+      )}
       <RowGroup>
         <ListRow
           icon="recycle"
@@ -60,6 +54,24 @@ export function TimeStep({ form: { draft, update, address, estItems, slots }, sh
           end={change}
           onPress={() => update({ step: 'address' })}
         />
+        <SwitchRow
+          icon="door-closed"
+          tone="lime"
+          title={t('pickupForm.outside')}
+          subtitle={t('pickupForm.outsideHint')}
+          value={draft.leftOutside}
+          onChange={(leftOutside) => update({ leftOutside })}
+        />
+        {edited?.seriesId && (
+          <SwitchRow
+            icon="repeat"
+            tone="info"
+            title={t('pickupForm.andLater')}
+            subtitle={t('pickupForm.andLaterHint')}
+            value={draft.andLater}
+            onChange={(andLater) => update({ andLater })}
+          />
+        )}
       </RowGroup>
       <Section title={t('pickupForm.forCollector')}>
         <TextField
