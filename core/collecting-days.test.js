@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { closureAt, nextInRhythm } from './collecting-days.js';
+import { closureAt, dayToRepeat, nextInRhythm } from './collecting-days.js';
 
 const SETTINGS = {
   firstSlotHour: 8,
@@ -26,4 +26,15 @@ test.each([
   ['2027-12-29', 1, '2027-12-31', '2028-01-05'],
 ])('from %s every %i weeks, the day after %s is %s', (day, weeks, today, next) => {
   expect(nextInRhythm(day, weeks, today)).toBe(next);
+});
+
+// Today is Monday 1 March 2027.
+test.each([
+  ['was today', '2027-03-01', [], '2027-03-08'],
+  ['was weeks ago', '2027-02-03', [], '2027-03-03'],
+  ['is still to come', '2027-03-03', [], '2027-03-10'],
+  ['is the last of its weekday that can be booked', '2027-03-10', [], '2027-03-03'],
+  ['would fall on a closed day', '2027-02-24', ['2027-03-03'], '2027-03-10'],
+])('the day to repeat a pickup that %s', (_, day, closedDates, expected) => {
+  expect(dayToRepeat(day, '2027-03-01', { closedDates, closedWeekdays: [] })).toBe(expected);
 });

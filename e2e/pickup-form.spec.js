@@ -127,7 +127,7 @@ test('another address is added while booking, and in the demo moves to where the
   expect((await latestPickup(resident)).address).toMatchObject({ line: '4 Sample Lane', ...DEMO_PIN });
 });
 
-test('repeating the last pickup takes two taps from Home, with its address and hour', async ({
+test('repeating the last pickup takes two taps from Home, with its address, weekday, hour and note', async ({
   open,
   people,
 }) => {
@@ -136,18 +136,25 @@ test('repeating the last pickup takes two taps from Home, with its address and h
   const work = await resident.post('/addresses', { label: 'Work', line: '2 Test Yard', ...TEST_PIN });
   const slots = (await resident.get('/pickups/slots')).items;
   const estItems = [{ materialCode: 'glass', kg: 7.25 }];
-  await book(resident, { addressId: work.id, mode: 'scheduled', slotStart: slots[14].start, estItems });
+  await book(resident, {
+    addressId: work.id,
+    mode: 'scheduled',
+    slotStart: slots[14].start,
+    estItems,
+    note: 'Ring',
+  });
 
   const page = await open(resident, '/home');
   const taps = await countTaps(page);
   await button(page, /Repeat last pickup/).click();
-  await button(page, /Book for Tomorrow, 12:00–.14:00/).click();
+  await button(page, /^Book for .*, 12:00–.14:00/).click();
 
   await expect(heading(page, 'Your slot is booked')).toBeVisible();
   expect(await taps()).toBe(2);
   expect(await latestPickup(resident)).toMatchObject({
     addressId: work.id,
-    slotStart: slots[2].start,
+    slotStart: slots[14 + 7 * 6].start,
+    note: 'Ring',
     estItems,
   });
 });
