@@ -164,7 +164,7 @@ test('"Nobody home" waits for the slot, and then ends the job', async () => {
   await takeSteps(collector, pickup, ['en-route', 'arrive']);
   await openApp(collector, `/job/${pickup.id}`);
   await press('Reject items');
-  expect(await screen.findByRole('radio', { name: /Nobody home.*10:00/ })).toBeDisabled();
+  expect(await screen.findByRole('radio', { name: /^Not before the slot starts, at 10:00/ })).toBeDisabled();
 
   await people.advance(116);
   await press(/Nobody home/, 'radio');

@@ -56,12 +56,12 @@ async function decideContest(ctx, { refId }, contestStatus, notice) {
 }
 
 async function creditBothSides(ctx, pickup, collection) {
-  const completed = await creditCollection(ctx, pickup, 'credit', {
+  const { collectorId, receipt } = await creditCollection(ctx, pickup, 'credit', {
     ...collection,
     cancelReason: null,
     reasonNote: null,
   });
-  await tellCollector(ctx, completed, 'credited', { feeMinor: completed.receipt.feeMinor });
+  await tellCollector(ctx, { ...pickup, collectorId }, 'credited', { feeMinor: receipt.feeMinor });
 }
 
 const stuck = {

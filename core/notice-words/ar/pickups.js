@@ -26,7 +26,7 @@ export default {
   pickup_rejected_wrong_material: 'لم تُجمع موادك لأنها ليست مما نجمعه.',
   pickup_returned: 'تعذّر حضور الجامع. نبحث لك عن غيره.',
   pickup_slot_offer: 'لا يوجد جامع متاح بعد. واصل الانتظار أو انقل الطلب إلى موعد بضغطة واحدة.',
-  pickup_unclaimed: 'لم يقبل أي جامع بعدُ الطلب المحدد في {{slotStart}}.',
+  pickup_unclaimed: 'لم يقبله أي جامع بعد.',
   pickup_expired: 'لم يتوفر جامع، فأُلغي طلبك.',
   pickup_expired_day_closed: 'لم يكن هناك جمع في ذلك اليوم، فأُلغي طلبك.',
   pickup_day_closed: 'لا يوجد جمع في اليوم الذي حجزته. انقل الطلب إلى موعد آخر بضغطة واحدة.',

@@ -27,7 +27,7 @@ export default {
   pickup_rejected_wrong_material: 'Your pickup was not taken: those materials are not collected.',
   pickup_returned: 'Your collector cannot come. We are looking for another.',
   pickup_slot_offer: 'No collector is free yet. Keep waiting, or move to a slot in one tap.',
-  pickup_unclaimed: 'No collector has accepted the pickup for {{slotStart}} yet.',
+  pickup_unclaimed: 'No collector has accepted it yet.',
   pickup_expired: 'No collector was free, so your pickup was cancelled.',
   pickup_expired_day_closed: 'There were no collections that day, so your pickup was cancelled.',
   pickup_day_closed: 'There are no collections on the day that you booked. Move to another slot in one tap.',

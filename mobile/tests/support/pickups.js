@@ -33,7 +33,7 @@ export async function takeSteps(collector, { id }, steps) {
 export const TO_THE_DOOR = ['accept', 'en-route', 'arrive'];
 
 // A new resident's Now pickup, after a new collector's `steps`.
-export async function pickupAfter(steps, { resident: who, collector: worker, ...fields } = {}) {
+export async function pickupAfter(steps, { resident: who = {}, collector: worker = {}, ...fields } = {}) {
   const [resident, collector] = [await people.resident(who), await people.collector(worker)];
   const pickup = await book(resident, fields);
   await takeSteps(collector, pickup, steps);
