@@ -7,7 +7,10 @@ import { orNotFound } from '../refusals.js';
 const STARS = [5, 4, 3, 2, 1];
 const COUNTERS = ['customerCount', 'jobsDone', 'cancellations', 'noShows', 'fixedJobs', 'fixedJobsKept'];
 
-export const publishProvider = (ctx, id) => publishChange(ctx, 'everyone', 'provider', id);
+export async function publishProvider(ctx, id) {
+  await publishChange(ctx, 'everyone', 'provider', id);
+  await publishChange(ctx, [id], 'user', id);
+}
 
 async function writeRecord(ctx, userId, values, changes) {
   await ctx.db

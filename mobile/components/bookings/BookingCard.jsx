@@ -6,6 +6,7 @@ import { storeRecord } from '../../services/api/queries';
 import { UnreadMessages } from '../messages/UnreadMessages';
 import { JobCard } from '../terms/JobCard';
 import { Fact, Pill } from '../ui';
+import { bookingNews } from './bookingNews';
 
 const LOOKS = {
   confirmed: { tone: 'info', icon: 'calendar-check-outline' },
@@ -22,17 +23,6 @@ export function BookingStatus({ booking: { status, refundStatus } }) {
   const { t } = useTranslation();
   const text = t(status === 'refunded' ? `bookings.refund.${refundStatus}` : `bookings.status.${status}`);
   return <Pill {...LOOKS[status]} text={text} />;
-}
-
-// What on this booking waits for the reader, or has gone wrong.
-function newsOf({ proposals, actions, refundStatus }, role, t) {
-  const toAnswer = proposals.filter(({ status, proposedBy }) => status === 'open' && proposedBy !== role);
-  const isRefundStuck = role === 'resident' && ['failed', 'needs_account'].includes(refundStatus);
-  return [
-    ...toAnswer.map(({ kind }) => t(`bookings.${kind}.received`)),
-    actions.includes('answer') && t('bookings.issue.answer.action'),
-    isRefundStuck && t(`bookings.refund.${refundStatus}`),
-  ].filter(Boolean);
 }
 
 // What the booking costs the resident or earns the provider; nothing once it is all refunded.
@@ -72,7 +62,7 @@ export function BookingCard({ booking, controls }) {
       {booking.actions.includes('review') && (
         <Fact icon="star-outline" color="primary" text={t('bookings.review.prompt')} />
       )}
-      {newsOf(booking, role, t).map((text) => (
+      {bookingNews(booking, role, t).map((text) => (
         <Fact key={text} icon="alert-circle-outline" color="warning" text={text} />
       ))}
       <UnreadMessages requestId={booking.requestId} providerId={booking.provider.id} />

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { postReview } from '../../services/api/reviews';
 import { ReviewReply } from '../reputation/ReviewReply';
-import { Button, Card, Fact, Row, StarPicker, Stars, Text, TextField } from '../ui';
+import { Button, Card, Fact, FoldedText, Row, StarPicker, Stars, Text, TextField } from '../ui';
 
 function ReviewForm({ bookingId }) {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function BookingReview({ booking: { id, review, actions } }) {
         </Text>
         <Stars value={review.stars} size={20} />
       </Row>
-      {review.text ? <Text selectable>{review.text}</Text> : null}
+      {review.text ? <FoldedText>{review.text}</FoldedText> : null}
       {review.isRemoved ? (
         <Fact icon="eye-off-outline" text={t('bookings.review.removed')} />
       ) : (

@@ -7,7 +7,7 @@ import { useConfig, useFormat } from '../../context/AppContext';
 import { propose } from '../../services/api/bookings';
 import { PriceBreakdown } from '../terms/PriceBreakdown';
 import { TaskList } from '../terms/TaskList';
-import { Callout, Card, TextField } from '../ui';
+import { Callout, Card, Text, TextField } from '../ui';
 import { BookingForm, WithBooking, useBookingForm } from './BookingForm';
 
 function readExtra(typed, { minorDigits, currency }) {
@@ -76,7 +76,8 @@ function ExtraForm({ booking }) {
         )}
       </Card>
       {booking.kind === 'fixed' && booking.tasks.length > 0 && (
-        <Card>
+        <Card gap="sm">
+          <Text variant="strong">{t('bookings.extra.covered')}</Text>
           <TaskList tasks={booking.tasks} leftOut={booking.leftOutTasks} />
         </Card>
       )}

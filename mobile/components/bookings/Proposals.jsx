@@ -20,8 +20,8 @@ import {
   ConfirmSheet,
   Divider,
   Fact,
+  FoldedText,
   ListRow,
-  Text,
   ValueRow,
 } from '../ui';
 
@@ -129,7 +129,7 @@ function Proposal({ booking, proposal, onPay }) {
         title={t(`bookings.${kind}.${isOwn ? 'sent' : 'received'}`)}
         subtitle={t('bookings.proposal.lapses', { when: format.relative(proposal.expiresAt) })}
       />
-      {note ? <Text selectable>{note}</Text> : null}
+      {note ? <FoldedText>{note}</FoldedText> : null}
       <Terms booking={booking} proposal={proposal} isOwn={isOwn} />
       {!isOwn && payment && <ExtraPayment id={payment.id} />}
       {!isBeingPaid(proposal) && (

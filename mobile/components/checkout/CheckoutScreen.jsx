@@ -27,7 +27,7 @@ function Order({ quote, earlierTerms }) {
         <Arrival quote={quote} fit={windowFit(quote, request)} />
         {request.address && <Fact icon="map-marker-outline" text={request.address.line} numberOfLines={2} />}
         <Work terms={quote} />
-        <Materials isIncluded={quote.includesMaterials} />
+        {!quote.shortfalls.includes('no_materials') && <Materials isIncluded={quote.includesMaterials} />}
         <Note text={quote.note} />
       </Column>
       <Divider />

@@ -8,8 +8,7 @@ import { Button, Callout, ConfirmSheet } from '../ui';
 function PayButton({ amount, checkout: { way, failure, rivalPayment, isPaying, pay } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [{ rival, isAsking }, setQuestion] = useState({});
-  const close = () => setQuestion({ rival });
+  const [{ rival, isAsking, isAgreed }, setQuestion] = useState({});
 
   return (
     <>
@@ -38,11 +37,9 @@ function PayButton({ amount, checkout: { way, failure, rivalPayment, isPaying, p
           title={t('checkout.rival.question', { amount: format.money(rival.amountMinor) })}
           text={`${t('checkout.rival.text')} ${t(`checkout.ifItArrives.${rival.method}`)}`}
           confirmTitle={t('checkout.rival.confirm', { amount })}
-          onClose={close}
-          onConfirm={() => {
-            close();
-            pay();
-          }}
+          onClose={() => setQuestion({ rival })}
+          onConfirm={() => setQuestion({ rival, isAgreed: true })}
+          onHidden={() => isAgreed && pay()}
         />
       )}
     </>

@@ -16,6 +16,7 @@ import {
   Column,
   Divider,
   Fact,
+  FoldedText,
   Header,
   ListRow,
   PagedList,
@@ -128,7 +129,7 @@ function Overview({ provider, isOwn }) {
           title={provider.name}
           subtitle={t('reputation.since', { date: format.date(provider.joinedAt) })}
         />
-        {provider.introduction ? <Text selectable>{provider.introduction}</Text> : null}
+        {provider.introduction ? <FoldedText>{provider.introduction}</FoldedText> : null}
         {isOwn && <IntroductionButton provider={provider} />}
         <Verified checkedAt={provider.backgroundCheckedAt} color="brand" />
         <Fact icon="toolbox-outline" text={provider.categories.map(format.category).join(' · ')} />
@@ -162,7 +163,7 @@ function Review({ review, isOwn }) {
         </Column>
         <Stars value={review.stars} />
       </Beside>
-      {review.text ? <Text>{review.text}</Text> : null}
+      {review.text ? <FoldedText>{review.text}</FoldedText> : null}
       <ReviewReply review={review} isOwn={isOwn} />
     </Card>
   );

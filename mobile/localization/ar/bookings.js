@@ -159,6 +159,7 @@ export default {
     },
     reason: 'سبب المبلغ',
     price: 'سعرك له',
+    covered: 'ما يشمله سعرك الثابت',
     youReceive: 'تستلم',
     theyPay: 'يدفع العميل',
     send: 'اقترح المبلغ الإضافي',

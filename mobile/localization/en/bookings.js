@@ -156,6 +156,7 @@ export default {
       visit:
         'The customer has paid for your visit. Price the work itself here, and begin it once they have paid.',
     },
+    covered: 'What your fixed price covers',
     reason: 'What it is for',
     price: 'Your price for it',
     youReceive: 'You receive',
