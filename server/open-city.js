@@ -4,10 +4,10 @@ import { isoWriter } from './city/time.js';
 import { StartupError } from './config.js';
 import { connect, isMissingFile, placeOf } from './db/connect.js';
 import { LATEST_VERSION, migrate } from './db/migrate.js';
-import { assembleFeatures } from './features.js';
 import { createLog } from './log.js';
 
-// The ctx that every operation takes. The demo and live modes each add a gateway and sign-in codes.
+// The ctx that every operation takes, once withFeatures has completed it.
+// The demo and live modes each add a gateway and sign-in codes.
 export const contextOf = ({ db, dialect, city }, { config, log, clock = Date }) => ({
   db,
   dialect,
@@ -16,7 +16,12 @@ export const contextOf = ({ db, dialect, city }, { config, log, clock = Date }) 
   city,
   clock,
   iso: isoWriter(city.timeZone),
-  features: assembleFeatures(city),
+});
+
+// Loading every feature would double the time of a command that only lists something.
+export const withFeatures = async (ctx) => ({
+  ...ctx,
+  features: (await import('./features.js')).assembleFeatures(ctx.city),
 });
 
 // Two copies of one city would each pay out the same money.
@@ -40,11 +45,11 @@ export function openCity(config, { clock } = {}) {
     if (database.version < LATEST_VERSION) await migrate(database);
     const city = database.city ?? (await stampCity(database, config));
     return contextOf({ ...database, city }, { config, log, clock });
-  });
+  }).then(withFeatures);
 }
 
 // For a command: opens the city that is there, demo or live, and creates and upgrades nothing.
-export function openExistingCity(config) {
+export function connectToCity(config) {
   const log = createLog(config.logLevel);
   const noCity = new StartupError(
     `There is no city in ${placeOf(config)}. Set DATA_DIR or DATABASE_URL as for the server, ` +
@@ -65,3 +70,5 @@ export function openExistingCity(config) {
     return contextOf(database, { config: { ...config, isDemo: database.city.isDemo }, log });
   });
 }
+
+export const openExistingCity = async (config) => withFeatures(await connectToCity(config));

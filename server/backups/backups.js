@@ -11,7 +11,7 @@ import { migrate } from '../db/migrate.js';
 import { openFile } from '../db/open.js';
 import { movableClock } from '../demo/clock.js';
 import { auditBesideOthers, auditLedger } from '../ledger/audit.js';
-import { contextOf } from '../open-city.js';
+import { contextOf, withFeatures } from '../open-city.js';
 import { holdRestoredCity } from '../operator/restore-case.js';
 
 async function using(database, work) {
@@ -78,7 +78,7 @@ export async function restore(config, file, { log, progress }) {
       }
       const rows = await copyDatabase(backup, target, { beforeCommit, progress });
       await migrate(target);
-      const ctx = contextOf({ ...target, city: backup.city }, { config, log });
+      const ctx = await withFeatures(contextOf({ ...target, city: backup.city }, { config, log }));
       return {
         restoredTo: placeOf(config),
         rows,

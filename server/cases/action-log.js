@@ -1,4 +1,5 @@
 import { newId } from '../db/ids.js';
+import { presentPage, readPage } from '../db/page.js';
 
 // Who did what, when and why. `details` holds the figures of the change, never personal data.
 export async function logAction(ctx, operator, { action, refId, note = null, details = {} }) {
@@ -14,6 +15,21 @@ export async function logAction(ctx, operator, { action, refId, note = null, det
       createdAt: ctx.clock.now(),
     })
     .execute();
+}
+
+export async function listActions(ctx, { refId, ...paging }) {
+  const actions = ctx.db
+    .selectFrom('operatorActions as actions')
+    .innerJoin('users', 'users.id', 'operatorId')
+    .selectAll('actions')
+    .select('users.name as operatorName')
+    .$if(Boolean(refId), (query) => query.where('refId', '=', refId));
+  const page = await readPage(actions, paging, { by: 'actions.createdAt', id: 'actions.id' });
+  return presentPage(page, (action) => ({
+    ...action,
+    details: JSON.parse(action.details),
+    createdAt: ctx.iso(action.createdAt),
+  }));
 }
 
 // The records of a user that an operator can act on, as [table, its id column, its user column].

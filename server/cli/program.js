@@ -1,16 +1,31 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { Command } from 'commander';
-import { addCaseCommands } from './case-commands.js';
-import { addCatalogCommands } from './catalog-commands.js';
-import { addDataCommands } from './data-commands.js';
-import { addGatewayCommand } from './gateway-command.js';
-import { addPaymentCommands } from './payment-commands.js';
-import { addPayoutCommands } from './payout-commands.js';
-import { addPeopleCommands } from './people-commands.js';
-import { addReportCommand } from './report-command.js';
-import { routeCommand } from './route-command.js';
 
 const SETTINGS_FILE = '.env';
+
+const SERVERS = ['serve', 'demo'];
+
+// The files that add commands, under their headings in the help, each with the names that it adds.
+export const COMMAND_FILES = {
+  'Servers:': { servers: SERVERS },
+  'Day to day:': {
+    waiting: ['waiting'],
+    cases: ['cases'],
+    pickups: ['pickups'],
+    payments: ['payments', 'reviews'],
+    payouts: ['payouts', 'batches'],
+    people: ['applications', 'users', 'receipt', 'operators', 'photo'],
+  },
+  'What the city offers:': {
+    catalog: ['settings', 'materials', 'categories'],
+    rewards: ['offers', 'charities', 'challenges'],
+  },
+  'Books and data:': {
+    books: ['report', 'log'],
+    data: ['audit', 'backup', 'restore', 'move-to-postgres'],
+    gateway: ['check-gateway'],
+  },
+};
 
 const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
 
@@ -20,8 +35,8 @@ function loadSettingsFile(program, command) {
   if (!isDemo && existsSync(SETTINGS_FILE)) process.loadEnvFile(SETTINGS_FILE);
 }
 
-export function buildProgram() {
-  const program = new Command('greenstoop')
+const bareProgram = () =>
+  new Command('greenstoop')
     .description(
       `Run and operate a Greenstoop city. Settings come from the environment and ${SETTINGS_FILE}.`,
     )
@@ -33,32 +48,22 @@ export function buildProgram() {
     .helpCommand(false)
     .hook('preAction', loadSettingsFile);
 
-  program.commandsGroup('Servers:');
-  for (const [name, description, start] of [
-    ['serve', 'Run the live city, creating its database on the first start', 'startLive'],
-    ['demo', 'Run a sample neighbourhood with stand-in money', 'startDemo'],
-  ]) {
-    program
-      .command(name)
-      .description(description)
-      .option('--api-only', 'Leave out the web app')
-      // Loaded here, so that no other command waits for the web server and the mailer.
-      .action(async (options) => (await import('./start.js'))[start](options));
+// Loading code is most of a command's time, so only its own file is loaded. The help needs them all.
+async function addCommands(program, wanted) {
+  const isKnown = Object.values(COMMAND_FILES).flatMap(Object.values).flat().includes(wanted);
+  for (const [heading, files] of Object.entries(COMMAND_FILES)) {
+    program.commandsGroup(heading);
+    for (const [file, names] of Object.entries(files)) {
+      if (!isKnown || names.includes(wanted)) (await import(`./commands/${file}.js`)).addCommands(program);
+    }
   }
+}
 
-  program.commandsGroup('Day to day:');
-  routeCommand(program, 'waiting', 'GET /admin/waiting');
-  addCaseCommands(program);
-  addPaymentCommands(program);
-  addPayoutCommands(program);
-  addPeopleCommands(program);
-
-  program.commandsGroup('What the city offers:');
-  addCatalogCommands(program);
-
-  program.commandsGroup('Books and data:');
-  addReportCommand(program);
-  addDataCommands(program);
-  addGatewayCommand(program);
-  return program;
+// Gives whether it has left a server running.
+export async function runCommand(args) {
+  const [wanted] = bareProgram().parseOptions(args).operands;
+  const program = bareProgram();
+  await addCommands(program, wanted);
+  await program.parseAsync(args, { from: 'user' });
+  return SERVERS.includes(wanted);
 }

@@ -2,7 +2,7 @@ import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { parseDecimal } from '#core/typed-numbers.js';
 import { StartupError } from '../config.js';
-import { atDesk, routeNamed } from './desk.js';
+import { atDesk, routeIn } from './desk.js';
 import { inputFrom, optionsOf } from './options.js';
 import { listText, recordText } from './output.js';
 
@@ -31,8 +31,10 @@ export async function userIdOf(desk, typed) {
 
 // Adds the command that calls one route: its path's parameters are the arguments, and its input the options.
 // `hidden` names columns that only --json shows, and `fixed` is input that the command always sends.
-export function routeCommand(parent, name, routeName, { hidden, fixed, summary, asText, isDefault } = {}) {
-  const route = routeNamed(routeName);
+// A list runs without the other features, unless it `needsFeatures`.
+function addRouteCommand(routes, parent, name, routeName, settings = {}) {
+  const { hidden, fixed, summary, asText, isDefault, sendsMessages } = settings;
+  const route = routeIn(routes, routeName);
   const command = parent.command(name, { isDefault }).description(summary ?? route.summary);
 
   const paramNames = [...route.url.matchAll(/:(\w+)/g)].map((match) => match[1]);
@@ -60,11 +62,13 @@ export function routeCommand(parent, name, routeName, { hidden, fixed, summary, 
 
   const listWithHint = ({ items, nextCursor }, city) =>
     listText(items, city, hidden) + (nextCursor ? '\nThere are more: add --limit all.' : '');
-  return command.action(atDesk(work, asText ?? (isList ? listWithHint : recordText)));
+  const { needsFeatures = !isList || paramNames.includes('userId') } = settings;
+  const needs = { onlyRoute: !needsFeatures && route, sendsMessages };
+  return command.action(atDesk(work, asText ?? (isList ? listWithHint : recordText), needs));
 }
 
 // Without this, a misspelt command would be taken as an argument of the default one.
-export function refuseUnknownVerb(group, chosen) {
+function refuseUnknownVerb(group, chosen) {
   const [verb] = group.args;
   if (verb && !verb.startsWith('-') && verb !== chosen.name()) {
     const verbs = group.commands.map((command) => command.name()).join(', ');
@@ -72,10 +76,17 @@ export function refuseUnknownVerb(group, chosen) {
   }
 }
 
-// A command that only holds others. Alone, it lists.
-export function commandGroup(program, name, description, [listRoute, listSettings], others) {
-  const group = program.command(name).description(description).hook('preSubcommand', refuseUnknownVerb);
-  routeCommand(group, 'list', listRoute, { ...listSettings, isDefault: true });
-  for (const [verb, routeName] of Object.entries(others)) routeCommand(group, verb, routeName);
-  return group;
+export function commandsFor(...routeTables) {
+  const routeCommand = (...args) => addRouteCommand(routeTables.flat(), ...args);
+
+  // A command that only holds others, each a route's name or [name, settings]. Alone, it runs the first.
+  function commandGroup(program, name, description, verbs) {
+    const group = program.command(name).description(description).hook('preSubcommand', refuseUnknownVerb);
+    for (const [place, [verb, route]] of Object.entries(verbs).entries()) {
+      const [routeName, settings] = [route].flat();
+      routeCommand(group, verb, routeName, { ...settings, isDefault: place === 0 });
+    }
+    return group;
+  }
+  return { routeCommand, commandGroup };
 }

@@ -38,18 +38,3 @@ export async function showAccount(ctx, id) {
     ...(await recentRecords(ctx, user)),
   };
 }
-
-export async function listActions(ctx, { refId, ...paging }) {
-  const actions = ctx.db
-    .selectFrom('operatorActions as actions')
-    .innerJoin('users', 'users.id', 'operatorId')
-    .selectAll('actions')
-    .select('users.name as operatorName')
-    .$if(Boolean(refId), (query) => query.where('refId', '=', refId));
-  const page = await readPage(actions, paging, { by: 'actions.createdAt', id: 'actions.id' });
-  return presentPage(page, (action) => ({
-    ...action,
-    details: JSON.parse(action.details),
-    createdAt: ctx.iso(action.createdAt),
-  }));
-}

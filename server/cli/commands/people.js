@@ -1,13 +1,17 @@
 import { writeFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { limits } from '#core/limits.js';
-import { StartupError } from '../config.js';
-import { text } from '../http/fields.js';
-import { parseInput } from '../input.js';
-import { createOperator } from '../operator/operators.js';
-import { atDesk } from './desk.js';
-import { recordText } from './output.js';
-import { commandGroup, userIdOf } from './route-command.js';
+import { accountAdminRoutes } from '../../accounts/admin-routes.js';
+import { StartupError } from '../../config.js';
+import { text } from '../../http/fields.js';
+import { parseInput } from '../../input.js';
+import { lookUpRoutes } from '../../operator/look-up-routes.js';
+import { createOperator } from '../../operator/operators.js';
+import { atDesk } from '../desk.js';
+import { recordText } from '../output.js';
+import { commandsFor, userIdOf } from '../route-command.js';
+
+const { commandGroup } = commandsFor(accountAdminRoutes, lookUpRoutes);
 
 const newOperator = z.object({ contact: z.string().max(limits.contact), name: text(limits.name) });
 
@@ -32,28 +36,24 @@ async function findReceipts(desk, words) {
   return found;
 }
 
-export function addPeopleCommands(program) {
+export function addCommands(program) {
   const notYetKnown = ['vetStatus', 'rejectionReason', 'backgroundCheckedAt', 'ratingAvg', 'reviewCount'];
-  commandGroup(
-    program,
-    'applications',
-    'Vet collectors and providers',
-    ['GET /admin/applications', { hidden: [...notYetKnown, 'idPhotoUrl', 'lat', 'lng'] }],
-    {
-      approve: 'POST /admin/applications/:userId/approve',
-      reject: 'POST /admin/applications/:userId/reject',
-    },
-  )
+  commandGroup(program, 'applications', 'Vet collectors and providers', {
+    list: ['GET /admin/applications', { hidden: [...notYetKnown, 'idPhotoUrl', 'lat', 'lng'] }],
+    approve: 'POST /admin/applications/:userId/approve',
+    reject: 'POST /admin/applications/:userId/reject',
+  })
     .command('photo <user> <file>')
     .description("Save an applicant's ID photo as a JPEG")
     .action(atDesk(saveIdPhoto));
 
-  commandGroup(program, 'users', 'Find, suspend and rescue accounts', ['GET /admin/users'], {
+  commandGroup(program, 'users', 'Find, suspend and rescue accounts', {
+    list: 'GET /admin/users',
     show: 'GET /admin/users/:userId',
     suspend: 'POST /admin/users/:userId/suspend',
     reinstate: 'POST /admin/users/:userId/reinstate',
     'sign-out': 'POST /admin/users/:userId/sign-out',
-    contact: 'POST /admin/users/:userId/contact',
+    contact: ['POST /admin/users/:userId/contact', { sendsMessages: true }],
   });
   program
     .command('receipt <number...>')
@@ -63,7 +63,7 @@ export function addPeopleCommands(program) {
     );
 
   const listOperators = { summary: 'Operators, newest first', fixed: { role: 'admin' } };
-  commandGroup(program, 'operators', 'Add and list operators', ['GET /admin/users', listOperators], {})
+  commandGroup(program, 'operators', 'Add and list operators', { list: ['GET /admin/users', listOperators] })
     .command('add <contact>')
     .description('Make an operator of a contact that has no role yet')
     .requiredOption('--name <text>', 'Shown in the action log (required)')

@@ -1,12 +1,11 @@
 import { resolve } from 'node:path';
-import { backUp, moveToPostgres, restore } from '../backups/backups.js';
-import { StartupError, postgresUrl } from '../config.js';
-import { auditBesideOthers } from '../ledger/audit.js';
-import { createLog } from '../log.js';
-import { atDesk, configFor, print } from './desk.js';
-import { recordText } from './output.js';
-import { withProgress } from './progress.js';
-import { routeCommand } from './route-command.js';
+import { backUp, moveToPostgres, restore } from '../../backups/backups.js';
+import { StartupError, postgresUrl } from '../../config.js';
+import { auditBesideOthers } from '../../ledger/audit.js';
+import { createLog } from '../../log.js';
+import { atDesk, configFor, print } from '../desk.js';
+import { recordText } from '../output.js';
+import { withProgress } from '../progress.js';
 
 const auditedText = ({ ok, problems, ...rest }) => recordText({ ...rest, audit: ok ? 'clean' : problems });
 
@@ -24,12 +23,11 @@ const restoredText = ({ caseId, ...restored }) =>
 const atLength = (work, asText) =>
   atDesk(({ ctx }, argument) => withProgress((progress) => work({ ...ctx, progress }, argument)), asText);
 
-export function addDataCommands(program) {
+export function addCommands(program) {
   program
     .command('audit')
     .description('Recompute every balance from the ledger')
     .action(atLength(auditBesideOthers, auditedText));
-  routeCommand(program, 'log', 'GET /admin/actions', { hidden: ['id', 'operatorId'] });
 
   program
     .command('backup <file>')

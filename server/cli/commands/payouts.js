@@ -1,8 +1,11 @@
 import { formatDecimal } from '#core/typed-numbers.js';
-import { csvText } from './csv.js';
-import { atDesk } from './desk.js';
-import { moneyText } from './output.js';
-import { commandGroup, routeCommand } from './route-command.js';
+import { payoutRoutes } from '../../operator/payout-routes.js';
+import { csvText } from '../csv.js';
+import { atDesk } from '../desk.js';
+import { moneyText } from '../output.js';
+import { commandsFor } from '../route-command.js';
+
+const { commandGroup } = commandsFor(payoutRoutes);
 
 const COLUMNS = ['id', 'kind', 'amount', 'currency', 'holder', 'account', 'chargeRef', 'name', 'createdAt'];
 
@@ -50,31 +53,22 @@ async function exportAgain(desk, id) {
   return { items: withStatus('exported') };
 }
 
-export function addPayoutCommands(program) {
+export function addCommands(program) {
   const hidden = ['currency', 'userId'];
-  commandGroup(
-    program,
-    'payouts',
-    'Pay users by hand when there is no gateway',
-    ['GET /admin/payouts', { hidden }],
-    {
-      paid: 'POST /admin/payouts/:id/paid',
-      failed: 'POST /admin/payouts/:id/failed',
-    },
-  )
+  commandGroup(program, 'payouts', 'Pay users by hand when there is no gateway', {
+    list: ['GET /admin/payouts', { hidden }],
+    paid: 'POST /admin/payouts/:id/paid',
+    failed: 'POST /admin/payouts/:id/failed',
+  })
     .command('csv')
     .description('Record a batch of all that may be paid and is in no batch yet, and print it as CSV')
     .action(atDesk(exportBatch, payoutsCsv));
 
-  const batches = commandGroup(
-    program,
-    'batches',
-    'Print an exported batch of payouts again, or mark it paid',
-    ['GET /admin/payout-batches'],
-    { paid: 'POST /admin/payout-batches/:id/paid' },
-  );
-  routeCommand(batches, 'show', 'GET /admin/payout-batches/:id/payouts', { hidden: [...hidden, 'batchId'] });
-  batches
+  commandGroup(program, 'batches', 'Print an exported batch of payouts again, or mark it paid', {
+    list: 'GET /admin/payout-batches',
+    show: ['GET /admin/payout-batches/:id/payouts', { hidden: [...hidden, 'batchId'] }],
+    paid: 'POST /admin/payout-batches/:id/paid',
+  })
     .command('csv <id>')
     .description('Print a batch again, without the rows that have been marked since')
     .action(atDesk(exportAgain, payoutsCsv));

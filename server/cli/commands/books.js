@@ -1,7 +1,10 @@
 import { formatDecimal } from '#core/typed-numbers.js';
-import { csvText } from './csv.js';
-import { flagOf } from './names.js';
-import { routeCommand } from './route-command.js';
+import { bookRoutes } from '../../operator/book-routes.js';
+import { csvText } from '../csv.js';
+import { flagOf } from '../names.js';
+import { commandsFor } from '../route-command.js';
+
+const { routeCommand } = commandsFor(bookRoutes);
 
 const COLUMNS = ['item', 'kg', 'co2_kg', 'count', 'points', 'amount', 'currency'];
 
@@ -22,5 +25,7 @@ function reportCsv(report, { minorDigits, currency }) {
   ]);
 }
 
-export const addReportCommand = (program) =>
-  routeCommand(program, 'report', 'GET /admin/report', { asText: reportCsv });
+export function addCommands(program) {
+  routeCommand(program, 'report', 'GET /admin/report', { asText: reportCsv, needsFeatures: false });
+  routeCommand(program, 'log', 'GET /admin/actions', { hidden: ['id', 'operatorId'] });
+}

@@ -1,8 +1,11 @@
 import { Command } from 'commander';
-import { atDesk } from './desk.js';
-import { inputFrom, optionsOf } from './options.js';
-import { grid, recordText } from './output.js';
-import { commandGroup, routeCommand } from './route-command.js';
+import cases from '../../cases/index.js';
+import { atDesk } from '../desk.js';
+import { inputFrom, optionsOf } from '../options.js';
+import { grid, recordText } from '../output.js';
+import { commandsFor } from '../route-command.js';
+
+const { commandGroup } = commandsFor(cases.routes);
 
 const optionsOfAction = ({ input }) => optionsOf({ properties: input });
 
@@ -30,19 +33,15 @@ async function settle(desk, id, action, { note }, command) {
   return desk.call('POST /admin/cases/:id/settle', { params: { id }, input });
 }
 
-export function addCaseCommands(program) {
-  const list = ['GET /admin/cases', { hidden: ['refId', 'userId', 'status'] }];
-  const cases = commandGroup(program, 'cases', 'Read and settle disputes and other cases', list, {});
-  routeCommand(cases, 'show', 'GET /admin/cases/:id', { asText: caseText });
-  cases
+export function addCommands(program) {
+  commandGroup(program, 'cases', 'Read and settle disputes and other cases', {
+    list: ['GET /admin/cases', { hidden: ['refId', 'userId', 'status'], needsFeatures: true }],
+    show: ['GET /admin/cases/:id', { asText: caseText }],
+  })
     .command('settle <id> <action>')
     .description('Settle a case; "cases show" lists its actions and their options')
     .requiredOption('--note <text>', 'Why, for the action log (required)')
     .allowUnknownOption()
     .allowExcessArguments()
     .action(atDesk(settle));
-
-  const pickups = program.command('pickups').description('Read a pickup and correct its weights');
-  routeCommand(pickups, 'show', 'GET /pickups/:id', { summary: 'A pickup with its receipt' });
-  routeCommand(pickups, 'correct', 'POST /admin/pickups/:id/correct');
 }

@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { listActions } from '../cases/action-log.js';
 import { instant, pageOf } from '../http/answers.js';
 import { id, paging } from '../http/fields.js';
 import { because } from '../input.js';
 import { auditBesideOthers } from '../ledger/audit.js';
 import { FLOW_NAMES } from '../ledger/flows.js';
-import { listActions } from './look-ups.js';
 import { cityReport } from './report.js';
-import { listWaiting } from './waiting.js';
 
 const day = z.iso
   .date()
@@ -15,22 +14,7 @@ const weights = { kg: z.number(), co2Kg: z.number() };
 const wholeNumbers = (names) => z.object(Object.fromEntries(names.map((name) => [name, z.int()])));
 const maybeText = z.string().nullable();
 
-export const deskRoutes = [
-  {
-    method: 'GET',
-    url: '/admin/waiting',
-    summary: 'Applications, cases, payouts and payments by transfer that wait for an operator, oldest first',
-    query: paging,
-    answer: pageOf(
-      z.object({
-        kind: z.enum(['application', 'case', 'payout', 'payment']),
-        id: z.string(),
-        since: instant,
-        summary: z.string(),
-      }),
-    ),
-    handle: (ctx, { query }) => listWaiting(ctx, query),
-  },
+export const bookRoutes = [
   {
     method: 'GET',
     url: '/admin/actions',

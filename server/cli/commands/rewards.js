@@ -1,42 +1,32 @@
 import { readFile, stat } from 'node:fs/promises';
-import { StartupError } from '../config.js';
-import { atDesk } from './desk.js';
-import { commandGroup, refuseUnknownVerb, routeCommand } from './route-command.js';
-
-const listAddSet = (program, name, description, others) =>
-  commandGroup(program, name, description, [`GET /admin/${name}`], {
-    add: `POST /admin/${name}`,
-    set: `PATCH /admin/${name}/${name === 'categories' ? ':code' : ':id'}`,
-    ...others,
-  });
+import { challengeRoutes } from '../../community/challenge-routes.js';
+import { StartupError } from '../../config.js';
+import { rewardAdminRoutes } from '../../rewards/admin-routes.js';
+import { atDesk } from '../desk.js';
+import { commandsFor } from '../route-command.js';
 
 const MOST_MEGABYTES = 20;
+
+const { commandGroup } = commandsFor(rewardAdminRoutes, challengeRoutes);
+
+const listAddSet = (program, name, description, others) =>
+  commandGroup(program, name, description, {
+    list: `GET /admin/${name}`,
+    add: `POST /admin/${name}`,
+    set: `PATCH /admin/${name}/:id`,
+    ...others,
+  });
 
 async function addCodes(desk, id, file, { column }) {
   if ((await stat(file)).size > MOST_MEGABYTES * 2 ** 20) {
     throw new StartupError(`A file of codes can have ${MOST_MEGABYTES} MB. Split this one.`);
   }
-  const { readCodes } = await import('./codes-file.js');
+  const { readCodes } = await import('../codes-file.js');
   const codes = readCodes(await readFile(file), column);
   return desk.call('POST /admin/offers/:id/codes', { params: { id: id.trim() }, input: { codes } });
 }
 
-export function addCatalogCommands(program) {
-  const settings = program.command('settings').description('Fees, tax, slot hours and limits');
-  settings.hook('preSubcommand', refuseUnknownVerb);
-  routeCommand(settings, 'show', 'GET /admin/settings', { isDefault: true });
-  routeCommand(settings, 'set', 'PATCH /admin/settings');
-
-  commandGroup(
-    program,
-    'materials',
-    'Points, minimum weight and CO₂ of each material',
-    ['GET /admin/materials'],
-    {
-      set: 'PATCH /admin/materials/:code',
-    },
-  );
-  listAddSet(program, 'categories', 'Kinds of home service');
+export function addCommands(program) {
   listAddSet(program, 'offers', "Partners' offers and their vouchers", {
     vouchers: 'GET /admin/offers/:id/vouchers',
   })

@@ -1,10 +1,10 @@
-import { StartupError, readEnvironment } from '../config.js';
-import { standInSubject } from '../gateways/contract-stand-in.js';
-import { checkContract } from '../gateways/contract.js';
-import { gatewayEnvironment } from '../live/config.js';
-import { loadGatewayModule } from '../live/gateway.js';
-import { configFor, print } from './desk.js';
-import { harmless } from './terminal.js';
+import { StartupError, readEnvironment } from '../../config.js';
+import { standInSubject } from '../../gateways/contract-stand-in.js';
+import { checkContract } from '../../gateways/contract.js';
+import { gatewayEnvironment } from '../../live/config.js';
+import { loadGatewayModule } from '../../live/gateway.js';
+import { configFor, print } from '../desk.js';
+import { harmless } from '../terminal.js';
 
 const SANDBOX_CALLS = ['arrange', 'settle', 'movedMinor'];
 
@@ -36,7 +36,7 @@ async function checkGateway(options, command) {
   );
 }
 
-export function addGatewayCommand(program) {
+export function addCommands(program) {
   program
     .command('check-gateway')
     .description("Run the contract tests on GATEWAY_MODULE, against your processor's sandbox")
