@@ -2,11 +2,11 @@ import { openApp, people, setOnline } from './support/app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { press, type } from './support/gestures';
+import { pointsOf } from './support/pickups';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const sampleResident = () => people.signIn('resident@example.com');
-const pointsOf = async (person) => (await person.get('/wallet')).pointsBalance;
 
 test('a new resident has no transactions and cannot redeem cash', async () => {
   await openApp(await people.resident(), '/wallet');
@@ -55,6 +55,33 @@ test('a collector withdraws an amount typed with a decimal comma', async () => {
   await type('Amount', '2,5');
   await press('Withdraw $2.50');
   expect(await screen.findByText('−$2.50')).toBeOnTheScreen();
+});
+
+test('a payout account is shown whole before it is saved', async () => {
+  const resident = await people.resident();
+  await openApp(resident, '/payout-account');
+  await type('Account number', 'gb82west 1234-5698-7654-32');
+  await press('Save account');
+  expect(await screen.findByText('GB82 WEST 1234 5698 7654 32')).toBeOnTheScreen();
+  expect((await resident.get('/wallet')).payoutAccount).toBeNull();
+  await press('Yes, save it');
+  await screen.findAllByText('Payout account saved');
+  expect((await resident.get('/wallet')).payoutAccount.account).toBe('•••• 5432');
+});
+
+test('a wallet row names its offer and opens its voucher, which says when it has ended', async () => {
+  const [resident, operator] = [await sampleResident(), await people.operator()];
+  const expiresAt = (await people.stranger.get('/config')).now.slice(0, 10);
+  const terms = { partnerName: 'Sample Kiosk', title: 'A tea', pointsCost: 100, stock: 1, expiresAt };
+  const offer = await operator.post('/admin/offers', terms);
+  const { code } = await resident.post(`/rewards/offers/${offer.id}/redeem`);
+  await people.advance(24 * 60);
+
+  await openApp(resident, '/wallet');
+  await screen.findAllByRole('button', { name: /[\d.]+ kg · \w+/ });
+  await press(/A tea · Sample Kiosk/);
+  expect(await screen.findByText(code)).toBeOnTheScreen();
+  expect(screen.getByText(/^Expired on /)).toBeOnTheScreen();
 });
 
 test('impact draws a bar for each month, and says where its factors come from', async () => {

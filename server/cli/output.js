@@ -54,7 +54,7 @@ const isTable = (value) => Array.isArray(value) && isRecord(value[0]);
 const fieldRows = (record, city, indent = '') =>
   Object.entries(record).flatMap(([name, value]) => {
     const label = indent + flagOf(name);
-    if (isTable(value)) return [];
+    if (value === undefined || isTable(value)) return [];
     if (isRecord(value)) return [[label, ''], ...fieldRows(value, city, `${indent}  `)];
     const lines = Array.isArray(value) && value.length ? value : [value];
     return lines.map((line, index) => [index ? '' : label, describe(name, line, city) || '-']);
