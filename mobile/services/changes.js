@@ -1,18 +1,27 @@
 // Keeps answers fresh: the server pushes what changed, and the app reloads whatever shows it.
+import { isOutdatedBy } from '@greenstoop/core/changes.js';
 import { SECOND } from '@greenstoop/core/durations.js';
 import { POLL_WITH_SOCKET } from '@greenstoop/core/sync.js';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reloadSaved } from './api/queries';
 import { closeSignIn } from './api/signOut';
-import { findAnswers, markAsOld } from './cache';
+import { findAnswers, markAsOld, pagesOf } from './cache';
 import { checkConnection, network } from './connection';
-import { isSavedCopy, shows } from './shownBy';
+
+// A user's own records, which must be right when they are next opened offline.
+const KEPT_FRESH = ['address', 'pickup', 'request', 'booking', 'wallet'];
+const RECORD_ID = /[\da-f]{8}-[\da-f-]{27}/;
 
 // How long a socket gets to connect before the app does without.
 const PATIENCE = 2 * SECOND;
 const POLL_WITHOUT_SOCKET = 30 * SECOND;
 // A screen that ended the sign-in itself first closes its sheet.
 const FAREWELL = SECOND;
+
+function isSavedCopy({ queryKey: [path], meta }, { kind, id }) {
+  const ownId = path.match(RECORD_ID)?.[0];
+  return meta?.persist && KEPT_FRESH.includes(kind) && (!ownId || ownId === id);
+}
 
 async function reload(query, changes) {
   await markAsOld(query);
@@ -21,7 +30,9 @@ async function reload(query, changes) {
 
 function applyChanges(changes) {
   for (const query of findAnswers()) {
-    const shown = changes.filter((change) => shows(query, change));
+    const [path, params] = query.queryKey;
+    const pages = query.state.fetchStatus === 'fetching' ? [] : pagesOf(query);
+    const shown = changes.filter((change) => isOutdatedBy({ path, params, pages }, change));
     if (shown.length) reload(query, shown);
   }
 }

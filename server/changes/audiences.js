@@ -2,7 +2,7 @@
 // A listener is { user: { id, role, status }, tell(changes) }.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#core/durations.js';
-import { NARROW_KINDS } from '#core/sync.js';
+import { NARROW_KINDS } from '#core/changes.js';
 
 // Every app that is told may ask at once, so a crowd is told in slices, and then left in peace for a while.
 const SLICE = 50;
@@ -15,7 +15,7 @@ const NARROW_SPEED = 10;
 const pause = (ms) => sleep(ms, undefined, { ref: false });
 
 // Whoever is pending, suspended or leaving reads only the city's settings and their own records.
-function isAmong({ role, status }, audience, kind) {
+export function isAmong({ role, status }, audience, kind) {
   if (audience === 'everyone' && kind === 'config') return true;
   return status === 'active' && (audience === 'everyone' ? role !== null : role === audience.role);
 }

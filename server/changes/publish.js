@@ -1,4 +1,4 @@
-import { CHANGE_KINDS } from '#core/sync.js';
+import { CHANGE_KINDS } from '#core/changes.js';
 import { feedOf } from './feeds.js';
 
 // PostgreSQL carries at most 8,000 bytes in one notification.
