@@ -12,13 +12,14 @@ async function fetchConfig() {
   const { now, ...config } = await api.get(CONFIG_PATH);
   const measured = Date.parse(now) - Date.now();
   const known = storedConfig()?.clockOffset;
-  // The demo's clock has been moved, and much of what is shown depends on the time.
-  if (Math.abs(measured - known) > MINUTE / 2) refreshData();
+  const day = now.slice(0, 10);
+  // Much of what is shown depends on the time, and the demo's clock can be moved.
+  if (Math.abs(measured - known) > MINUTE / 2 || storedConfig()?.day < day) refreshData();
   return {
     ...config,
     clockOffset: Math.abs(measured - known) < CLOCK_TOLERANCE ? known : measured,
     // Changes at midnight, which redraws every "Today" and "Tomorrow".
-    day: now.slice(0, 10),
+    day,
     utcOffset: now.match(/[+-]\d\d:\d\d$/)?.[0] ?? '+00:00',
   };
 }
