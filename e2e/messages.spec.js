@@ -23,7 +23,7 @@ test('messages arrive live, and one whose answer was lost goes once after a rest
   await expect(button(ours, 'Remove photo')).toBeVisible();
   await field(ours, 'Message').fill('Yes, this one');
   await button(ours, 'Send').click();
-  await expect(button(theirs, 'See the photo whole')).toBeVisible();
+  await expect(button(theirs, /Photo/)).toBeVisible();
   await ours.unrouteAll({ behavior: 'wait' });
   const sentAgain = ours.waitForResponse('**/messages');
   await ours.reload();

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { forgetMessage } from '../../services/unsentMessages';
 import { radius, space, themedStyles } from '../../styles/theme';
-import { Button, Column, Fact, Photo, Text, Touchable } from '../ui';
+import { Button, Column, Fact, Text } from '../ui';
+import { PhotoButton } from '../ui/PhotoSheet';
 
 const EVENT_ICONS = {
   quote: 'tag-outline',
@@ -24,8 +25,10 @@ function Event({ event: { type, payload }, createdAt }) {
     context: previousTotalMinor === totalMinor ? 'samePrice' : undefined,
   });
   return (
-    <Column gap="xxs" align="center" style={styles.event}>
-      <Fact icon={EVENT_ICONS[type.split('_')[0]]} color="info" text={text} />
+    <Column gap="xs" align="center" style={styles.endsRun}>
+      <View style={styles.event}>
+        <Fact icon={EVENT_ICONS[type.split('_')[0]]} color="info" text={text} />
+      </View>
       <Text variant="caption" color="muted">
         {format.dateTime(createdAt)}
       </Text>
@@ -79,9 +82,12 @@ export function Message({ message, isTimed, onPhoto }) {
       style={[isMine ? styles.mineSide : styles.theirSide, isTimed && styles.endsRun]}
     >
       {photoUrl ? (
-        <Touchable label={t('messages.seePhoto')} onPress={() => onPhoto(photoUrl)}>
-          <Photo url={photoUrl} style={styles.photo} />
-        </Touchable>
+        <PhotoButton
+          url={photoUrl}
+          label={t('messages.photo')}
+          style={styles.photo}
+          onPress={() => onPhoto(photoUrl)}
+        />
       ) : null}
       {hasPhoto && !photoUrl && <Fact icon="image-off-outline" text={t('messages.photoGone')} />}
       {text ? (
@@ -116,9 +122,7 @@ const useStyles = themedStyles(({ colors, tones, shadows }) => ({
   },
   photo: { width: 200, height: 150 },
   event: {
-    alignSelf: 'center',
     maxWidth: '100%',
-    marginBottom: space.sm,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.sm,

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useThread } from '../../hooks/messages/useThread';
-import { EmptyState, Fact, Header, Loaded, PagedList, Photo, Screen, Sheet } from '../ui';
+import { EmptyState, Fact, Header, Loaded, PagedList, Screen } from '../ui';
+import { PhotoSheet } from '../ui/PhotoSheet';
 import { Composer } from './Composer';
 import { Message } from './Message';
 import { ThreadOptions } from './ThreadOptions';
 
 const RUN_GAP = 5 * MINUTE;
-const WHOLE_PHOTO = { width: '100%', aspectRatio: 3 / 4 };
 
 const isSameRun = (message, later) =>
   later?.isMine === message.isMine &&
@@ -76,9 +76,12 @@ export default function ThreadScreen() {
           )}
         />
       )}
-      <Sheet visible={photo.isShown} title={t('messages.photo')} onClose={() => setPhoto({ url: photo.url })}>
-        <Photo url={photo.url} fit="contain" label={t('messages.photo')} style={WHOLE_PHOTO} />
-      </Sheet>
+      <PhotoSheet
+        visible={photo.isShown}
+        url={photo.url}
+        label={t('messages.photo')}
+        onClose={() => setPhoto({ url: photo.url })}
+      />
     </Screen>
   );
 }
