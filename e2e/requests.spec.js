@@ -1,3 +1,4 @@
+import { quotedRequest } from '#server/testing/services.js';
 import {
   addPhoto,
   button,
@@ -78,4 +79,16 @@ test('hours picked beyond a clock change are the city’s, wherever the phone is
     windowStart: `${year}-11-08T08:30:00-05:00`,
     windowEnd: `${year}-11-08T11:30:00-05:00`,
   });
+});
+
+test('a city with no way to pay says so before a request is posted', async ({ open, people }) => {
+  const { resident, request } = await quotedRequest(people);
+  const page = await open(resident, '/ranking');
+  await page.route('**/api/config', async (route) =>
+    route.fulfill({ json: { ...(await people.stranger.get('/config')), acceptsPayments: false } }),
+  );
+  await page.goto('/book-service');
+  await expect(text(page, 'This city has not set up a way to pay')).toBeVisible();
+  await page.goto(`/requests/${request.id}`);
+  await expect(button(page, /^Accept/).first()).toBeDisabled();
 });

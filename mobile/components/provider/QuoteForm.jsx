@@ -3,26 +3,32 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useQuoteForm } from '../../hooks/provider/useQuoteForm';
+import { dotted } from '../../utils/format';
+import { workText } from '../terms/wording';
 import { Button, Callout, Fact, Row, Screen, TextField } from '../ui';
 import { LeadHeader, LeadSummary, RankingLink } from './LeadSummary';
 import { ArrivalField, CoverField, PriceCard, WorkField } from './QuoteFields';
 import { shortfallsOn, Verdict } from './Verdict';
 
-// One line, so that a field stays in view between the header and the keyboard.
+// The terms that lie below the fold, in few words, so that a field stays in view above the keyboard.
 function FootNote({ lead, form: { values, offer, isClashing, sending }, hasChanged }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isShort = shortfallsOn(lead, offer).length > 0;
+  const [shortfall] = shortfallsOn(lead, offer);
   const problem =
     sending.errorText ?? (isClashing ? t('provider.form.clash') : hasChanged && t('provider.form.changed'));
-  const summary = t(isShort ? 'provider.form.summaryShort' : 'provider.form.summary', {
-    window: format.window(values.window.windowStart, values.window.windowEnd),
-  });
+  const terms = dotted(
+    format.window(values.window.windowStart, values.window.windowEnd),
+    workText(values.workMinutes, { t, format }),
+  );
+  const summary = shortfall
+    ? t('provider.form.summaryShort', { terms, lack: t(`provider.form.lacks.${shortfall}`) })
+    : t('provider.form.summary', { terms });
   const note = problem
     ? { icon: 'alert-circle-outline', color: 'danger', role: 'alert', text: problem }
     : {
-        icon: isShort ? 'alert-outline' : 'check-circle-outline',
-        color: isShort ? 'warning' : 'brand',
+        icon: shortfall ? 'alert-outline' : 'check-circle-outline',
+        color: shortfall ? 'warning' : 'brand',
         text: summary,
       };
   return (

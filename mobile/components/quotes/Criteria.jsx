@@ -4,7 +4,7 @@ import { shrunkRating } from '@greenstoop/core/ranking.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { fitText, scopeText, workText } from '../terms/wording';
+import { fitText, oneParagraph, scopeText, workText } from '../terms/wording';
 import { Button } from '../ui';
 import { Criterion } from './Criterion';
 
@@ -70,7 +70,10 @@ function providerRows({ quotes, t, format, onOpenReviews }) {
         isLacking: lacks(quote, 'poorly_rated'),
       }),
     },
-    { title: t('quotes.compare.note'), cell: ({ note }) => ({ detail: note ?? t('terms.noNote') }) },
+    {
+      title: t('quotes.compare.note'),
+      cell: ({ note }) => ({ detail: note ? oneParagraph(note) : t('terms.noNote') }),
+    },
     { title: t('quotes.compare.jobs'), cell: ({ jobsDone }) => ({ figure: format.number(jobsDone) }) },
     {
       title: t('quotes.compare.checked'),

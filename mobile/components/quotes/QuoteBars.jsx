@@ -11,7 +11,7 @@ import { BottomClearance } from '../ui/Screen';
 function summaryOf({ onOffer, complete }, t) {
   if (onOffer === 0) return t('quotes.summary.noneOnOffer');
   if (complete === onOffer) return t('quotes.summary.all', { count: onOffer });
-  return complete ? t('quotes.summary.some', { complete, onOffer }) : t('quotes.summary.none');
+  return complete ? t('quotes.summary.some', { count: complete, onOffer }) : t('quotes.summary.none');
 }
 
 export function ListIntro({ counts }) {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { space, TOUCH_SIZE } from '../../styles/theme';
@@ -12,6 +12,7 @@ import { Shortfalls } from '../terms/Shortfalls';
 import { scopeText } from '../terms/wording';
 import { Beside, Card, Column, Icon, Pill, Row, Text, Touchable } from '../ui';
 import { AcceptButton, outcomeOf } from './AcceptButton';
+import { SpareLines } from './HeldHeight';
 import { ProviderLine, Verified } from './ProviderLine';
 import { tradeOffText } from './tradeOffText';
 
@@ -67,10 +68,9 @@ function CompareBox({ name, isPicked, onPress }) {
   );
 }
 
-function Reason({ quote, request, field, isLeading }) {
+function Reason({ quote, field, isLeading }) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (quote.shortfalls.length > 0) return <Shortfalls quote={quote} request={request} />;
   return (
     <Inset tone={isLeading ? 'brand' : undefined}>
       <Text variant="label" color={isLeading ? 'brand' : 'text'}>
@@ -80,14 +80,23 @@ function Reason({ quote, request, field, isLeading }) {
   );
 }
 
-// `field` is what tradeOffText takes. In a place of a held height, the details give way.
-export const QuoteCard = memo(function QuoteCard({ quote, request, field, isPicked, onPick, onAccept }) {
+// `field` is what tradeOffText takes. `isSqueezed` is for a quote that has changed in a place of a held height.
+export const QuoteCard = memo(function QuoteCard({
+  quote,
+  request,
+  field,
+  isSqueezed,
+  isPicked,
+  onPick,
+  onAccept,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const isStacked = useIsCramped();
   const name = quote.providerName;
   const outcome = outcomeOf(quote);
   const isLeading = outcome ? outcome === 'accepted' : quote.tags.includes('best');
+  const isShort = quote.shortfalls.length > 0;
   const saysMaterials = quote.kind !== 'visit' && !quote.shortfalls.includes('no_materials');
 
   return (
@@ -105,19 +114,18 @@ export const QuoteCard = memo(function QuoteCard({ quote, request, field, isPick
         </Column>
       </Beside>
 
-      <View style={styles.details}>
+      <SpareLines isSqueezed={isSqueezed}>
+        {!outcome && isShort && <Shortfalls quote={quote} request={request} />}
         {!outcome && quote.previous && (
           <Revision before={quote.previous} after={quote} tasks={request.tasks} />
         )}
-        {!outcome && <Reason quote={quote} request={request} field={field} isLeading={isLeading} />}
-        <Column gap="xs">
-          <Arrival quote={quote} fit={quote.fit} />
-          <Work terms={quote} />
-          {saysMaterials && <Materials isIncluded={quote.includesMaterials} />}
-          <Note key={quote.id} text={quote.note} isWhole={quote.isPriceLow} />
-          <Verified checkedAt={quote.backgroundCheckedAt} />
-        </Column>
-      </View>
+        {!outcome && !isShort && <Reason quote={quote} field={field} isLeading={isLeading} />}
+        <Arrival quote={quote} fit={quote.fit} />
+        <Work terms={quote} />
+        {saysMaterials && <Materials isIncluded={quote.includesMaterials} />}
+        {quote.note ? <Note key={quote.id} text={quote.note} isWhole={quote.isPriceLow} /> : null}
+        <Verified checkedAt={quote.backgroundCheckedAt} />
+      </SpareLines>
 
       {request.status === 'open' && (
         <Row gap="sm" wrap justify="flex-end">
@@ -143,7 +151,6 @@ export const QuoteCard = memo(function QuoteCard({ quote, request, field, isPick
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, gap: space.md - 2, paddingVertical: space.md + 2 },
   scope: { marginTop: -space.xs },
-  details: { flexGrow: 1, flexShrink: 1, gap: space.md - 2, overflow: 'hidden' },
   pick: { flexGrow: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
   accept: { flexGrow: 3 },
 });

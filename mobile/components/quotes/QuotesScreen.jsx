@@ -78,6 +78,7 @@ export default function QuotesScreen() {
           quote={quote}
           request={request}
           field={fieldOf(counts)}
+          isSqueezed={hasNews && quote !== row}
           isPicked={picked.includes(quote)}
           onPick={pick}
           onAccept={accept}

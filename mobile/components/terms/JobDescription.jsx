@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fact, Photo, Row, Text, Touchable } from '../ui';
+import { Fact, Photo, Row, Touchable } from '../ui';
+import { FoldedText } from '../ui/FoldedText';
 import { TaskList } from './TaskList';
 
 const THUMB = { width: 92, height: 92 };
@@ -14,7 +15,7 @@ export function JobDescription({ job: { description, tasks, needsMaterials, phot
   const nameOf = (at) => t('common.photo.numbered', { number: at + 1 });
   return (
     <>
-      <Text selectable>{description}</Text>
+      <FoldedText>{description}</FoldedText>
       <TaskList tasks={tasks} leftOut={leftOut} />
       {needsMaterials && <Fact icon="package-variant-closed" text={t('terms.needsMaterials')} />}
       {photoUrls.length > 0 && (

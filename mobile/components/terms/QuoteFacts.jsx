@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { space, TOUCH_SIZE } from '../../styles/theme';
 import { Fact, Row, Text, Touchable } from '../ui';
-import { fitText, fitTone, workText } from './wording';
+import { fitText, fitTone, oneParagraph, workText } from './wording';
 
 const SHORT_NOTE = 120;
 
@@ -39,10 +39,11 @@ export function Work({ terms: { kind, workMinutes } }) {
 }
 
 // A long note shows its start until it is tapped.
-export function Note({ text, isWhole }) {
+export function Note({ text: typed, isWhole }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  if (!text) return null;
+  if (!typed) return null;
+  const text = oneParagraph(typed);
   if (isWhole || text.length <= SHORT_NOTE) return <Fact icon="message-text-outline" text={text} />;
   return (
     <Touchable aria-expanded={isOpen} style={styles.note} onPress={() => setOpen(!isOpen)}>

@@ -14,6 +14,9 @@ export function workText(minutes, { t, format }) {
     : format.duration(ms);
 }
 
+// Line breaks must not buy a quote more of the screen than its rivals have.
+export const oneParagraph = (note) => note.replace(/\s+/g, ' ');
+
 export const taskNames = (indexes, tasks, t) => indexes.map((index) => tasks[index]).join(t('terms.comma'));
 
 // What a total buys, to stand beside it.

@@ -1,3 +1,4 @@
+import { isOnOffer } from '@greenstoop/core/quote-comparison.js';
 import { useMemo, useState } from 'react';
 import { useIsShown } from '../useIsShown';
 
@@ -16,18 +17,19 @@ function newsSince(placed, current) {
 
 // Keeps each quote's place until the resident asks for the news, so that nothing moves under a finger.
 // `placed` gives the order, and `factsOf` what is true of one of those now. Nothing is held of a saved copy,
-// of a screen that was left, or of a first quote that is untouched, which must not pass for the only one.
+// of a screen that was left, or of a list with nothing to accept. A first quote is held only once it is
+// touched, since it must not pass for the only one.
 export function useSteadyQuotes({ data, isFetchedAfterMount }) {
   const [held, setHeld] = useState(null);
   const latest = data?.items ?? NONE;
-  const canHold = useIsShown() && data?.request.status === 'open' && latest.length > 0;
+  const onOffer = latest.filter(isOnOffer).length;
+  const canHold = useIsShown() && data?.request.status === 'open' && onOffer > 0;
   const current = useMemo(() => new Map(latest.map((quote) => [quote.id, quote])), [latest]);
   const news = useMemo(() => (held ? newsSince(held.items, current) : NO_NEWS), [held, current]);
   const hasNews = news.added + news.changed > 0;
 
   if (held && (!canHold || held.request.version !== data.request.version)) setHeld(null);
-  else if (held ? held !== data && !hasNews : canHold && latest.length > 1 && isFetchedAfterMount)
-    setHeld(data);
+  else if (held ? held !== data && !hasNews : canHold && onOffer > 1 && isFetchedAfterMount) setHeld(data);
 
   return {
     latest,

@@ -31,7 +31,7 @@ export default {
     few_reviews: 'rated {{stars}} by only {{customers}}',
     low_rated: 'rated only {{stars}} by {{customers}}',
     unrated: 'not yet reviewed',
-    complete: 'The only quote that meets your request',
+    complete: 'The only complete offer',
     no_shows: 'has missed visits before',
   },
   why: {
@@ -137,7 +137,8 @@ export default {
   summary: {
     all_one: '{{count}} quote meets your request',
     all_other: '{{count}} quotes meet your request',
-    some: 'Meet your request: {{complete}} of {{onOffer}}',
+    some_one: '{{count}} of {{onOffer}} meets your request',
+    some_other: '{{count}} of {{onOffer}} meet your request',
     none: 'No Best match: none meets your request',
     noneOnOffer: 'None can be accepted now',
   },
