@@ -44,7 +44,8 @@ test('a quote of 5.25 costs 6.24, and is revised, withdrawn and sent again', asy
   await field(page, 'Your price').fill(' ٥٫٢٥ ');
   await expect(text(page, '$0.53 platform fee and $0.46 tax')).toBeVisible();
   await expect(text(page, /^\$5\.25You receive\$6\.24They pay$/)).toBeVisible();
-  await expect(radio(page, '08:00–10:00, Suits them')).toBeChecked();
+  // Their quote on the other request stands for 08:00.
+  await expect(radio(page, '10:00–12:00, Suits them')).toBeChecked();
   await field(page, 'Note to the customer').fill(HOSTILE);
   await page.getByRole('switch', { name: 'Materials included' }).click();
   await expectAccessible(page);
@@ -85,7 +86,7 @@ test('the form refuses a time that a booking has taken, and offers another', asy
   await radio(page, '08:00–10:00, Booked').click();
   await expect(button(page, 'Send quote')).toBeDisabled();
   await expectAccessible(page);
-  await button(page, 'Use Tomorrow, 12:00–14:00').click();
+  await button(page, /^Use Tomorrow, 12:00/).click();
   await expect(button(page, 'Send quote')).toBeEnabled();
 });
 

@@ -6,8 +6,6 @@ import { useFormat } from '../../context/AppContext';
 import { usePicks } from '../../hooks/quotes/usePicks';
 import { useSortedRows } from '../../hooks/quotes/useSortedRows';
 import { useSteadyQuotes } from '../../hooks/quotes/useSteadyQuotes';
-import { useRecord } from '../../hooks/useData';
-import { quotesOnRequest } from '../../services/api/comparison';
 import { haptics } from '../../services/haptics';
 import { Questions } from '../messages/Questions';
 import { NoWayToPay } from '../requests/NoWayToPay';
@@ -31,12 +29,11 @@ function fieldOf({ onOffer, complete }) {
 export default function QuotesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const query = useRecord(quotesOnRequest(useLocalSearchParams().id));
+  const steady = useSteadyQuotes(useLocalSearchParams().id);
+  const { query, latest, placed, factsOf, hasNews, release } = steady;
   const request = query.data?.request;
   const isOpen = request?.status === 'open';
-  const steady = useSteadyQuotes(query);
-  const { latest, placed, factsOf, hasNews, release } = steady;
-  const { rows, tabs, sort, choose } = useSortedRows(steady, isOpen);
+  const { rows, tabs, showsPrices, sort, choose } = useSortedRows(steady, isOpen);
   const { picked, pick, clear } = usePicks(latest);
   const [sheet, setSheet] = useState();
   const [columns, setColumns] = useState([]);
@@ -102,7 +99,7 @@ export default function QuotesScreen() {
         )
       }
     >
-      {tabs.length > 0 && <SortTabs tabs={tabs} chosen={sort} onChange={sortBy} />}
+      {tabs.length > 0 && <SortTabs tabs={tabs} showsPrices={showsPrices} chosen={sort} onChange={sortBy} />}
     </Header>
   );
   const footer = isOpen

@@ -6,13 +6,11 @@ import { Text, Touchable } from '../ui';
 
 // Each sort shows what its first quote costs, so the price of each priority is known before any scrolling.
 // Tabs too wide for the screen scroll sideways, since a price must never break.
-// `tabs` are `{ sort, leader }`.
-export function SortTabs({ tabs, chosen, onChange }) {
+// `tabs` are `{ sort, price }`, with no price while no quote meets the request.
+export function SortTabs({ tabs, showsPrices, chosen, onChange }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
-  const hasBest = tabs[0].leader.group === 'meets';
-  const showsPrices = hasBest && new Set(tabs.map(({ leader }) => leader.totalMinor)).size > 1;
 
   return (
     <ScrollView
@@ -23,7 +21,7 @@ export function SortTabs({ tabs, chosen, onChange }) {
       style={styles.track}
       contentContainerStyle={styles.tabs}
     >
-      {tabs.map(({ sort, leader }) => {
+      {tabs.map(({ sort, price }) => {
         const isOn = sort === chosen;
         return (
           <Touchable
@@ -34,11 +32,11 @@ export function SortTabs({ tabs, chosen, onChange }) {
             onPress={() => onChange(sort)}
           >
             <Text variant="caption" color={isOn ? 'onHighlight' : 'onHeaderMuted'} {...FITTED}>
-              {sort === 'best' && !hasBest ? t('quotes.overall') : t(`quotes.sorts.${sort}`)}
+              {sort === 'best' && !price ? t('quotes.overall') : t(`quotes.sorts.${sort}`)}
             </Text>
             {showsPrices && (
               <Text variant="strong" color={isOn ? 'onHighlight' : 'onHeader'} {...FITTED}>
-                {money(leader.totalMinor)}
+                {price ? money(price) : '–'}
               </Text>
             )}
           </Touchable>

@@ -15,19 +15,29 @@ function rowsBySort(quotes, isOpen) {
   return Object.fromEntries(QUOTE_SORTS.map((sort) => [sort, arrange(sortQuotes(quotes, sort))]));
 }
 
+// A price for less than the request would mislead in a tab.
+const priceOf = (quote) => (quote?.group === 'meets' ? quote.totalMinor : null);
+
+const leadingPrices = (quotes) =>
+  Object.fromEntries(QUOTE_SORTS.map((sort) => [sort, priceOf(sortQuotes(quotes, sort)[0])]));
+
 // The quotes in the chosen order, with `{ heading }` before each later group, and the tabs that choose it.
 // Which tabs there are is held with the places; what each leads with is a fact.
 export function useSortedRows({ placed, latest }, isOpen) {
   const [chosen, choose] = useState('best');
-  const tabs = useMemo(
-    () => (isOpen ? tellingSorts(placed) : []).map((sort) => ({ sort, leader: sortQuotes(latest, sort)[0] })),
-    [placed, latest, isOpen],
-  );
-  const sort = tabs.some((tab) => tab.sort === chosen) ? chosen : 'best';
   const orders = useMemo(() => rowsBySort(placed, isOpen), [placed, isOpen]);
+  const telling = useMemo(() => tellingSorts(placed), [placed]);
+  const prices = useMemo(() => leadingPrices(latest), [latest]);
+  const sort = isOpen ? chosen : 'best';
+
+  // The tab that was chosen stays, whatever it tells by now.
+  const offered =
+    sort === 'best' ? telling : QUOTE_SORTS.filter((one) => [...telling, 'best', sort].includes(one));
+  const showsPrices = new Set(offered.map((one) => priceOf(orders[one][0]))).size > 1;
+  const tabs = isOpen ? offered.map((one) => ({ sort: one, price: prices[one] })) : [];
 
   // A tap redraws only what is in sight. The cards below follow once that is on the screen.
   const sortBelow = useDeferredValue(sort);
   const rows = orders[sortBelow].map((row, index) => (index < FIRST_SCREENFUL ? orders[sort][index] : row));
-  return { rows, tabs, sort, choose };
+  return { rows, tabs, showsPrices, sort, choose };
 }
