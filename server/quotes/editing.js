@@ -10,6 +10,7 @@ import { deletePhoto } from '../photos/photos.js';
 import { spreadNews } from './news.js';
 import { attachPhotos, placeColumns } from './posting.js';
 import { aboutRequest } from './present.js';
+import { audienceOf } from './reach.js';
 import { edits, refuse, requireOpen, requireUsableWindow } from './refusals.js';
 import { firstDeadline, lockOwnRequest, lockRequest } from './requests.js';
 import { heldQuoteId, openRequestsOf, sentQuotesOn, updateQuote, updateRequest } from './rows.js';
@@ -69,7 +70,9 @@ async function applyEdit(ctx, before, columns) {
       aboutRequest(after),
     );
   }
-  await publishChange(ctx, providerIds, 'request', before.id);
+  const leftBehind = differ(before, after, ['lat', 'lng']) ? await audienceOf(ctx, before) : [];
+  await publishChange(ctx, leftBehind, 'inbox');
+  await publishChange(ctx, [...providerIds, ...leftBehind], 'request', before.id);
   await spreadNews(ctx, after);
 }
 

@@ -4,6 +4,7 @@ import { testCity } from '../testing/city.js';
 import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { TEST_PIN, uploadPhoto } from '../testing/people.js';
 import { quotedRequest } from '../testing/services.js';
+import { listenAs } from '../testing/sockets.js';
 
 const north = (northKm) => movePin(TEST_PIN, { northKm, eastKm: 0 });
 
@@ -113,7 +114,9 @@ test('a corrected address reaches the request, and only a moved pin asks for con
 test('a request that moves leaves the inboxes that it is out of reach of', async () => {
   const { city, path, correct } = await editable();
   const [near, far] = [await city.provider(), await city.provider(north(20))];
+  const socket = await listenAs(city, near);
   await correct(north(20));
+  await expect.poll(() => socket.heard).toContain('inbox');
   const statuses = [await near.attempt.get(path), await far.attempt.get(path)].map(({ status }) => status);
   expect(statuses).toEqual([404, 200]);
 });

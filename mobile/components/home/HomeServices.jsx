@@ -2,20 +2,29 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useConfig, useFormat } from '../../context/AppContext';
+import { useUnread } from '../../hooks/messages/useUnread';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../styles/theme';
 import { categoryLook } from '../../utils/catalogue';
+import { bookingNews } from '../bookings/bookingNews';
 import { requestStanding } from '../requests/requestStanding';
 import { Card, IconDisc, ListRow, Pill, Row, RowGroup, Section, Text, Touchable } from '../ui';
 
 // The width that a category's name needs at the usual text size.
 const TILE_WIDTH = 76;
 
+function useUnreadPill(thread) {
+  const { t } = useTranslation();
+  const count = useUnread(thread);
+  return count > 0 ? <Pill tone="info" icon="message-text" text={t('inbox.new')} /> : undefined;
+}
+
 function RequestRow({ request }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, category, quoteCount, lowestTotalMinor } = request;
   const { name, ...look } = requestStanding(request, useNow());
+  const unread = useUnreadPill({ requestId: id });
   const isQuoted = name === 'quoted';
   const words = [
     t(`requests.status.${name}`, { count: quoteCount }),
@@ -26,15 +35,18 @@ function RequestRow({ request }) {
       {...categoryLook(category)}
       title={format.category(category)}
       subtitle={words.filter(Boolean).join(t('terms.comma'))}
-      end={isQuoted ? <Pill {...look} text={format.number(quoteCount)} /> : undefined}
+      end={unread ?? (isQuoted ? <Pill {...look} text={format.number(quoteCount)} /> : undefined)}
       onPress={() => router.push(`/requests/${id}`)}
     />
   );
 }
 
-function BookingRow({ booking: { id, category, status, windowStart, windowEnd, releaseAt } }) {
+function BookingRow({ booking }) {
+  const { id, requestId, provider, category, status, windowStart, windowEnd, releaseAt } = booking;
   const { t } = useTranslation();
   const format = useFormat();
+  const unread = useUnreadPill({ requestId, providerId: provider.id });
+  const [news] = bookingNews(booking, 'resident', t);
   const detail = releaseAt
     ? t('bookings.releases', { when: format.relative(releaseAt) })
     : format.window(windowStart, windowEnd);
@@ -42,7 +54,8 @@ function BookingRow({ booking: { id, category, status, windowStart, windowEnd, r
     <ListRow
       {...categoryLook(category)}
       title={`${format.category(category)} · ${t(`bookings.status.${status}`)}`}
-      subtitle={detail}
+      subtitle={news ?? detail}
+      end={unread}
       onPress={() => router.push(`/bookings/${id}`)}
     />
   );

@@ -126,7 +126,7 @@ export default function QuotesScreen() {
         renderItem={renderRow}
         header={intro}
         {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
-        initialNumToRender={2}
+        initialNumToRender={rows[0]?.heading ? 3 : 2}
         maxToRenderPerBatch={1}
         onTouchStart={steady.hold}
       />
