@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { Command } from 'commander';
 
 const SETTINGS_FILE = '.env';
@@ -32,7 +33,10 @@ const { version } = JSON.parse(readFileSync(new URL('../../package.json', import
 // The file describes the live city, so the demo leaves it alone. The environment wins over it.
 function loadSettingsFile(program, command) {
   const isDemo = program.opts().demo || command.name() === 'demo';
-  if (!isDemo && existsSync(SETTINGS_FILE)) process.loadEnvFile(SETTINGS_FILE);
+  if (isDemo || !existsSync(SETTINGS_FILE)) return;
+  // Node's own loader takes a byte-order mark for part of the first setting's name.
+  const settings = parseEnv(new TextDecoder().decode(readFileSync(SETTINGS_FILE)));
+  for (const [name, value] of Object.entries(settings)) process.env[name] ??= value;
 }
 
 const bareProgram = () =>

@@ -25,6 +25,13 @@ test('every list prints, with only the features that it loads', async () => {
   expect(printed.mock.calls).toEqual(lists.map(() => [expect.stringMatching(/\w+ +\w+/)]));
 });
 
+test('a settings file from Windows keeps its first setting, and the environment wins over it', async () => {
+  const { DATA_DIR: folder } = await emptyDatabase({ postgres: false });
+  writeFileSync(join(folder, '.env'), '\ufeffDATA_DIR=elsewhere\r\nPORT=wrong\r\n');
+  const { stderr } = await commandWith({ PORT: '4001' }, folder).attempt('log');
+  expect(stderr).toMatch(/no city in \S+elsewhere/);
+});
+
 test('a new contact is told to the old one, and a gateway that keeps running does not keep the command', async () => {
   const GATEWAY_MODULE = join((await emptyDatabase({ postgres: false })).DATA_DIR, 'gateway.mjs');
   writeFileSync(

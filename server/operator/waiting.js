@@ -1,6 +1,6 @@
 import { formatDecimal } from '#core/typed-numbers.js';
 import { listApplications } from '../accounts/vetting.js';
-import { listAwaitedTransfers } from '../bookings/bank-transfers.js';
+import { listAwaitedTransfers } from '../bookings/awaited-transfers.js';
 import { listOpenCases } from '../cases/settle.js';
 import { listPayouts } from './payouts.js';
 
