@@ -49,7 +49,7 @@ test('a dispute is split with an amount as typed', async () => {
   expect(shown).toContain('Half the rooms \\u202e');
   expect(shown).toContain('split --provider <amount>');
   expect((await greenstoop.attempt('cases', 'settle', id, 'split', '--note', 'Half')).stderr).toMatch(
-    /^--provider: /,
+    /^--provider: is required/,
   );
   await greenstoop.json('cases', 'settle', id, 'split', '--provider', '٤٠٫٥٠', '--note', 'Half');
   expect(await cashOf(provider)).toBe(4050);

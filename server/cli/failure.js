@@ -7,7 +7,10 @@ import { harmless } from './terminal.js';
 // The API names a wrong field, which the operator knows as an option.
 function refusalText({ code, message, details }) {
   const field = code === 'invalid_input' && details.field.split('.')[0];
-  return field ? message.replace(field, `--${flagOf(field)}`) : message;
+  if (!field) return message;
+  return message
+    .replace(field, `--${flagOf(field)}`)
+    .replace(/Invalid input: .* received undefined$/, 'is required');
 }
 
 // What an operator can put right gets a sentence. Anything else is our fault, and keeps its stack.

@@ -6,7 +6,7 @@ import { testCity } from '../testing/city.js';
 import { outcomeOf } from '../testing/client.js';
 import { liveCity } from '../testing/live-city.js';
 import { payoutAccountOf, residentWith } from '../testing/wallets.js';
-import { deskRoutes } from './desk-routes.js';
+import { bookRoutes } from './book-routes.js';
 
 async function cityWithPayout() {
   const city = await liveCity();
@@ -136,7 +136,7 @@ test('a name that hundreds bear is read in pages, newest first', async () => {
 
 test('the audit does not need the connection that other requests use', async () => {
   const city = await testCity();
-  const audit = deskRoutes.find(({ url }) => url === '/admin/audit');
+  const audit = bookRoutes.find(({ url }) => url === '/admin/audit');
   expect(await city.inTransaction(() => audit.handle(city.ctx))).toEqual({ ok: true, problems: [] });
 });
 
