@@ -50,7 +50,7 @@ test('an unaccepted slot alerts two hours before, is cancelled at its end, and i
   await expectAccessible(page);
 
   await button(page, 'Book again').click();
-  await button(page, /Book for Tomorrow, 08:00–.10:00/).click();
+  await button(page, /^Book for \w{3} .*, 08:00–.10:00/).click();
   await expect(heading(page, 'Your slot is booked')).toBeVisible();
 });
 

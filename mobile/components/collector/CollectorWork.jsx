@@ -65,13 +65,16 @@ function useOutcomeToasts() {
   );
 }
 
-// A browser fetches the scanner and its decoder on demand, and the door may have no signal.
-// After a failure it tries again at the next connection, or when the scanner is opened.
-function useScannerPreload(hasJob) {
-  const isWanted = useOnline() && hasJob && Platform.OS === 'web';
+// A browser fetches these on demand, and the door may have no signal.
+// After a failure it tries again at the next connection, or when they are used.
+const loadScanner = () => [import('./Scanner'), prepareQrDecoder()];
+const loadPhotoTools = () => [import('expo-image-picker'), import('expo-image-manipulator')];
+
+function usePreload(load, isNeeded) {
+  const isWanted = useOnline() && isNeeded && Platform.OS === 'web';
   useEffect(() => {
-    if (isWanted) Promise.allSettled([import('./Scanner'), prepareQrDecoder()]);
-  }, [isWanted]);
+    if (isWanted) Promise.allSettled(load());
+  }, [load, isWanted]);
 }
 
 function usePositionSharing(jobIds) {
@@ -122,7 +125,11 @@ export default function CollectorWork() {
   useRecord(earningsRecord);
   useOutboxSending(entries);
   useOutcomeToasts();
-  useScannerPreload(jobs.length > 0);
+  usePreload(loadScanner, jobs.length > 0);
+  usePreload(
+    loadPhotoTools,
+    jobs.some(({ leftOutside }) => leftOutside),
+  );
   useReminders('job', listed?.filter((job) => job.status === 'accepted' && job.slotStart).map(reminderOf));
   usePositionSharing(
     jobs
