@@ -3,6 +3,7 @@ import { onPostgres } from '../server/testing/database.js';
 import { backupUnderLoad } from './backup.js';
 import { frozenPostgres } from './frozen-postgres.js';
 import { fullDisk } from './full-disk.js';
+import { hungGateway } from './hung-gateway.js';
 import { killsUnderLoad } from './kills.js';
 import { liveCity } from './live-city.js';
 import { postgresRestart } from './postgres-restart.js';
@@ -24,6 +25,7 @@ const DRILLS = [
   ...onBoth('uploads', uploadFloods),
   { name: 'disk-sqlite', run: fullDisk, postgres: false },
   { name: 'freeze-postgres', run: frozenPostgres, postgres: true },
+  { name: 'gateway-sqlite', run: hungGateway, postgres: false },
 ];
 
 const wanted = process.argv.slice(2);

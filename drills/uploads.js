@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
+import { limits } from '#core/limits.js';
 import { sendOverHttp } from '../server/testing/client.js';
 import { GREENSTOOP } from '../server/testing/command.js';
 import { startMailServer, withMailedCodes } from '../server/testing/mail-server.js';
-import { noisyPhoto, peopleOf, photoForm } from '../server/testing/people.js';
+import { noisyPhoto, peopleOf, photoForm, uploadPhoto } from '../server/testing/people.js';
 import { beginUpload } from '../server/testing/uploads.js';
-import { limitProcess, peakMegabytes } from './process-limits.js';
+import { capMemory, totalMemory } from './process-limits.js';
 
 const MOST_MEGABYTES = 600;
 const FLOODERS = 10;
@@ -18,17 +19,24 @@ const blank = (width, height) => sharp({ create: { width, height, channels: 3, b
 const interlacedPng = (width, height) =>
   blank(width, height).toColourspace('rgb16').png({ progressive: true, compressionLevel: 1 }).toBuffer();
 
+// Decoders ignore what follows the picture.
+const largest = async (image) => Buffer.concat([await image.toBuffer()], limits.photoBytes);
+
 // The heaviest of each kind that is taken, and some that are not.
 async function floodsOf() {
-  const floods = [
-    { count: 12, bytes: await blank(9000, 7000).jpeg({ progressive: true }).toBuffer() },
+  return [
+    { count: 12, isTaken: true, bytes: await blank(9000, 7000).jpeg({ progressive: true }).toBuffer() },
     { count: 16, bytes: await interlacedPng(9000, 7000) },
-    { count: 16, bytes: await interlacedPng(6600, 5000) },
-    { count: 12, bytes: await blank(7200, 5500).webp({ lossless: true, effort: 0 }).toBuffer() },
+    { count: 16, isTaken: true, bytes: await interlacedPng(5500, 4000) },
+    {
+      count: 12,
+      isTaken: true,
+      bytes: await blank(7200, 5500).webp({ lossless: true, effort: 0 }).toBuffer(),
+    },
+    { count: 12, isTaken: true, bytes: await largest(blank(9000, 7000).jpeg({ progressive: true })) },
     { count: 100, bytes: await noisyPhoto(1600) },
     { count: 100, bytes: Buffer.alloc(14e6), stalls: true },
   ];
-  return [...floods.map((flood) => [flood]), floods];
 }
 
 // Does the same again and again until stop(), which gives how long each time took.
@@ -52,7 +60,7 @@ function keepDoing(work, pauseMs) {
 }
 
 export async function uploadFloods(stage) {
-  const rounds = await floodsOf();
+  const floods = await floodsOf();
   const mail = await startMailServer();
   stage.atEnd(mail.stop);
   const city = { CURRENCY: 'GBP', TIME_ZONE: 'Europe/London', CODES_PER_ADDRESS: '1000' };
@@ -60,12 +68,17 @@ export async function uploadFloods(stage) {
     GREENSTOOP,
     'serve',
   ]);
-  await limitProcess(server, 'data', MOST_MEGABYTES * 1e6);
 
   const people = peopleOf(withMailedCodes(sendOverHttp(server.origin), mail));
   const [bystander, ...flooders] = await Promise.all(
     Array.from({ length: 1 + FLOODERS }, () => people.resident()),
   );
+  await uploadPhoto(bystander);
+  await capMemory(server, MOST_MEGABYTES * 1e6);
+  let peak = 0;
+  const stopWatching = keepDoing(async () => {
+    peak = Math.max(peak, Math.round((await totalMemory(server)) / 1e6));
+  }, 20);
   const stopReading = keepDoing(() => bystander.get('/home'), 25);
   const stopSigningIn = keepDoing(() => people.signIn(), 500);
 
@@ -76,17 +89,18 @@ export async function uploadFloods(stage) {
     return sleep(STALL_MS).then(() => Promise.race([upload.outcome, 'stalled']).finally(upload.hangUp));
   }
   const outcomes = [];
-  for (const floods of rounds) {
-    const sending = floods.flatMap((flood) => Array.from({ length: flood.count }, () => send(flood)));
+  // Each alone, and then all at once.
+  for (const round of [...floods.map((flood) => [flood]), floods]) {
+    const sending = round.flatMap((flood) => Array.from({ length: flood.count }, () => send(flood)));
     outcomes.push(...(await Promise.all(sending)));
   }
   const [reads, signIns] = [await stopReading(), await stopSigningIn()];
 
   const unexpected = outcomes.filter((outcome) => !['200', 'stalled', ...REFUSALS].includes(outcome));
   assert.deepEqual(unexpected, []);
-  for (const { bytes } of [rounds[0][0], rounds[2][0], rounds[3][0]])
+  for (const { bytes } of floods.filter(({ isTaken }) => isTaken))
     await bystander.post('/photos', photoForm(bytes));
-  const peak = await peakMegabytes(server);
+  await stopWatching();
   assert.ok(peak < MOST_MEGABYTES, `the server took ${peak} MB`);
 
   const stored = outcomes.filter((outcome) => outcome === '200').length;

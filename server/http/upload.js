@@ -6,10 +6,10 @@ import { Refusal, commonRefusals, defineRefusals } from '../refusals.js';
 import { TimedOut, within } from '../within.js';
 
 const MB = 2 ** 20;
-const MOST_BYTES_HELD = 80 * MB;
+const MOST_BYTES_HELD = 64 * MB;
 // The app shrinks photos to less than this. Larger ones leave part of the budget to those.
 const SMALL_BYTES = 2 * MB;
-const MOST_BYTES_WITH_LARGE = 48 * MB;
+const MOST_BYTES_WITH_LARGE = 40 * MB;
 // Too few for one user to fill the part that is left.
 const MOST_PER_USER = 12;
 const LONGEST_SILENCE = 20 * SECOND;
@@ -53,51 +53,45 @@ function discardRest({ raw }) {
   readPaced(raw.unpipe(), () => {}).catch(() => raw.destroy());
 }
 
-async function readFile(request, hold) {
-  const chunks = [];
+async function readFile(request, onChunk) {
   try {
     const part = await within(LONGEST_SILENCE, request.file());
     if (part?.fieldname !== 'file') throw refuse.file_missing();
-    await readPaced(part.file, (chunk) => {
-      if (part.file.truncated) throw refuse.file_too_large();
-      hold(chunk.length);
-      chunks.push(chunk);
-    });
+    await readPaced(part.file, onChunk);
     if (part.file.truncated) throw refuse.file_too_large();
-    return Buffer.concat(chunks);
   } catch (error) {
     discardRest(request);
     if (error instanceof Refusal) throw error;
     throw error instanceof TimedOut ? refuse.upload_stalled() : refuse.file_missing();
-  } finally {
-    // A read that timed out still refers to them.
-    chunks.length = 0;
   }
 }
 
 const uploads = new Set();
-let bytesHeld = 0;
 
-// Gives what work(file) gives.
+function append({ memory }, chunk) {
+  const [from, size] = [memory.byteLength, memory.byteLength + chunk.length];
+  const held = [...uploads].reduce((sum, upload) => sum + upload.memory.byteLength, chunk.length);
+  if (held > (size > SMALL_BYTES ? MOST_BYTES_WITH_LARGE : MOST_BYTES_HELD))
+    throw commonRefusals.photos_busy();
+  memory.resize(size);
+  new Uint8Array(memory).set(chunk, from);
+}
+
+// Gives what work(file) gives. The file's bytes are gone from then on.
 export async function withUpload(request, work) {
-  const upload = { userId: request.user.id, bytes: 0 };
-  const others = [...uploads].filter(({ userId }) => userId === upload.userId);
-  function hold(bytes) {
-    upload.bytes += bytes;
-    bytesHeld += bytes;
-    const budget = upload.bytes > SMALL_BYTES ? MOST_BYTES_WITH_LARGE : MOST_BYTES_HELD;
-    if (bytesHeld > budget) throw commonRefusals.photos_busy();
-  }
-
-  if (others.length >= MOST_PER_USER) {
+  const userId = request.user.id;
+  if ([...uploads].filter((other) => other.userId === userId).length >= MOST_PER_USER) {
     discardRest(request);
     throw refuse.too_many_uploads();
   }
+  // A resizable buffer gives its pages back when told to. Others wait for the collector, and then stay with malloc.
+  const upload = { userId, memory: new ArrayBuffer(0, { maxByteLength: limits.photoBytes }) };
   uploads.add(upload);
   try {
-    return await work(await readFile(request, hold));
+    await readFile(request, (chunk) => append(upload, chunk));
+    return await work(Buffer.from(upload.memory));
   } finally {
     uploads.delete(upload);
-    bytesHeld -= upload.bytes;
+    upload.memory.resize(0);
   }
 }

@@ -39,7 +39,10 @@ const refuse = defineRefusals({
 });
 
 // There are only a million codes, so a fast hash would hide none of them.
-const hashCode = async (code, salt) => (await promisify(scrypt)(code, salt, 32)).toString('base64url');
+// This is scrypt's usual work in a quarter of its memory, which each of Node's threads would keep.
+const SCRYPT_COST = { N: 4096, p: 4 };
+const hashCode = async (code, salt) =>
+  (await promisify(scrypt)(code, salt, 32, SCRYPT_COST)).toString('base64url');
 
 const usable = (contactHash, now) => (eb) =>
   eb('contactHash', '=', contactHash).and('triesLeft', '>', 0).and('dueAt', '>', now);

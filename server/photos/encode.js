@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
 import { SECOND } from '#core/durations.js';
 import { limits } from '#core/limits.js';
@@ -11,6 +13,9 @@ const MOST_BYTES_DECODED = 200e6;
 // What the app sends is lighter than this.
 const LIGHT_PIXELS = 4e6;
 const LONGEST_QUEUE = 10 * SECOND;
+const LONGEST_DECODING = 30 * SECOND;
+const SHRINK_PROCESS = fileURLToPath(new URL('./shrink-process.js', import.meta.url));
+const DECODER_REFUSED = 2;
 
 const refuse = defineRefusals({
   unsupported_photo: [
@@ -27,25 +32,10 @@ const refuse = defineRefusals({
   ],
 });
 
-// Loading sharp would be a sixth of a command's time, and few commands take a photo.
-async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  // No other decoder ever sees an upload: sharp would also parse SVG, TIFF and more.
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({
-    operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
-  });
-  // Each upload is decoded once, so a cache would only hold memory. Each thread would hold rows of its own.
-  sharp.cache(false);
-  sharp.concurrency(1);
-  return sharp;
-}
-let loading;
-
 // Most photos are decoded a strip at a time. These kinds are held whole, at so many bytes for each pixel.
 function bytesHeldPerPixel({ format, isProgressive, chromaSubsampling, channels, depth }) {
   if (format === 'webp') return 5;
-  if (format === 'png') return isProgressive ? channels * (depth === 'ushort' ? 2 : 1) : 0;
+  if (format === 'png') return isProgressive ? channels * (depth === 'ushort' ? 3 : 1.5) : 0;
   if (!isProgressive) return 0;
   return chromaSubsampling === '4:2:0' ? 3 : 2 * channels;
 }
@@ -58,7 +48,7 @@ function requireDecodable(header) {
   }
 }
 
-// One photo at a time in each lane. Heavy ones delay no light one, and sign-in keeps half of Node's threads.
+// One photo at a time in each lane. Heavy ones delay no light one, and sign-in keeps most of Node's threads.
 const [lightLane, heavyLane] = [pLimit(1), pLimit(1)];
 
 function inTurn(lane, work) {
@@ -73,19 +63,36 @@ function refusalFor(error) {
     : refuse.unsupported_photo();
 }
 
-const shrink = (image, edge) =>
-  image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 80 }).toBuffer();
+// A process of its own gives all its memory back, can be stopped, and takes nobody with it if it is killed.
+const shrinkApart = (file, edge) =>
+  new Promise((resolve, reject) => {
+    const options = { encoding: 'buffer', maxBuffer: limits.photoBytes, timeout: LONGEST_DECODING };
+    const child = execFile(
+      process.execPath,
+      [SHRINK_PROCESS, file.length, edge],
+      options,
+      (error, photo, cause) => {
+        if (!error) resolve(photo);
+        else reject(error.code === DECODER_REFUSED ? new Error(cause) : commonRefusals.photos_busy());
+      },
+    );
+    // If it ends before it has read all, its exit says why.
+    child.stdin?.on('error', () => {}).end(file);
+  });
 
-// Upright JPEGs in two sizes. sharp writes no metadata unless asked, so the GPS position is gone.
+// A progressive file can take any time, however few its pixels.
+const isHeavy = ({ width, height, isProgressive }) => isProgressive || width * height > LIGHT_PIXELS;
+
 export async function encodePhoto(file) {
-  const sharp = await (loading ??= loadSharp());
+  // Loading sharp would be a sixth of a command's time, and few commands take a photo.
+  const { readHeader, shrink } = await import('./shrink.js');
   try {
-    const image = sharp(file, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
-    const header = await inTurn(lightLane, () => image.metadata());
+    const header = await inTurn(lightLane, () => readHeader(file));
     requireDecodable(header);
-    return await inTurn(header.width * header.height > LIGHT_PIXELS ? heavyLane : lightLane, async () => {
-      const full = await shrink(image.flatten({ background: 'white' }), FULL_EDGE);
-      return { full, thumb: await shrink(sharp(full), THUMB_EDGE) };
+    const [lane, shrinkWhole] = isHeavy(header) ? [heavyLane, shrinkApart] : [lightLane, shrink];
+    return await inTurn(lane, async () => {
+      const full = await shrinkWhole(file, FULL_EDGE);
+      return { full, thumb: await shrink(full, THUMB_EDGE) };
     });
   } catch (error) {
     throw refusalFor(error);

@@ -126,3 +126,17 @@ test("a deleted photo still counts among the day's 200", async () => {
   await deletePhoto(city.ctx, (await uploadPhoto(resident)).id);
   await expect(uploadPhoto(resident)).rejects.toThrow('too_many_photos');
 });
+
+test('a heavy photo is decoded apart, and comes out as a light one does', async () => {
+  const resident = await (await testCity()).resident();
+  const sideways = await solid(2400, 1800, 'red')
+    .jpeg({ progressive: true })
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
+  const { url } = await resident.post('/photos', photoForm(sideways));
+  const { width, height, exif } = await sharp(await resident.get(url)).metadata();
+  expect([width, height, exif]).toEqual([1200, 1600, undefined]);
+
+  const cutShort = photoForm(sideways.subarray(0, sideways.length / 2));
+  expect(outcomeOf(await resident.attempt.post('/photos', cutShort))).toBe('422 unsupported_photo');
+});

@@ -11,6 +11,7 @@ import { auditLedger } from '../ledger/audit.js';
 import { createOperator } from '../operator/operators.js';
 import { sendInProcess } from './client.js';
 import { scratchDatabase } from './database.js';
+import { noticeFaults } from './notice-faults.js';
 import { peopleOf } from './people.js';
 
 // A Monday, 10:00 in the default zone of New York.
@@ -24,7 +25,7 @@ function requireDeclared(answer, schema) {
 }
 
 // A demo-mode city for one test, with an operator and nobody else, whose clock moves only when told to.
-// When the test ends, its audit must be clean and its log free of errors.
+// When the test ends, its audit must be clean, its log free of errors and its notices readable.
 export async function testCity({ now = START, env, isSeeded = false, expectsProblems = false } = {}) {
   const database = await scratchDatabase();
   const config = readConfig({ LOG_LEVEL: 'silent', ...database.env, ...env }, { isDemo: true });
@@ -50,10 +51,11 @@ export async function testCity({ now = START, env, isSeeded = false, expectsProb
 
   onTestFinished(async () => {
     const { problems } = await auditLedger(ctx);
+    const unreadable = await noticeFaults(ctx);
     await app.close();
     await ctx.db.destroy();
     await database.remove();
-    if (!expectsProblems) assert.deepEqual([...problems, ...errors], []);
+    if (!expectsProblems) assert.deepEqual([...problems, ...errors, ...unreadable], []);
   });
 
   return {

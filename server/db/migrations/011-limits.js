@@ -3,12 +3,9 @@ export async function up({ db, table, index, addColumns }) {
   await table('allowances', { id: 'id primary key', used: 'bigint not null', dueAt: 'bigint' });
   await db.schema.dropTable('signInSends').execute();
 
-  // A contact can have several codes at once. Its hash used to be the id of its only one.
+  // A contact can have several codes at once. Those of the last ten minutes were hashed in another way.
+  await db.deleteFrom('signInCodes').execute();
   await addColumns('signInCodes', { contactHash: 'id' });
-  await db
-    .updateTable('signInCodes')
-    .set((eb) => ({ contactHash: eb.ref('id') }))
-    .execute();
   await index('signInCodes', ['contactHash']);
 
   await addColumns('photos', { sourceId: 'id' });
