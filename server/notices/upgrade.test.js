@@ -16,7 +16,7 @@ const THEN = Date.parse('2027-01-04T15:00:00Z');
 test('notices stored by 0.2.0 come to name their jobs, and expire after 90 days', async () => {
   const { env, remove } = await scratchDatabase();
   const config = readConfig({ LOG_LEVEL: 'silent', ...env }, { isDemo: true });
-  const old = openDatabase(config, console);
+  const old = await openDatabase(config, console);
   await migrate(old, SECOND_RELEASE);
   await stampCity(old, config);
   const insert = (table, row) =>
