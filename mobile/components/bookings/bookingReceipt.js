@@ -32,7 +32,7 @@ export function receiptOf(booking, words) {
 
   return {
     title: t('bookings.receipt.title'),
-    reference: t('bookings.receipt.reference', { reference: booking.paymentRef }),
+    reference: t('pickup.receipt.reference', { number: booking.id.slice(-6).toUpperCase() }),
     blocks: [
       {
         heading: format.category(booking.category),
@@ -58,6 +58,7 @@ export function receiptOf(booking, words) {
           ...charges.map(([method, at, amountMinor]) =>
             sum(t(`bookings.receipt.paid.${method}`, { date: dated(at) }), amountMinor),
           ),
+          fact('reference', booking.paymentRef),
           ...(booking.refundStatus ? [refundRow(booking, words)] : []),
         ],
       },

@@ -212,7 +212,7 @@ export default {
   receipt: {
     print: 'اطبع الإيصال',
     title: 'إيصال',
-    reference: 'مرجع الدفع: {{reference}}',
+    reference: 'مرجع الدفع',
     resident: 'العميل',
     provider: 'مقدّم الخدمة',
     address: 'العنوان',

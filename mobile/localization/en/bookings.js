@@ -212,7 +212,7 @@ export default {
   receipt: {
     print: 'Print receipt',
     title: 'Receipt',
-    reference: 'Payment reference: {{reference}}',
+    reference: 'Payment reference',
     resident: 'Customer',
     provider: 'Provider',
     address: 'Address',
