@@ -12,14 +12,16 @@ import { requireCleanAudit } from './books.js';
 import { waitFor } from './journeys.js';
 
 const APP_PATIENCE = 15 * SECOND;
+// A command also has to start. This is still less than two waits for the gateway.
+const COMMAND_PATIENCE = 20 * SECOND;
 // More than the gateway is asked at once.
 const BOOKINGS_EACH = 10;
 
-async function inTime(what, work) {
+async function inTime(what, work, patience = APP_PATIENCE) {
   const started = performance.now();
   await work();
   const ms = performance.now() - started;
-  assert.ok(ms < APP_PATIENCE, `${what} took ${Math.round(ms)} ms`);
+  assert.ok(ms < patience, `${what} took ${Math.round(ms)} ms`);
   return `${what} ${(ms / SECOND).toFixed(1)} s`;
 }
 
@@ -58,8 +60,10 @@ export async function hungGateway(stage) {
   processor.isHung = true;
   const timings = await Promise.all([
     inTime('a deletion request', () => leaving.resident.post('/me/deletion')),
-    inTime('users suspend', () =>
-      greenstoop.json('users', 'suspend', suspended.provider.id, '--note', 'Drill'),
+    inTime(
+      'users suspend',
+      () => greenstoop.json('users', 'suspend', suspended.provider.id, '--note', 'Drill'),
+      COMMAND_PATIENCE,
     ),
     inTime('a checkout', async () => {
       assert.equal((await suspended.pay(suspended.rivalQuote)).body.status, 'pending');

@@ -17,8 +17,6 @@ import { findRow } from './store.js';
 
 const CASE_KIND = 'transfer_unmatched';
 
-export { listAwaitedTransfers } from './awaited-transfers.js';
-
 const creditsOf = ({ db }, payment) =>
   db.selectFrom('bankCredits').selectAll().where('paymentId', '=', payment.id).where('status', '<>', 'void');
 
