@@ -32,12 +32,6 @@ export function useNotifier() {
         if (notice) await show(notice);
       },
       register: registerDevice,
-      remind: (id, at, type, payload) =>
-        setReminders(
-          id,
-          word(type) ? [{ id, at: at + Date.now() - serverNow(), ...word(type, payload) }] : [],
-        ),
-      cancelReminder: (id) => setReminders(id, []),
     }),
     [id, word],
   );
