@@ -119,6 +119,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(marker.props.coordinate).toEqual({ latitude: 40.68925, longitude: -74.0445 });
 
     const [map] = await phone.ask('findViews', 'RNMapsMapView');
+    expect(map.props.region).toMatchObject(marker.props.coordinate);
     await phone.ask('dispatch', map.tag, 'Press', { coordinate: { latitude: 40.69, longitude: -74.04 } });
     await phone.press('Save address');
     await phone.see('Book a pickup');

@@ -1,5 +1,4 @@
 import { boxAround } from '@greenstoop/core/distances.js';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
@@ -9,7 +8,8 @@ import { useFrame } from './useFrame';
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-function toRegion(lat, lng, reachKm) {
+// Given as a prop, because `animateToRegion` crashes Android while the map has no size, as in a hidden tab.
+function toRegion({ centre: { lat, lng }, reachKm }) {
   const { north, south } = boxAround({ lat, lng }, reachKm);
   return { latitude: lat, longitude: lng, latitudeDelta: north - south, longitudeDelta: north - south };
 }
@@ -17,21 +17,14 @@ function toRegion(lat, lng, reachKm) {
 export function StreetMap({ markers, radiusKm, centre, onPick, label, height = 220 }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const map = useRef(null);
   const { frame, pick } = useFrame({ markers, radiusKm, centre, onPick });
-  const { lat, lng } = frame.centre;
-
-  useEffect(() => {
-    map.current?.animateToRegion(toRegion(lat, lng, frame.reachKm));
-  }, [lat, lng, frame.reachKm]);
 
   return (
     <View style={[styles.frame, { height }]}>
       <MapView
-        ref={map}
         accessibilityLabel={label ?? t('device.map.name')}
         style={styles.map}
-        initialRegion={toRegion(lat, lng, frame.reachKm)}
+        region={toRegion(frame)}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         toolbarEnabled={false}
         onPress={

@@ -55,13 +55,10 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(async () => true),
 }));
 
-jest.mock('react-native-maps', () => {
-  const { Component, createElement } = require('react');
-  class MapView extends Component {
-    animateToRegion() {}
-    render() {
-      return createElement('MapView', this.props);
-    }
-  }
-  return { __esModule: true, default: MapView, Marker: 'Marker', Circle: 'Circle', Polyline: 'Polyline' };
-});
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Circle: 'Circle',
+  Polyline: 'Polyline',
+}));
