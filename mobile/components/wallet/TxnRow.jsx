@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { space } from '../../styles/theme';
+import { dotted } from '../../utils/format';
 import { Card, Column, ListRow, Pill, Text } from '../ui';
 
 const ICONS = {
@@ -40,7 +41,7 @@ export const TxnRow = memo(function TxnRow({
   const isCramped = useIsCramped();
   const hasFailed = status === 'failed';
   const correction = subject === null ? 'adjustment' : 'correction';
-  const about = subject && nameOf(subject, t, format).filter(Boolean).join(' · ');
+  const about = subject && dotted(...nameOf(subject, t, format));
 
   const figures = (
     <Column gap="xxs" align={isCramped ? 'flex-start' : 'flex-end'}>
