@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAllSeries } from '../../hooks/pickup/useSeries';
 import { usePagedList } from '../../hooks/useData';
 import { activePickups, pastPickups } from '../../services/api/pickups';
 import { PickupCard } from '../pickup/PickupCard';
-import { SeriesCard, useSeries } from '../pickup/SeriesCard';
+import { SeriesCard } from '../pickup/SeriesCard';
 import { ServiceActivity } from './ServiceActivity';
 import { Header, Screen, SectionedList, Segmented } from '../ui';
 
@@ -14,7 +15,7 @@ function PickupActivity() {
   const { t } = useTranslation();
   const upcoming = usePagedList(activePickups);
   const past = usePagedList(pastPickups);
-  const series = useSeries();
+  const series = useAllSeries();
   return (
     <SectionedList
       header={series.length > 0 && series.map((one) => <SeriesCard key={one.id} series={one} />)}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { useSeriesOf } from '../../hooks/pickup/useSeries';
 import { PickupCard } from '../pickup/PickupCard';
 import { repeatPickup } from '../pickup/pickupLinks';
 import { mixText, situationWords } from '../pickup/pickupWords';
@@ -50,10 +51,9 @@ export function HomePickups({ next, last }) {
   const { t } = useTranslation();
   const format = useFormat();
   // A pickup that repeats by itself is not booked once more.
-  const again =
-    last?.seriesId && last.cancelReason !== 'series_stopped'
-      ? { title: t('home.series'), onPress: () => router.navigate('/activity') }
-      : { title: t('home.repeat'), onPress: () => repeatPickup(last) };
+  const again = useSeriesOf(last)
+    ? { title: t('home.series'), onPress: () => router.navigate('/activity') }
+    : { title: t('home.repeat'), onPress: () => repeatPickup(last) };
   return (
     <Column>
       {next ? <NextPickup pickup={next} /> : <Invitation isFirst={!last} />}

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { useSeriesOf } from '../../hooks/pickup/useSeries';
 import { useRecord } from '../../hooks/useData';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { pickupRecord } from '../../services/api/pickups';
@@ -18,7 +19,7 @@ import { PickupFacts, PickupProgress } from './PickupFacts';
 import { repeatPickup } from './pickupLinks';
 import { LoadPicture, PickupReceipt } from './PickupReceipt';
 import { whenText } from './pickupWords';
-import { SeriesCard, useSeries } from './SeriesCard';
+import { SeriesCard } from './SeriesCard';
 import { SituationCard } from './SituationCard';
 
 function Pickup({ pickup, series }) {
@@ -53,7 +54,7 @@ export default function PickupScreen() {
   const { id } = useLocalSearchParams();
   const query = useRecord(pickupRecord(id));
   const { data: shown } = query;
-  const series = useSeries({ enabled: Boolean(shown?.seriesId) }).find(({ id }) => id === shown?.seriesId);
+  const series = useSeriesOf(shown);
   const scroller = useRef(null);
 
   // The news, and the code once it is needed, are at the top.

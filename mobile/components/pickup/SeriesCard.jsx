@@ -2,13 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useAction } from '../../hooks/useAction';
-import { useRecord } from '../../hooks/useData';
-import { changeSeries, seriesList } from '../../services/api/pickups';
+import { changeSeries } from '../../services/api/pickups';
 import { toast } from '../../services/toast';
 import { Beside, Button, Card, ConfirmSheet, ListRow } from '../ui';
 import { mixText, seriesWords } from './pickupWords';
-
-export const useSeries = (options) => useRecord(seriesList, options).data?.items ?? [];
 
 // A repeating pickup as a whole. One of its pickups is skipped on its own screen.
 export function SeriesCard({ series }) {
