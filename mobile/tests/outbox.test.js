@@ -15,23 +15,27 @@ import {
   see,
   takeSteps,
   TO_THE_DOOR,
-  weighAndComplete,
 } from './support/pickups';
 import { entryOfRelease1 } from './support/storedOutbox';
 
 const storedSteps = async ({ collector, id }) =>
   (await readStored(`user:${collector.id}:outbox:${id}`)).steps.map(({ action }) => action);
 
+async function weighOffline(code) {
+  await see('1 Test Street');
+  setOnline(false);
+  await pressAll('Set off', 'Mark arrived');
+  await enterCode(code);
+  await enterCode(code, 'Type the code once more');
+  await pressAll('2', 'Decimal point', '5');
+}
+
 // Leaves the phone offline, with the whole job in its outbox.
 async function finishOffline(codeOf = (code) => code) {
   const scene = await pickupAfter(['accept']);
   await openApp(scene.collector, `/job/${scene.id}`);
-  await see('1 Test Street');
-  setOnline(false);
-  await pressAll('Set off', 'Mark arrived');
-  await enterCode(codeOf(scene.code));
-  await enterCode(codeOf(scene.code), 'Type the code once more');
-  await weighAndComplete();
+  await weighOffline(codeOf(scene.code));
+  await press('Complete');
   await see(SAVED);
   return scene;
 }
@@ -82,6 +86,16 @@ test('a cancelled job leaves the outbox, its notice takes the code, and a credit
   await waitFor(() => expect(screen.queryByText('This pickup was cancelled')).toBeNull());
   await press('Past', 'radio');
   await see('2.5 kg · 25 points');
+});
+
+test('a job that is cancelled in the middle of weighing can still send its weights', async () => {
+  const { resident, collector, id, path, code } = await pickupAfter(['accept']);
+  await openApp(collector, `/job/${id}`);
+  await weighOffline(code);
+  await resident.post(`${path}/cancel`);
+  setOnline(true);
+  await pressAll('Finish weighing', 'Complete');
+  await see(/^The operator has your weights/);
 });
 
 test('a job that another collector completed says so, and a late credit has a receipt', async () => {

@@ -8,7 +8,17 @@ import english from '../localization/en/pickup';
 import { setReminders } from '../services/deviceNotices';
 import { userKey, writeStored } from '../services/storage';
 import { control, press, type } from './support/gestures';
-import { book, bookSlot, HERE, pickupAfter, pressAll, see, takeSteps, TO_THE_DOOR } from './support/pickups';
+import {
+  book,
+  bookSlot,
+  HERE,
+  pickupAfter,
+  pressAll,
+  see,
+  takeSteps,
+  TO_THE_DOOR,
+  tryWrongCodes,
+} from './support/pickups';
 
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(async () => {}),
@@ -55,6 +65,49 @@ test('a slot is booked from Home with the date picker, but not while offline', a
   const [pickup] = (await resident.get('/pickups')).items;
   expect(pickup).toMatchObject({ slotStart: slot.start, estItems: [{ kg: 2.4 }] });
   await see(pickup.handoverCode);
+});
+
+test('a weight that cannot be read is refused with its cause', async () => {
+  await openApp(await people.resident(), '/book-pickup');
+  await press(/Plastic/, 'checkbox');
+  for (const [typed, cause] of [
+    ['1,250', /^That could be read two ways/],
+    ['-2', /^Enter a number above zero/],
+    ['1e3', /^Use digits only/],
+    ['0', /^Enter a number above zero/],
+    ['2.555', /too many digits after the decimal point/],
+    ['201', /up to 200 kg of each material/],
+  ]) {
+    await type('Estimated weight of Plastic (PET)', typed);
+    await press('Continue');
+    await see(cause);
+  }
+  await type('Estimated weight of Plastic (PET)', '0.49');
+  await see(/^Under 0.5 kg earns no points/);
+});
+
+test('an unaccepted pickup moves to a slot in one tap, expires there, and is booked again', async () => {
+  const { resident, path } = await pickupAfter([]);
+  await people.advance(30);
+  await openApp(resident, path);
+  await press(/^Move to Tomorrow, 08:00/);
+  await see('Your slot is booked');
+  const { slotStart } = await resident.get(path);
+  await people.stranger.post('/demo/clock', { to: slotStart.replace('T08', 'T06') });
+  await see(/If nobody accepts by 10:00, the pickup is cancelled/);
+  await people.advance(4 * 60);
+  await see('No collector was free');
+  await pressAll('Book again', /^Book for \w{3} .*, 08:00/);
+  await see('Your slot is booked');
+});
+
+test('a locked code shows on Home, and is replaced', async () => {
+  const scene = await atTheDoor();
+  await tryWrongCodes(scene, 5);
+  await openApp(scene.resident, '/home');
+  await pressAll(/Your code is locked/, 'Get a new code');
+  await see('Your new code is ready');
+  await see((await scene.resident.get(scene.path)).handoverCode);
 });
 
 test('the reminder before a slot moves with its pickup, and goes when it is cancelled', async () => {

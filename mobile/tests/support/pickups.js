@@ -7,7 +7,7 @@ export const HERE = { lat: 51.5072, lng: -0.1276 };
 export const SAVED = 'Saved, not yet verified';
 
 export const see = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
-export const otherThan = (code) => (code === '000000' ? '000001' : '000000');
+export const otherThan = (code, nth = 1) => String((Number(code) + nth) % 1e6).padStart(6, '0');
 export const pointsOf = async (resident) => (await resident.get('/wallet')).pointsBalance;
 
 export const movePhoneTo = ({ lat, lng }) =>
@@ -46,4 +46,8 @@ export async function pressAll(...names) {
   for (const name of names) await press(name);
 }
 
-export const weighAndComplete = () => pressAll('2', 'Decimal point', '5', 'Complete');
+export async function tryWrongCodes({ collector, path, code }, count) {
+  for (let nth = 1; nth <= count; nth++) {
+    await expect(collector.post(`${path}/check-code`, { code: otherThan(code, nth) })).rejects.toThrow();
+  }
+}
