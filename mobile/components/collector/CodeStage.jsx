@@ -99,21 +99,16 @@ export function CodeStage({ job, entry, query, isFinishing, onTakePhoto, ...ways
   );
 
   const hint = job.leftOutside ? 'collector.outside.codeHint' : 'collector.code.hint';
-  const unreadableButton = (
-    <Button
-      title={t('collector.outside.unreadable')}
-      variant="tinted"
-      busy={code.isBusy || isFinishing}
-      onPress={() =>
-        changeEntry(job, ({ door }) => ({ problem: null, door: { ...door, isWithoutCode: true } }))
-      }
-    />
+  const photoButton = !entry?.photo && (
+    <Button title={t('collector.outside.addPhoto')} icon="camera-outline" onPress={() => onTakePhoto()} />
   );
+  const skipCode = () =>
+    changeEntry(job, ({ door }) => ({ problem: null, door: { ...door, isWithoutCode: true } }));
 
   return (
     <Screen
       header={<StageHeader stage="code" title={t('collector.code.title')} />}
-      footer={job.leftOutside ? unreadableButton : scanButton}
+      footer={job.leftOutside ? photoButton : scanButton}
       onRefresh={query.refetch}
     >
       <CodeNote job={job} entry={entry} />
@@ -130,9 +125,18 @@ export function CodeStage({ job, entry, query, isFinishing, onTakePhoto, ...ways
             onSubmitEditing={code.submit}
             autoComplete="off"
           />
+          {job.leftOutside && (
+            <Button
+              small
+              variant="tinted"
+              title={t('collector.outside.unreadable')}
+              busy={code.isBusy || isFinishing}
+              onPress={skipCode}
+            />
+          )}
         </Card>
       )}
-      {job.leftOutside && <LoadPhoto photo={entry?.photo} onTake={onTakePhoto} />}
+      {entry?.photo && <LoadPhoto photo={entry.photo} onTake={onTakePhoto} />}
       <Card>
         <Doorstep job={job} />
         <ResidentRow job={job} />

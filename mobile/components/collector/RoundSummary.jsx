@@ -6,7 +6,7 @@ import { readWeights } from '../../utils/weighing';
 import { PinMap } from '../map/PinMap';
 import { Card, Column, Divider, Fact, Row, Section, Stat, Text, ValueRow } from '../ui';
 
-const MAP_HEIGHT = 220;
+const MAP_HEIGHT = 240;
 
 const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 

@@ -164,7 +164,7 @@ export function WeighStage({ job, entry, loss, isFinishing, onFinish, onReject, 
           />
         ))}
         {!pinsTotals && <Totals {...totals} />}
-        {job.leftOutside && <LoadPhoto photo={entry.photo} onTake={onTakePhoto} />}
+        {entry.photo && <LoadPhoto photo={entry.photo} onTake={onTakePhoto} />}
         <OtherActions
           onAdd={addable.length > 0 && add}
           onChangeCode={!door.isCodeChecked && !loss && changeCode}

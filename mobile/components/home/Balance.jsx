@@ -22,7 +22,7 @@ export function Balance({ home }) {
             {home ? format.number(home.pointsBalance) : '–'}
           </Text>
           <Text variant="label" color="onHeaderMuted">
-            {t('home.points')}
+            {t('home.points', { count: home?.pointsBalance ?? 0 })}
           </Text>
         </Row>
         <Button

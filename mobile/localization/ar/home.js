@@ -1,6 +1,5 @@
 export default {
   greeting: 'مرحبًا، {{name}}',
-  points: 'نقطة',
   rewards: 'المكافآت',
   nextPickup: 'الجمع القادم',
   showCode: 'اعرض الرمز',
@@ -35,4 +34,10 @@ export default {
     next_cash: 'بقيت {{points}} لتحصل على {{cash}} نقدًا',
     held: 'معلّقة ريثما يراجع فريقنا حسابك',
   },
+  points_zero: 'نقطة',
+  points_one: 'نقطة',
+  points_two: 'نقطتان',
+  points_few: 'نقاط',
+  points_many: 'نقطة',
+  points_other: 'نقطة',
 };

@@ -1,6 +1,5 @@
 export default {
   greeting: 'Hi, {{name}}',
-  points: 'points',
   rewards: 'Rewards',
   nextPickup: 'Next pickup',
   showCode: 'Show code',
@@ -35,4 +34,6 @@ export default {
     next_cash: '{{points}} to go for {{cash}} in cash',
     held: 'On hold while our team checks your account',
   },
+  points_one: 'point',
+  points_other: 'points',
 };

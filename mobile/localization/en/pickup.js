@@ -120,7 +120,7 @@ export default {
     renew: 'Get a new code',
     renewed: 'Your new code is ready',
     onBag: 'Write this code on the bag',
-    onBagHint: 'Large and waterproof. Each pickup has its own code.',
+    onBagHint: 'In large digits. Each pickup has its own.',
   },
   position: {
     away: '{{distance}} away',
