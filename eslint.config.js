@@ -9,6 +9,10 @@ import globals from 'globals';
 const TESTS = ['**/*.test.js', 'server/testing/**', 'mobile/tests/**'];
 const SERVER_ROUTE_FILES = ['server/**/{index,*routes,answers,inputs}.js', 'server/{http,cli,bin}/**'];
 
+const NOT_IN_HERMES = [{ property: 'toSorted' }, { property: 'groupBy' }, { property: 'withResolvers' }].map(
+  (name) => ({ ...name, message: "A phone's JavaScript engine lacks it." }),
+);
+
 // A folder imports only those listed before it, so no cycle can form. A new folder needs a place here.
 const FOLDER_ORDER = {
   server: `
@@ -124,8 +128,13 @@ export default defineConfig([
     },
   },
   {
+    files: ['mobile/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: ['core/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-properties': ['error', { object: 'Date', property: 'now' }] },
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES, { object: 'Date', property: 'now' }] },
   },
 ]);
