@@ -15,7 +15,7 @@ const SECOND_RELEASE = 9;
 test('a pickup stored by 0.2.0 stays in the queue, and keeps who had held it', async () => {
   const { env, remove } = await scratchDatabase();
   const config = readConfig({ LOG_LEVEL: 'silent', ...env }, { isDemo: true });
-  const old = openDatabase(config, console);
+  const old = await openDatabase(config, console);
   await migrate(old, SECOND_RELEASE);
   await stampCity(old, config);
   const users = ['resident', 'collector'].map((role) => ({ id: role, role, status: 'active', createdAt: 1 }));
