@@ -118,7 +118,7 @@ export function installFabric(options) {
     completeRoot,
     registerEventHandler: (handler) => (handleEvent = handler),
     findShadowNodeByTag_DEPRECATED: (tag) => mounted.get(tag)?.node,
-    dispatchCommand: ({ tag }, name, args) => post('command', tag, name, args),
+    dispatchCommand() {},
     setIsJSResponder() {},
     sendAccessibilityEvent() {},
     configureNextLayoutAnimation() {},

@@ -18,7 +18,7 @@ function install(setup) {
       fault(error);
       return true;
     },
-    nativeLoggingHook: (message, level) => (level === ERROR_LEVEL ? fault(message) : post('log', message)),
+    nativeLoggingHook: (message, level) => level === ERROR_LEVEL && fault(message),
   });
   completeEngine(setup);
   installTasks();

@@ -92,7 +92,7 @@ export function installWorklets() {
       operations.forEach(({ shadowNodeWrapper, updates }) =>
         post('animated', shadowNodeWrapper.tag, updates),
       ),
-    _dispatchCommand: ({ tag }, name, args) => post('command', tag, name, args),
+    _dispatchCommand() {},
   });
 
   globalThis.__workletsModuleProxy = {

@@ -31,17 +31,15 @@ export async function launch({ platform, bundle, origin, state, path = '/' }) {
   const hermes = startHermes();
   const clock = createClock();
   const faults = [];
+  // The styles that worklets have set, by view.
   const animated = new Map();
-  const commands = [];
   let requestCount = 0;
 
   const fault = (message) => void faults.push(message);
   hermes.on('fault', fault);
-  hermes.on('log', (message) => process.env.HERMES_LOG && console.log(message));
   hermes.on('setTimer', (id, delay) => clock.set(id, delay, () => hermes.ask('callBack', id)));
   hermes.on('clearTimer', clock.clear);
   hermes.on('animated', (tag, style) => animated.set(tag, { ...animated.get(tag), ...style }));
-  hermes.on('command', (tag, name, args) => commands.push({ tag, name, args }));
 
   const native = connectNativeSide({
     platform,
@@ -96,7 +94,6 @@ export async function launch({ platform, bundle, origin, state, path = '/' }) {
   const phone = {
     state,
     animated,
-    commands,
     until,
     rest,
     see: (wanted) => find(wanted, () => true),

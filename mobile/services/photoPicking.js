@@ -1,5 +1,6 @@
 // The two libraries load on first use, which keeps them out of the web's first load.
 import { router } from 'expo-router';
+import { atMost } from '../utils/atMost';
 import { createStore } from '../utils/store';
 import { definePermission, inTurn } from './permissions';
 import { SAVE_OPTIONS, toUpload } from './photoFile';
@@ -31,6 +32,14 @@ export async function shrink({ uri, width, height }, longestSide, options) {
 
 export const toPhotoFile = async (asset) => toUpload(await shrink(asset, LONGEST_SIDE, SAVE_OPTIONS));
 
+// On Android the camera asks for its permission again, even when it is held, so it takes a turn. It gives the
+// turn up early, since its answer never comes if the activity is ended behind it.
+async function openCamera(picker) {
+  let picking;
+  await inTurn(() => atMost((picking = picker.launchCameraAsync(IMAGES))));
+  return picking;
+}
+
 const deliver = (result, asker) => result?.assets && pickedPhoto.set({ ...asker, asset: result.assets[0] });
 
 // Opens the `camera` or the `library` for `asker`, `{ userId, field, href }`. The photo goes to `pickedPhoto`.
@@ -40,9 +49,7 @@ export async function pickPhoto(from, asker) {
     const picker = await loadPicker();
     if (from === 'camera' && !(await mayUseCamera())) return 'cameraDenied';
     await writeStored(askerKey(asker.userId), asker);
-    // On Android the camera asks for its permission again, even when it is held.
-    const picking =
-      from === 'camera' ? inTurn(picker.launchCameraAsync, IMAGES) : picker.launchImageLibraryAsync(IMAGES);
+    const picking = from === 'camera' ? openCamera(picker) : picker.launchImageLibraryAsync(IMAGES);
     deliver(await picking.finally(() => removeStored(askerKey(asker.userId))), asker);
   } catch {
     return 'unreadable';
