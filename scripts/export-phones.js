@@ -12,8 +12,9 @@ export const PHONE_ENV = {
 };
 
 // Exports the iOS and Android bundles, and gives the bytes of each platform's code and assets.
+// Gradle's release build writes a source map, which takes the debugging data out of the bytecode. So does this.
 export function exportPhones() {
-  run('Exporting for iOS and Android', 'npm run export -w mobile', PHONE_ENV);
+  run('Exporting for iOS and Android', 'npm run export -w mobile -- --source-maps', PHONE_ENV);
   const exported = join(ROOT, 'mobile/dist/native');
   const { fileMetadata } = JSON.parse(readFileSync(join(exported, 'metadata.json')));
   const sizeOf = ({ bundle, assets }) =>

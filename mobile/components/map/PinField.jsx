@@ -47,6 +47,7 @@ export function PinField({ value, savedPrecision, onChange, radiusKm, icon, labe
 
   function place(pin, howExact, text = null) {
     const next = howExact && { ...howExact, of: written(pin) };
+    if (pin) setSearch(null);
     setTyped(text);
     setPrecision(next);
     onChange(pin, next);
