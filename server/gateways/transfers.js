@@ -159,7 +159,8 @@ export async function hurryTransfers(ctx, userId) {
 }
 
 // Fails the payouts that a freeze has held from their start, and which therefore nobody was asked to pay.
-export async function callBackHeldPayouts(ctx, { userId, createdAt: frozenAt }) {
+// Ids are in the order of time.
+export async function callBackHeldPayouts(ctx, { id: caseId, userId }) {
   const held = await ctx.db
     .selectFrom('transfers')
     .select('id')
@@ -168,9 +169,9 @@ export async function callBackHeldPayouts(ctx, { userId, createdAt: frozenAt }) 
     .where('kind', '=', 'payout')
     .where('status', 'in', ['created', 'manual'])
     .where('batchId', 'is', null)
-    .where('createdAt', '>', frozenAt)
+    .where('id', '>', caseId)
     .execute();
-  for (const { id } of held) await settleTransfer(ctx, id, { status: 'failed', reason: 'Weights corrected' });
+  for (const { id } of held) await settleTransfer(ctx, id, { status: 'failed', reason: 'Called back' });
 }
 
 export const hasUnsettledTransfers = async ({ db }, userId) =>
