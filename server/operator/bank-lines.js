@@ -115,11 +115,10 @@ async function findChargeUnderWay(ctx, { id, createdAt, details }, line) {
 // Refuses one that the books have already received.
 async function findAwaitedTransfer({ db }, { user, amountMinor, reference }) {
   const known = await db
-    .selectFrom('serviceRequests')
-    .innerJoin('payments', 'payments.requestId', 'serviceRequests.id')
+    .selectFrom('payments')
     .leftJoin('bankCredits', 'bankCredits.paymentId', 'payments.id')
     .select(['payments.reference', 'payments.status', 'bankCredits.reference as bankReference'])
-    .where('serviceRequests.residentId', '=', user.id)
+    .where('payments.residentId', '=', user.id)
     .where('payments.amountMinor', '=', amountMinor)
     .where('method', '=', 'transfer')
     .execute();
