@@ -2,11 +2,10 @@
 // transfer that the books still hold open, so that it is never sent. Each function gives its transfer's id.
 import { POINTS_PER_MAJOR_UNIT, minorPerMajor } from '#core/money.js';
 import { newId } from '../db/ids.js';
-import { openTransfer, settleTransfer } from '../gateways/transfers.js';
+import { callBackHeldPayouts, openTransfer, settleTransfer } from '../gateways/transfers.js';
 import { runHooks } from '../hooks.js';
 import { lockWallet } from '../ledger/ledger.js';
 import { defineRefusals } from '../refusals.js';
-import { callBackPayoutsSince } from '../wallet/call-back.js';
 import { startPayout, withdrawalOf } from '../wallet/payouts.js';
 import { LOST_PAYMENT, openLostRefund, payProvider, undoRefundOf } from './lost-payments.js';
 import { flagShortfall, makeUpShortfall } from './shortfalls.js';
@@ -62,7 +61,7 @@ async function openLostPayout(ctx, restoreCase, { user, amountMinor }) {
     const { pointsBalance, cashBalanceMinor } = await lockWallet(ctx, user.id);
     return Math.max(0, isResident ? points - pointsBalance : amountMinor - cashBalanceMinor);
   }
-  if (await lacking()) await callBackPayoutsSince(ctx, { id: restoreCase.id, userId: user.id });
+  if (await lacking()) await callBackHeldPayouts(ctx, { id: restoreCase.id, userId: user.id });
   const shortfall = await lacking();
   if (shortfall) await makeUpShortfall(ctx, user, shortfall);
 

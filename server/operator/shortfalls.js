@@ -4,11 +4,11 @@ import { outstandingFor } from '../accounts/deletion.js';
 import { showUser } from '../accounts/users.js';
 import { openCase } from '../cases/cases.js';
 import { newId } from '../db/ids.js';
+import { callBackHeldPayouts } from '../gateways/transfers.js';
 import { account } from '../ledger/accounts.js';
 import { lockWallet, moveCash, movePoints, postToLedger } from '../ledger/ledger.js';
 import { recordTxns } from '../ledger/wallet-txns.js';
 import { defineRefusals } from '../refusals.js';
-import { callBackPayoutsSince } from '../wallet/call-back.js';
 
 const CASE_KIND = 'paid_beyond_wallet';
 
@@ -60,7 +60,7 @@ export const shortfallCases = {
       take_back: {
         summary: 'The books have paid for the same work again: take it out of their wallet',
         async run(ctx, { settled }) {
-          await callBackPayoutsSince(ctx, settled);
+          await callBackHeldPayouts(ctx, settled);
           const { points, amountMinor } = settled.details;
           const { pointsBalance, cashBalanceMinor } = await lockWallet(ctx, settled.userId);
           const amount = points ? Math.min(points, pointsBalance) : Math.min(amountMinor, cashBalanceMinor);

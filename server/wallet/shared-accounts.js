@@ -9,7 +9,7 @@ import { openCase } from '../cases/cases.js';
 import { compileOnce } from '../db/compiled.js';
 import { newId } from '../db/ids.js';
 import { setColumns } from '../db/rows.js';
-import { callBackPayoutsSince } from './call-back.js';
+import { callBackHeldPayouts } from '../gateways/transfers.js';
 
 const CASE_KIND = 'shared_payout_account';
 const HOUSEHOLD_SIZE = 3;
@@ -120,7 +120,7 @@ export const sharedAccountCases = {
       suspend: {
         summary: 'Suspend the user, and return the payouts that this case holds to their wallet',
         async run(ctx, { operator, settled, note }) {
-          await callBackPayoutsSince(ctx, settled);
+          await callBackHeldPayouts(ctx, settled);
           await suspendUser(ctx, operator, settled.userId, { note });
         },
       },
