@@ -9,7 +9,7 @@ import { IconButton } from '../ui/Button';
 import { Directed } from '../ui/Directed';
 import { Column } from '../ui/Layout';
 import { Pill } from '../ui/Pill';
-import { Pin, PIN_SIZE } from './Pin';
+import { Pin, pinSizeOf } from './Pin';
 import { useFrame } from './useFrame';
 
 const RING_STEPS_KM = [0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000];
@@ -34,7 +34,7 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
 
   const pointsPerKm = height / 2 / frame.reachKm;
   // A pin stands above its place, so the northern one of several needs headroom.
-  const middleY = (height + (markers.length > 1 ? PIN_SIZE.height : 0)) / 2;
+  const middleY = (height + (markers.length > 1 ? pinSizeOf(markers[1]).height : 0)) / 2;
   const ringKm = RING_STEPS_KM.find((km) => km * pointsPerKm > 36) ?? RING_STEPS_KM.at(-1);
   const place = (pin) => {
     const { northKm, eastKm } = pinOffset(frame.centre, pin);
@@ -127,7 +127,11 @@ export function PinPad({ markers, radiusKm, centre, onPick, label, height = 220 
           color={markers[index].color}
           style={[
             styles.pin,
-            { left: x - PIN_SIZE.width / 2, top: y - PIN_SIZE.height, zIndex: spots.length - index },
+            {
+              left: x - pinSizeOf(markers[index]).width / 2,
+              top: y - pinSizeOf(markers[index]).height,
+              zIndex: spots.length - index,
+            },
           ]}
         />
       ))}

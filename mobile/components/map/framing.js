@@ -13,5 +13,7 @@ export function frameAround({ markers, radiusKm = 0, centre }) {
   };
   const focus = movePin(markers[0], { northKm: middle('northKm'), eastKm: middle('eastKm') });
   const furthest = Math.max(...markers.map((marker) => distanceKm(focus, marker)));
-  return { centre: focus, reachKm: Math.max(STREET_REACH_KM, furthest * 1.9, radiusKm * 1.15) };
+  // The many pins of a round need the room, to stay apart.
+  const margin = markers.length > 2 ? 1.3 : 1.9;
+  return { centre: focus, reachKm: Math.max(STREET_REACH_KM, furthest * margin, radiusKm * 1.15) };
 }
