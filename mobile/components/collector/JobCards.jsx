@@ -14,9 +14,10 @@ import { problemTitle } from './problemText';
 const openJob = ({ id }) => router.push(`/job/${id}`);
 
 // Whatever is out of the ordinary about a job. It takes no room if nothing is.
-function Marks({ job: { status, entry, isInReview }, isLate }) {
+function Marks({ job: { status, entry, isInReview, isGone }, isLate }) {
   const { t } = useTranslation();
-  const isSettling = isInReview || entry?.problem || entry?.steps.some(isFinal);
+  const problem = entry?.problem ?? (isGone && { code: 'not_found' });
+  const isSettling = isInReview || problem || entry?.steps.some(isFinal);
   const marks = [
     !isSettling && status !== 'accepted' && <PickupStatusPill key="status" status={status} />,
     isLate && <Pill key="late" tone="danger" icon="clock-alert-outline" text={t('collector.round.late')} />,
@@ -24,8 +25,8 @@ function Marks({ job: { status, entry, isInReview }, isLate }) {
     entry?.steps.some(isFinal) && (
       <Pill key="saved" tone="warning" icon="cloud-upload-outline" text={t('collector.outbox.saved')} />
     ),
-    entry?.problem && (
-      <Pill key="problem" tone="danger" icon="alert-circle-outline" text={problemTitle(entry.problem, t)} />
+    problem && (
+      <Pill key="problem" tone="danger" icon="alert-circle-outline" text={problemTitle(problem, t)} />
     ),
   ].filter(Boolean);
   return (

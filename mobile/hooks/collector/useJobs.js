@@ -9,21 +9,23 @@ import { useRecord } from '../useData';
 import { useNow } from '../useNow';
 import { useOutbox } from './useOutbox';
 
-const asOnPhone = (job, entry) => ({
+const asOnPhone = (job, entry, listed) => ({
   ...job,
   entry,
+  // Lost with work begun on it, and no step on its way that could win it back.
+  isGone: Boolean(listed) && !listed.includes(job) && !entry.steps.length,
   status: statusOnPhone(job, entry),
   enRouteAt: job.enRouteAt ?? entry?.steps.find(({ action }) => action === 'set_off')?.body.at,
 });
 
 function groupOf(job, today) {
-  if (job.entry?.problem || !job.address) return 'stopped';
+  if (job.entry?.problem || job.isGone || !job.address) return 'stopped';
   if (job.isInReview || job.entry?.steps.some(isFinal)) return 'waiting';
   return roundDayOf(job, today) === today ? 'today' : 'later';
 }
 
 // A collector's jobs as the server and the phone know them together, each with its outbox `entry`:
-// `stopped` by a refusal, `waiting` for the server or the operator, and still to do `today` or `later`.
+// `stopped` by a refusal or a loss, `waiting` for the server or the operator, and still to do `today` or `later`.
 export function useJobs(options) {
   const query = useRecord(activeJobList, options);
   const entries = useOutbox(useIsFocused());
@@ -36,7 +38,7 @@ export function useJobs(options) {
     const byId = new Map([...inHand, ...(listed ?? [])].map((job) => [job.id, job]));
     const sorted = { stopped: [], waiting: [], today: [], later: [] };
     for (const known of byId.values()) {
-      const job = asOnPhone(known, entries?.[known.id]);
+      const job = asOnPhone(known, entries?.[known.id], listed);
       sorted[groupOf(job, today)].push(job);
     }
     return sorted;
