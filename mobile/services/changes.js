@@ -1,7 +1,7 @@
 // Keeps answers fresh: the server pushes what changed, and the app reloads whatever shows it.
 import { isOutdatedBy } from '@greenstoop/core/changes.js';
 import { SECOND } from '@greenstoop/core/durations.js';
-import { POLL_WITH_SOCKET } from '@greenstoop/core/sync.js';
+import { POLL_WITH_SOCKET, SOCKET_PATIENCE } from '@greenstoop/core/sync.js';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reloadSaved } from './api/queries';
 import { closeSignIn } from './api/signOut';
@@ -12,8 +12,8 @@ import { checkConnection, network } from './connection';
 const KEPT_FRESH = ['address', 'pickup', 'request', 'booking', 'wallet'];
 const RECORD_ID = /[\da-f]{8}-[\da-f-]{27}/;
 
-// How long a socket gets to connect before the app does without.
-const PATIENCE = 2 * SECOND;
+// The socket's library must not compete with the first screen.
+const FIRST_SCREEN = SECOND / 2;
 const POLL_WITHOUT_SOCKET = 30 * SECOND;
 // A screen that ended the sign-in itself first closes its sheet.
 const FAREWELL = SECOND;
@@ -44,6 +44,7 @@ export function followChanges(signIn) {
   let socket;
   let timer;
   let isStopped = false;
+  const firstScreenShown = new Promise((resolve) => setTimeout(resolve, FIRST_SCREEN));
 
   function pollIn(ms) {
     clearTimeout(timer);
@@ -64,10 +65,8 @@ export function followChanges(signIn) {
 
   const events = {
     changed: applyChanges,
-    connect() {
-      catchUp();
-      pollIn(POLL_WITH_SOCKET);
-    },
+    catch_up: catchUp,
+    connect: () => pollIn(POLL_WITH_SOCKET),
     connect_error: ({ message }) => message === 'signed_out' && onSignedOut(),
     disconnect(reason) {
       if (reason === 'io server disconnect') return onSignedOut();
@@ -78,6 +77,7 @@ export function followChanges(signIn) {
 
   // The library is no part of the first load. If it cannot be fetched, the next poll tries again.
   async function connect() {
+    if (isStopped) return;
     const [{ value: library }] = await Promise.allSettled([import('./api/socket')]);
     if (!library || isStopped) return;
     socket ??= library.createSocket(signIn, events);
@@ -88,8 +88,8 @@ export function followChanges(signIn) {
   function startAfresh() {
     socket?.disconnect();
     if (!onlineManager.isOnline()) return;
-    pollIn(socket ? PATIENCE : POLL_WITHOUT_SOCKET);
-    connect();
+    pollIn(socket ? SOCKET_PATIENCE : POLL_WITHOUT_SOCKET);
+    firstScreenShown.then(connect);
   }
 
   const stops = [onlineManager.subscribe(startAfresh), network.subscribe(startAfresh)];

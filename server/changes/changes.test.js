@@ -5,6 +5,7 @@ import { testCity } from '../testing/city.js';
 import { commandFor } from '../testing/command.js';
 import { listenAs } from '../testing/sockets.js';
 import { createAudiences } from './audiences.js';
+import { createPacer } from './pacer.js';
 import { publishChange } from './publish.js';
 
 const PATIENCE = { timeout: 20_000, interval: 10 };
@@ -93,6 +94,23 @@ test('a socket needs a token, and one user has at most twenty', async () => {
   const resident = await city.resident();
   const tries = await Promise.allSettled(Array.from({ length: 21 }, () => listenAs(city, resident)));
   expect(tries.flatMap(({ reason }) => reason?.message ?? [])).toEqual(['too_many_sockets']);
+});
+
+test('a new socket is told to catch up, and is closed if it sends anything', async () => {
+  const city = await testCity();
+  const socket = await listenAs(city, await city.resident());
+  await vi.waitUntil(() => socket.isCaughtUp, PATIENCE);
+  const ended = once(socket, 'disconnect');
+  socket.emit('hello');
+  expect((await ended)[0]).toBe('transport close');
+});
+
+test('one app catches up at once, and a crowd in turn', async () => {
+  const [inTurn, done] = [createPacer(), []];
+  const numbers = Array.from({ length: 30 }, (_, number) => number);
+  for (const number of numbers) inTurn(() => done.push(number));
+  expect(done).toEqual([0]);
+  await vi.waitFor(() => expect(done).toEqual(numbers), PATIENCE);
 });
 
 const BREAK_FEED = {

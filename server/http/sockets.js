@@ -4,6 +4,7 @@ import { SECOND } from '#core/durations.js';
 import { SOCKET_PATH } from '#core/sync.js';
 import { createAudiences } from '../changes/audiences.js';
 import { feedOf } from '../changes/feeds.js';
+import { createPacer } from '../changes/pacer.js';
 import { findSessionUser } from '../sessions/sessions.js';
 
 const MOST_SOCKETS_PER_USER = 20;
@@ -20,6 +21,7 @@ const OPTIONS = {
 export function attachSockets(app, ctx) {
   const io = new Server(app.server, OPTIONS);
   const audiences = createAudiences();
+  const inTurn = createPacer();
   const connections = new Set();
   let feed;
 
@@ -83,6 +85,7 @@ export function attachSockets(app, ctx) {
     socket.on('disconnect', () => audiences.remove(listener));
     // The sign-in may have ended during the handshake, when nobody was here to be told.
     listener.review();
+    inTurn(() => socket.emit('catch_up'));
   }
 
   app.server.on('upgrade', (request, connection) => {

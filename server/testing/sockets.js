@@ -5,6 +5,7 @@ import { socketOptions } from '#core/sync.js';
 export async function openSocket(origin, { token }, options) {
   const socket = io(origin, { ...socketOptions('/api', token), reconnection: false, ...options });
   socket.heard = [];
+  socket.on('catch_up', () => (socket.isCaughtUp = true));
   socket.on('changed', (changes) =>
     socket.heard.push(...changes.map(({ kind, id }) => (id ? `${kind} ${id}` : kind))),
   );
