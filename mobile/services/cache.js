@@ -17,7 +17,7 @@ const MAX_STORED_CHARACTERS = 600_000;
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      gcTime: KEPT_FOR,
+      gcTime: Infinity,
       // services/changes.js does that, once it is sure to miss nothing.
       refetchOnReconnect: false,
       retry: (failures, error) => failures < 1 && ['unreachable', 'server'].includes(error.kind),

@@ -88,7 +88,7 @@ export function followChanges(signIn) {
   function startAfresh() {
     socket?.disconnect();
     if (!onlineManager.isOnline()) return;
-    pollIn(socket ? SOCKET_PATIENCE : POLL_WITHOUT_SOCKET);
+    pollIn(SOCKET_PATIENCE);
     firstScreenShown.then(connect);
   }
 
