@@ -14,6 +14,7 @@ export function handleOn(connection, kyselyDialect) {
 
 // Gives the results of steps that do not depend on each other. Each is step(ctx), and all run on one
 // connection, the transaction's if there is one, so that on PostgreSQL they share their round trips.
+// getExecutor is internal to Kysely, hence its exact version. Without it Home takes 60% more CPU on PostgreSQL.
 export const runTogether = (ctx, steps) =>
   ctx.db.getExecutor().provideConnection(async (connection) => {
     const shared = { ...ctx, db: handleOn(connection, ctx.dialect.kysely) };

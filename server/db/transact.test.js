@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { readStored } from '../city/stored-values.js';
 import { testCity } from '../testing/city.js';
 import { onPostgres } from '../testing/database.js';
 import { compileOnce } from './compiled.js';
+import { PipelinedClient } from './postgres-client.js';
 import { compileInsert } from './rows.js';
 import { runTogether } from './together.js';
 
@@ -65,6 +66,22 @@ test('steps that run together see their transaction, and are undone with it when
   });
   await expect(failing).rejects.toThrow('Sample failure');
   expect([seen, await readStored(city.ctx, 'late')]).toEqual([1, undefined]);
+});
+
+test.runIf(onPostgres)('steps that run together share a connection, and wait for no answer of each other', async () => {
+  const { ctx } = await testCity();
+  const events = [];
+  async function step({ db }) {
+    const { rows } = await sql`select pg_backend_pid() as pid`.execute(db);
+    return rows[0].pid;
+  }
+  const send = PipelinedClient.prototype.query;
+  const sending = vi.spyOn(PipelinedClient.prototype, 'query').mockImplementation(function (...args) {
+    events.push('sent');
+    return send.apply(this, args).finally(() => events.push('answered'));
+  });
+  const [first, second] = await runTogether(ctx, [step, step]).finally(() => sending.mockRestore());
+  expect([first, events]).toEqual([second, ['sent', 'sent', 'answered', 'answered']]);
 });
 
 test('a write outside a transaction fails by itself', async () => {
