@@ -20,7 +20,7 @@ async function startRelay(stage, databaseUrl) {
   const [sockets, { hostname, port }] = [new Set(), url];
   let isFrozen = false;
   function join(from, to) {
-    sockets.add(from);
+    sockets.add(from.setNoDelay());
     from.on('data', (bytes) => to.write(bytes)).on('error', () => {});
     from.on('close', () => sockets.delete(from) && to.destroy());
     if (isFrozen) from.pause();

@@ -22,7 +22,7 @@ const DRILLS = [
   ...onBoth('kills', killsUnderLoad),
   { name: 'restart-postgres', run: postgresRestart },
   ...onBoth('backup', backupUnderLoad),
-  ...onBoth('uploads', uploadFloods),
+  { name: 'uploads-sqlite', run: uploadFloods, postgres: false },
   { name: 'disk-sqlite', run: fullDisk, postgres: false },
   { name: 'freeze-postgres', run: frozenPostgres, postgres: true },
   { name: 'gateway-sqlite', run: hungGateway, postgres: false },

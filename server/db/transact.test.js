@@ -68,21 +68,24 @@ test('steps that run together see their transaction, and are undone with it when
   expect([seen, await readStored(city.ctx, 'late')]).toEqual([1, undefined]);
 });
 
-test.runIf(onPostgres)('steps that run together share a connection, and wait for no answer of each other', async () => {
-  const { ctx } = await testCity();
-  const events = [];
-  async function step({ db }) {
-    const { rows } = await sql`select pg_backend_pid() as pid`.execute(db);
-    return rows[0].pid;
-  }
-  const send = PipelinedClient.prototype.query;
-  const sending = vi.spyOn(PipelinedClient.prototype, 'query').mockImplementation(function (...args) {
-    events.push('sent');
-    return send.apply(this, args).finally(() => events.push('answered'));
-  });
-  const [first, second] = await runTogether(ctx, [step, step]).finally(() => sending.mockRestore());
-  expect([first, events]).toEqual([second, ['sent', 'sent', 'answered', 'answered']]);
-});
+test.runIf(onPostgres)(
+  'steps that run together share a connection, and wait for no answer of each other',
+  async () => {
+    const { ctx } = await testCity();
+    const events = [];
+    async function step({ db }) {
+      const { rows } = await sql`select pg_backend_pid() as pid`.execute(db);
+      return rows[0].pid;
+    }
+    const send = PipelinedClient.prototype.query;
+    const sending = vi.spyOn(PipelinedClient.prototype, 'query').mockImplementation(function (...args) {
+      events.push('sent');
+      return send.apply(this, args).finally(() => events.push('answered'));
+    });
+    const [first, second] = await runTogether(ctx, [step, step]).finally(() => sending.mockRestore());
+    expect([first, events]).toEqual([second, ['sent', 'sent', 'answered', 'answered']]);
+  },
+);
 
 test('a write outside a transaction fails by itself', async () => {
   const { ctx } = await testCity();

@@ -6,10 +6,10 @@ import { Refusal, commonRefusals, defineRefusals } from '../refusals.js';
 import { TimedOut, within } from '../within.js';
 
 const MB = 2 ** 20;
-const MOST_BYTES_HELD = 64 * MB;
+const MOST_BYTES_HELD = 56 * MB;
 // The app shrinks photos to less than this. Larger ones leave part of the budget to those.
 const SMALL_BYTES = 2 * MB;
-const MOST_BYTES_WITH_LARGE = 40 * MB;
+const MOST_BYTES_WITH_LARGE = 32 * MB;
 // Too few for one user to fill the part that is left.
 const MOST_PER_USER = 12;
 const LONGEST_SILENCE = 20 * SECOND;

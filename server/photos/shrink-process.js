@@ -1,11 +1,13 @@
 // node shrink-process.js BYTES EDGE shrinks the photo on standard input to standard output.
+import { readSync } from 'node:fs';
 import { shrink } from './shrink.js';
 
 const [bytes, edge] = process.argv.slice(2).map(Number);
-// Joining the chunks at the end would take twice the memory.
+// A stream's chunks would take as much memory again.
 const file = Buffer.alloc(bytes);
-let filled = 0;
-for await (const chunk of process.stdin) filled += chunk.copy(file, filled);
+for (let filled = 0, count = 1; filled < bytes && count > 0; filled += count) {
+  count = readSync(0, file, filled, bytes - filled);
+}
 
 try {
   process.stdout.write(await shrink(file, edge));
