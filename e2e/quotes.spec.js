@@ -207,8 +207,13 @@ test('80 quotes rank as one list that draws only what is near the screen', async
   await expectFirst(page, (await quotes())[0].providerName);
 
   const byPrice = await quotes('?sort=price');
+  // Each of the other two sorts has two cards drawn ahead, and a tap shows those very cards.
+  const ahead = page.locator('[aria-hidden=true] [role=article]');
+  await expect(ahead).toHaveCount(4);
+  await ahead.evaluateAll((all) => all.forEach((one) => (one.dataset.ahead = 'yes')));
   await sortBy(page, 'Cheapest');
   await expectFirst(page, byPrice[0].providerName);
+  await expect(cards(page).first()).toHaveAttribute('data-ahead', 'yes');
   await page.mouse.move(195, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 6000);

@@ -123,7 +123,7 @@ export const QuoteCard = memo(function QuoteCard({
         <Arrival quote={quote} fit={quote.fit} />
         <Work terms={quote} />
         {saysMaterials && <Materials isIncluded={quote.includesMaterials} />}
-        {quote.note ? <Note key={quote.id} text={quote.note} isWhole={quote.isPriceLow} /> : null}
+        {quote.note ? <Note text={quote.note} isWhole={quote.isPriceLow} /> : null}
         <Verified checkedAt={quote.backgroundCheckedAt} />
       </SpareLines>
 

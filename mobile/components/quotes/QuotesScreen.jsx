@@ -4,7 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { usePicks } from '../../hooks/quotes/usePicks';
-import { useSortedRows } from '../../hooks/quotes/useSortedRows';
+import { useSorts } from '../../hooks/quotes/useSorts';
 import { useSteadyQuotes } from '../../hooks/quotes/useSteadyQuotes';
 import { haptics } from '../../services/haptics';
 import { Questions } from '../messages/Questions';
@@ -16,10 +16,10 @@ import { QuoteCard } from './QuoteCard';
 import { RequestSheet } from './RequestDetails';
 import { ClosedNotice, NextStep, NoQuotes, OpenNotice } from './RequestStates';
 import { SideBySide } from './SideBySide';
+import { SortedLists } from './SortedLists';
 import { SortTabs } from './SortTabs';
 
-// A new order refills the cards that are there, which is quicker than making new ones.
-const byPlace = (row, index) => String(index);
+const keyOf = (row) => row.heading ?? row.id;
 
 function fieldOf({ onOffer, complete }) {
   if (onOffer === 1) return 'alone';
@@ -33,7 +33,7 @@ export default function QuotesScreen() {
   const { query, latest, placed, factsOf, hasNews, release } = steady;
   const request = query.data?.request;
   const isOpen = request?.status === 'open';
-  const { rows, tabs, showsPrices, sort, choose } = useSortedRows(steady, isOpen);
+  const { orders, tabs, showsPrices, sort, choose } = useSorts(steady, isOpen);
   const { picked, pick, clear } = usePicks(latest);
   const [sheet, setSheet] = useState();
   const [columns, setColumns] = useState([]);
@@ -58,8 +58,9 @@ export default function QuotesScreen() {
   }
   function sortBy(chosen) {
     haptics.select();
+    if (chosen === sort) return showLatest();
     choose(chosen);
-    showLatest();
+    if (hasNews) release();
   }
   function compare() {
     setColumns(picked);
@@ -115,20 +116,27 @@ export default function QuotesScreen() {
   ) : (
     request && <ClosedNotice request={request} />
   );
+  const renderList = (name) => (
+    <PagedList
+      ref={list}
+      query={{ ...query, refetch: () => query.refetch().then(release) }}
+      items={orders[name]}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      header={intro}
+      {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
+      initialNumToRender={orders[name][0]?.heading ? 3 : 2}
+      maxToRenderPerBatch={1}
+      onTouchStart={steady.hold}
+    />
+  );
 
   return (
     <Screen scroll={false} header={header} footer={footer}>
-      <PagedList
-        ref={list}
-        query={{ ...query, refetch: () => query.refetch().then(release) }}
-        items={rows}
-        keyExtractor={byPlace}
-        renderItem={renderRow}
-        header={intro}
-        {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
-        initialNumToRender={rows[0]?.heading ? 3 : 2}
-        maxToRenderPerBatch={1}
-        onTouchStart={steady.hold}
+      <SortedLists
+        sorts={tabs.length > 0 ? tabs.map((tab) => tab.sort) : [sort]}
+        chosen={sort}
+        renderList={renderList}
       />
       <NewsBar news={steady.news} onPress={showLatest} />
       {request && <RequestSheet request={request} visible={sheet === 'request'} onClose={() => setSheet()} />}

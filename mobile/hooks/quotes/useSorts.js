@@ -1,7 +1,5 @@
 import { QUOTE_SORTS, sortQuotes, tellingSorts } from '@greenstoop/core/quote-comparison.js';
-import { useDeferredValue, useMemo, useState } from 'react';
-
-const FIRST_SCREENFUL = 3;
+import { useMemo, useState } from 'react';
 
 const acceptedFirst = (a, b) => (b.status === 'accepted') - (a.status === 'accepted');
 
@@ -21,9 +19,9 @@ const priceOf = (quote) => (quote?.group === 'meets' ? quote.totalMinor : null);
 const leadingPrices = (quotes) =>
   Object.fromEntries(QUOTE_SORTS.map((sort) => [sort, priceOf(sortQuotes(quotes, sort)[0])]));
 
-// The quotes in the chosen order, with `{ heading }` before each later group, and the tabs that choose it.
+// The quotes in each order, with `{ heading }` before each later group, and the tabs that choose one.
 // Which tabs there are is held with the places; what each leads with is a fact.
-export function useSortedRows({ placed, latest }, isOpen) {
+export function useSorts({ placed, latest }, isOpen) {
   const [chosen, choose] = useState('best');
   const orders = useMemo(() => rowsBySort(placed, isOpen), [placed, isOpen]);
   const telling = useMemo(() => tellingSorts(placed), [placed]);
@@ -36,8 +34,5 @@ export function useSortedRows({ placed, latest }, isOpen) {
   const showsPrices = new Set(offered.map((one) => priceOf(orders[one][0]))).size > 1;
   const tabs = isOpen ? offered.map((one) => ({ sort: one, price: prices[one] })) : [];
 
-  // A tap redraws only what is in sight. The cards below follow once that is on the screen.
-  const sortBelow = useDeferredValue(sort);
-  const rows = orders[sortBelow].map((row, index) => (index < FIRST_SCREENFUL ? orders[sort][index] : row));
-  return { rows, tabs, showsPrices, sort, choose };
+  return { orders, tabs, showsPrices, sort, choose };
 }
