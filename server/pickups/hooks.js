@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { allows } from '#core/pickup-states.js';
 import { MAX_PROBLEMS_PER_CHECK } from '../ledger/audit.js';
+import { deletePhoto } from '../photos/photos.js';
 import { followClosedDays } from './closures.js';
 import { lockPickup } from './deadlines.js';
 import { outdatedPickupsAt } from './editing.js';
@@ -31,11 +32,12 @@ async function stopWork(ctx, user) {
   }
 }
 
-async function eraseAccount({ db }, user) {
+async function eraseAccount(ctx, user) {
+  const { db } = ctx;
   const home = { address: null, areaLat: null, areaLng: null, note: null, photoId: null, seriesId: null };
   // A collector's photo of a load shows the resident's doorstep.
-  const loadPhotos = db.selectFrom('pickups').select('loadPhotoId').where('residentId', '=', user.id);
-  await db.deleteFrom('photos').where('id', 'in', loadPhotos).execute();
+  const loads = db.selectFrom('pickups').select('loadPhotoId').where('residentId', '=', user.id);
+  for (const { loadPhotoId } of await loads.execute()) await deletePhoto(ctx, loadPhotoId);
   await db.deleteFrom('pickupSeries').where('residentId', '=', user.id).execute();
   await db
     .updateTable('pickups')
