@@ -13,31 +13,40 @@ import { followOtherTabs, restoreSession, session } from './session';
 // After this the app opens on its loading state.
 const PATIENCE = SECOND;
 
-// `{ user }` once the app can be drawn; the user is there if they are known by then.
-export const started = createStore(null);
+// `{ user }` once the router can be set up; the user is there if they are known by then.
+export const identified = createStore(null);
+// True once the first screen can be drawn.
+export const started = createStore(false);
 
 // The saved answer at once, while a new one is fetched; without a saved one, the new one.
 const savedOrFetched = (query) =>
   queryClient.ensureQueryData({ ...query, staleTime: 0, revalidateIfStale: true });
 
-async function firstUser() {
-  if (!session.get()) return undefined;
-  const user = await savedOrFetched(userQuery(session.get().userId));
-  if (user.role === 'resident' && user.status === 'active') await savedOrFetched(recordQuery(homeRecord));
-  return user;
+function identify() {
+  if (identified.get()) return;
+  identified.set({ user: queryClient.getQueryData(userQuery(session.get()?.userId).queryKey) });
+}
+
+async function firstAnswers() {
+  const user = session.get() ? await savedOrFetched(userQuery(session.get().userId)) : undefined;
+  const home =
+    user?.role === 'resident' && user.status === 'active' && savedOrFetched(recordQuery(homeRecord));
+  // A task of its own, so that the request leaves before the router takes the thread.
+  setTimeout(identify);
+  await home;
 }
 
 async function restore() {
   await Promise.allSettled([restorePreferences(), restoreSession()]);
-  const answers = Promise.allSettled([firstUser(), savedOrFetched(configQuery)]);
-  const [user] = await Promise.race([answers, new Promise((resolve) => setTimeout(resolve, PATIENCE, []))]);
-  return user?.value;
+  const answers = Promise.allSettled([firstAnswers(), savedOrFetched(configQuery)]);
+  await Promise.race([answers, new Promise((resolve) => setTimeout(resolve, PATIENCE))]);
 }
 
 // Gathers what the first screen needs, so that it is drawn once.
 // Whatever cannot be restored, the app still opens: in English, signed out or in the system's font.
 export async function startApp() {
-  const [user] = await Promise.all([restore(), Promise.allSettled([loadFonts()])]);
-  started.set({ user });
+  await Promise.allSettled([loadFonts(), restore()]);
+  identify();
+  started.set(true);
   followOtherTabs(goToStart);
 }

@@ -47,7 +47,7 @@ function Frame({ children }) {
 }
 
 export function AppRoot({ children }) {
-  const isReady = Boolean(useStore(started));
+  const isReady = useStore(started);
 
   useEffect(watchConnection, []);
   useEffect(() => {

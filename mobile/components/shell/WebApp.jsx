@@ -2,7 +2,7 @@ import { SECOND } from '@greenstoop/core/durations.js';
 import { ExpoRoot } from 'expo-router';
 import { useEffect } from 'react';
 import { useOnline } from '../../hooks/useOnline';
-import { started } from '../../services/startup';
+import { identified } from '../../services/startup';
 import { startPath, TABS_BY_ROLE } from '../../utils/navigation';
 import { useStore } from '../../utils/store';
 import { loadModal } from '../ui/Modal.web';
@@ -42,7 +42,7 @@ function Preload() {
 }
 
 export function WebApp() {
-  const start = useStore(started);
+  const start = useStore(identified);
   if (!start) return null;
   return (
     <>
