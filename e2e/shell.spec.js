@@ -27,6 +27,8 @@ test('a start asks for Home once, and a slow server gets a loading state', async
     asked++;
     return mayAnswer.then(() => route.continue());
   });
+  // A socket that connects has the app catch up.
+  await page.route('**/socket-*.js', () => {});
   await page.addInitScript(() => localStorage.clear());
 
   await page.goto('/');

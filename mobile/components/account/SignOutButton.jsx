@@ -8,7 +8,7 @@ export function SignOutButton({ variant = 'outline' }) {
   const { t } = useTranslation();
   const [step, setStep] = useState('closed');
 
-  // Only once the sheet has gone: iOS freezes when an open one is unmounted.
+  // Only once the sheet has gone, so that it slides away.
   async function leave() {
     if (step !== 'confirmed') return;
     await signOut();

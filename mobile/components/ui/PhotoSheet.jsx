@@ -18,7 +18,7 @@ export function PhotoSheet({ visible, onClose, ...photo }) {
 }
 
 // A photo that opens whole at a tap. Where it can vanish while open, as in a list that others change, give
-// `onPress` and keep one PhotoSheet on the screen: iOS freezes when an open sheet is unmounted.
+// `onPress` and keep one PhotoSheet on the screen, so that it stays open.
 export function PhotoButton({ onPress, thumb, fit, style, ...photo }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
