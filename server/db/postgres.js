@@ -22,6 +22,10 @@ const TIME_LIMITS = {
   query_timeout: 9 * SECOND,
 };
 
+// Trying every order of a list's eight joins takes twenty times as long as running it. So a query with more
+// than four tables must name first the one that it filters on.
+const QUICK_PLANNING = 'set join_collapse_limit = 4';
+
 // pg gives 64-bit integers, counts and sums as strings. Ours all fit a double exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -48,6 +52,8 @@ function pooledDialect(settings, log) {
   // An unheard error event would end the process when the database restarts.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => {});
+  // If this fails, so does the query behind it.
+  pool.on('connect', (client) => client.query(QUICK_PLANNING).catch(() => {}));
 
   const connect = () => pool.connect().catch((error) => Promise.reject(noDatabase(error)));
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
