@@ -39,11 +39,6 @@ function appendChild(parent, child) {
   if (parent.props.fontFamily === setup.iconFont && child.props.text === '?') fault('An icon is missing');
 }
 
-function ancestorsOf(tag) {
-  const parent = mounted.get(tag)?.parent;
-  return parent ? [parent.tag, ...ancestorsOf(parent.tag)] : [];
-}
-
 function announce(node) {
   if (node.name === 'RNMapsMapView') dispatch(node.tag, 'MapReady');
   const frame = frameOf(node);
@@ -66,10 +61,10 @@ function completeRoot(rootTag, { children }) {
   const nodes = mountedNodes();
   const fresh = nodes.filter(({ tag }) => !before.has(tag));
   if (fresh.length) setTimeout(() => fresh.forEach(announce));
-  const modals = nodes.filter(({ name }) => /ModalHostView$/.test(name));
+  const modals = nodes.filter(({ name, props }) => /ModalHostView$/.test(name) && props.visible);
   post(
     'modals',
-    modals.map(({ tag, props }) => ({ tag, isVisible: Boolean(props.visible), within: ancestorsOf(tag) })),
+    modals.map(({ tag }) => tag),
   );
 }
 

@@ -10,7 +10,7 @@ export async function takePhoto(state) {
 
 export function photoModules({ platform, state, permissions, presenter }) {
   async function pick(name) {
-    presenter.expectStill(`The ${name}`);
+    presenter.expectNoSheet(`The ${name}`);
     return (await openDialog(state, name)) ? takePhoto(state) : { canceled: true, assets: null };
   }
 

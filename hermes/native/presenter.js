@@ -1,40 +1,32 @@
-// Sheets as UIKit shows them: one at a time from each presenter, and gone only some time after it is asked.
-// RCTModalHostViewComponentView.mm tries once, so a sheet that is refused never appears.
+// Sheets as RCTModalHostViewComponentView.mm shows them: gone only some time after it is asked. One that opens
+// beside another never appears, and one that closes beneath another, or beneath a picker, never leaves.
 const DISMISSAL_MS = 100;
 
 export function presenterOf({ platform, hermes, fault, after }) {
-  const presented = new Map();
+  let shown = null;
 
-  function present({ tag, within }) {
-    if ([...presented.keys()].some((other) => !within.includes(other))) {
-      fault('A sheet was opened while another that does not hold it was still shown');
-    }
-    presented.set(tag, { isLeaving: false });
+  const expectNoSheet = (what) => shown && fault(`${what} was opened while a sheet was still shown`);
+
+  function present(tag) {
+    expectNoSheet('A sheet');
+    shown = { tag };
     hermes.ask('dispatch', tag, 'Show');
   }
 
-  function dismiss(tag) {
-    presented.get(tag).isLeaving = true;
+  function dismiss({ tag }) {
+    shown.isLeaving = true;
     after(DISMISSAL_MS, () => {
-      presented.delete(tag);
+      shown = null;
       hermes.ask('dispatch', tag, 'Dismiss');
     });
   }
 
   if (platform === 'ios') {
-    hermes.on('modals', (modals) => {
-      const wanted = modals.filter(({ isVisible }) => isVisible);
-      for (const [tag, { isLeaving }] of presented) {
-        if (!isLeaving && !wanted.some((modal) => modal.tag === tag)) dismiss(tag);
-      }
-      wanted.filter(({ tag }) => !presented.has(tag)).forEach(present);
+    hermes.on('modals', (tags) => {
+      if (shown && !shown.isLeaving && !tags.includes(shown.tag)) dismiss(shown);
+      tags.filter((tag) => tag !== shown?.tag).forEach(present);
     });
   }
 
-  return {
-    expectStill(what) {
-      if ([...presented.values()].some(({ isLeaving }) => isLeaving))
-        fault(`${what} was opened over a closing sheet`);
-    },
-  };
+  return { expectNoSheet };
 }

@@ -16,7 +16,8 @@ import { ToastHost } from './ToastHost';
 // `onModalHide` comes when iOS is asked to dismiss the sheet, and `onDismiss`, which only iOS has, when it has.
 const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
-// iOS presents one thing at a time: open a picker or another sheet from `onHidden`.
+// iOS presents one thing at a time, and cannot dismiss a sheet from beneath another or a picker: open those from
+// `onHidden`. A sheet that is unmounted while open simply goes, without `onHidden`.
 export function Sheet({ visible, onClose, onHidden, title, text, footer, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
