@@ -9,6 +9,9 @@ const PRIORITIES = {
   unstable_DefaultEventPriority: 4,
 };
 
+// On iOS these come from view managers of the old architecture.
+const LEGACY_VIEWS = { AIRMapCircle: { NativeProps: {} }, AIRMapPolyline: { NativeProps: {} } };
+
 export const root = { tag: 1, name: 'Root', props: {}, children: [] };
 // Each mounted view's `{ node, parent, index }` by its tag.
 let mounted = new Map();
@@ -98,6 +101,8 @@ export const fabricModules = {
 
 export function installFabric(options) {
   setup = options;
+  globalThis.RN$LegacyInterop_UIManager_getConstants = () => ({ ...LEGACY_VIEWS });
+  globalThis.RN$LegacyInterop_UIManager_getConstantsForViewManager = () => null;
   globalThis.__nativeComponentRegistry__hasComponent = () => true;
   globalThis.nativeFabricUIManager = {
     ...measuring,

@@ -12,8 +12,6 @@ function install(setup) {
   Object.assign(globalThis, {
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
-    RN$LegacyInterop_UIManager_getConstants: () => ({}),
-    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     RN$handleException(error) {
       fault(error);
       return true;
