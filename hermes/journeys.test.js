@@ -32,8 +32,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
   test('a collector scans, weighs and completes', async () => {
     const { resident, collector, pickup } = await acceptedPickup();
-    const phone = await openApp(platform, collector, `/job/${pickup.id}`);
-    await phone.press('Navigate', 'Set off', 'Mark arrived', /^Scan/);
+    const phone = await openApp(platform, collector, '/jobs', { hasMapsKey: true });
+    await phone.press(/1 Test Street/, 'Navigate', 'Set off', 'Mark arrived', /^Scan/);
     expect(phone.state.handedOver).toEqual([
       expect.stringMatching(platform === 'ios' ? /^https:..maps.apple.com/ : /^geo:/),
     ]);
@@ -51,13 +51,16 @@ describe.each(PLATFORMS)('%s', (platform) => {
   test('a bag is collected after a cold start with no connection, and sent with its photo later', async () => {
     const { resident, collector, pickup } = await acceptedPickup({ leftOutside: true });
     const before = await openApp(platform, collector, `/job/${pickup.id}`);
-    await before.press('Set off', 'Mark arrived');
-    await before.see('Handover code');
+    await before.see('Set off');
+    await before.until('the job to be saved', () =>
+      [...before.state.stored.values()].join().includes(pickup.id),
+    );
     await before.finish();
 
     before.state.isOffline = true;
     const phone = await reopenApp(platform, before.state, `/job/${pickup.id}`);
     await phone.see(/^You are offline/);
+    await phone.press('Set off', 'Mark arrived');
     await phone.type('Handover code', pickup.handoverCode);
     await phone.type('Type the code once more', pickup.handoverCode);
     await phone.press('3', /photo/i, 'Take a photo');

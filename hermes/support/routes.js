@@ -31,7 +31,7 @@ export const ROUTES = [
   ['(tabs)/activity', ['resident'], 'home.activity.upcoming'],
   ['(tabs)/queue', ['collector'], 'collector.queue.accept'],
   ['(tabs)/inbox', ['provider'], 'provider.inbox.requests'],
-  ['(tabs)/jobs', ['collector'], 'pickup.status.accepted'],
+  ['(tabs)/jobs', ['collector'], 'collector.jobs.later'],
   ['(tabs)/jobs', ['provider'], 'bookings.status.confirmed'],
   ['(tabs)/wallet', EVERYONE, 'wallet.transactions'],
   ['(tabs)/profile', EVERYONE, 'profile.deletion.title'],
