@@ -17,9 +17,6 @@ export const socketOptions = (apiPath, token) => ({
 // For what changes with the time alone, and for a server that died between a commit and its push.
 export const POLL_WITH_SOCKET = 15 * MINUTE;
 
-// How long a socket gets, once the server answers again, before the app catches up without it.
-export const SOCKET_PATIENCE = 3 * SECOND;
-
 // An app that hears nothing for this long counts itself offline.
 export const CHECK_TIMEOUT = 6 * SECOND;
 

@@ -1,12 +1,12 @@
 // Keeps answers fresh: the server pushes what changed, and the app reloads whatever shows it.
 import { isOutdatedBy } from '@greenstoop/core/changes.js';
 import { SECOND } from '@greenstoop/core/durations.js';
-import { POLL_WITH_SOCKET, SOCKET_PATIENCE } from '@greenstoop/core/sync.js';
+import { POLL_WITH_SOCKET } from '@greenstoop/core/sync.js';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reloadSaved } from './api/queries';
 import { closeSignIn } from './api/signOut';
 import { findAnswers, markAsOld, pagesOf } from './cache';
-import { checkConnection, network } from './connection';
+import { checkConnection, network, noteAnswer } from './connection';
 
 // A user's own records, which must be right when they are next opened offline.
 const KEPT_FRESH = ['address', 'pickup', 'request', 'booking', 'wallet'];
@@ -43,6 +43,7 @@ const catchUp = () => findAnswers().forEach(markAsOld);
 export function followChanges(signIn) {
   let socket;
   let timer;
+  let isFirstTry;
   let isStopped = false;
   const firstScreenShown = new Promise((resolve) => setTimeout(resolve, FIRST_SCREEN));
 
@@ -66,8 +67,16 @@ export function followChanges(signIn) {
   const events = {
     changed: applyChanges,
     catch_up: catchUp,
-    connect: () => pollIn(POLL_WITH_SOCKET),
-    connect_error: ({ message }) => message === 'signed_out' && onSignedOut(),
+    connect() {
+      isFirstTry = false;
+      pollIn(POLL_WITH_SOCKET);
+      noteAnswer();
+    },
+    connect_error({ message }) {
+      if (message === 'signed_out') return onSignedOut();
+      if (isFirstTry) pollIn(0);
+      isFirstTry = false;
+    },
     disconnect(reason) {
       if (reason === 'io server disconnect') return onSignedOut();
       pollIn(POLL_WITHOUT_SOCKET);
@@ -88,7 +97,8 @@ export function followChanges(signIn) {
   function startAfresh() {
     socket?.disconnect();
     if (!onlineManager.isOnline()) return;
-    pollIn(SOCKET_PATIENCE);
+    isFirstTry = true;
+    pollIn(POLL_WITHOUT_SOCKET);
     firstScreenShown.then(connect);
   }
 

@@ -16,7 +16,7 @@ let silences = 0;
 let nextCheck;
 let checking;
 
-function noteAnswer() {
+export function noteAnswer() {
   answerCount++;
   if (!silences) return;
   silences = 0;

@@ -215,7 +215,13 @@ describe('pushed changes', () => {
     ['by the socket', () => {}],
     [
       'by a poll where no socket gets through',
-      () => jest.spyOn(sockets, 'createSocket').mockReturnValue({ connect() {}, disconnect() {} }),
+      () =>
+        jest
+          .spyOn(sockets, 'createSocket')
+          .mockImplementation((signIn, events) => ({
+            connect: () => events.connect_error(new Error('websocket error')),
+            disconnect() {},
+          })),
     ],
   ])('that were missed offline are caught up %s', async (name, prepare) => {
     prepare();

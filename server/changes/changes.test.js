@@ -109,8 +109,10 @@ test('one app catches up at once, and a crowd in turn', async () => {
   const [inTurn, done] = [createPacer(), []];
   const numbers = Array.from({ length: 30 }, (_, number) => number);
   for (const number of numbers) inTurn(() => done.push(number));
+  inTurn(() => done.push('called off'))();
+  inTurn(() => done.push('last'));
   expect(done).toEqual([0]);
-  await vi.waitFor(() => expect(done).toEqual(numbers), PATIENCE);
+  await vi.waitFor(() => expect(done).toEqual([...numbers, 'last']), PATIENCE);
 });
 
 const BREAK_FEED = {

@@ -7,14 +7,19 @@ const [MOST_PER_TICK, LEAST_PER_TICK] = [12, 1];
 const BUSY_SHARE = 0.9;
 
 // Gives a function that runs each task given to it, in order: at once, or as fast as the process can bear.
+// That in turn gives the function that calls the task off.
 export function createPacer() {
-  const waiting = [];
+  const waiting = new Set();
   let isRunning = false;
 
   async function runAll() {
     isRunning = true;
-    for (let allowed = MOST_PER_TICK; waiting.length;) {
-      for (const task of waiting.splice(0, allowed)) task();
+    for (let allowed = MOST_PER_TICK; waiting.size;) {
+      for (const task of waiting) {
+        waiting.delete(task);
+        task();
+        if (--allowed === 0) break;
+      }
       const before = performance.eventLoopUtilization();
       await sleep(TICK_MS, undefined, { ref: false });
       const isBusy = performance.eventLoopUtilization(before).utilization > BUSY_SHARE;
@@ -24,7 +29,8 @@ export function createPacer() {
   }
 
   return (task) => {
-    waiting.push(task);
+    waiting.add(task);
     if (!isRunning) runAll();
+    return () => waiting.delete(task);
   };
 }

@@ -85,7 +85,8 @@ export function attachSockets(app, ctx) {
     socket.on('disconnect', () => audiences.remove(listener));
     // The sign-in may have ended during the handshake, when nobody was here to be told.
     listener.review();
-    inTurn(() => socket.emit('catch_up'));
+    const callOff = inTurn(() => socket.emit('catch_up'));
+    socket.on('disconnect', callOff);
   }
 
   app.server.on('upgrade', (request, connection) => {
