@@ -216,12 +216,10 @@ describe('pushed changes', () => {
     [
       'by a poll where no socket gets through',
       () =>
-        jest
-          .spyOn(sockets, 'createSocket')
-          .mockImplementation((signIn, events) => ({
-            connect: () => events.connect_error(new Error('websocket error')),
-            disconnect() {},
-          })),
+        jest.spyOn(sockets, 'createSocket').mockImplementation((signIn, events) => ({
+          connect: () => events.connect_error(new Error('websocket error')),
+          disconnect() {},
+        })),
     ],
   ])('that were missed offline are caught up %s', async (name, prepare) => {
     prepare();
