@@ -1,6 +1,7 @@
 // A deadline is { table, fire(ctx, row) }: the table has id and dueAt, and fire runs in a transaction
 // once dueAt has passed. dueAt is cleared first, so fire sets the next one if there is one.
-// One that waits for another service says how many rows to take `atOnce`.
+// One that waits for another service says how many rows to take `atOnce`, and one that an open screen
+// waits for gives a shorter `interval`.
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#core/durations.js';
@@ -96,7 +97,7 @@ export function startSweeping(ctx) {
       const fired = await sweepBatch(ctx, deadline, { lock: ctx.dialect.lockOrSkip, signal }).catch((err) =>
         ctx.log.error({ err, table: deadline.table }, 'sweep failed'),
       );
-      const interval = fired === undefined ? INTERVAL_IN_OUTAGE : SWEEP_INTERVAL;
+      const interval = fired === undefined ? INTERVAL_IN_OUTAGE : (deadline.interval ?? SWEEP_INTERVAL);
       await sleep(fired >= BATCH_SIZE ? 0 : interval, null, { signal }).catch(() => {});
     }
   });

@@ -1,4 +1,5 @@
 // Tells the providers in reach that a request has come, changed or gone.
+import { SECOND } from '#core/durations.js';
 import { publishChange } from '../changes/publish.js';
 import { newId } from '../db/ids.js';
 import { runHooks } from '../hooks.js';
@@ -37,6 +38,7 @@ export async function spreadNews(ctx, request, { isNew = false } = {}) {
 
 export const lateNews = {
   table: 'requestNews',
+  interval: SECOND / 10,
   async fire(ctx, { id, requestId, isNew }) {
     await ctx.db.deleteFrom('requestNews').where('id', '=', id).execute();
     const request = await findRequest(ctx, requestId);
