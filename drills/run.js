@@ -7,6 +7,7 @@ import { hungGateway } from './hung-gateway.js';
 import { killsUnderLoad } from './kills.js';
 import { liveCity } from './live-city.js';
 import { postgresRestart } from './postgres-restart.js';
+import { resumeAfterKill } from './resume.js';
 import { newStage } from './stage.js';
 import { uploadFloods } from './uploads.js';
 
@@ -20,6 +21,7 @@ const onBoth = (name, run) => [
 const DRILLS = [
   ...onBoth('live', liveCity),
   ...onBoth('kills', killsUnderLoad),
+  ...onBoth('resume', resumeAfterKill),
   { name: 'restart-postgres', run: postgresRestart },
   ...onBoth('backup', backupUnderLoad),
   { name: 'uploads-sqlite', run: uploadFloods, postgres: false },

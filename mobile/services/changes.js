@@ -37,13 +37,15 @@ function applyChanges(changes) {
   }
 }
 
-const catchUp = () => findAnswers().forEach(markAsOld);
+// Its last load failed, or may yet fail with the connection that it went out on.
+const isInDoubt = ({ state }) => state.error !== null || state.fetchStatus !== 'idle';
 
 // For as long as this sign-in lasts. Gives the function that stops it.
 export function followChanges(signIn) {
   let socket;
   let timer;
   let isFirstTry;
+  let reloadedAt = performance.now();
   let isStopped = false;
   const firstScreenShown = new Promise((resolve) => setTimeout(resolve, FIRST_SCREEN));
 
@@ -52,9 +54,23 @@ export function followChanges(signIn) {
     if (!isStopped) timer = setTimeout(poll, ms);
   }
 
+  function reloadAll() {
+    reloadedAt = performance.now();
+    findAnswers().forEach(markAsOld);
+  }
+
+  // Without `missed`, the server cannot tell what has changed.
+  function catchUp(missed) {
+    if (missed) {
+      findAnswers(isInDoubt).forEach(markAsOld);
+      applyChanges(missed);
+    } else reloadAll();
+    pollIn(reloadedAt + POLL_WITH_SOCKET - performance.now());
+  }
+
   function poll() {
     if (!onlineManager.isOnline()) return;
-    if (focusManager.isFocused()) catchUp();
+    if (focusManager.isFocused()) reloadAll();
     pollIn(socket?.connected ? POLL_WITH_SOCKET : POLL_WITHOUT_SOCKET);
     connect();
   }
@@ -67,6 +83,7 @@ export function followChanges(signIn) {
   const events = {
     changed: applyChanges,
     catch_up: catchUp,
+    mark: (mark) => (socket.auth.mark = mark),
     connect() {
       isFirstTry = false;
       pollIn(POLL_WITH_SOCKET);

@@ -232,6 +232,21 @@ describe('pushed changes', () => {
     await waitFor(() => expect(saved(HOME).nextPickup?.id).toBe(id));
   });
 
+  test('that were missed between two connections reload what they touch, and what had failed', async () => {
+    const [feed, vouchers] = [listQuery(postList), listQuery(voucherList)];
+    await Promise.all([HOME, feed, vouchers].map(show));
+    await follow();
+    line.loseRequest('GET /rewards/vouchers');
+    await expect(load({ ...vouchers, retry: false })).rejects.toThrow();
+    onlineManager.setOnline(false);
+    const { id } = await resident.post('/pickups', order());
+    line.tried = [];
+    onlineManager.setOnline(true);
+    await waitFor(() => expect(saved(HOME).nextPickup?.id).toBe(id));
+    expect(line.tried).toContain('GET /rewards/vouchers');
+    expect(line.tried).not.toContain('GET /posts');
+  });
+
   test('sign the app out when its sign-in is ended elsewhere', async () => {
     await show(HOME);
     await follow();

@@ -14,10 +14,11 @@ import { backUp, restore } from './backups.js';
 const configOf = (env) => readConfig({ LOG_LEVEL: 'silent', ...env }, { isDemo: true });
 const newFolder = () => emptyDatabase({ postgres: false });
 
-// Every row of every table, the same whichever database holds it.
+// Every row of every table but the log of changes, the same whichever database holds it.
 async function contentsOf({ db }) {
   const contents = {};
   for (const { name } of await db.introspection.getTables()) {
+    if (name === 'changes') continue;
     const rows = await db.selectFrom(name).selectAll().execute();
     contents[name] = rows.map((row) => JSON.stringify(row)).sort();
   }

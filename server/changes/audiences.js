@@ -15,9 +15,19 @@ const NARROW_SPEED = 10;
 const pause = (ms) => sleep(ms, undefined, { ref: false });
 
 // Whoever is pending, suspended or leaving reads only the city's settings and their own records.
-export function isAmong({ role, status }, audience, kind) {
+export function isAmong({ id, role, status }, audience, kind) {
+  if (Array.isArray(audience)) return audience.includes(id);
   if (audience === 'everyone' && kind === 'config') return true;
   return status === 'active' && (audience === 'everyone' ? role !== null : role === audience.role);
+}
+
+const nameOf = ({ kind, id }) => `${kind} ${id}`;
+const asTold = ({ kind, id, area }) => ({ kind, id, area });
+
+// What this user is told of these changes.
+export function changesFor(user, changes) {
+  const own = changes.filter(({ to, kind }) => isAmong(user, to, kind));
+  return [...new Map(own.map((change) => [nameOf(change), asTold(change)])).values()];
 }
 
 function entryOf(map, key, create) {
@@ -52,7 +62,7 @@ export function createAudiences() {
     await pause(Math.min(told * REST_MS_PER_LISTENER, LONGEST_REST) / speed);
   }
 
-  // Gives the changes that wait, by id. Those that come during one round share the next.
+  // Changes that come during one round wait, by id, and share the next.
   function startRounds(name, audience, kind) {
     const waiting = new Map();
     setImmediate(async () => {
@@ -63,7 +73,7 @@ export function createAudiences() {
       }
       rounds.delete(name);
     });
-    return waiting;
+    return { audience, kind, waiting };
   }
 
   return {
@@ -74,15 +84,19 @@ export function createAudiences() {
       listeners.delete(listener);
       if (!listeners.size) byUser.delete(listener.user.id);
     },
-    deliver({ to, ...change }) {
-      const { kind, id } = change;
+    // Whether every change so far has been told to this user.
+    isUpToDate: (user) =>
+      !untold.has(user.id) &&
+      ![...rounds.values()].some(({ audience, kind }) => isAmong(user, audience, kind)),
+    deliver(change) {
+      const { to, kind, id } = change;
       if (!Array.isArray(to)) {
         const name = `${to.role ?? to} ${kind}`;
-        return void entryOf(rounds, name, () => startRounds(name, to, kind)).set(id, change);
+        return void entryOf(rounds, name, () => startRounds(name, to, kind)).waiting.set(id, asTold(change));
       }
       for (const userId of to.filter((userId) => byUser.has(userId))) {
         if (!untold.size) setImmediate(tellUsers);
-        entryOf(untold, userId, () => new Map()).set(`${kind} ${id}`, change);
+        entryOf(untold, userId, () => new Map()).set(nameOf(change), asTold(change));
       }
     },
   };

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { sql } from 'kysely';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { buildApp } from '../http/app.js';
 import { testCity } from '../testing/city.js';
 import { commandFor } from '../testing/command.js';
 import { listenAs } from '../testing/sockets.js';
@@ -96,13 +97,74 @@ test('a socket needs a token, and one user has at most twenty', async () => {
   expect(tries.flatMap(({ reason }) => reason?.message ?? [])).toEqual(['too_many_sockets']);
 });
 
-test('a new socket is told to catch up, and is closed if it sends anything', async () => {
+test('a socket is closed if it sends anything', async () => {
   const city = await testCity();
   const socket = await listenAs(city, await city.resident());
-  await vi.waitUntil(() => socket.isCaughtUp, PATIENCE);
   const ended = once(socket, 'disconnect');
   socket.emit('hello');
   expect((await ended)[0]).toBe('transport close');
+});
+
+const missedSince = async (city, { token }, mark) => {
+  const socket = await listenAs(city, { token }, { auth: { token, mark } });
+  await vi.waitUntil(() => socket.auth.mark !== mark || socket.missed?.length === 0, PATIENCE);
+  socket.close();
+  return { missed: socket.missed, mark: socket.auth.mark };
+};
+
+test('an app that comes back, also to another process, is told just what it missed', async () => {
+  const city = await testCity();
+  const [ada, bob] = [await city.resident(), await city.resident()];
+  const { missed, mark } = await missedSince(city, ada);
+  expect(missed).toBe('anything');
+
+  const restarted = { app: buildApp(city.ctx) };
+  onTestFinished(() => restarted.app.close());
+  for (const id of ['twice', 'once', 'twice']) await publish(city, [bob.id, ada.id], 'pickup', id);
+  await publish(city, [bob.id], 'wallet');
+  await publish(city, { role: 'collector' }, 'queue');
+  await publish(city, 'everyone', 'post', 'gone');
+
+  const back = await missedSince(restarted, ada, mark);
+  expect(back.missed).toEqual(['pickup twice', 'pickup once', 'post gone']);
+  expect((await missedSince(restarted, ada, back.mark)).missed).toEqual([]);
+  for (const unknown of [crypto.randomUUID(), { not: 'text' }]) {
+    expect((await missedSince(restarted, ada, unknown)).missed).toBe('anything');
+  }
+});
+
+test('an app that missed hundreds of changes reloads everything', async () => {
+  const city = await testCity();
+  const resident = await city.resident();
+  const { mark } = await missedSince(city, resident);
+  const open = await listenAs(city, resident);
+  await city.inTransaction(async (ctx) => {
+    for (let id = 0; id <= 500; id++) await publishChange(ctx, [resident.id], 'pickup', String(id));
+  });
+  await hears(open, 'pickup 500');
+  expect((await missedSince(city, resident, mark)).missed).toBe('anything');
+});
+
+test('nobody counts as up to date while a change for them waits to be told', async () => {
+  const audiences = createAudiences();
+  const users = ['ada', 'bob', 'collector'].map((id) => ({ id, role: id, status: 'active' }));
+  for (const user of users) audiences.add({ user, tell() {} });
+  audiences.deliver({ to: ['ada'], kind: 'wallet' });
+  audiences.deliver({ to: { role: 'collector' }, kind: 'queue' });
+  expect(users.map(audiences.isUpToDate)).toEqual([false, true, false]);
+  await vi.waitFor(() => expect(users.map(audiences.isUpToDate)).toEqual([true, true, true]));
+});
+
+test('the log keeps its last 20,000 changes', async () => {
+  const city = await testCity();
+  const { db } = city.ctx;
+  await db.deleteFrom('changes').execute();
+  await city.inTransaction(async (ctx) => {
+    for (let count = 0; count < 20_400; count++) await publishChange(ctx, 'everyone', 'post');
+  });
+  const { count } = await db.selectFrom('changes').select(db.fn.countAll().as('count')).executeTakeFirst();
+  expect(count).toBeGreaterThanOrEqual(20_000);
+  expect(count).toBeLessThan(20_200);
 });
 
 test('one app catches up at once, and a crowd in turn', async () => {
@@ -118,7 +180,7 @@ test('one app catches up at once, and a crowd in turn', async () => {
 const BREAK_FEED = {
   postgres: sql`select pg_terminate_backend(pid) from pg_stat_activity
     where application_name = 'greenstoop_changes' and datname = current_database()`,
-  sqlite: sql`insert into changes values (1000000, '{}')`,
+  sqlite: sql`insert into changes values (1000000, '{"to": []}')`,
 };
 
 test('when changes may have been missed, apps are made to reconnect, and hear again', async () => {

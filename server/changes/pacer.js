@@ -1,4 +1,4 @@
-// An app reloads all that it shows when its socket connects. After a restart the whole city would do so at once,
+// An app reloads what it missed when its socket connects. After a restart the whole city would do so at once,
 // and Node takes only one new connection in each turn of a busy loop, so that the rest would time out.
 import { setTimeout as sleep } from 'node:timers/promises';
 

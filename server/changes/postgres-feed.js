@@ -3,19 +3,31 @@
 import { sql } from 'kysely';
 import { SECOND } from '#core/durations.js';
 import { compileOnce } from '../db/compiled.js';
+import { trimLog } from './log.js';
 
 const CHANNEL = 'greenstoop_changes';
 const PATIENCE = 10 * SECOND;
 
-const notifyOf = compileOnce(({ db }, { changes }) =>
+// The lock gives the log the order of the notifications.
+const logAndNotify = compileOnce(({ db }, { changes }) =>
   db
-    .selectFrom(sql`unnest(${changes}::text[])`.as('change'))
-    .select(sql`count(pg_notify(${sql.lit(CHANNEL)}, change))`.as('count')),
+    .insertInto('changes')
+    .columns(['change'])
+    .expression(
+      sql`select change from pg_advisory_xact_lock(hashtext(${sql.lit(CHANNEL)})), unnest(${changes}::text[]) as change`,
+    )
+    .returning(['id', sql`pg_notify(${sql.lit(CHANNEL)}, change)`.as('notified')]),
 );
 
 // The write stands whether or not this works, and apps reload now and then by themselves.
-const announce = (ctx, changes) =>
-  notifyOf(ctx, { changes }).catch((err) => ctx.log.warn({ err }, 'changes were not announced'));
+async function announce(ctx, changes) {
+  try {
+    const ids = (await logAndNotify(ctx, { changes })).map(({ id }) => id);
+    await trimLog(ctx, ids);
+  } catch (err) {
+    ctx.log.warn({ err }, 'changes were not announced');
+  }
+}
 
 // By the atCommit of each try of a transaction.
 const unannounced = new WeakMap();

@@ -2,10 +2,9 @@
 // servers read on from the last row that they saw: with one writer, ids follow the order of commits.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { compileFirst, compileOnce } from '../db/compiled.js';
+import { trimLog } from './log.js';
 
 const READ_EVERY_MS = 40;
-const ROWS_KEPT = 20_000;
-const TRIM_EVERY = 200;
 
 const insertChange = compileFirst(({ db }, { change }) =>
   db.insertInto('changes').values({ change }).returning('id'),
@@ -17,11 +16,7 @@ const selectAfter = compileOnce(({ db }, { seen }) =>
 
 export async function send(ctx, change) {
   const { id } = await insertChange(ctx, { change });
-  if (id % TRIM_EVERY > 0) return;
-  await ctx.db
-    .deleteFrom('changes')
-    .where('id', '<=', id - ROWS_KEPT)
-    .execute();
+  await trimLog(ctx, [id]);
 }
 
 export async function follow(ctx, { onChange, onBreak }) {

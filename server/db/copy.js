@@ -7,12 +7,13 @@ const BATCH_SIZE = 500;
 const ROWS_WITH_PHOTOS = 20;
 
 // In the order of their creation, in which a table comes after those that it refers to.
+// The log of changes stays behind, since each database numbers its own.
 async function describeTables(db) {
   const { rows } = await sql`
     select tables.name, max(lower(columns.type) = 'blob') as "hasBytes"
     from sqlite_schema as tables, pragma_table_info(tables.name) as columns
     where tables.type = 'table' and tables.name not like 'sqlite%'
-      and tables.name not in (${DEFAULT_MIGRATION_TABLE}, ${DEFAULT_MIGRATION_LOCK_TABLE})
+      and tables.name not in (${DEFAULT_MIGRATION_TABLE}, ${DEFAULT_MIGRATION_LOCK_TABLE}, 'changes')
     group by tables.name order by tables.rowid`.execute(db);
   return rows.map(({ name, hasBytes }) => ({
     name,

@@ -1,14 +1,15 @@
 import { io } from 'socket.io-client';
 import { socketOptions } from '#core/sync.js';
 
-// Connects as an app does. Gives the socket, with `heard`: every change so far, as "kind id" or "kind".
+const nameOf = ({ kind, id }) => (id ? `${kind} ${id}` : kind);
+
+// Connects as an app does. Gives the socket, with `heard`, every change so far, and what it `missed` before.
 export async function openSocket(origin, { token }, options) {
   const socket = io(origin, { ...socketOptions('/api', token), reconnection: false, ...options });
   socket.heard = [];
-  socket.on('catch_up', () => (socket.isCaughtUp = true));
-  socket.on('changed', (changes) =>
-    socket.heard.push(...changes.map(({ kind, id }) => (id ? `${kind} ${id}` : kind))),
-  );
+  socket.on('changed', (changes) => socket.heard.push(...changes.map(nameOf)));
+  socket.on('catch_up', (missed) => (socket.missed = missed?.map(nameOf) ?? 'anything'));
+  socket.on('mark', (mark) => (socket.auth.mark = mark));
   await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
   return socket;
 }
