@@ -3,7 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import english from './en';
 
 export const languages = {
-  en: { name: 'English', load: async () => english },
+  en: { name: 'English' },
   ar: { name: 'العربية', load: async () => (await import('./arabic')).default },
 };
 
@@ -33,6 +33,8 @@ i18n
   });
 
 export async function switchLanguage(language) {
-  i18n.addResourceBundle(language, 'translation', await languages[language].load());
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle(language, 'translation', await languages[language].load());
+  }
   await i18n.changeLanguage(language);
 }

@@ -97,7 +97,13 @@ function OpenQueue() {
         query={query}
         header={notes}
         renderItem={(request) => (
-          <RequestCard request={request} from={from} detour={detourOf(request)} accept={accept} />
+          <RequestCard
+            request={request}
+            from={from}
+            detour={detourOf(request)}
+            isBusy={accept.isBusy && accept.input === request.id}
+            onAccept={accept.run}
+          />
         )}
         empty={{
           icon: 'map-marker-radius-outline',

@@ -1,6 +1,8 @@
 import { distanceKm } from '@greenstoop/core/distances.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { useNow } from '../../hooks/useNow';
+import { memoByValue } from '../../utils/memoByValue';
 import { MaterialMix } from '../pickup/MaterialMix';
 import { Button, Card, Fact } from '../ui';
 import { JobHead, whenText } from './JobSummary';
@@ -22,9 +24,10 @@ function Detour({ km, makesLate }) {
 }
 
 // `from` is where its distance counts from, and `detour` what it adds to the round of its day.
-export function RequestCard({ request, from, detour, accept }) {
+export const RequestCard = memoByValue(function RequestCard({ request, from, detour, isBusy, onAccept }) {
   const { t } = useTranslation();
   const format = useFormat();
+  useNow();
   const distance = format.distance(Math.max(distanceKm(from, request.area), LEAST_KM));
   const detail = request.slotStart
     ? t('collector.queue.away', { distance })
@@ -39,9 +42,9 @@ export function RequestCard({ request, from, detour, accept }) {
         needsNetwork
         title={t('collector.queue.accept')}
         label={t('collector.queue.acceptThis', { when: whenText(request, { t, format }), distance })}
-        busy={accept.isBusy && accept.input === request.id}
-        onPress={() => accept.run(request.id)}
+        busy={isBusy}
+        onPress={() => onAccept(request.id)}
       />
     </Card>
   );
-}
+});

@@ -9,7 +9,7 @@ import { useSteadyQuotes } from '../../hooks/quotes/useSteadyQuotes';
 import { haptics } from '../../services/haptics';
 import { Questions } from '../messages/Questions';
 import { NoWayToPay } from '../requests/NoWayToPay';
-import { Header, IconButton, PagedList, Screen } from '../ui';
+import { Header, IconButton, Screen } from '../ui';
 import { HeldHeight } from './HeldHeight';
 import { CompareTray, GroupHeading, ListIntro, NewsBar } from './QuoteBars';
 import { QuoteCard } from './QuoteCard';
@@ -33,7 +33,7 @@ export default function QuotesScreen() {
   const { query, latest, placed, factsOf, hasNews, release } = steady;
   const request = query.data?.request;
   const isOpen = request?.status === 'open';
-  const { orders, tabs, showsPrices, sort, choose } = useSorts(steady, isOpen);
+  const { orders, tabs, showsPrices, tapped, sort, choose } = useSorts(steady, isOpen);
   const { picked, pick, clear } = usePicks(latest);
   const [sheet, setSheet] = useState();
   const [columns, setColumns] = useState([]);
@@ -54,11 +54,11 @@ export default function QuotesScreen() {
 
   function showLatest() {
     if (hasNews) release();
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    list.current.showTop();
   }
   function sortBy(chosen) {
     haptics.select();
-    if (chosen === sort) return showLatest();
+    if (chosen === tapped.get()) return showLatest();
     choose(chosen);
     if (hasNews) release();
   }
@@ -100,7 +100,9 @@ export default function QuotesScreen() {
         )
       }
     >
-      {tabs.length > 0 && <SortTabs tabs={tabs} showsPrices={showsPrices} chosen={sort} onChange={sortBy} />}
+      {tabs.length > 0 && (
+        <SortTabs tabs={tabs} showsPrices={showsPrices} tapped={tapped} onChange={sortBy} />
+      )}
     </Header>
   );
   const footer = isOpen
@@ -116,27 +118,26 @@ export default function QuotesScreen() {
   ) : (
     request && <ClosedNotice request={request} />
   );
-  const renderList = (name) => (
-    <PagedList
-      ref={list}
-      query={{ ...query, refetch: () => query.refetch().then(release) }}
-      items={orders[name]}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      header={intro}
-      {...(request && { ListEmptyComponent: <NoQuotes request={request} /> })}
-      initialNumToRender={orders[name][0]?.heading ? 3 : 2}
-      maxToRenderPerBatch={1}
-      onTouchStart={steady.hold}
-    />
-  );
+  const listOf = (name) => ({
+    query: { ...query, refetch: () => query.refetch().then(release) },
+    items: orders[name],
+    keyExtractor: keyOf,
+    renderItem: renderRow,
+    header: intro,
+    ...(request && { ListEmptyComponent: <NoQuotes request={request} /> }),
+    initialNumToRender: orders[name][0]?.heading ? 3 : 2,
+    maxToRenderPerBatch: 1,
+    onTouchStart: steady.hold,
+  });
 
   return (
     <Screen scroll={false} header={header} footer={footer}>
       <SortedLists
         sorts={tabs.length > 0 ? tabs.map((tab) => tab.sort) : [sort]}
-        chosen={sort}
-        renderList={renderList}
+        tapped={tapped}
+        settled={sort}
+        propsOf={listOf}
+        ref={list}
       />
       <NewsBar news={steady.news} onPress={showLatest} />
       {request && <RequestSheet request={request} visible={sheet === 'request'} onClose={() => setSheet()} />}

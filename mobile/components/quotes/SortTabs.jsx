@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../../context/AppContext';
 import { radius, space, themedStyles, TOUCH_SIZE } from '../../styles/theme';
+import { useStore } from '../../utils/store';
 import { Text, Touchable } from '../ui';
 
 // Each sort shows what its first quote costs, so the price of each priority is known before any scrolling.
 // Tabs too wide for the screen scroll sideways, since a price must never break.
 // `tabs` are `{ sort, price }`, with no price while no quote meets the request.
-export function SortTabs({ tabs, showsPrices, chosen, onChange }) {
+export function SortTabs({ tabs, showsPrices, tapped, onChange }) {
+  const chosen = useStore(tapped);
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();

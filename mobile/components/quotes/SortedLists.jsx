@@ -1,20 +1,52 @@
-import { Activity, Fragment, useState } from 'react';
-import { Column } from '../ui';
+import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from '../../utils/store';
+import { Column, PagedList } from '../ui';
 
-// One list for each of `sorts`. The others wait out of sight with their first screenful drawn, which halves the
-// time of a tap. That rests on a hidden FlatList drawing `initialNumToRender` rows and no more, so React and
-// React Native are pinned, and e2e/quotes.spec.js fails if it stops being so.
-export function SortedLists({ sorts, chosen, renderList }) {
-  const [{ shown, timesLeft }, setHistory] = useState({ shown: chosen, timesLeft: {} });
-  if (shown !== chosen) {
-    setHistory({ shown: chosen, timesLeft: { ...timesLeft, [shown]: (timesLeft[shown] ?? 0) + 1 } });
-  }
-  return sorts.map((sort) => (
-    <Column key={sort} gap="none" grow={sort === chosen} aria-hidden={sort !== chosen}>
-      <Activity mode={sort === chosen ? 'visible' : 'hidden'}>
-        {/* A list that was left starts again at its top. */}
-        <Fragment key={timesLeft[sort]}>{renderList(sort)}</Fragment>
-      </Activity>
-    </Column>
-  ));
+function SortedList({ sort, isShown, isWhole, propsOf, ref }) {
+  const list = useRef(null);
+  const laterPropsOf = useDeferredValue(propsOf);
+  const describe = isShown ? propsOf : laterPropsOf;
+  const drawn = useMemo(() => {
+    const { items, ...props } = describe(sort);
+    return (
+      <PagedList ref={list} items={isWhole ? items : items.slice(0, props.initialNumToRender)} {...props} />
+    );
+  }, [describe, sort, isWhole]);
+
+  const showTop = () => list.current.scrollToOffset({ offset: 0, animated: false });
+  useImperativeHandle(ref, () => ({ showTop }), []);
+  useEffect(() => void (isWhole || showTop()), [isWhole]);
+
+  return (
+    <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}>
+      {drawn}
+    </View>
+  );
 }
+
+// One list for each of `sorts`, with the props that `propsOf(sort)` gives. The others wait out of sight with
+// their first screenful drawn, so that a tap only uncovers one. It gets its other rows once it is `settled`.
+export function SortedLists({ sorts, tapped, settled, propsOf, ref }) {
+  const wanted = useStore(tapped);
+  const shown = sorts.includes(wanted) ? wanted : settled;
+  return (
+    <Column grow>
+      {sorts.map((sort) => (
+        <SortedList
+          key={sort}
+          ref={sort === shown ? ref : undefined}
+          sort={sort}
+          isShown={sort === shown}
+          isWhole={sort === settled}
+          propsOf={propsOf}
+        />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A browser then keeps the layout too.
+  hidden: Platform.select({ web: { visibility: 'hidden' }, default: { display: 'none' } }),
+});

@@ -6,12 +6,19 @@ import { recoverPhoto } from '../../services/photoPicking';
 import { keepSendingMessages } from '../../services/unsentMessages';
 import CollectorWork from '../collector/CollectorWork';
 
+// Apart from the rest, since it runs again at every change of screen.
+const NoticeAlerts = () => void useNoticeAlerts();
+
 // What runs for a signed-in user whichever screen is open. Remounted for each user.
 export function BackgroundWork() {
   const { id, role } = useUser();
-  useNoticeAlerts();
   useUpcomingPickups();
   useEffect(() => void recoverPhoto(id), [id]);
   useEffect(() => keepSendingMessages(id), [id]);
-  return role === 'collector' && <CollectorWork />;
+  return (
+    <>
+      <NoticeAlerts />
+      {role === 'collector' && <CollectorWork />}
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import { QUOTE_SORTS, sortQuotes, tellingSorts } from '@greenstoop/core/quote-comparison.js';
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
+import { createStore } from '../../utils/store';
 
 const acceptedFirst = (a, b) => (b.status === 'accepted') - (a.status === 'accepted');
 
@@ -21,8 +22,10 @@ const leadingPrices = (quotes) =>
 
 // The quotes in each order, with `{ heading }` before each later group, and the tabs that choose one.
 // Which tabs there are is held with the places; what each leads with is a fact.
+// The store `tapped` has the choice at once, and `sort` follows it, so that a tap need not redraw the screen.
 export function useSorts({ placed, latest }, isOpen) {
-  const [chosen, choose] = useState('best');
+  const [tapped] = useState(() => createStore('best'));
+  const [chosen, setChosen] = useState('best');
   const orders = useMemo(() => rowsBySort(placed, isOpen), [placed, isOpen]);
   const telling = useMemo(() => tellingSorts(placed), [placed]);
   const prices = useMemo(() => leadingPrices(latest), [latest]);
@@ -34,5 +37,10 @@ export function useSorts({ placed, latest }, isOpen) {
   const showsPrices = new Set(offered.map((one) => priceOf(orders[one][0]))).size > 1;
   const tabs = isOpen ? offered.map((one) => ({ sort: one, price: prices[one] })) : [];
 
-  return { orders, tabs, showsPrices, sort, choose };
+  function choose(one) {
+    tapped.set(one);
+    startTransition(() => setChosen(one));
+  }
+
+  return { orders, tabs, showsPrices, tapped, sort, choose };
 }

@@ -7,6 +7,8 @@ import { toApiError } from './errors';
 export const http = create({
   timeout: 15 * SECOND,
   responseType: 'json',
+  // No cookie is used, and looking for one holds each request back in a browser.
+  withXSRFToken: false,
   // A page of HTML from a Wi-Fi sign-in must not pass for our server's yes.
   transitional: { silentJSONParsing: false },
 });
