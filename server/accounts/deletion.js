@@ -94,7 +94,6 @@ export async function keepAccount(ctx, { id }) {
 
 export const deletionCases = {
   [CASE_KIND]: {
-    summary: 'A user asked for deletion with money or work outstanding',
     async describe(ctx, { userId }) {
       const user = await selectUser(ctx, userId).executeTakeFirst();
       const { name, phone, email } = user;

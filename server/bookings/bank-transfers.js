@@ -112,7 +112,6 @@ function causeOf({ status, reason, amountMinor }, receivedMinor) {
 
 export const transferCases = {
   [CASE_KIND]: {
-    summary: 'A transfer came late, twice or with the wrong amount',
     async describe(ctx, { refId }) {
       const payment = await findRow(ctx, 'payments', refId);
       const { name, phone, email } = await findRow(ctx, 'users', payment.residentId);

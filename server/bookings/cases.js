@@ -102,9 +102,8 @@ const judgeNoShow =
   };
 
 export const bookingCases = {
-  booking_disputed: { summary: 'A resident raised an issue with a job', describe, actions: moneyActions },
+  booking_disputed: { describe, actions: moneyActions },
   booking_stuck: {
-    summary: 'A booking is unfinished a week after its arrival window',
     describe,
     actions: {
       ...moneyActions,
@@ -117,7 +116,6 @@ export const bookingCases = {
     },
   },
   no_show_contested: {
-    summary: 'A provider contests a no-show',
     async describe(ctx, found) {
       const { noShowContest, closedBy, closedAt } = await findRow(ctx, 'bookings', found.refId);
       const contest = { reason: noShowContest, cancelledBy: closedBy, cancelledAt: ctx.iso(closedAt) };

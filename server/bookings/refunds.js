@@ -115,7 +115,6 @@ export const refundOutcomes = {
 };
 
 export const failedRefundCase = {
-  summary: 'A refund to a resident did not go through',
   async describe(ctx, { refId }) {
     const { amountMinor, failureReason, details } = await findTransfer(ctx, refId);
     return { amountMinor, failureReason, ...details };

@@ -8,7 +8,6 @@ const RECORD = ['name', 'ratingAvg', 'reviewCount', 'customerCount', 'jobsDone',
 
 export const reviewCases = {
   review_reported: {
-    summary: 'A provider reported a review',
     async describe(ctx, { refId }) {
       const review = await findRow(ctx, 'reviews', refId);
       const { reportReason: reason, stars, text, reply, bookingId, authorId, providerId } = review;
@@ -31,7 +30,6 @@ export const reviewCases = {
     },
   },
   low_rating: {
-    summary: "A provider's average rating is low",
     async describe(ctx, { refId }) {
       const provider = await showProvider(ctx, refId);
       return Object.fromEntries(RECORD.map((field) => [field, provider[field]]));

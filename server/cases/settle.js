@@ -1,4 +1,4 @@
-// A feature declares each kind of case as { summary, describe?(ctx, case), actions }, and each action as
+// A feature declares each kind of case as { describe?(ctx, case), actions }, and each action as
 // { summary, input?, keepsOpen?, run?(ctx, { operator, settled, input, note }) }.
 // An action that keeps its case open can give { refId, details } to be logged in place of the case's own.
 import { z } from 'zod';
@@ -8,6 +8,7 @@ import { parseInput } from '../input.js';
 import { defineRefusals, orNotFound } from '../refusals.js';
 import { logAction } from './action-log.js';
 import { closeCases, openCases } from './cases.js';
+import { CASE_SUMMARIES } from './summaries.js';
 
 const refuse = defineRefusals({
   case_closed: [409, 'This case is already closed.', 'هذه الحالة مغلقة بالفعل.'],
@@ -28,7 +29,7 @@ async function findCase({ db }, id) {
 const presentCase = (ctx, row) => ({
   id: row.id,
   kind: row.kind,
-  summary: ctx.features.caseKinds[row.kind].summary,
+  summary: CASE_SUMMARIES[row.kind],
   refId: row.refId,
   userId: row.userId,
   status: row.closedAt === null ? 'open' : 'closed',

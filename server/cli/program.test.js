@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Command } from 'commander';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { testCity } from '../testing/city.js';
-import { commandWith } from '../testing/command.js';
+import { LISTS, commandWith } from '../testing/command.js';
 import { emptyDatabase, liveCity } from '../testing/live-city.js';
 import { COMMAND_FILES, runCommand } from './program.js';
 
@@ -19,10 +19,8 @@ test('every list prints, with only the features that it loads', async () => {
   const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
   onTestFinished(() => vi.unstubAllEnvs().restoreAllMocks());
 
-  const lists = `waiting cases payments payouts batches applications users operators settings materials
-    categories offers charities challenges log`.split(/\s+/);
-  for (const list of lists) await runCommand(['--demo', list]);
-  expect(printed.mock.calls).toEqual(lists.map(() => [expect.stringMatching(/\w+ +\w+/)]));
+  for (const list of LISTS) await runCommand(['--demo', list]);
+  expect(printed.mock.calls).toEqual(LISTS.map(() => [expect.stringMatching(/\w+ +\w+/)]));
 });
 
 test('a settings file from Windows keeps its first setting, and the environment wins over it', async () => {

@@ -31,7 +31,7 @@ export async function userIdOf(desk, typed) {
 
 // Adds the command that calls one route: its path's parameters are the arguments, and its input the options.
 // `hidden` names columns that only --json shows, and `fixed` is input that the command always sends.
-// A list runs without the other features, unless it `needsFeatures`.
+// A list runs without the other features, as does any command with `needsFeatures: false`.
 function addRouteCommand(routes, parent, name, routeName, settings = {}) {
   const { hidden, fixed, summary, asText, isDefault, sendsMessages } = settings;
   const route = routeIn(routes, routeName);

@@ -50,7 +50,6 @@ export async function reportPost(ctx, user, id, { reason }) {
 
 export const reportCases = {
   [REPORT_CASE]: {
-    summary: 'A post in the feed was reported',
     async describe({ db }, { refId }) {
       const post = await db.selectFrom('posts').selectAll().where('id', '=', refId).executeTakeFirst();
       const reports = await db

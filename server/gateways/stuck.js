@@ -14,7 +14,6 @@ async function decide(ctx, id, answer) {
 }
 
 export const stuckTransferCase = {
-  summary: 'A payment, refund or payout has been pending at the gateway for a week',
   async describe(ctx, { refId }) {
     const { kind, amountMinor, gatewayRef, createdAt } = await findTransfer(ctx, refId);
     return { key: refId, kind, amountMinor, gatewayRef, createdAt: ctx.iso(createdAt) };

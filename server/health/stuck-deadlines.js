@@ -31,7 +31,6 @@ export const failureReviews = {
 
 export const stuckDeadlineCases = {
   [KIND]: {
-    summary: 'A timed step, such as an expiry or a release of money, keeps failing',
     describe: ({ db }, { refId }) =>
       db.selectFrom(TABLE).select(['tries', 'cause']).where('id', '=', refId).executeTakeFirst(),
     actions: {

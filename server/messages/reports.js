@@ -44,7 +44,6 @@ const threadOfCase = ({ db }, { details }) =>
 
 export const reportCases = {
   [REPORT_CASE]: {
-    summary: 'A conversation about a job was reported',
     async describe(ctx, found) {
       const thread = await threadOfCase(ctx, found);
       if (!thread) return undefined;

@@ -111,7 +111,6 @@ async function describe(ctx, { id, details }) {
 
 export const restoreCases = {
   [CASE_KIND]: {
-    summary: 'The city was restored: no money leaves until you record what the bank shows since the backup',
     describe,
     actions: {
       record_payout: lineAction('The bank paid a user: take it out of their wallet', recordPayout),

@@ -50,7 +50,6 @@ export async function makeUpShortfall(ctx, user, amount) {
 
 export const shortfallCases = {
   [CASE_KIND]: {
-    summary: 'After a restore, a user turns out to have been paid more than their wallet held',
     async describe(ctx, { userId }) {
       const user = await showUser(ctx, userId);
       return { name: user.name, role: user.role, outstanding: await outstandingFor(ctx, user) };

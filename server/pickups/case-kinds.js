@@ -65,7 +65,6 @@ async function creditBothSides(ctx, pickup, collection) {
 }
 
 const stuck = {
-  summary: 'A pickup has been under way for 24 hours',
   describe: describePickup,
   actions: {
     cancel: callOff,
@@ -107,7 +106,6 @@ async function creditLateCompletion(ctx, { settled: { userId: collectorId, detai
 }
 
 const late = {
-  summary: 'A collector weighed a pickup offline, after it was cancelled or reassigned',
   describe: describeCollection,
   actions: {
     credit: {
@@ -129,7 +127,6 @@ const late = {
 };
 
 const contested = {
-  summary: 'A resident contests the weights of a pickup',
   describe: describePickup,
   actions: {
     correct: {
@@ -145,7 +142,6 @@ const contested = {
 };
 
 const withoutCode = {
-  summary: 'The code on a bag that was left outside was unreadable or locked',
   describe: describeCollection,
   actions: {
     credit: { summary: 'Complete it with these weights, and credit both sides', run: creditLateCompletion },
@@ -154,7 +150,6 @@ const withoutCode = {
 };
 
 const contestedRejection = {
-  summary: 'A resident contests the rejection of a pickup',
   describe: describePickup,
   actions: {
     overturn: {
@@ -186,7 +181,6 @@ const contestedRejection = {
 };
 
 const paused = {
-  summary: 'A collector gave back, let lapse or rejected from afar unusually many jobs in 24 hours',
   describe: async (ctx, { userId, createdAt }) => ({ jobs: await listDrops(ctx, userId, createdAt - DAY) }),
   actions: {
     lift: {
@@ -197,8 +191,7 @@ const paused = {
   },
 };
 
-const hold = ({ summary }) => ({
-  summary,
+const hold = {
   describe: async (ctx, held) => ({ pickups: await listPattern(ctx, held) }),
   actions: {
     clear: { summary: 'Keep the weights and lift the hold' },
@@ -209,7 +202,7 @@ const hold = ({ summary }) => ({
         correctWeights(ctx, input.pickupId ?? settled.details.pickupId, input.items, settled),
     },
   },
-});
+};
 
 export const caseKinds = {
   [STUCK_CASE]: stuck,
@@ -218,5 +211,5 @@ export const caseKinds = {
   [CONTEST_CASE]: contested,
   [REJECTION_CASE]: contestedRejection,
   [PAUSE_CASE]: paused,
-  ...Object.fromEntries(Object.entries(HOLDS).map(([kind, pattern]) => [kind, hold(pattern)])),
+  ...Object.fromEntries(Object.keys(HOLDS).map((kind) => [kind, hold])),
 };

@@ -11,28 +11,23 @@ const MAX_LISTED_PICKUPS = 200;
 
 export const HOLDS = {
   heavy_resident: {
-    summary: 'A resident handed over an unusual weight in 24 hours',
     party: 'residentId',
     applies: (totals, settings) => totals.residentDay > toCentiKg(settings.heavyResidentKg),
   },
   heavy_month: {
-    summary: 'A resident handed over an unusual weight in 30 days',
     party: 'residentId',
     span: MONTH,
     applies: (totals, settings) => totals.residentMonth > toCentiKg(settings.heavyMonthKg),
   },
   heavy_collector: {
-    summary: 'A collector recorded an unusual weight in 24 hours',
     party: 'collectorId',
     applies: (totals, settings) => totals.collectorDay > toCentiKg(settings.heavyCollectorKg),
   },
   busy_collector: {
-    summary: 'A collector completed unusually many pickups in 24 hours',
     party: 'collectorId',
     applies: (totals, settings) => totals.completions > settings.maxCollectorCompletions,
   },
   repeated_pair: {
-    summary: 'A collector completed unusually many pickups for one resident in 24 hours',
     party: 'collectorId',
     applies: (totals, settings) => totals.pairCompletions > settings.maxPairCompletions,
   },

@@ -4,6 +4,10 @@ import { fileURLToPath } from 'node:url';
 
 export const GREENSTOOP = fileURLToPath(new URL('../bin/greenstoop.js', import.meta.url));
 
+// The commands that print a list when given nothing more.
+export const LISTS = `waiting cases payments payouts batches applications users operators settings materials
+  categories offers charities challenges log`.split(/\s+/);
+
 const GIVE_UP_MS = 50_000;
 
 // The real command, with only these settings. `attempt` gives { code, stdout, stderr }; the others throw on failure.

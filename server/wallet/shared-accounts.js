@@ -105,7 +105,6 @@ export async function forgetAccountUses({ db }, user) {
 
 export const sharedAccountCases = {
   [CASE_KIND]: {
-    summary: 'A payout account is shared by four or more users, or by a resident and their collector',
     describe: async (ctx, { refId }) => ({
       namedBy: (await sharersOf(ctx, refId)).map((user) => ({ ...user, namedAt: ctx.iso(user.namedAt) })),
     }),

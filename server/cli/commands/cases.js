@@ -35,7 +35,7 @@ async function settle(desk, id, action, { note }, command) {
 
 export function addCommands(program) {
   commandGroup(program, 'cases', 'Read and settle disputes and other cases', {
-    list: ['GET /admin/cases', { hidden: ['refId', 'userId', 'status'], needsFeatures: true }],
+    list: ['GET /admin/cases', { hidden: ['refId', 'userId', 'status'] }],
     show: ['GET /admin/cases/:id', { asText: caseText }],
   })
     .command('settle <id> <action>')

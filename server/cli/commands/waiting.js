@@ -3,5 +3,4 @@ import { commandsFor } from '../route-command.js';
 
 const { routeCommand } = commandsFor(waitingRoutes);
 
-export const addCommands = (program) =>
-  routeCommand(program, 'waiting', 'GET /admin/waiting', { needsFeatures: true });
+export const addCommands = (program) => routeCommand(program, 'waiting', 'GET /admin/waiting');
