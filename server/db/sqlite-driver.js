@@ -5,6 +5,29 @@ import { cannotSave } from './faults.js';
 
 const RETRY_MS = 5;
 
+// better-sqlite3 takes almost as long to make a wide row's object as to read the row, so we make it here.
+function rowReader(statement) {
+  let names = [];
+  let blank;
+  function toRow(values) {
+    // A newer release can add a column under a statement that is kept.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let place = 0; place < names.length; place++) row[names[place]] = values[place];
+    return row;
+  }
+  statement.raw();
+  return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
+}
+
+const writer = (statement) => (parameters) => ({
+  rows: [],
+  numAffectedRows: BigInt(statement.run(parameters).changes),
+});
+
 // One SQLite connection for many sessions. A session has it alone for as long as it is in a transaction.
 export class SharedConnection {
   #database;
@@ -23,14 +46,13 @@ export class SharedConnection {
 
   #prepare(sql) {
     const statement = this.#database.prepare(sql);
-    if (this.#kept.has(sql)) this.#statements.set(sql, statement);
-    return statement;
+    const run = statement.reader ? rowReader(statement) : writer(statement);
+    if (this.#kept.has(sql)) this.#statements.set(sql, run);
+    return run;
   }
 
   #run({ sql, parameters }) {
-    const statement = this.#statements.get(sql) ?? this.#prepare(sql);
-    if (statement.reader) return { rows: statement.all(parameters) };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    return (this.#statements.get(sql) ?? this.#prepare(sql))(parameters);
   }
 
   // While another process holds the write lock, a write steps aside between tries, so that reads go on.
