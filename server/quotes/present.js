@@ -65,13 +65,14 @@ export const presentRecord = (row) => ({
   ...ratingOf(row),
 });
 
-export const presentOffer = (ctx, row) =>
-  Object.assign(presentQuote(ctx, row), presentRecord(row), {
-    providerName: row.name,
-    providerAvatarUrl: photoUrl(row.avatarPhotoId),
-    backgroundCheckedAt: row.backgroundCheckedAt,
-    jobsDone: row.jobsDone ?? 0,
-  });
+export const presentOffer = (ctx, row) => ({
+  providerName: row.name,
+  providerAvatarUrl: photoUrl(row.avatarPhotoId),
+  backgroundCheckedAt: row.backgroundCheckedAt,
+  jobsDone: row.jobsDone ?? 0,
+  ...presentQuote(ctx, row),
+  ...presentRecord(row),
+});
 
 // What every notice about a request carries.
 export const aboutRequest = ({ id, category }) => ({ requestId: id, category });
