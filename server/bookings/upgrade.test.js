@@ -8,6 +8,7 @@ import { scratchDatabase } from '../testing/database.js';
 import { showBooking } from './views.js';
 
 const SECOND_RELEASE = 9;
+const THIRD_RELEASE = 16;
 
 // One provider's jobs. The last was disputed while under way, and then released by the operator.
 const JOBS = [
@@ -55,17 +56,22 @@ async function storeOldJobs(db) {
   }
 }
 
-test("0.2.0's bookings open, and its reviews count once for each customer", async () => {
+async function upgradedCity(version, fill) {
   const { env, remove } = await scratchDatabase();
   const config = readConfig({ LOG_LEVEL: 'silent', ...env }, { isDemo: true });
   const old = await openDatabase(config, console);
-  await migrate(old, SECOND_RELEASE);
+  await migrate(old, version);
   await stampCity(old, config);
-  await storeOldJobs(old.db);
+  await fill(old.db);
   await old.db.destroy();
 
   const ctx = await openCity(config);
   onTestFinished(() => ctx.db.destroy().then(remove));
+  return ctx;
+}
+
+test("0.2.0's bookings open, and its reviews count once for each customer", async () => {
+  const ctx = await upgradedCity(SECOND_RELEASE, storeOldJobs);
   expect(await ctx.db.selectFrom('providerRecords').selectAll().execute()).toMatchObject([
     { customerCount: 2, customerStars: 6.5, jobsDone: 4, fixedJobs: 4, fixedJobsKept: 4 },
   ]);
@@ -77,4 +83,20 @@ test("0.2.0's bookings open, and its reviews count once for each customer", asyn
     proposals: [],
     actions: ['review'],
   });
+});
+
+test('a bank reference that 0.3.0 recorded on two payments stays on both', async () => {
+  const credits = ['a', 'b'].map((id) => ({
+    id,
+    paymentId: id,
+    amountMinor: 1100,
+    reference: 'BANK-1',
+    status: 'used',
+    createdAt: 1,
+  }));
+  const ctx = await upgradedCity(THIRD_RELEASE, async (db) => {
+    await storeOldJobs(db);
+    await db.insertInto('bankCredits').values(credits).execute();
+  });
+  expect(await ctx.db.selectFrom('bankCredits').selectAll().orderBy('id').execute()).toEqual(credits);
 });

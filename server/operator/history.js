@@ -49,7 +49,7 @@ const presentBooking = (ctx, { id, createdAt, status, category, amountMinor, ref
   refundedMinor,
 });
 
-const payoutsWith = ({ db }) => db.selectFrom('transfers').selectAll().where('kind', '<>', 'charge');
+const payoutsWith = ({ db }) => db.selectFrom('transfers').selectAll().where('kind', '<>', sql.lit('charge'));
 
 const presentPayout = (ctx, { id, createdAt, kind, status, amountMinor, gatewayRef }) => ({
   id,

@@ -4,6 +4,7 @@ import { DAY } from '#core/durations.js';
 import { QUEUE_RADIUS_KM } from '#core/pickup-states.js';
 import { isWorkingAs } from '../accounts/worker-profiles.js';
 import { crossesMeridian, isInBox } from '../db/nearby.js';
+import { compileFirst } from '../db/compiled.js';
 import { compilePage, presentPage } from '../db/page.js';
 import { defineAllowance } from '../limits/allowance.js';
 import { notifyAll } from '../notices/notify.js';
@@ -17,15 +18,37 @@ import { toHundredths } from './weights.js';
 
 // A busy city fills a page from the first small circle; only a quiet one reads the whole radius.
 const FIRST_STEP_KM = 1;
+// Up to this many requests for today, reading them all is quicker than finding them among other days'.
+const FEW_TODAY = 500;
 const COLLECTORS_TOLD = 25;
 const ANNOUNCED_PER_DAY = 20;
 
+const waiting = (db) =>
+  db
+    .selectFrom('pickups')
+    .select('id')
+    .where('status', '=', sql.lit('requested'))
+    .where('dayClosedAt', 'is', null);
+
+const todaysByTime = (db, midnight) => TIMES.today(db, midnight).orderBy('wantedAt');
+
 const TIMES = {
-  any: (query) => query,
-  now: (query) => query.where('mode', '=', sql.lit('now')),
-  today: (query, midnight) => query.where('wantedAt', '<', midnight),
-  later: (query, midnight) => query.where('wantedAt', '>=', midnight),
+  any: waiting,
+  now: (db) => waiting(db).where('mode', '=', sql.lit('now')),
+  today: (db, midnight) => waiting(db).where('wantedAt', '<', midnight),
+  later: (db, midnight) => waiting(db).where('wantedAt', '>=', midnight),
+  // The limit makes both databases read by time before they look at the place. It leaves room for newcomers.
+  fewToday(db, midnight) {
+    const all = todaysByTime(db, midnight)
+      .select(['areaLat', 'areaLng'])
+      .limit(sql.lit(2 * FEW_TODAY));
+    return db.selectFrom(all.as('todays')).select('id');
+  },
 };
+
+const selectOneTooMany = compileFirst(({ db }, { midnight }) =>
+  todaysByTime(db, midnight).limit(sql.lit(1)).offset(sql.lit(FEW_TODAY)),
+);
 
 const toReach = (km) => Math.round((km * 1000) ** 2);
 const toKm = (reach) => Math.sqrt(Math.max(reach, 0)) / 1000;
@@ -53,12 +76,7 @@ function within(query, [latColumn, lngColumn], circle, isAcrossMeridian) {
 // The index alone finds the page, and only then are its rows read.
 const pageInCircle = compilePage(
   ({ db }, circle, isAcrossMeridian, when) => {
-    const open = db
-      .selectFrom('pickups')
-      .select('id')
-      .where('status', '=', sql.lit('requested'))
-      .where('dayClosedAt', 'is', null)
-      .$call((query) => TIMES[when](query, circle.midnight));
+    const open = TIMES[when](db, circle.midnight);
     return db
       .selectFrom(within(open, ['areaLat', 'areaLng'], circle, isAcrossMeridian).as('near'))
       .selectAll();
@@ -80,14 +98,15 @@ const pageInCircle = compilePage(
 async function nearestPage(ctx, { lat, lng, cursor, limit, when = 'any' }) {
   const midnight = endOfToday(ctx);
   const passedKm = cursor ? toKm(parseInt(cursor, 10)) : 0;
-  for (let stepKm = FIRST_STEP_KM; ;) {
+  const areFew = when === 'today' && !(await selectOneTooMany(ctx, { midnight }));
+  for (let stepKm = areFew ? QUEUE_RADIUS_KM : FIRST_STEP_KM; ;) {
     const radiusKm = Math.min(passedKm + stepKm, QUEUE_RADIUS_KM);
     const circle = circleAround({ lat, lng }, radiusKm);
     const page = await pageInCircle(
       ctx,
       { cursor, limit, midnight, ...circle },
       crossesMeridian(circle),
-      when,
+      areFew ? 'fewToday' : when,
     );
     if (page.nextCursor || radiusKm === QUEUE_RADIUS_KM) return page;
     // Wide enough for about three pages, if the rest is as busy as this circle was.

@@ -3,8 +3,9 @@ import { testCity } from '../testing/city.js';
 import { noticeTypes, outcomeOf } from '../testing/client.js';
 import { distanceKm, movePin, snapPin } from '#core/geo.js';
 import { changeSettings } from '../city/settings.js';
+import { compileInsert } from '../db/rows.js';
 import { TEST_PIN } from '../testing/people.js';
-import { book, pickupScene } from '../testing/pickups.js';
+import { TOMORROW, book, pickupScene } from '../testing/pickups.js';
 
 const queuePath = ({ lat, lng }) => `/pickups/queue?lat=${lat}&lng=${lng}`;
 
@@ -45,6 +46,32 @@ test.each([
   expect(items.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
   items.forEach((item, place) => expect(item.distanceKm).toBeCloseTo(away(expected[place]), 1));
   expect(items[0].estimate.feeMinor).toBe(115);
+});
+
+test.each([
+  ['few', 0],
+  ['many', 1100],
+])("today's queue is the same with %s requests for today beyond its reach", async (_, count) => {
+  const { city, resident, collector } = await pickupScene(await testCity());
+  const booked = [];
+  for (const northKm of [9, 0, 3, 11])
+    booked.push(await bookAt(resident, movePin(TEST_PIN, { northKm, eastKm: 0 })));
+  await book(resident, TOMORROW);
+  const far = await city.ctx.db
+    .selectFrom('pickups')
+    .selectAll()
+    .where('id', '=', booked[3].id)
+    .executeTakeFirst();
+  const copies = Array.from({ length: count }, (_, number) => ({ ...far, id: `far${number}`, wantedAt: 1 }));
+  await city.inTransaction((ctx) => compileInsert('pickups')(ctx, copies));
+
+  const path = `${queuePath(TEST_PIN)}&when=today&limit=2`;
+  const first = await collector.get(path);
+  const second = await collector.get(`${path}&cursor=${first.nextCursor}`);
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(
+    [1, 2, 0].map((place) => booked[place].id),
+  );
+  expect(second.nextCursor).toBeNull();
 });
 
 test('a pin is covered only by an approved collector within 10 km', async () => {

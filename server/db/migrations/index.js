@@ -14,6 +14,7 @@ import { up as quotes } from './013-quotes.js';
 import { up as bookings } from './014-bookings.js';
 import { up as messages } from './015-messages.js';
 import { up as rounds } from './016-rounds.js';
+import { up as indexes } from './017-indexes.js';
 
 // A released migration never changes: add the next one.
 export const migrations = {
@@ -33,4 +34,5 @@ export const migrations = {
   '014-bookings': bookings,
   '015-messages': messages,
   '016-rounds': rounds,
+  '017-indexes': indexes,
 };
