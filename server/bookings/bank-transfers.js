@@ -1,5 +1,6 @@
 // The operator records each transfer that reaches the city's account. The right amount in time buys what it
 // was for. Anything else waits in the unmatched account, with a case, until the operator decides.
+import { sql } from 'kysely';
 import { plainDigits } from '#core/typed-numbers.js';
 import { logAction } from '../cases/action-log.js';
 import { closeCases, openCase, openCases } from '../cases/cases.js';
@@ -20,12 +21,26 @@ const CASE_KIND = 'transfer_unmatched';
 const creditsOf = ({ db }, payment) =>
   db.selectFrom('bankCredits').selectAll().where('paymentId', '=', payment.id).where('status', '<>', 'void');
 
+// One line of the bank's statement must not pay for two things.
+async function requireUnusedReference({ db }, reference) {
+  const first = await db
+    .selectFrom('bankCredits')
+    .innerJoin('payments', 'payments.id', 'paymentId')
+    .select('payments.reference as payment')
+    .where(sql`lower("bankCredits".reference)`, '=', sql`lower(${reference})`)
+    .where('bankCredits.status', '<>', 'void')
+    .orderBy('bankCredits.id')
+    .executeTakeFirst();
+  if (first) throw refuse.bank_reference_used(first);
+}
+
 // The same bank reference with another amount corrects a typing mistake, as long as nothing rests on it.
 async function recordCredit(ctx, payment, { amountMinor, reference }) {
   const earlier = (await creditsOf(ctx, payment).execute()).find(
     (credit) => credit.reference?.toLowerCase() === reference.toLowerCase(),
   );
   if (!earlier) {
+    await requireUnusedReference(ctx, reference);
     const credit = { paymentId: payment.id, amountMinor, reference, status: 'unmatched' };
     await insertRow(ctx, 'bankCredits', { ...credit, id: newId(), createdAt: ctx.clock.now() });
   } else if (earlier.status === 'unmatched' && earlier.amountMinor !== amountMinor) {

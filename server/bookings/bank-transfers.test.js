@@ -167,6 +167,24 @@ test('a second transfer for a booked quote opens a case, and one recorded by mis
   expect(await statementOf(resident)).toEqual(['service_payment -11880 done']);
 });
 
+test("a bank reference that another payment has is refused in that payment's name, unless it was voided", async () => {
+  const { city, payment, receive, settle } = await heldQuote();
+  const neighbour = await quotedRequest(city);
+  const { body: other } = await neighbour.hold(neighbour.quote);
+  await receive({ amountMinor: 10_000 });
+
+  const refused = await receiveTransfer(city, other, { reference: 'bank-1' });
+  expect(outcomeOf(refused)).toBe('409 bank_reference_used');
+  expect(refused.body.message).toContain(payment.reference);
+  expect(await neighbour.resident.get(`/payments/${other.id}`)).toMatchObject({
+    status: 'pending',
+    unmatchedMinor: 0,
+  });
+
+  await settle('void');
+  expect((await receiveTransfer(city, other, { reference: 'bank-1' })).body.bookingId).toBe(other.id);
+});
+
 test.each([
   ['before', ({ resident, payment }) => resident.post(`/bookings/${payment.id}/cancel`)],
   ['as', () => {}],

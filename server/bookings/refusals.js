@@ -76,6 +76,14 @@ const ofPayments = defineRefusals({
     'A transfer with this bank reference is already recorded for this payment.',
     'سبق تسجيل تحويل بهذا المرجع البنكي لهذه الدفعة.',
   ],
+  bank_reference_used: [
+    409,
+    ({ payment }) =>
+      `This bank reference is already recorded for the payment ${payment}. ` +
+      'If one transfer paid for both, add something to the reference, such as /2.',
+    ({ payment }) =>
+      `سبق تسجيل هذا المرجع البنكي للدفعة ${payment}. إن كان تحويل واحد قد سدّد الدفعتين فأضف إلى المرجع ما يميّزه، مثل /2.`,
+  ],
   transfer_short: [
     422,
     'Less has arrived than is due. Record the rest, or refund it.',
