@@ -7,7 +7,7 @@ const EPSILON = 1e-6;
 const LONGEST_MOVED_RUN = 3;
 const MOST_PASSES = 30;
 
-export const isBetter = (a, b) => a.late < b.late || (a.late === b.late && a.km < b.km - EPSILON);
+const isBetter = (a, b) => a.late < b.late || (a.late === b.late && a.km < b.km - EPSILON);
 
 // A collector who is early waits for the slot.
 export const arrivalAt = (course, leavesAt, from, to) =>

@@ -36,7 +36,7 @@ export const undonePayments = defineAllowance({
   ar: (max) => `أُلغيت أو رُدّت ${max} من مدفوعاتك في يوم واحد.`,
 });
 
-export const isHold = ({ method, proposalId }) => method === 'transfer' && !proposalId;
+const isHold = ({ method, proposalId }) => method === 'transfer' && !proposalId;
 
 export const findByReference = ({ db }, reference) =>
   db.selectFrom('payments').selectAll().where('reference', '=', reference).executeTakeFirst();
