@@ -16,8 +16,8 @@ import { isScreenRequest, serveWebApp } from './web-app.js';
 const MAX_JSON_BYTES = 64 * 1024;
 // A smaller answer fits one packet anyway.
 const GZIP_FROM_BYTES = 1400;
-// Up to here, compressing takes less of the main thread than handing the work to another would.
-const GZIP_AT_ONCE_BYTES = 64 * 1024;
+// Up to here, compressing takes about a millisecond. Handing it to another thread waits several busy turns.
+const GZIP_AT_ONCE_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 const contentSecurityPolicy = {
