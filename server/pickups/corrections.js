@@ -1,9 +1,10 @@
 import { flagIfErased } from '../accounts/deletion.js';
 import { logAction } from '../cases/action-log.js';
 import { closeCases, openCases } from '../cases/cases.js';
+import { runTogether } from '../db/together.js';
 import { callBackHeldPayouts } from '../gateways/transfers.js';
 import { lockWallet } from '../ledger/ledger.js';
-import { announceCollected, payParties } from './credit.js';
+import { collectedSteps, payParties } from './credit.js';
 import { lockPickup } from './deadlines.js';
 import { showPickup } from './reading.js';
 import { refuseStatus } from './refusals.js';
@@ -81,7 +82,7 @@ export async function correctWeights(ctx, id, items, closingCase) {
   });
   await payParties(ctx, pickup, { points, feeMinor, isCorrection: true });
   if (feeMinor > 0) await flagIfErased(ctx, collectorId);
-  await announceCollected(ctx, pickup, 0, differences(before, after));
+  await runTogether(ctx, collectedSteps(ctx, pickup, 0, differences(before, after)));
   await closeCases(ctx, { refId: id, kinds: [CONTEST_CASE], resolution: 'correct' });
   await tellResident(ctx, pickup, 'corrected', { points });
   await tellCollector(ctx, pickup, 'corrected', { feeMinor });

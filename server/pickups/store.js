@@ -51,7 +51,7 @@ const selectWaitingStops = compileOnce(({ db }, { collectorId, until }) =>
     .where('wantedAt', '<', until),
 );
 
-async function publishPickup(ctx, before, after) {
+export async function publishPickup(ctx, before, after) {
   const formers = after.formerCollectors.map(({ collectorId }) => collectorId);
   const audience = new Set([after.residentId, before.collectorId, after.collectorId, ...formers]);
   await publishChange(ctx, [...audience].filter(Boolean), 'pickup', after.id);
@@ -80,10 +80,15 @@ export async function insertPickup(ctx, pickup) {
   return pickup;
 }
 
-// The row must be locked. Gives the changed pickup.
-export async function savePickup(ctx, pickup, changes) {
+async function storeChanges(ctx, pickup, changes) {
   const saved = withDeadline({ ...pickup, ...changes });
   await setColumns(ctx, 'pickups', pickup.id, { dueAt: saved.dueAt, ...toRow(changes) });
+  return saved;
+}
+
+// The row must be locked. Gives the changed pickup.
+export async function savePickup(ctx, pickup, changes) {
+  const saved = await storeChanges(ctx, pickup, changes);
   await publishPickup(ctx, pickup, saved);
   return saved;
 }
@@ -95,20 +100,27 @@ export function requireAllowed(pickup, action) {
   if (!allows(pickup.status, action)) throw refuseStatus(pickup);
 }
 
-export async function act(ctx, pickup, action, changes = {}) {
+async function changesFor(ctx, pickup, action, changes) {
   requireAllowed(pickup, action);
   const status = statusAfter(pickup.status, action);
   const hasCase = pickup.flaggedAt && allows(pickup.status, 'flag_stuck');
   if (hasCase && !allows(status, 'flag_stuck')) {
     await closeCases(ctx, { refId: pickup.id, kinds: [STUCK_CASE, NO_CODE_CASE], resolution: status });
   }
-  return savePickup(ctx, pickup, {
+  return {
     status,
     ...(status !== 'en_route' && { position: null }),
     ...(!isActive(status) && { endedAt: ctx.clock.now() }),
     ...changes,
-  });
+  };
 }
+
+export const act = async (ctx, pickup, action, changes) =>
+  savePickup(ctx, pickup, await changesFor(ctx, pickup, action, changes));
+
+// For a caller that runs publishPickup beside its other reads, to save a round trip.
+export const actUnpublished = async (ctx, pickup, action, changes) =>
+  storeChanges(ctx, pickup, await changesFor(ctx, pickup, action, changes));
 
 export const partyColumn = (user) => (user.role === 'collector' ? 'collectorId' : 'residentId');
 
