@@ -3,8 +3,8 @@ import { boxAround, pinOffset, snapPin } from '#core/distances.js';
 import { DAY } from '#core/durations.js';
 import { QUEUE_RADIUS_KM } from '#core/pickup-states.js';
 import { isWorkingAs } from '../accounts/worker-profiles.js';
-import { crossesMeridian, isInBox } from '../db/nearby.js';
 import { compileFirst } from '../db/compiled.js';
+import { crossesMeridian, isInBox } from '../db/nearby.js';
 import { compilePage, presentPage } from '../db/page.js';
 import { defineAllowance } from '../limits/allowance.js';
 import { notifyAll } from '../notices/notify.js';
@@ -30,7 +30,9 @@ const waiting = (db) =>
     .where('status', '=', sql.lit('requested'))
     .where('dayClosedAt', 'is', null);
 
-const todaysByTime = (db, midnight) => TIMES.today(db, midnight).orderBy('wantedAt');
+// The index by time serves only a query with the condition on endedAt.
+const todaysByTime = (db, midnight) =>
+  TIMES.today(db, midnight).where('endedAt', 'is', null).orderBy('wantedAt');
 
 const TIMES = {
   any: waiting,

@@ -8,8 +8,10 @@ export async function up({ index, db }) {
     name: 'outgoingTransfers',
   });
 
+  // No request has ended. Only a query that says so can use this, which keeps searches by place off it.
   await index('pickups', ['wantedAt', 'areaLat', 'areaLng', 'id'], {
-    where: `"status" = 'requested' and "dayClosedAt" is null`,
+    where: `"status" = 'requested' and "dayClosedAt" is null and "endedAt" is null`,
+    name: 'requestsByTime',
   });
 
   // Not unique: an earlier release let one reference be recorded on two payments.
