@@ -3,6 +3,7 @@ import { launchOptions, phone } from './support/browser.js';
 
 export default defineConfig({
   testDir: '.',
+  globalSetup: '../server/testing/samples-folder.cjs',
   outputDir: '../test-results',
   timeout: 90_000,
   expect: { timeout: 15_000 },

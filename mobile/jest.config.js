@@ -17,4 +17,9 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: require.resolve('../server/testing/samples-folder.cjs'),
+  testTimeout: 180_000,
+  maxWorkers: '75%',
+};

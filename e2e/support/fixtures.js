@@ -1,11 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { sendOverHttp } from '#server/testing/client.js';
+import { serveDemo } from '#server/testing/demo.js';
 import { peopleOf, samplePhoto } from '#server/testing/people.js';
-import { startServer } from '#server/testing/process.js';
 import { presetDevice } from './browser.js';
 
 export { TEST_PIN } from '#server/testing/people.js';
@@ -16,11 +13,9 @@ export const test = base.extend({
   serverEnv: [{}, { option: true }],
 
   async server({ serverEnv }, use) {
-    const dataDir = await mkdtemp(path.join(tmpdir(), 'greenstoop-e2e-'));
-    const server = await startServer({ DATA_DIR: dataDir, ...serverEnv });
+    const server = await serveDemo(serverEnv);
     await use(server);
-    await server.stop('SIGKILL');
-    await rm(dataDir, { recursive: true });
+    await server.stop();
   },
 
   people: ({ server }, use) => use(peopleOf(sendOverHttp(server.origin))),

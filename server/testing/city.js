@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { readFile, writeFile } from 'node:fs/promises';
 import { onTestFinished } from 'vitest';
 import { changeSettings } from '../city/settings.js';
 import { readConfig } from '../config.js';
+import { migrate } from '../db/migrate.js';
+import { openFile, sqliteFile } from '../db/open.js';
 import { transact } from '../db/transact.js';
 import { openDemo } from '../open-demo.js';
 import { DEMO_TAX_BASIS_POINTS } from '../demo/seed/index.js';
@@ -10,7 +13,7 @@ import { buildApp } from '../http/app.js';
 import { auditLedger } from '../ledger/audit.js';
 import { createOperator } from '../operator/operators.js';
 import { sendInProcess } from './client.js';
-import { scratchDatabase } from './database.js';
+import { onPostgres, scratchDatabase } from './database.js';
 import { noticeFaults } from './notice-faults.js';
 import { peopleOf } from './people.js';
 
@@ -24,10 +27,21 @@ function requireDeclared(answer, schema) {
   return answer;
 }
 
+// Migrating each test's SQLite file anew would take a third of most tests.
+let emptyCity;
+async function migratedFile() {
+  const { env, remove } = await scratchDatabase();
+  const database = openFile(sqliteFile(env.DATA_DIR));
+  await migrate(database);
+  await database.db.destroy();
+  return readFile(sqliteFile(env.DATA_DIR)).finally(remove);
+}
+
 // A demo-mode city for one test, with an operator and nobody else, whose clock moves only when told to.
 // When the test ends, its audit must be clean, its log free of errors and its notices readable.
 export async function testCity({ now = START, env, isSeeded = false, expectsProblems = false } = {}) {
   const database = await scratchDatabase();
+  if (!onPostgres) await writeFile(sqliteFile(database.env.DATA_DIR), await (emptyCity ??= migratedFile()));
   const config = readConfig({ LOG_LEVEL: 'silent', ...database.env, ...env }, { isDemo: true });
   const ctx = await openDemo(config, { timeSource: { now: () => Date.parse(now) }, isSeeded });
   if (!isSeeded) {

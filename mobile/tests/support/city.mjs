@@ -1,22 +1,15 @@
 // Runs outside Jest's sandbox, so that it can use the server's own ES modules and the real fetch.
 // Starts a demo server, and answers calls on its `people` over IPC.
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import process from 'node:process';
 import { apiClient, sendOverHttp } from '../../../server/testing/client.js';
+import { serveDemo } from '../../../server/testing/demo.js';
 import { peopleOf } from '../../../server/testing/people.js';
-import { startServer } from '../../../server/testing/process.js';
 
-const dataDir = await mkdtemp(path.join(tmpdir(), 'greenstoop-jest-'));
-const server = await startServer({ DATA_DIR: dataDir });
+const server = await serveDemo();
 const send = sendOverHttp(server.origin);
 const people = peopleOf(send);
 
-async function stop() {
-  await server.stop('SIGKILL');
-  await rm(dataDir, { recursive: true });
-}
+const stop = () => server.stop().then(() => process.exit());
 if (!process.connected) await stop();
 process.on('disconnect', stop);
 
