@@ -11,7 +11,7 @@ test('a newcomer signs in, chooses a role and gets the resident’s tabs', async
   await screen.findByRole('alert');
   await press('Send again');
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   await type('Code', '123456');
 
   await type('Your name', '\u200b\u3164 ');
@@ -46,7 +46,7 @@ test('a suspended user sees only that, and reaches the team through Help', async
   await operator.post(`/admin/users/${resident.id}/suspend`, { note: 'A test' });
   await openApp(resident, '/wallet');
   expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
-  expect(screen.queryByRole('link')).toBeNull();
+  expect(screen.queryByRole('link')).not.toBeOnTheScreen();
 
   await press('Help');
   expect(await screen.findByText('Why is my account suspended?')).toBeOnTheScreen();

@@ -32,7 +32,7 @@ test('a pin comes from the device with its accuracy, or from a link, and is not 
   await type('Coordinates', 'https://maps.app.goo.gl/sample');
   expect(screen.getByText(/This link holds no position/)).toBeOnTheScreen();
   await type('Coordinates', PLACE_LINK);
-  expect(screen.queryByText(/This pin may be/)).toBeNull();
+  expect(screen.queryByText(/This pin may be/)).not.toBeOnTheScreen();
 
   setOnline(false);
   expect(screen.getByRole('button', { name: 'Save address' })).toBeDisabled();

@@ -82,7 +82,7 @@ describe('checkout', () => {
     await offer({ priceMinor: 1000 });
     await openApp(resident, `/checkout/${quote.id}?version=${quote.version}&payment=${id}`);
     await shown('If that card payment still goes through, it is refunded in full.');
-    expect(screen.queryByText('Waiting for your bank')).toBeNull();
+    expect(screen.queryByText('Waiting for your bank')).not.toBeOnTheScreen();
   });
 });
 

@@ -82,7 +82,7 @@ test('the queue follows the phone, narrows by time, and says what a request adds
 
   await press('Later', 'radio');
   await control(/^Accept: Tomorrow/);
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Accept: Now/ })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Accept: Now/ })).not.toBeOnTheScreen());
   await press('Now', 'radio');
   await control(/^Accept: Now, (4\.[7-9]|5(\.[1-3])?) km away/);
   movePhoneTo(north(13, base));
@@ -129,7 +129,7 @@ test('a renewed code is no longer locked', async () => {
   await enterCode(otherThan(scene.code, 5));
   await see('The code is locked');
   await scene.resident.post(`${scene.path}/new-code`);
-  await waitFor(() => expect(screen.queryByText(/locked|last try/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/locked|last try/)).not.toBeOnTheScreen());
 });
 
 test.each([

@@ -25,7 +25,7 @@ test('a post is written, liked and deleted', async () => {
   await press('Delete');
   await press('Delete post');
   await screen.findAllByText('Post deleted');
-  expect(screen.queryByText('<b>=1+1</b> 🌱')).toBeNull();
+  expect(screen.queryByText('<b>=1+1</b> 🌱')).not.toBeOnTheScreen();
   expect((await resident.get('/posts')).items.map(({ userId }) => userId)).not.toContain(resident.id);
 });
 

@@ -43,5 +43,5 @@ test('a message to a thread that closed meanwhile stays, with the reason, until 
   await screen.findByText(/^Not sent\. /);
   expect(screen.getByText('Come to the back')).toBeOnTheScreen();
   await press('Discard');
-  expect(screen.queryByText('Come to the back')).toBeNull();
+  expect(screen.queryByText('Come to the back')).not.toBeOnTheScreen();
 });

@@ -83,7 +83,7 @@ test('a cancelled job leaves the outbox, its notice takes the code, and a credit
   await press('Jobs', 'link');
   await see('This pickup was cancelled');
   await creditLateCompletion(scene);
-  await waitFor(() => expect(screen.queryByText('This pickup was cancelled')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('This pickup was cancelled')).not.toBeOnTheScreen());
   await press('Past', 'radio');
   await see('2.5 kg · 25 points');
 });

@@ -28,7 +28,7 @@ test('quotes are explained, sorted on the phone while offline, and compared side
   await press('Compare 2 side by side');
   await control(/^Oak.*Total, \$102.17, all in, best of these/, 'group');
   await control(/^Silver Birch.*Length of work, 5 h/, 'group');
-  expect(screen.queryByText('Platform fee')).toBeNull();
+  expect(screen.queryByText('Platform fee')).not.toBeOnTheScreen();
   await press('Fee and tax');
   await shown('Platform fee');
 });
@@ -46,7 +46,7 @@ test('with no quote for the whole job there is no Best match, and a visit is nev
   for (const words of ['No Best match: none meets your request', 'visit only', 'Leaves out: Oven']) {
     await shown(words);
   }
-  expect(screen.queryByText(/^(Best match|all in|Cheapest)$/)).toBeNull();
+  expect(screen.queryByText(/^(Best match|all in|Cheapest)$/)).not.toBeOnTheScreen();
   await press('How ranking works');
   await shown('It leaves out a task');
   await shown('needs 21% off to tie');
@@ -104,7 +104,7 @@ test('a request whose time has passed says so, and takes a new one', async () =>
   await people.advance(37 * 60);
   await openApp(resident, route);
   await shown('Your window has passed');
-  expect(screen.queryByText('No quotes yet')).toBeNull();
+  expect(screen.queryByText('No quotes yet')).not.toBeOnTheScreen();
   await press('Choose a new time');
   await press(/^Tomorrow/, 'radio');
   await press(/Morning/, 'radio');

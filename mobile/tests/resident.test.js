@@ -132,7 +132,7 @@ test('the reminder before a slot moves with its pickup, and goes when it is canc
   await press(/^Move to/);
   await expectReminder(slots[8], '12:00–14:00');
 
-  await waitFor(() => expect(screen.queryByText('Time slot')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Time slot')).not.toBeOnTheScreen());
   await press('Cancel pickup');
   await see('Cancel this pickup?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Cancel pickup' }).at(-1));
