@@ -13,6 +13,7 @@ import {
   TEST_PIN,
   text,
 } from './support/fixtures.js';
+import { test as liveTest } from './support/liveCity.js';
 
 test('a new resident signs up by phone, after a wrong code, and signs out', async ({ open }) => {
   const page = await open();
@@ -66,7 +67,7 @@ test('a link keeps its place through sign-in and a reload, but not for the wrong
   await expect(collector).toHaveURL('/queue');
 });
 
-test('a provider applies, is rejected, applies again and is approved', async ({ open, people }) => {
+liveTest('in a live city a provider is rejected, applies again and is approved', async ({ open, people }) => {
   const page = await open(await people.signIn(), '/', { at: TEST_PIN });
   await field(page, 'Your name').fill('Sample Painter');
   await page.getByRole('radio', { name: /Service provider/ }).click();
@@ -86,7 +87,7 @@ test('a provider applies, is rejected, applies again and is approved', async ({ 
   await expectAccessible(page);
 
   const operator = await open(await people.operator());
-  await expect(button(operator, 'Approve Sample Painter')).toBeVisible();
+  await expect(operator.getByAltText('ID of Sample Painter')).toHaveJSProperty('naturalWidth', 24);
   await expectAccessible(operator);
   await button(operator, 'Reject Sample Painter').click();
   await field(sheet(operator), 'Reason').fill('The photo is blurred');

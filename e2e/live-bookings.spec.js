@@ -40,7 +40,15 @@ test('with no gateway, a job goes from a question to the reply to its review', a
     await expectAccessible(home);
     const reference = await text(home, REFERENCE).innerText();
     expect(await greenstoop.text('waiting')).toContain(reference);
-    await greenstoop.json('payments', 'received', reference, '--amount', amount, '--reference', `BANK-${reference}`);
+    await greenstoop.json(
+      'payments',
+      'received',
+      reference,
+      '--amount',
+      amount,
+      '--reference',
+      `BANK-${reference}`,
+    );
   }
 
   await test.step('a question and a quote', async () => {

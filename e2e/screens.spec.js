@@ -140,7 +140,7 @@ for (const role of ROLES) {
         await expect(failure).toBeHidden();
         await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
         await page.context().setOffline(true);
-        await expect(text(page, 'You are offline. Showing what was saved.')).toBeVisible();
+        await expect(text(page, 'You are offline. Showing what was saved.').first()).toBeVisible();
         await expect(text(page, 'This will load by itself')).toBeHidden();
         await page.close();
       });

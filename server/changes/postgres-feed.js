@@ -1,5 +1,6 @@
 // NOTIFY inside a transaction holds one lock on the whole database until its commit is on the disk, so that
 // commits could no longer share a flush. A transaction's changes go in one statement just after it instead.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { SECOND } from '#core/durations.js';
 import { compileOnce } from '../db/compiled.js';
@@ -20,13 +21,32 @@ const logAndNotify = compileOnce(({ db }, { changes }) =>
 );
 
 // The write stands whether or not this works, and apps reload now and then by themselves.
-async function announce(ctx, changes) {
+async function announceNow(ctx, changes) {
   try {
     const ids = (await logAndNotify(ctx, { changes })).map(({ id }) => id);
     await trimLog(ctx, ids);
   } catch (err) {
     ctx.log.warn({ err }, 'changes were not announced');
   }
+}
+
+// By database. Commits that end in one turn of the event loop share a statement.
+const batches = new WeakMap();
+
+async function announceAfterTurn(ctx, changes) {
+  await nextTurn();
+  batches.delete(ctx.db);
+  await announceNow(ctx, changes);
+}
+
+function announce(ctx, changes) {
+  if (!batches.has(ctx.db)) {
+    const gathered = [];
+    batches.set(ctx.db, { gathered, sent: announceAfterTurn(ctx, gathered) });
+  }
+  const { gathered, sent } = batches.get(ctx.db);
+  for (const change of changes) gathered.push(change);
+  return sent;
 }
 
 // By the atCommit of each try of a transaction.
