@@ -9,7 +9,6 @@ import { followChanges } from '../../services/changes';
 import { session } from '../../services/session';
 import { createFormat } from '../../utils/format';
 import { useStore } from '../../utils/store';
-import { Afterwards } from '../ui';
 import { BackgroundWork } from './BackgroundWork';
 import { LostAnswers } from './LostAnswers';
 
@@ -38,7 +37,7 @@ export function AppProvider({ children }) {
   return (
     <AppContext value={value}>
       <LostAnswers>{children}</LostAnswers>
-      <Afterwards>{config && user?.role && <BackgroundWork key={user.id} />}</Afterwards>
+      {config && user?.role && <BackgroundWork key={user.id} />}
     </AppContext>
   );
 }
