@@ -27,13 +27,18 @@ export const queryClient = new QueryClient({
 
 const isPersonal = ({ queryKey }) => queryKey[0] !== CONFIG_PATH;
 
+const JOINING = { cancelRefetch: false };
+
+// Waits for the load that is under way, if one is.
+export async function loadUnderWay({ queryKey, state }) {
+  if (state.fetchStatus === 'fetching') await queryClient.refetchQueries({ queryKey, exact: true }, JOINING);
+}
+
 // Marks an answer as old: it loads again now if it is on screen, or else when next shown. A load that is under
 // way may have missed the change, but cancelling it at every change would starve a slow connection.
-export async function markAsOld({ queryKey, state }) {
-  const only = { queryKey, exact: true };
-  const joining = { cancelRefetch: false };
-  if (state.fetchStatus === 'fetching') await queryClient.refetchQueries(only, joining);
-  await queryClient.invalidateQueries(only, joining);
+export async function markAsOld(query) {
+  await loadUnderWay(query);
+  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, JOINING);
 }
 
 export const findAnswers = (predicate) => queryClient.getQueryCache().findAll({ predicate });

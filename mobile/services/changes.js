@@ -5,7 +5,7 @@ import { POLL_WITH_SOCKET } from '@greenstoop/core/sync.js';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { reloadSaved } from './api/queries';
 import { closeSignIn } from './api/signOut';
-import { findAnswers, markAsOld, pagesOf } from './cache';
+import { findAnswers, loadUnderWay, markAsOld, pagesOf } from './cache';
 import { checkConnection, network, noteAnswer } from './connection';
 
 // A user's own records, which must be right when they are next opened offline.
@@ -23,19 +23,17 @@ function isSavedCopy({ queryKey: [path], meta }, { kind, id }) {
   return meta?.persist && KEPT_FRESH.includes(kind) && (!ownId || ownId === id);
 }
 
-async function reload(query, changes) {
+// A change is held against the answer that is on its way. In a busy city most are far from what it shows.
+async function reloadFor(query, changes) {
+  const [path, params] = query.queryKey;
+  await loadUnderWay(query);
+  const shown = changes.filter((change) => isOutdatedBy({ path, params, pages: pagesOf(query) }, change));
+  if (!shown.length) return;
   await markAsOld(query);
-  if (!query.isActive() && changes.some((change) => isSavedCopy(query, change))) reloadSaved(query);
+  if (!query.isActive() && shown.some((change) => isSavedCopy(query, change))) reloadSaved(query);
 }
 
-function applyChanges(changes) {
-  for (const query of findAnswers()) {
-    const [path, params] = query.queryKey;
-    const pages = query.state.fetchStatus === 'fetching' ? [] : pagesOf(query);
-    const shown = changes.filter((change) => isOutdatedBy({ path, params, pages }, change));
-    if (shown.length) reload(query, shown);
-  }
-}
+const applyChanges = (changes) => findAnswers().forEach((query) => reloadFor(query, changes));
 
 // Its last load failed, or may yet fail with the connection that it went out on.
 const isInDoubt = ({ state }) => state.error !== null || state.fetchStatus !== 'idle';

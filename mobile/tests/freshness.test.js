@@ -41,6 +41,8 @@ const load = (query) =>
 const saved = ({ queryKey }) => queryClient.getQueryData(queryKey);
 const idsIn = (list) => saved(list).pages.flatMap(({ items }) => items.map(({ id }) => id));
 
+const pushed = () => new Promise((resolve) => setTimeout(resolve, 300));
+
 async function show(query) {
   await load(query);
   const { options } = queryClient.getQueryCache().find(query);
@@ -182,6 +184,8 @@ describe('pushed changes', () => {
     line.tried = [];
 
     await book(outsider);
+    // Another comes during the load, and is pushed before its answer.
+    line.intercept('GET /pickups/queue', (pass) => pass().finally(() => book(outsider).then(pushed)));
     const { id } = await book(neighbour);
     await waitFor(() => expect(idsIn(queue)).toEqual([id]));
     await neighbour.post(`/pickups/${id}/cancel`);
@@ -203,7 +207,6 @@ describe('pushed changes', () => {
   test('are not lost behind a load that is under way', async () => {
     await show(ACTIVE);
     await follow();
-    const pushed = () => new Promise((resolve) => setTimeout(resolve, 300));
     line.intercept('GET /pickups', (pass) =>
       pass().finally(() => resident.post('/pickups', order()).then(pushed)),
     );
