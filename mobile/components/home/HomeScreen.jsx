@@ -1,19 +1,15 @@
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useUser } from '../../context/AppContext';
 import { useRecord } from '../../hooks/useData';
 import { homeRecord } from '../../services/api/home';
 import { ChallengeCard } from '../challenges/ChallengeCard';
-import { Card, Header, ListRow, RecordScreen, Row, RowGroup, Section, Stat } from '../ui';
+import { Afterwards, Card, Header, ListRow, RecordScreen, Row, RowGroup, Section, Stat } from '../ui';
 import { Balance } from './Balance';
 import { HomePickups } from './HomePickups';
 import { OpenServices, ServiceCategories } from './HomeServices';
 
 const goTo = (path) => () => router.push(path);
-
-// What lies below the first screenful is drawn just after it.
-const Afterwards = ({ children }) => useDeferredValue(true, false) && children;
 
 function Impact({ impact: { co2Kg, kg, pickups } }) {
   const { t } = useTranslation();

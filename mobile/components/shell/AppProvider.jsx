@@ -9,6 +9,7 @@ import { followChanges } from '../../services/changes';
 import { session } from '../../services/session';
 import { createFormat } from '../../utils/format';
 import { useStore } from '../../utils/store';
+import { Afterwards } from '../ui';
 import { BackgroundWork } from './BackgroundWork';
 import { LostAnswers } from './LostAnswers';
 
@@ -37,7 +38,7 @@ export function AppProvider({ children }) {
   return (
     <AppContext value={value}>
       <LostAnswers>{children}</LostAnswers>
-      {config && user?.role && <BackgroundWork key={user.id} />}
+      <Afterwards>{config && user?.role && <BackgroundWork key={user.id} />}</Afterwards>
     </AppContext>
   );
 }

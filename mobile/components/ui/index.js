@@ -1,4 +1,5 @@
 // All of these are in the first load. Import DateField, PhotoPicker and PhotoSheet by their own paths.
+export { Afterwards } from './Afterwards';
 export { Button, IconButton } from './Button';
 export { Callout } from './Callout';
 export { Card, RowGroup, Section } from './Card';
