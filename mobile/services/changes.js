@@ -12,8 +12,10 @@ import { checkConnection, network, noteAnswer } from './connection';
 const KEPT_FRESH = ['address', 'pickup', 'request', 'booking', 'wallet'];
 const RECORD_ID = /[\da-f]{8}-[\da-f-]{27}/;
 
-// The socket's library must not compete with the first screen.
-const FIRST_SCREEN = SECOND / 2;
+// Neither the socket's library nor a saved copy must compete with what is on screen.
+const SCREEN_DRAWN = SECOND / 2;
+const screenDrawn = () => new Promise((resolve) => setTimeout(resolve, SCREEN_DRAWN));
+
 const POLL_WITHOUT_SOCKET = 30 * SECOND;
 // A screen that ended the sign-in itself first closes its sheet.
 const FAREWELL = SECOND;
@@ -30,10 +32,17 @@ async function reloadFor(query, changes) {
   const shown = changes.filter((change) => isOutdatedBy({ path, params, pages: pagesOf(query) }, change));
   if (!shown.length) return;
   await markAsOld(query);
-  if (!query.isActive() && shown.some((change) => isSavedCopy(query, change))) reloadSaved(query);
+  if (query.isActive() || !shown.some((change) => isSavedCopy(query, change))) return;
+  await screenDrawn();
+  // Unless a sign-out has taken it away.
+  if (findAnswers().includes(query)) reloadSaved(query);
 }
 
-const applyChanges = (changes) => findAnswers().forEach((query) => reloadFor(query, changes));
+// The answers that were first asked for last are those of the screen on top.
+const applyChanges = (changes) =>
+  findAnswers()
+    .reverse()
+    .forEach((query) => reloadFor(query, changes));
 
 // Its last load failed, or may yet fail with the connection that it went out on.
 const isInDoubt = ({ state }) => state.error !== null || state.fetchStatus !== 'idle';
@@ -45,7 +54,7 @@ export function followChanges(signIn) {
   let isFirstTry;
   let reloadedAt = performance.now();
   let isStopped = false;
-  const firstScreenShown = new Promise((resolve) => setTimeout(resolve, FIRST_SCREEN));
+  const firstScreenShown = screenDrawn();
 
   function pollIn(ms) {
     clearTimeout(timer);

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { compileFirst, compileOnce } from '../db/compiled.js';
 import { trimLog } from './log.js';
 
-const READ_EVERY_MS = 40;
+const READ_EVERY_MS = 15;
 
 const insertChange = compileFirst(({ db }, { change }) =>
   db.insertInto('changes').values({ change }).returning('id'),

@@ -1,6 +1,6 @@
 import { isActive } from '@greenstoop/core/pickup-states.js';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
 import { useSeriesOf } from '../../hooks/pickup/useSeries';
@@ -22,6 +22,16 @@ import { whenText } from './pickupWords';
 import { SeriesCard } from './SeriesCard';
 import { SituationCard } from './SituationCard';
 
+// It lies below the news, and follows just after that is drawn.
+const Record = memo(function Record({ pickup }) {
+  return (
+    <>
+      <PickupProgress pickup={pickup} />
+      <PickupFacts pickup={pickup} />
+    </>
+  );
+});
+
 function Pickup({ pickup, series }) {
   const { status, collector, receipt } = pickup;
   const code = isActive(status) && !pickup.isInReview && <HandoverCode pickup={pickup} />;
@@ -42,8 +52,7 @@ function Pickup({ pickup, series }) {
       <Contest pickup={pickup} />
       <PickupChanges pickup={pickup} />
       {series && <SeriesCard series={series} />}
-      <PickupProgress pickup={pickup} />
-      <PickupFacts pickup={pickup} />
+      <Record pickup={useDeferredValue(pickup)} />
     </>
   );
 }

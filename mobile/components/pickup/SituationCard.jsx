@@ -6,7 +6,7 @@ import { useRecord } from '../../hooks/useData';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { homeRecord } from '../../services/api/home';
 import { pickupTurn, reschedulePickup } from '../../services/api/pickups';
-import { Button, Callout, Card, Column, Fact, IconDisc, Row, Text } from '../ui';
+import { Afterwards, Button, Callout, Card, Column, Fact, IconDisc, Row, Text } from '../ui';
 import { STATUS_LOOKS } from './PickupStatusPill';
 import { situationWords } from './pickupWords';
 import { rewardWords } from './rewardWords';
@@ -72,7 +72,11 @@ export function SituationCard({ pickup, children }) {
         </Column>
       </Row>
       {reasonNote ? <Fact icon="message-text-outline" color="text" text={reasonNote} /> : null}
-      {status === 'accepted' && <Turn id={pickup.id} />}
+      {status === 'accepted' && (
+        <Afterwards>
+          <Turn id={pickup.id} />
+        </Afterwards>
+      )}
       {status === 'cancelled' && hadCollector && <LateCode pickup={pickup} />}
       {pickup.wasReturned && <Callout icon="backup-restore" text={t('pickup.returned')} />}
       {status === 'completed' && <RewardNote />}

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
+import { useNow } from '../../hooks/useNow';
+import { memoByValue } from '../../utils/memoByValue';
 import { UnreadMessages } from '../messages/UnreadMessages';
 import { JobCard } from '../terms/JobCard';
 import { Fact, Pill, Row } from '../ui';
 import { LeadFacts } from './LeadFacts';
 import { standingOf } from './quoteStanding';
 
-export function LeadCard({ lead }) {
+export const LeadCard = memoByValue(function LeadCard({ lead }) {
   const { t } = useTranslation();
   const format = useFormat();
+  useNow();
   const { name, ...look } = standingOf(lead);
   const { id, myQuote, tasks, photoUrls } = lead;
   return (
@@ -31,4 +34,4 @@ export function LeadCard({ lead }) {
       <UnreadMessages requestId={id} />
     </JobCard>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { noticePath } from '@greenstoop/core/notices.js';
 import { usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useUser } from '../../context/AppContext';
 import { markNoticesRead, noticeList } from '../../services/api/notices';
 import { useRecord } from '../useData';
@@ -16,7 +16,9 @@ export function useSeenNotices() {
     .map(({ id }) => id)
     .join();
 
+  // The news itself is drawn first.
+  const read = useDeferredValue(seen);
   useEffect(() => {
-    if (seen) Promise.allSettled([markNoticesRead(seen.split(','))]);
-  }, [seen]);
+    if (read) Promise.allSettled([markNoticesRead(read.split(','))]);
+  }, [read]);
 }
