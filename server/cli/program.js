@@ -53,16 +53,16 @@ const bareProgram = () =>
     .helpCommand(false)
     .hook('preAction', loadSettingsFile);
 
-// `require` loads the same modules as `import` in a quarter less time. Node 21 and early 22 lack it for these.
-const load = process.features.require_module ? createRequire(import.meta.url) : (file) => import(file);
+// `require` loads the same modules as `import` in a quarter less time.
+const require = createRequire(import.meta.url);
 
 // Loading code is most of a command's time, so only its own file is loaded. The help needs them all.
-async function addCommands(program, wanted) {
+function addCommands(program, wanted) {
   const isKnown = Object.values(COMMAND_FILES).flatMap(Object.values).flat().includes(wanted);
   for (const [heading, files] of Object.entries(COMMAND_FILES)) {
     program.commandsGroup(heading);
     for (const [file, names] of Object.entries(files)) {
-      if (!isKnown || names.includes(wanted)) (await load(`./commands/${file}.js`)).addCommands(program);
+      if (!isKnown || names.includes(wanted)) require(`./commands/${file}.js`).addCommands(program);
     }
   }
 }
@@ -71,7 +71,7 @@ async function addCommands(program, wanted) {
 export async function runCommand(args) {
   const [wanted] = bareProgram().parseOptions(args).operands;
   const program = bareProgram();
-  await addCommands(program, wanted);
+  addCommands(program, wanted);
   await program.parseAsync(args, { from: 'user' });
   return SERVERS.includes(wanted);
 }
