@@ -25,15 +25,16 @@ const largest = async (image) => Buffer.concat([await image.toBuffer()], limits.
 // The heaviest of each kind that is taken, and some that are not.
 async function floodsOf() {
   return [
-    { count: 12, isTaken: true, bytes: await blank(9000, 7000).jpeg({ progressive: true }).toBuffer() },
+    { count: 12, isTaken: true, bytes: await blank(8160, 6120).jpeg({ progressive: true }).toBuffer() },
+    { count: 12, bytes: await blank(9000, 7000).jpeg({ progressive: true }).toBuffer() },
     { count: 16, bytes: await interlacedPng(9000, 7000) },
-    { count: 16, isTaken: true, bytes: await interlacedPng(5500, 4000) },
+    { count: 16, isTaken: true, bytes: await interlacedPng(4700, 3540) },
     {
       count: 12,
       isTaken: true,
-      bytes: await blank(7200, 5500).webp({ lossless: true, effort: 0 }).toBuffer(),
+      bytes: await blank(6300, 4750).webp({ lossless: true, effort: 0 }).toBuffer(),
     },
-    { count: 12, isTaken: true, bytes: await largest(blank(9000, 7000).jpeg({ progressive: true })) },
+    { count: 12, isTaken: true, bytes: await largest(blank(8160, 6120).jpeg({ progressive: true })) },
     { count: 100, bytes: await noisyPhoto(1600) },
     { count: 100, bytes: Buffer.alloc(14e6), stalls: true },
   ];

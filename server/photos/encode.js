@@ -9,7 +9,8 @@ const FULL_EDGE = 1600;
 const THUMB_EDGE = 400;
 // The decoder keeps hundreds of whole rows.
 const LONGEST_EDGE = 16_384;
-const MOST_BYTES_DECODED = 200e6;
+// After a flood the server itself can keep 370 MB, and the two must stay under 600.
+const MOST_BYTES_DECODED = 150e6;
 // What the app sends is lighter than this.
 const LIGHT_PIXELS = 4e6;
 const LONGEST_QUEUE = 10 * SECOND;

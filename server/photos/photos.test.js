@@ -63,6 +63,11 @@ test.each([
     () => pngClaiming(9000, 7000, { bits: 16, interlace: 1 }),
     'photo_too_large',
   ],
+  [
+    'an interlaced PNG of 155 MB',
+    () => pngClaiming(4800, 3600, { bits: 16, interlace: 1 }),
+    'photo_too_large',
+  ],
   ['a strip of a million pixels', () => pngClaiming(1_000_000, 60), 'photo_too_large'],
   ['too many bytes', () => Buffer.alloc(limits.photoBytes + 1), 'file_too_large'],
 ])('%s named .jpg is refused with the cause', async (name, make, code) => {
