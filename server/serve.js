@@ -10,6 +10,8 @@ import { within } from './within.js';
 const LONGEST_STOP = 25 * SECOND;
 // The app has given up by then, and a stalled sender must not hold up the stop.
 const LONGEST_REQUEST = 15 * SECOND;
+// After a restart every open app connects at once. One that finds the line full waits ever longer to try again.
+const BACKLOG = 4096;
 
 // Listens and sweeps until SIGINT or SIGTERM, then finishes the requests in flight. Gives the address.
 export async function serve(ctx, { servesWebApp }) {
@@ -22,7 +24,7 @@ export async function serve(ctx, { servesWebApp }) {
     ctx.log.warn({ err }, 'a start was not announced'),
   );
   const app = buildApp(ctx, { servesWebApp });
-  await app.listen({ host, port }).catch((error) => {
+  await app.listen({ host, port, backlog: BACKLOG }).catch((error) => {
     if (!error.syscall) throw error;
     throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set another PORT or HOST.`);
   });
