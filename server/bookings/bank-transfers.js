@@ -22,7 +22,8 @@ const creditsOf = ({ db }, payment) =>
   db.selectFrom('bankCredits').selectAll().where('paymentId', '=', payment.id).where('status', '<>', 'void');
 
 // One line of the bank's statement must not pay for two things.
-async function requireUnusedReference({ db }, reference) {
+async function requireUnusedReference({ db, dialect }, reference) {
+  await dialect.lockName(db, `bank reference ${reference.toLowerCase()}`);
   const first = await db
     .selectFrom('bankCredits')
     .innerJoin('payments', 'payments.id', 'paymentId')

@@ -185,6 +185,20 @@ test("a bank reference that another payment has is refused in that payment's nam
   expect((await receiveTransfer(city, other, { reference: 'bank-1' })).body.bookingId).toBe(other.id);
 });
 
+test('a bank reference that is recorded on several payments at once pays for one', async () => {
+  const { city, payment } = await heldQuote();
+  const payments = [payment];
+  while (payments.length < 4) {
+    const neighbour = await quotedRequest(city);
+    payments.push((await neighbour.hold(neighbour.quote)).body);
+  }
+
+  const answers = await Promise.all(
+    payments.map((one, index) => receiveTransfer(city, one, { reference: index % 2 ? 'BANK-9' : 'bank-9' })),
+  );
+  expect(answers.map(outcomeOf).sort()).toEqual(['200', ...Array(3).fill('409 bank_reference_used')]);
+});
+
 test.each([
   ['before', ({ resident, payment }) => resident.post(`/bookings/${payment.id}/cancel`)],
   ['as', () => {}],

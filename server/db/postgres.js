@@ -83,6 +83,8 @@ export function postgres(connectionString, log) {
     // NO KEY lets other transactions keep inserting rows that refer to the locked one.
     lock: (query) => query.forNoKeyUpdate(),
     lockOrSkip: (query) => query.forNoKeyUpdate().skipLocked(),
+    // For what has no row yet.
+    lockName: (db, name) => sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(db),
     isLostRace: (error) => error.code === DEADLOCK,
     beginSnapshot: 'begin isolation level repeatable read read only',
     streamRows,

@@ -73,6 +73,7 @@ export function sqlite(file, { readonly = false } = {}) {
     // One writer at a time: a transaction already holds every row.
     lock: (query) => query,
     lockOrSkip: (query) => query,
+    lockName: () => {},
     isLostRace: () => false,
     beginSnapshot: 'begin deferred',
     streamRows: (db, table) => database.prepare(`select * from "${table}" order by 1`).iterate(),
