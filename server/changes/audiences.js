@@ -15,7 +15,7 @@ const NARROW_SPEED = 10;
 const pause = (ms) => sleep(ms, undefined, { ref: false });
 
 // Whoever is pending, suspended or leaving reads only the city's settings and their own records.
-export function isAmong({ id, role, status }, audience, kind) {
+function isAmong({ id, role, status }, audience, kind) {
   if (Array.isArray(audience)) return audience.includes(id);
   if (audience === 'everyone' && kind === 'config') return true;
   return status === 'active' && (audience === 'everyone' ? role !== null : role === audience.role);

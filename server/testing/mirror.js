@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onTestFinished, vi } from 'vitest';
 import { isOutdatedBy } from '#core/changes.js';
-import { isAmong } from '../changes/audiences.js';
+import { changesFor } from '../changes/audiences.js';
 import { feedOf } from '../changes/feeds.js';
 import { TEST_PIN } from './people.js';
 
@@ -45,9 +45,7 @@ export async function mirrorOf({ ctx }) {
     const { body: user } = await person.attempt.get('/me');
     const [before, now] = [lastRead.get(person.token) ?? new Map(), new Map()];
     if (!user.role) return [];
-    const told = changes.filter(({ to, kind }) =>
-      Array.isArray(to) ? to.includes(user.id) : isAmong(user, to, kind),
-    );
+    const told = changesFor(user, changes);
     const own = routes.filter(({ access }) => access === 'account' || access.includes(user.role));
     const read = async (path) => (await person.attempt.get(`${path}?${new URLSearchParams(TEST_PIN)}`)).body;
     // The lists, and then their records.
