@@ -3,19 +3,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countUnread, useUnreadThreads } from '../../hooks/messages/useUnread';
-import { useRecord } from '../../hooks/useData';
-import { threadsOnRequest } from '../../services/api/messages';
 import { Avatar, ListRow, Pill, RowGroup } from '../ui';
 
 const SHOWN_AT_FIRST = 1;
 
 // The threads of providers who have no quote, and so no card to be reached from.
-export function Questions({ requestId }) {
+export function Questions({ requestId, threads }) {
   const { t } = useTranslation();
   const [isWhole, setWhole] = useState(false);
   const unreadThreads = useUnreadThreads();
-  const asking = (useRecord(threadsOnRequest(requestId)).data?.items ?? [])
-    .filter(({ hasQuote }) => !hasQuote)
+  const asking = threads
     .map((row) => ({ ...row, unread: countUnread(unreadThreads, { requestId, providerId: row.providerId }) }))
     .sort((a, b) => Math.sign(b.unread) - Math.sign(a.unread));
   if (asking.length === 0) return null;

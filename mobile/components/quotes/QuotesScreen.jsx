@@ -112,7 +112,7 @@ export default function QuotesScreen() {
     <>
       <NoWayToPay />
       <OpenNotice request={request} quotes={latest} />
-      <Questions requestId={request.id} />
+      <Questions requestId={request.id} threads={steady.questions} />
       {placed.length > 0 && <ListIntro counts={counts} />}
     </>
   ) : (

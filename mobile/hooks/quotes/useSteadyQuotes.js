@@ -3,8 +3,9 @@ import { useMemo, useState } from 'react';
 import { quotesOnRequest } from '../../services/api/comparison';
 import { useRecord } from '../useData';
 import { useIsShown } from '../useIsShown';
+import { useIsFresh, WATCHING_AGE } from './useIsFresh';
+import { useSteadyQuestions } from './useSteadyQuestions';
 
-const DRAWN = ['data', 'error', 'isPaused', 'dataUpdatedAt'];
 const NONE = [];
 const NO_NEWS = { added: 0, changed: 0 };
 const WITHDRAWN = { status: 'withdrawn', group: 'withdrawn', tags: NONE, isPriceLow: false };
@@ -18,29 +19,23 @@ function newsSince(placed, current) {
   return { added: current.size - kept.length, changed: placed.filter(hasChanged).length };
 }
 
-// Whether the server has answered since the screen was last shown. A saved copy may be days old.
-function useIsFresh(isShown, answeredAt) {
-  const [before, setBefore] = useState({ isShown, answeredAt });
-  if (before.isShown !== isShown) setBefore({ isShown, answeredAt });
-  return before.isShown === isShown && answeredAt > before.answeredAt;
-}
-
 // Keeps each quote's place until the resident asks for the news, so that nothing moves under a finger.
 // `placed` gives the order, and `factsOf` what is true of one of those now. Nothing is held of a screen that
 // was left, or of a list with nothing to accept. A saved copy, and a first quote, which must not pass for the
 // only one, are held only once they are touched.
 export function useSteadyQuotes(requestId) {
-  const query = useRecord(quotesOnRequest(requestId), { notifyOnChangeProps: DRAWN });
+  const query = useRecord(quotesOnRequest(requestId), WATCHING_AGE);
   const { data } = query;
   const isShown = useIsShown();
-  const isFresh = useIsFresh(isShown, query.dataUpdatedAt);
+  const isFresh = useIsFresh(query);
   const [held, setHeld] = useState(null);
   const latest = data?.items ?? NONE;
   const onOffer = latest.filter(isOnOffer).length;
   const canHold = isShown && data?.request.status === 'open' && onOffer > 0;
   const current = useMemo(() => new Map(latest.map((quote) => [quote.id, quote])), [latest]);
   const news = useMemo(() => (held ? newsSince(held.items, current) : NO_NEWS), [held, current]);
-  const hasNews = news.added + news.changed > 0;
+  const questions = useSteadyQuestions(requestId, Boolean(held));
+  const hasNews = news.added + news.changed + questions.added > 0;
 
   if (held && (!canHold || held.request.version !== data.request.version)) setHeld(null);
   else if (held ? held !== data && !hasNews : canHold && onOffer > 1 && isFresh) setHeld(data);
@@ -50,9 +45,13 @@ export function useSteadyQuotes(requestId) {
     latest,
     placed: held?.items ?? latest,
     factsOf: (quote) => current.get(quote.id) ?? { ...quote, ...WITHDRAWN },
-    news,
+    questions: questions.placed,
+    news: { added: news.added, changed: news.changed + questions.added },
     hasNews,
     hold: () => canHold && !held && setHeld(data),
-    release: () => setHeld(null),
+    release() {
+      setHeld(null);
+      questions.release();
+    },
   };
 }
