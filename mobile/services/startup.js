@@ -22,23 +22,26 @@ export const started = createStore(false);
 const savedOrFetched = (query) =>
   queryClient.ensureQueryData({ ...query, staleTime: 0, revalidateIfStale: true });
 
+const knownUser = () => queryClient.getQueryData(userQuery(session.get()?.userId).queryKey);
+
 function identify() {
-  if (identified.get()) return;
-  identified.set({ user: queryClient.getQueryData(userQuery(session.get()?.userId).queryKey) });
+  if (!identified.get()) identified.set({ user: knownUser() });
 }
 
-async function firstAnswers() {
-  const user = session.get() ? await savedOrFetched(userQuery(session.get().userId)) : undefined;
-  const home =
-    user?.role === 'resident' && user.status === 'active' && savedOrFetched(recordQuery(homeRecord));
-  // A task of its own, so that the request leaves before the router takes the thread.
-  setTimeout(identify);
-  await home;
+// Most people start at Home, so it is asked for even before a user who is not saved is known.
+const mayStartAtHome = (user) => !user || (user.role === 'resident' && user.status === 'active');
+
+function firstAnswers() {
+  if (!session.get()) return [identify()];
+  const user = savedOrFetched(userQuery(session.get().userId));
+  return [user.then(identify), mayStartAtHome(knownUser()) && savedOrFetched(recordQuery(homeRecord))];
 }
 
 async function restore() {
+  // A task of its own, so that a browser sends for the fonts first.
+  await new Promise((resolve) => setTimeout(resolve));
   await Promise.allSettled([restorePreferences(), restoreSession()]);
-  const answers = Promise.allSettled([firstAnswers(), savedOrFetched(configQuery)]);
+  const answers = Promise.allSettled([...firstAnswers(), savedOrFetched(configQuery)]);
   await Promise.race([answers, new Promise((resolve) => setTimeout(resolve, PATIENCE))]);
 }
 

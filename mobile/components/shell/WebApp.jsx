@@ -43,10 +43,12 @@ function Preload() {
 
 export function WebApp() {
   const start = useStore(identified);
+  // Naming it runs the router's modules now, while the first answers are on their way.
+  const Router = ExpoRoot;
   if (!start) return null;
   return (
     <>
-      <ExpoRoot context={routes} location={firstLocation(start.user)} />
+      <Router context={routes} location={firstLocation(start.user)} />
       <Preload />
     </>
   );
