@@ -1,5 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['hermes/*.test.js'], testTimeout: 600_000, hookTimeout: 120_000 },
+  test: {
+    include: ['hermes/*.test.js'],
+    globalSetup: 'server/testing/samples-folder.cjs',
+    testTimeout: 600_000,
+    hookTimeout: 120_000,
+  },
 });

@@ -1,23 +1,16 @@
 // Importing this gives a test file a demo server of its own, its `people`, and phones that call it.
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { afterAll, onTestFinished } from 'vitest';
 import { sendOverHttp } from '#server/testing/client.js';
+import { serveDemo } from '#server/testing/demo.js';
 import { peopleOf, TEST_PIN } from '#server/testing/people.js';
-import { startServer } from '#server/testing/process.js';
 import { newPhoneState } from '../native/index.js';
 import { readBundle } from './build.js';
 import { launch } from './phone.js';
 
 export const PLATFORMS = ['android', 'ios'];
 
-const dataDir = await mkdtemp(join(tmpdir(), 'greenstoop-hermes-'));
-const server = await startServer({ DATA_DIR: dataDir });
-afterAll(async () => {
-  await server.stop('SIGKILL');
-  await rm(dataDir, { recursive: true });
-});
+const server = await serveDemo();
+afterAll(server.stop);
 
 export const people = peopleOf(sendOverHttp(server.origin));
 
