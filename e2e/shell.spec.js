@@ -17,6 +17,44 @@ test('the keyboard reaches only the tab that is on show', async ({ open, people 
   expect(reached).not.toContain('Rewards');
 });
 
+// Runs in the page. Notes which titles each frame shows, when that changes.
+function watchTitles() {
+  window.titles = [];
+  (function look() {
+    const shown = [...document.querySelectorAll('h1')]
+      .filter((title) => title.checkVisibility({ opacityProperty: true }))
+      .map((title) => title.textContent)
+      .join(' and ');
+    if (shown !== window.titles.at(-1)) window.titles.push(shown);
+    requestAnimationFrame(look);
+  })();
+}
+
+test('tabs are drawn ahead with their data, and each frame shows exactly one', async ({ open, people }) => {
+  const resident = await people.signIn('resident@example.com');
+  const page = await open(resident, '/profile');
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.evaluate(watchTitles);
+
+  // Too early to have been drawn ahead.
+  await tab(page, 'Activity').click();
+  await expect(heading(page, 'Upcoming')).toBeVisible();
+  await expect(page.locator('[inert]', { hasText: /Transactions.*Pickup/ })).toBeAttached({
+    timeout: 15_000,
+  });
+  await page.route('**/api/**', () => {});
+  await tab(page, 'Wallet').click();
+  await expect(button(page, /^Pickup/).first()).toBeVisible();
+  await expect(page).toHaveURL('/wallet');
+  await expect(tab(page, 'Wallet')).toHaveAttribute('aria-current', 'page');
+
+  await page.goBack();
+  await expect(heading(page, 'Upcoming')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => window.titles))
+    .toEqual(['Profile', 'Activity', 'Wallet', 'Activity']);
+});
+
 test('a start asks for Home once, and a slow server gets a loading state', async ({ open, people }) => {
   const page = await open(await people.resident(), '/ranking');
   await expect(heading(page, 'How ranking works')).toBeVisible();

@@ -67,8 +67,9 @@ export const field = (within, name) => within.getByRole('textbox', { name, exact
 export const radio = (within, name) => within.getByRole('radio', { name, exact: typeof name === 'string' });
 export const tab = (page, name) => page.getByRole('navigation').getByRole('link', { name });
 export const sheet = (page) => page.getByRole('dialog');
-// Screens that were left stay in the page, hidden.
-export const text = (within, words) => within.getByText(words).filter({ visible: true });
+// Screens that were left stay in the page, hidden. Other tabs and sorts are only clear and inert.
+export const text = (within, words) =>
+  within.getByText(words).filter({ visible: true }).locator('xpath=self::*[not(ancestor::*[@inert])]');
 
 export async function signIn(page, contact) {
   await field(page, 'Phone or e-mail').fill(contact);

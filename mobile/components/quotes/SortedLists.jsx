@@ -1,7 +1,6 @@
 import { useDeferredValue, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from '../../utils/store';
-import { Column, PagedList } from '../ui';
+import { Column, Layer, PagedList } from '../ui';
 
 function SortedList({ sort, isShown, isWhole, propsOf, ref }) {
   const list = useRef(null);
@@ -18,11 +17,7 @@ function SortedList({ sort, isShown, isWhole, propsOf, ref }) {
   useImperativeHandle(ref, () => ({ showTop }), []);
   useEffect(() => void (isWhole || showTop()), [isWhole]);
 
-  return (
-    <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}>
-      {drawn}
-    </View>
-  );
+  return <Layer isShown={isShown}>{drawn}</Layer>;
 }
 
 // One list for each of `sorts`, with the props that `propsOf(sort)` gives. The others wait out of sight with
@@ -45,8 +40,3 @@ export function SortedLists({ sorts, tapped, settled, propsOf, ref }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // A browser then keeps the layout too.
-  hidden: Platform.select({ web: { visibility: 'hidden' }, default: { display: 'none' } }),
-});

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { router } from 'expo-router';
-import { memo, use } from 'react';
+import { memo, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/AppContext';
 import { useIsCramped } from '../../hooks/useIsCramped';
+import { openTab, useIsTabOn } from '../../hooks/shell/comingTab';
 import { useTabPreload } from '../../hooks/shell/useTabPreload';
 import { haptics } from '../../services/haptics';
 import { radius, space, themedStyles, useTheme } from '../../styles/theme';
@@ -31,32 +32,34 @@ function Caption({ isOn, children }) {
       align="center"
       numberOfLines={1}
       maxFontSizeMultiplier={useIsCramped() ? 1 : 1.15}
-      style={{ fontSize: 11 }}
+      style={useStyles().caption}
     >
       {children}
     </Text>
   );
 }
 
-const Tab = memo(function Tab({ name, isOn, navigation }) {
+const Tab = memo(function Tab({ name, isFocused, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isOn = useIsTabOn(name, isFocused);
+  const title = useMemo(() => t(`common.tabs.${name}`), [t, name]);
   return (
     <Touchable
       role="link"
-      label={t(`common.tabs.${name}`)}
+      label={title}
       aria-current={isOn ? 'page' : undefined}
       accessibilityState={{ selected: isOn }}
       onPress={() => {
         haptics.select();
-        navigation.navigate(name);
+        openTab(navigation, name);
       }}
       style={styles.tab}
     >
       <View style={[styles.icon, isOn && styles.iconOn]}>
         <Icon name={ICONS[name][Number(isOn)]} size={22} color={isOn ? 'brand' : 'muted'} />
       </View>
-      <Caption isOn={isOn}>{t(`common.tabs.${name}`)}</Caption>
+      <Caption isOn={isOn}>{title}</Caption>
     </Touchable>
   );
 });
@@ -86,7 +89,7 @@ export function TabBar({ state, navigation, insets }) {
   useTabPreload(navigation);
 
   const items = TABS_BY_ROLE[role].map((name) => (
-    <Tab key={name} name={name} isOn={state.routes[state.index].name === name} navigation={navigation} />
+    <Tab key={name} name={name} isFocused={state.routes[state.index].name === name} navigation={navigation} />
   ));
   if (role === 'resident') items.splice(2, 0, <BookPickup key="book" />);
 
@@ -131,6 +134,7 @@ const useStyles = themedStyles(({ colors, tones, shadows }) => ({
     borderRadius: radius.lg,
   },
   icon: { width: 50, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  caption: { fontSize: 11 },
   iconOn: { backgroundColor: tones.brand.tint },
   raisedTab: { flex: 1.4, marginTop: -RAISED_BY, paddingTop: 0, gap: 1 },
   raised: {

@@ -10,6 +10,7 @@ export { Field, TextField } from './Field';
 export { FoldedText } from './FoldedText';
 export { Gradient, Header, HeaderPanel } from './Header';
 export { Icon, IconDisc } from './Icon';
+export { Layer } from './Layer';
 export { Beside, Column, Divider, Row } from './Layout';
 export { PagedList } from './PagedList';
 export { Avatar, Photo } from './Photo';

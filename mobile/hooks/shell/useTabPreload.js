@@ -7,7 +7,7 @@ import { useIsShown } from '../useIsShown';
 const AFTER_FIRST_SCREEN = 3 * SECOND;
 const ONE_AT_A_TIME = SECOND / 2;
 
-// Draws the other tabs out of sight while the first is being read. They ask for nothing until they are shown.
+// Draws the other tabs out of sight while the first is being read.
 export function useTabPreload(navigation) {
   const { role } = useUser();
   const isShown = useIsShown();
