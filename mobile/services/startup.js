@@ -13,8 +13,8 @@ import { followOtherTabs, restoreSession, session } from './session';
 // After this the app opens on its loading state.
 const PATIENCE = SECOND;
 
-// `{ user }` once the router can be set up; the user is there if they are known by then.
-export const identified = createStore(null);
+// The role whose first screen to prepare, as `{ role }`, once the sign-in is restored.
+export const expected = createStore(null);
 // True once the first screen can be drawn.
 export const started = createStore(false);
 
@@ -22,26 +22,22 @@ export const started = createStore(false);
 const savedOrFetched = (query) =>
   queryClient.ensureQueryData({ ...query, staleTime: 0, revalidateIfStale: true });
 
-const knownUser = () => queryClient.getQueryData(userQuery(session.get()?.userId).queryKey);
+// Until a user who is not saved is known. A wrong guess costs one refused request and a redirect.
+const MOST_USERS = { role: 'resident', status: 'active' };
 
-function identify() {
-  if (!identified.get()) identified.set({ user: knownUser() });
-}
-
-// Most people start at Home, so it is asked for even before a user who is not saved is known.
-const mayStartAtHome = (user) => !user || (user.role === 'resident' && user.status === 'active');
-
-function firstAnswers() {
-  if (!session.get()) return [identify()];
-  const user = savedOrFetched(userQuery(session.get().userId));
-  return [user.then(identify), mayStartAtHome(knownUser()) && savedOrFetched(recordQuery(homeRecord))];
+function firstQueries() {
+  const account = session.get() && userQuery(session.get().userId);
+  const { role, status } = account ? (queryClient.getQueryData(account.queryKey) ?? MOST_USERS) : {};
+  expected.set({ role });
+  const home = role === 'resident' && status === 'active' && recordQuery(homeRecord);
+  return [account, home, configQuery].filter(Boolean);
 }
 
 async function restore() {
   // A task of its own, so that a browser sends for the fonts first.
   await new Promise((resolve) => setTimeout(resolve));
   await Promise.allSettled([restorePreferences(), restoreSession()]);
-  const answers = Promise.allSettled([...firstAnswers(), savedOrFetched(configQuery)]);
+  const answers = Promise.allSettled(firstQueries().map(savedOrFetched));
   await Promise.race([answers, new Promise((resolve) => setTimeout(resolve, PATIENCE))]);
 }
 
@@ -49,7 +45,6 @@ async function restore() {
 // Whatever cannot be restored, the app still opens: in English, signed out or in the system's font.
 export async function startApp() {
   await Promise.allSettled([loadFonts(), restore()]);
-  identify();
   started.set(true);
   followOtherTabs(goToStart);
 }

@@ -1,5 +1,5 @@
 import { loadAsync } from 'expo-font';
-import { fonts } from './theme';
+import { fonts } from './fonts';
 
 export const loadFonts = () =>
   loadAsync({

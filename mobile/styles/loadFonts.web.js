@@ -1,4 +1,4 @@
-import { fonts } from './theme';
+import { fonts } from './fonts';
 
 const faces = [
   ...require('../generated/webFonts'),

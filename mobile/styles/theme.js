@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { Dimensions, StyleSheet } from 'react-native';
+import { fonts } from './fonts';
 import { light } from './palettes';
 
 // Drawn for a 375 pt phone: a little tighter on smaller ones, never larger.
@@ -20,13 +21,6 @@ export const radius = { xs: 6, sm: 12, md: 16, lg: 20, xl: 28, full: 999 };
 export const TOUCH_SIZE = 44;
 export const MAX_WIDTH = 560;
 export const PULSE = { opacity: 0.55, ms: 700 };
-
-export const fonts = {
-  regular: 'ReadexRegular',
-  medium: 'ReadexMedium',
-  bold: 'ReadexSemiBold',
-  icons: 'MaterialDesignIcons',
-};
 
 const face = (fontFamily, size, line) => ({ fontFamily, fontSize: scaled(size), lineHeight: scaled(line) });
 

@@ -1,4 +1,4 @@
-import { fonts } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
 import { TextField } from '../ui';
 
 const DIGITS = {

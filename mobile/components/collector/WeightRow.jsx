@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, TextInput, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../context/AppContext';
-import { fonts, radius, space, themedStyles, TOUCH_SIZE, useTheme } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
+import { radius, space, themedStyles, TOUCH_SIZE, useTheme } from '../../styles/theme';
 import { materialLook } from '../../utils/catalogue';
 import { Card, Column, IconDisc, Row, Text, Touchable } from '../ui';
 

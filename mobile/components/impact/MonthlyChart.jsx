@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { BarChart } from 'react-native-chart-kit';
 import { useFormat } from '../../context/AppContext';
 import { useIsRtl } from '../../hooks/useIsRtl';
-import { fonts, useTheme } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
+import { useTheme } from '../../styles/theme';
 import { Directed } from '../ui';
 
 // The library's bars are this wide at a barPercentage of 1, and start half a bar into their column.

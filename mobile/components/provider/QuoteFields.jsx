@@ -2,7 +2,7 @@
 import { QUOTE_KINDS } from '@greenstoop/core/quote-terms.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/AppContext';
-import { fonts } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
 import { ARRIVAL_SLOTS, slotStanding, suggestedArrival } from '../../utils/arrivalSlots';
 import { dayOf } from '../../utils/wallClock';
 import { Stepper } from '../calendar/Stepper';

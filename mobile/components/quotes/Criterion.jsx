@@ -2,7 +2,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { fonts, radius, space, themedStyles } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
+import { radius, space, themedStyles } from '../../styles/theme';
 import { Beside, Column, Icon, Text, Touchable } from '../ui';
 
 // A longer total would not fit a third of a small phone in large type.

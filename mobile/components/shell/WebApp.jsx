@@ -2,7 +2,7 @@ import { SECOND } from '@greenstoop/core/durations.js';
 import { ExpoRoot } from 'expo-router';
 import { useEffect } from 'react';
 import { useOnline } from '../../hooks/useOnline';
-import { identified } from '../../services/startup';
+import { expected } from '../../services/startup';
 import { startPath, TABS_BY_ROLE } from '../../utils/navigation';
 import { useStore } from '../../utils/store';
 import { loadModal } from '../ui/Modal.web';
@@ -25,9 +25,9 @@ const routes = (file) =>
 routes.keys = () => require('../../generated/routeFiles.json');
 
 // Spares the router a first screen whose only job is to redirect.
-function firstLocation(user) {
-  const isAtRoot = location.pathname === '/' && user?.role in TABS_BY_ROLE;
-  if (isAtRoot) history.replaceState(null, '', startPath(user.role));
+function firstLocation(role) {
+  const isAtRoot = location.pathname === '/' && role in TABS_BY_ROLE;
+  if (isAtRoot) history.replaceState(null, '', startPath(role));
   return new URL(location.href);
 }
 
@@ -42,13 +42,11 @@ function Preload() {
 }
 
 export function WebApp() {
-  const start = useStore(identified);
-  // Naming it runs the router's modules now, while the first answers are on their way.
-  const Router = ExpoRoot;
+  const start = useStore(expected);
   if (!start) return null;
   return (
     <>
-      <Router context={routes} location={firstLocation(start.user)} />
+      <ExpoRoot context={routes} location={firstLocation(start.role)} />
       <Preload />
     </>
   );

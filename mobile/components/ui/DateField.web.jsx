@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { fonts, useTheme } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
+import { useTheme } from '../../styles/theme';
 import { Field, InputBox } from './Field';
 
 export function DateField({ value, onChange, min, max, ...field }) {

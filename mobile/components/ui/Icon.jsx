@@ -2,7 +2,8 @@ import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { useIsRtl } from '../../hooks/useIsRtl';
-import { fonts, inkOf, styleByChoices, useTheme } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
+import { inkOf, styleByChoices, useTheme } from '../../styles/theme';
 
 const POINTS_SIDEWAYS = /-(left|right)$|^(logout|send|star-half)/;
 const MISSING = '?'.codePointAt(0);

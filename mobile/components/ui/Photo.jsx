@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { photoSource } from '../../services/api/photos';
-import { fonts, radius, styleByChoices, useTheme } from '../../styles/theme';
+import { fonts } from '../../styles/fonts';
+import { radius, styleByChoices, useTheme } from '../../styles/theme';
 import { Disc } from './Icon';
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';

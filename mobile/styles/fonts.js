@@ -1,0 +1,6 @@
+export const fonts = {
+  regular: 'ReadexRegular',
+  medium: 'ReadexMedium',
+  bold: 'ReadexSemiBold',
+  icons: 'MaterialDesignIcons',
+};
