@@ -77,6 +77,24 @@ test('a start asks for Home once, and a slow server gets a loading state', async
   expect(asked).toBe(1);
 });
 
+test('a start whose language does not come says so, and can be tried again', async ({ open, people }) => {
+  const prepare = (page) => page.route('**/english-*.js', (route) => route.abort(), { times: 1 });
+  const page = await open(await people.resident(), '/', { prepare });
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'Your impact')).toBeVisible();
+});
+
+test('a collector whose phone has nothing saved starts at Queue, with nothing behind it', async ({
+  open,
+  people,
+}) => {
+  const page = await open(await people.collector());
+  await expect(heading(page, 'Queue')).toBeVisible();
+  await expect(page).toHaveURL('/queue');
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
+});
+
 test('a screen whose code is slow to come shows that it is loading', async ({ open, people }) => {
   const page = await open(await people.resident());
   let send;
@@ -103,11 +121,12 @@ test('a notice is announced unless it is about the open screen', async ({ open, 
   await expect(page).toHaveURL(`/pickups/${other.id}`);
 });
 
-test('no first screen waits for code beyond the page’s own', async ({ open, people }) => {
+test('no first screen waits for code beyond the page’s own and its language', async ({ open, people }) => {
   const prepare = async (page) => {
     const html = await (await page.request.get('/')).text();
     await page.route(
-      ({ pathname }) => pathname.endsWith('.js') && !html.includes(pathname),
+      ({ pathname }) =>
+        pathname.endsWith('.js') && !html.includes(pathname) && !pathname.includes('/english-'),
       () => {},
     );
   };

@@ -17,15 +17,16 @@ function gzippedBytes(file) {
 }
 
 const scripts = readFileSync(join(web, 'index.html'), 'utf8').match(/(?<=<script src=")[^"]+/g);
+const scriptsIn = (language) => [...scripts, ...filesLike(new RegExp(`${language}-\\w+\\.js$`))];
 const pageAndFonts = filesLike(/^(index\.html|favicon\.svg)$|(-latin|icons)\.\w+\.woff2$/);
 
 const BUDGETS = [
-  { what: 'JavaScript to a first screen in English', maxKb: MAX_KB.english, files: scripts },
-  { what: 'The same in Arabic', maxKb: MAX_KB.arabic, files: [...scripts, ...filesLike(/arabic-\w+\.js$/)] },
+  { what: 'JavaScript to a first screen in English', maxKb: MAX_KB.english, files: scriptsIn('english') },
+  { what: 'The same in Arabic', maxKb: MAX_KB.arabic, files: scriptsIn('arabic') },
   {
     what: 'Everything until Home in English, with fonts',
     maxKb: MAX_KB.withFonts,
-    files: [...scripts, ...pageAndFonts],
+    files: [...scriptsIn('english'), ...pageAndFonts],
   },
 ];
 

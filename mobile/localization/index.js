@@ -1,10 +1,11 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import english from './en';
+import common from './en/common';
+import sync from './en/sync';
 
 export const languages = {
-  en: { name: 'English' },
-  ar: { name: 'العربية', load: async () => (await import('./arabic')).default },
+  en: { name: 'English', load: () => import('./english') },
+  ar: { name: 'العربية', load: () => import('./arabic') },
 };
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -26,15 +27,15 @@ i18n
     lng: 'en',
     fallbackLng: 'en',
     initAsync: false,
-    resources: { en: { translation: english } },
+    // Enough to say that the rest has not come.
+    resources: { en: { translation: { common, sync } } },
     postProcess: 'direction',
     // React escapes text itself. This keeps a value's own direction from reordering an Arabic sentence.
     interpolation: { escape: (value) => (isRightToLeft() ? ISOLATE_START + value + ISOLATE_END : value) },
   });
 
+// A browser fetches a language when it is first used.
 export async function switchLanguage(language) {
-  if (!i18n.hasResourceBundle(language, 'translation')) {
-    i18n.addResourceBundle(language, 'translation', await languages[language].load());
-  }
+  i18n.addResourceBundle(language, 'translation', (await languages[language].load()).default);
   await i18n.changeLanguage(language);
 }

@@ -14,15 +14,15 @@ function remember(choice) {
   return writeStored(KEY, preferences.get());
 }
 
+// Requests name the language from now on, though its words are still to be loaded.
 export async function restorePreferences() {
   preferences.set({ theme: 'system', ...(await readStored(KEY)) });
-  const ofDevice = getLocales().find(({ languageCode }) => languageCode in languages)?.languageCode;
-  await switchLanguage(preferences.get().language ?? ofDevice ?? 'en');
+  const wanted = [preferences.get().language, ...getLocales().map(({ languageCode }) => languageCode)];
+  await i18n.changeLanguage(wanted.find((code) => code in languages) ?? 'en');
 }
 
 export const chooseTheme = (theme) => remember({ theme });
 
-// A browser fetches a language when it is first chosen.
 export const chooseLanguage = (language) =>
   switchLanguage(language).then(
     () => remember({ language }),

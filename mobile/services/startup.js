@@ -1,4 +1,5 @@
 import { SECOND } from '@greenstoop/core/durations.js';
+import { i18n, switchLanguage } from '../localization';
 import { loadFonts } from '../styles/loadFonts';
 import { goToStart } from '../utils/navigation';
 import { createStore } from '../utils/store';
@@ -15,8 +16,8 @@ const PATIENCE = SECOND;
 
 // The role whose first screen to prepare, as `{ role }`, once the sign-in is restored.
 export const expected = createStore(null);
-// True once the first screen can be drawn.
-export const started = createStore(false);
+// Set once the first screen can be drawn. It has an `error` if the language did not come.
+export const started = createStore(null);
 
 // The saved answer at once, while a new one is fetched; without a saved one, the new one.
 const savedOrFetched = (query) =>
@@ -33,18 +34,21 @@ function firstQueries() {
   return [account, home, configQuery].filter(Boolean);
 }
 
+const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 async function restore() {
   // A task of its own, so that a browser sends for the fonts first.
-  await new Promise((resolve) => setTimeout(resolve));
+  await wait(0);
   await Promise.allSettled([restorePreferences(), restoreSession()]);
+  const words = switchLanguage(i18n.language);
   const answers = Promise.allSettled(firstQueries().map(savedOrFetched));
-  await Promise.race([answers, new Promise((resolve) => setTimeout(resolve, PATIENCE))]);
+  await Promise.all([words, Promise.race([answers, wait(PATIENCE)])]);
 }
 
 // Gathers what the first screen needs, so that it is drawn once.
-// Whatever cannot be restored, the app still opens: in English, signed out or in the system's font.
+// Whatever cannot be restored, the app still opens: in the device's language, signed out or in the system's font.
 export async function startApp() {
-  await Promise.allSettled([loadFonts(), restore()]);
-  started.set(true);
+  const [, { reason: error }] = await Promise.allSettled([loadFonts(), restore()]);
+  started.set({ error });
   followOtherTabs(goToStart);
 }

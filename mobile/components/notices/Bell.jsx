@@ -6,8 +6,8 @@ import { IconButton } from '../ui/Button';
 
 export function Bell() {
   const { t } = useTranslation();
-  // The shell keeps this answer fresh.
-  const unread = useRecord(noticeList, { refetchOnMount: false }).data?.unread ?? 0;
+  // The shell loads this answer and keeps it fresh.
+  const unread = useRecord(noticeList, { enabled: false }).data?.unread ?? 0;
   const label = unread > 0 ? t('inbox.bell', { unread }) : t('inbox.title');
   return (
     <IconButton

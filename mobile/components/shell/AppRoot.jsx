@@ -14,6 +14,7 @@ import { dark, light } from '../../styles/palettes';
 import { MAX_WIDTH, ThemeContext, themedStyles } from '../../styles/theme';
 import { useStore } from '../../utils/store';
 import { Directed } from '../ui';
+import { Crashed } from '../ui/Failures';
 import { ToastHost } from '../ui/ToastHost';
 import { AppProvider } from './AppProvider';
 import { HeaderParts } from './HeaderParts';
@@ -47,18 +48,20 @@ function Frame({ children }) {
 }
 
 export function AppRoot({ children }) {
-  const isReady = useStore(started);
+  const start = useStore(started);
 
   useEffect(watchConnection, []);
   useEffect(() => {
-    if (isReady) SplashScreen.hideAsync();
-  }, [isReady]);
+    if (start) SplashScreen.hideAsync();
+  }, [start]);
 
   return (
     <QueryClientProvider client={queryClient}>
       <ChosenLook>
         <HeaderParts>
-          <Frame>{isReady && <AppProvider>{children}</AppProvider>}</Frame>
+          <Frame>
+            {start?.error ? <Crashed error={start.error} /> : start && <AppProvider>{children}</AppProvider>}
+          </Frame>
         </HeaderParts>
       </ChosenLook>
     </QueryClientProvider>

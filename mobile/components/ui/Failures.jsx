@@ -35,7 +35,7 @@ export function Crashed({ error, retry }) {
         hint={t(isCodeMissing ? 'common.errors.unreachable' : 'common.crash.hint')}
         action={{ title: t('common.retry'), icon: 'refresh', needsNetwork: isCodeMissing, onPress: tryAgain }}
       >
-        <Button title={t('common.notFound.action')} variant="plain" onPress={startOver} />
+        {retry && <Button title={t('common.notFound.action')} variant="plain" onPress={startOver} />}
       </EmptyState>
     </Screen>
   );

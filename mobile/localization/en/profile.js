@@ -64,6 +64,5 @@ export default {
     question: 'Delete your account?',
     text: 'You are signed out now, and your data is erased in 30 days.',
     confirm: 'Delete my account',
-    done: 'Deletion requested. Sign in within 30 days if you change your mind.',
   },
 };

@@ -1,4 +1,5 @@
 export default {
+  deletionMade: 'Deletion requested. Sign in within 30 days if you change your mind.',
   errors: {
     lost: 'We did not hear back, so this may or may not have gone through. We will tell you as soon as we know.',
     notMade: 'That did not go through, and nothing has changed. You can try again.',

@@ -50,7 +50,7 @@ export async function closeSignIn({ isDeleted } = {}) {
   if (!hasLeft) return writeStored(INTERRUPTED, signIn.userId);
   await Promise.allSettled([removeUserData(signIn.userId), clearPhotoCache()]);
   goToStart();
-  toast.success(i18n.t('profile.deletion.done'));
+  toast.success(i18n.t('sync.deletionMade'));
 }
 
 // Whoever was signed out in the middle of something goes on from there. Anyone else must not.

@@ -1,0 +1,2 @@
+// Gives the web build's file its name.
+export { default } from './en';
