@@ -29,12 +29,15 @@ async function collectedBetween(ctx, start, end) {
   const byMaterial = new Map((await readMaterials(ctx)).map(({ code }) => [code, nothing()]));
   const [total, households] = [nothing(), new Set()];
   let pickups = 0;
+  // Terms change only with the catalogue, so nearly all pickups share theirs.
+  const known = new Map();
+  const ratesIn = (terms) => known.get(terms) ?? known.set(terms, JSON.parse(terms).rates).get(terms);
 
   for await (const rows of inPages(completed)) {
     pickups += rows.length;
     for (const { residentId, verified, terms } of rows) {
       households.add(residentId);
-      for (const line of valueLines(JSON.parse(verified), JSON.parse(terms).rates).lines) {
+      for (const line of valueLines(JSON.parse(verified), ratesIn(terms)).lines) {
         for (const sum of [total, byMaterial.get(line.materialCode)]) {
           sum.centiKg += line.centiKg;
           sum.co2Centigrams += line.co2Centigrams;
