@@ -88,9 +88,19 @@ test('a collector whose phone has nothing saved starts at Queue, with nothing be
   open,
   people,
 }) => {
-  const page = await open(await people.collector());
-  await expect(heading(page, 'Queue')).toBeVisible();
+  const [resident, collector] = [await people.resident(), await people.collector()];
+  const asked = [];
+  const prepare = (page) => page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  const page = await open(collector, '/', { prepare });
   await expect(page).toHaveURL('/queue');
+
+  const { id } = await book(resident);
+  await expect(button(page, /^Accept/)).toBeVisible();
+  await collector.post(`/pickups/${id}/accept`);
+  await expect(button(page, /^Accept/)).toBeHidden();
+  // Saved copies load half a second after a change. Home was refused, so it is none of them.
+  await page.waitForTimeout(1000);
+  expect(asked.filter((path) => path === '/api/home')).toHaveLength(1);
   await page.goBack();
   await expect(page).toHaveURL('about:blank');
 });

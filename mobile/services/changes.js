@@ -20,9 +20,9 @@ const POLL_WITHOUT_SOCKET = 30 * SECOND;
 // A screen that ended the sign-in itself first closes its sheet.
 const FAREWELL = SECOND;
 
-function isSavedCopy({ queryKey: [path], meta }, { kind, id }) {
+function isSavedCopy({ queryKey: [path], meta, state }, { kind, id }) {
   const ownId = path.match(RECORD_ID)?.[0];
-  return meta?.persist && KEPT_FRESH.includes(kind) && (!ownId || ownId === id);
+  return meta?.persist && state.data && KEPT_FRESH.includes(kind) && (!ownId || ownId === id);
 }
 
 // A change is held against the answer that is on its way. In a busy city most are far from what it shows.
