@@ -17,6 +17,24 @@ test('the keyboard reaches only the tab that is on show', async ({ open, people 
   expect(reached).not.toContain('Rewards');
 });
 
+test('a control dims while it is held, and a press that slides off does nothing', async ({
+  open,
+  people,
+}) => {
+  const page = await open(await people.resident());
+  const wallet = tab(page, 'Wallet');
+  await wallet.hover();
+  await page.mouse.down();
+  await expect(wallet).toHaveCSS('opacity', '0.7');
+  await page.mouse.move(195, 20);
+  await expect(wallet).toHaveCSS('opacity', '1');
+  await page.mouse.up();
+  await expect(page).toHaveURL('/home');
+
+  await wallet.press('Enter');
+  await expect(page).toHaveURL('/wallet');
+});
+
 // Runs in the page. Notes which titles each frame shows, when that changes.
 function watchTitles() {
   window.titles = [];
