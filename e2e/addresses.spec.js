@@ -31,6 +31,11 @@ test('an address is added with location denied, moved on the map and removed', a
 
   await button(page, 'Remove address').click();
   await expectAccessible(page);
+  // The news of the removal arrives before its answer.
+  await page.route('**/api/addresses/*', async (route) => {
+    const [response] = await Promise.all([route.fetch(), page.waitForResponse('**/api/addresses')]);
+    await route.fulfill({ response });
+  });
   await button(sheet(page), 'Remove').click();
   await expect(button(page, /1 Test Street/)).toBeVisible();
   await expect(button(page, /4 Sample Lane/)).toBeHidden();

@@ -15,10 +15,8 @@ import { UpdatePickupsSheet } from './UpdatePickupsSheet';
 function Removal({ address }) {
   const { t } = useTranslation();
   const [step, setStep] = useState('closed');
-  // The list reloads when it is next shown; reloading it here would take this screen's address away.
   const remove = useAction(() => removeAddress(address.id), {
     success: t('addresses.removed'),
-    refresh: false,
     onSuccess: () => setStep('removed'),
   });
 
@@ -68,9 +66,13 @@ export default function AddressScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const addresses = useRecord(addressList);
+  // An address that is removed stays on its screen, which may have a sheet to close or typed text to keep.
+  const [address, setAddress] = useState();
+  const listed = addresses.data?.items.find((saved) => saved.id === id);
+  if (listed && listed !== address) setAddress(listed);
+
   if (id === 'new') return <Editor />;
   if (!addresses.data)
     return <RecordScreen query={addresses} header={<Header title={t('addresses.edit')} />} />;
-  const address = addresses.data.items.find((saved) => saved.id === id);
   return address ? <Editor address={address} /> : <NotFound />;
 }
