@@ -165,7 +165,11 @@ test('questions reach the request live, and a pending payment shows on it and it
   const say = (by, words) => by.post(`/service-requests/${request.id}/messages`, { text: words });
   await say(provider, 'Is there parking?');
   await say(await people.provider({ name: 'Sample Asker' }), 'How big is the oven?');
-  await expect(button(page, /Sample Asker/)).toBeVisible();
+  // A question that comes before the list is held shows at once.
+  const [asker, update] = [button(page, /Sample Asker/), button(page, 'Show 1 update')];
+  await expect(asker.or(update)).toBeVisible();
+  if (await update.isVisible()) await update.click();
+  await expect(asker).toBeVisible();
   await button(card(page, 'Sample First'), /1 (new|unread) message/).click();
   await expect(text(page, 'Is there parking?')).toBeVisible();
   await button(page, 'Back').click();
